@@ -1,0 +1,76 @@
+const toPaths = names => names.map(name => `./src/${name}`);
+
+/** Each layer may import only from itself and from the layers before it. */
+const LAYERS = [
+  ['utils'],
+  ['content'],
+  ['modules'],
+  ['services'],
+  ['store'],
+  ['config', 'theme'],
+  ['context', 'hooks'],
+  ['components'],
+  ['screens', 'navigation'],
+];
+
+const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
+  target: toPaths(layer),
+  from: toPaths(LAYERS.slice(index + 1).flat()),
+}));
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/'],
+  settings: {
+    'import/resolver': {
+      node: { extensions: ['.js', '.ts', '.tsx', '.json'] },
+    },
+  },
+  rules: { 'react/react-in-jsx-scope': 'off' },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    {
+      files: ['index.js', 'App.tsx', 'src/**/*.{ts,tsx}'],
+      rules: {
+        'react-native/no-color-literals': 'error',
+        'import/no-restricted-paths': [
+          'error',
+          {
+            zones: [
+              { target: '.', from: ['./dev', './test', './scripts'] },
+              ...layerZones,
+            ],
+          },
+        ],
+      },
+    },
+    {
+      files: ['src/modules/**/*.ts'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { patterns: ['react*', '@react*', 'zustand*'] },
+        ],
+        'no-restricted-properties': [
+          'error',
+          {
+            object: 'Date',
+            property: 'now',
+            message: 'Take the time as a parameter.',
+          },
+        ],
+      },
+    },
+    {
+      files: ['test/**/*.js'],
+      env: { browser: true, node: true, es2022: true },
+    },
+  ],
+};
