@@ -1,0 +1,47 @@
+import catalogue from './generated/catalogue.json';
+import { SET_LOADERS } from './generated/loaders';
+import type { Catalogue, Question, QuestionSet, Stimulus } from './types';
+
+export interface Content {
+  catalogue: Catalogue;
+  /** Resolves to the questions in the order of `questionIds`. */
+  loadQuestions(questionIds: readonly string[]): Promise<Question[]>;
+}
+
+/** A question id is `<setId>-<number>`. */
+function getSetId(questionId: string): string {
+  return questionId.slice(0, questionId.lastIndexOf('-'));
+}
+
+// `npm run content:check` validates the bundled files, so they are not validated again here.
+async function loadSet(setId: string): Promise<Question[]> {
+  const set = (await SET_LOADERS[setId]()).default as QuestionSet;
+  return set.questions.map(question => ({
+    ...question,
+    sectionId: set.sectionId,
+    stimulus: set.stimuli.find(
+      stimulus => stimulus.id === question.stimulusId,
+    ) as Stimulus,
+  }));
+}
+
+async function loadQuestions(
+  questionIds: readonly string[],
+): Promise<Question[]> {
+  const sets = await Promise.all(
+    [...new Set(questionIds.map(getSetId))].map(loadSet),
+  );
+  const questionsById = new Map(
+    sets.flat().map(question => [question.id, question]),
+  );
+  return questionIds.map(questionId => {
+    const question = questionsById.get(questionId);
+    if (!question) {
+      throw new Error(`Question "${questionId}" is not in the bank`);
+    }
+    return question;
+  });
+}
+
+export const CATALOGUE = catalogue as Catalogue;
+export const bundledContent: Content = { catalogue: CATALOGUE, loadQuestions };

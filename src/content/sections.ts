@@ -1,0 +1,28 @@
+import sectionRecords from './sections.json';
+import type { Section, SectionId } from './types';
+
+export const SECTIONS: readonly Section[] = [
+  ...(sectionRecords as Section[]),
+].sort((a, b) => a.orderIndex - b.orderIndex);
+
+export const SECTION_IDS = SECTIONS.map(section => section.id);
+
+const sectionsById = Object.fromEntries(
+  SECTIONS.map(section => [section.id, section]),
+) as Record<SectionId, Section>;
+
+export function getSection(sectionId: SectionId): Section {
+  return sectionsById[sectionId];
+}
+
+/** The section's time, in proportion to `questionCount`, rounded up to a whole minute. */
+export function getSectionMinutes(
+  section: Section,
+  questionCount: number,
+): number {
+  return Math.ceil((section.minutes * questionCount) / section.questionCount);
+}
+
+export function getMeanTargetSeconds(section: Section): number {
+  return Math.round((section.minutes * 60) / section.questionCount);
+}

@@ -1,0 +1,63 @@
+import type { InferOutput } from 'valibot';
+import type {
+  blockSchema,
+  questionSchema,
+  questionSetSchema,
+  sectionIdSchema,
+  stimulusSchema,
+} from './schema';
+
+export type SectionId = InferOutput<typeof sectionIdSchema>;
+export type Block = InferOutput<typeof blockSchema>;
+export type BlockOfType<Type extends Block['type']> = Extract<
+  Block,
+  { type: Type }
+>;
+export type Stimulus = InferOutput<typeof stimulusSchema>;
+export type QuestionSet = InferOutput<typeof questionSetSchema>;
+
+/** A question as a bank file stores it. */
+export type QuestionRecord = InferOutput<typeof questionSchema>;
+
+/** A loaded question, with its section and stimulus resolved. */
+export type Question = QuestionRecord & {
+  sectionId: SectionId;
+  stimulus: Stimulus;
+};
+
+export interface Section {
+  id: SectionId;
+  name: string;
+  orderIndex: number;
+  minutes: number;
+  questionCount: number;
+  sprintQuestionCount: number;
+  calculator: boolean;
+}
+
+export interface Pack {
+  id: string;
+  sectionId: SectionId;
+  title: string;
+  isTaster: boolean;
+  questionIds: string[];
+}
+
+export type MockKind = 'sprint' | 'full';
+
+export interface MockSection {
+  sectionId: SectionId;
+  questionIds: string[];
+  minutes: number;
+}
+
+export interface MockTemplate {
+  id: string;
+  kind: MockKind;
+  sections: MockSection[];
+}
+
+export interface Catalogue {
+  packs: Pack[];
+  mocks: MockTemplate[];
+}
