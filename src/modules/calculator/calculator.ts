@@ -1,0 +1,173 @@
+const MAX_DIGITS = 8;
+
+type Operator = '+' | '−' | '×' | '÷';
+type EntryKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '.';
+export type CalculatorKey =
+  EntryKey | Operator | '=' | '+/−' | '√' | '%' | 'MRC' | 'M−' | 'M+' | 'ON/C';
+
+export interface CalculatorState {
+  display: string;
+  /** "typing": digits append. "value": a finished operand or result. "operator": no second operand yet. */
+  phase: 'typing' | 'value' | 'operator' | 'error';
+  pending: { operand: number; operator: Operator } | null;
+  memory: number;
+  lastKey: CalculatorKey | null;
+}
+
+export const INITIAL_CALCULATOR: CalculatorState = {
+  display: '0',
+  phase: 'value',
+  pending: null,
+  memory: 0,
+  lastKey: null,
+};
+
+const OPERATIONS: Record<Operator, (left: number, right: number) => number> = {
+  '+': (left, right) => left + right,
+  '−': (left, right) => left - right,
+  '×': (left, right) => left * right,
+  '÷': (left, right) => left / right,
+};
+
+/** False for an overflow, for infinity and for NaN. */
+function isDisplayable(value: number): boolean {
+  return Math.abs(value) < 10 ** MAX_DIGITS;
+}
+
+/** Truncates to eight digits, after rounding away binary floating-point error. */
+function formatValue(value: number): string {
+  const integerDigitCount = String(Math.trunc(Math.abs(value))).length;
+  const digits = Math.abs(value)
+    .toFixed(14 - integerDigitCount)
+    .slice(0, MAX_DIGITS + 1)
+    .replace(/\.?0*$/, '');
+  return value < 0 && digits !== '0' ? `-${digits}` : digits;
+}
+
+function showValue(state: CalculatorState, value: number): CalculatorState {
+  return isDisplayable(value)
+    ? { ...state, display: formatValue(value), phase: 'value' }
+    : { ...state, display: 'Error', phase: 'error' };
+}
+
+function calculate(left: number, operator: Operator, right: number): number {
+  const result = OPERATIONS[operator](left, right);
+  // A sum of displayed values has at most seven decimals; the rest is cancellation error.
+  return operator === '+' || operator === '−'
+    ? Number(result.toFixed(MAX_DIGITS - 1))
+    : result;
+}
+
+function evaluatePending(
+  state: CalculatorState,
+  right = Number(state.display),
+): CalculatorState {
+  const { pending } = state;
+  return showValue(
+    { ...state, pending: null },
+    pending ? calculate(pending.operand, pending.operator, right) : right,
+  );
+}
+
+function appendEntry(state: CalculatorState, key: EntryKey): CalculatorState {
+  const entry = state.phase === 'typing' ? state.display : '0';
+  if (
+    entry.replace(/\D/g, '').length >= MAX_DIGITS ||
+    (key === '.' && entry.includes('.'))
+  ) {
+    return state;
+  }
+  return {
+    ...state,
+    display: `${entry}${key}`.replace(/^(-?)0(?=\d)/, '$1'),
+    phase: 'typing',
+  };
+}
+
+function applyOperator(
+  state: CalculatorState,
+  operator: Operator,
+): CalculatorState {
+  const evaluated = state.phase === 'operator' ? state : evaluatePending(state);
+  return evaluated.phase === 'error'
+    ? evaluated
+    : {
+        ...evaluated,
+        phase: 'operator',
+        pending: { operand: Number(evaluated.display), operator },
+      };
+}
+
+/** After + or −, the percentage is of the first operand: 200 + 10 % is 220. */
+function applyPercent(state: CalculatorState): CalculatorState {
+  const { pending } = state;
+  const base =
+    pending?.operator === '+' || pending?.operator === '−'
+      ? pending.operand
+      : 1;
+  return evaluatePending(state, (base * Number(state.display)) / 100);
+}
+
+function toggleSign(state: CalculatorState): CalculatorState {
+  if (state.phase !== 'typing') {
+    return showValue(state, -Number(state.display));
+  }
+  return {
+    ...state,
+    display: state.display.startsWith('-')
+      ? state.display.slice(1)
+      : `-${state.display}`,
+  };
+}
+
+/** Completes the pending operation, then adds the result to the memory or subtracts it. */
+function updateMemory(
+  state: CalculatorState,
+  operator: '+' | '−',
+): CalculatorState {
+  const evaluated = evaluatePending(state);
+  const memory = calculate(state.memory, operator, Number(evaluated.display));
+  return isDisplayable(memory)
+    ? { ...evaluated, memory }
+    : showValue(evaluated, memory);
+}
+
+function applyKey(state: CalculatorState, key: CalculatorKey): CalculatorState {
+  switch (key) {
+    case 'ON/C':
+      return { ...INITIAL_CALCULATOR, memory: state.memory };
+    case '+':
+    case '−':
+    case '×':
+    case '÷':
+      return applyOperator(state, key);
+    case '=':
+      return evaluatePending(state);
+    case '%':
+      return applyPercent(state);
+    case '√':
+      return showValue(state, Math.sqrt(Number(state.display)));
+    case '+/−':
+      return toggleSign(state);
+    case 'M+':
+      return updateMemory(state, '+');
+    case 'M−':
+      return updateMemory(state, '−');
+    case 'MRC':
+      return state.lastKey === 'MRC'
+        ? { ...state, memory: 0 }
+        : showValue(state, state.memory);
+    default:
+      return appendEntry(state, key);
+  }
+}
+
+/** Evaluates left to right. After an error, only ON/C has an effect. */
+export function pressKey(
+  state: CalculatorState,
+  key: CalculatorKey,
+): CalculatorState {
+  return state.phase === 'error' && key !== 'ON/C'
+    ? state
+    : { ...applyKey(state, key), lastKey: key };
+}

@@ -1,0 +1,29 @@
+import type { MockKind, MockTemplate } from '../../content/types';
+import { minBy } from '../../utils/collections';
+import type { SessionPlan } from '../exam/lifecycle';
+import type { TimeMultiplier } from '../exam/records';
+
+/** Plans the first paper not yet started, or else the one started longest ago. */
+export function planMock(
+  kind: MockKind,
+  mocks: readonly MockTemplate[],
+  startedPaperIds: readonly string[],
+  timeMultiplier: TimeMultiplier,
+): SessionPlan {
+  const template = minBy(
+    mocks.filter(mock => mock.kind === kind),
+    mock => startedPaperIds.indexOf(mock.id),
+  );
+  return {
+    type: kind,
+    templateOrPackId: template.id,
+    drillMode: null,
+    dailyDrillDate: null,
+    timeMultiplier,
+    sections: template.sections.map(({ sectionId, questionIds, minutes }) => ({
+      sectionId,
+      questionIds,
+      durationSeconds: minutes * 60 * timeMultiplier,
+    })),
+  };
+}

@@ -1,0 +1,18 @@
+import dayjs from 'dayjs';
+import * as v from 'valibot';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+/** A calendar date, YYYY-MM-DD, with no time zone. */
+export const localDateSchema = v.pipe(v.string(), v.isoDate());
+
+export function toTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function toLocalDate(instant: dayjs.ConfigType): string {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
