@@ -1,0 +1,33 @@
+import type { Billing } from './billing';
+
+export interface Clock {
+  /** The device's wall clock, which the user can change. */
+  getEpochMs(): number;
+  /** A monotonic clock. It may pause while the device sleeps. */
+  getUptimeMs(): number;
+  /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscribe function. */
+  subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
+}
+
+export interface Haptics {
+  playTap(): void;
+  playWarning(): void;
+}
+
+export interface Reminders {
+  hasPermission(): Promise<boolean>;
+  /** Shows the system prompt if the system allows it. Resolves to true if permission is granted. */
+  requestPermission(): Promise<boolean>;
+  /** Cancels all pending reminders, then schedules one at each of `epochTimesMs`. */
+  replaceSchedule(epochTimesMs: readonly number[]): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+/** What an entry point passes to `App`. */
+export interface Services {
+  /** Null if the build has no store adapter. Nothing can then be unlocked. */
+  billing: Billing | null;
+  reminders: Reminders;
+  haptics: Haptics;
+  clock: Clock;
+}
