@@ -1,0 +1,119 @@
+import pTimeout from 'p-timeout';
+import { createStore } from 'zustand/vanilla';
+import {
+  type Entitlement,
+  type EntitlementCache,
+  entitlementCacheSchema,
+  isPremiumAt,
+  type PlanId,
+} from '../modules/access/entitlement';
+import {
+  type Billing,
+  BillingError,
+  type BillingFailure,
+} from '../services/billing';
+import type { Database } from '../services/storage/database';
+import { ENTITLEMENT_KEY } from '../services/storage/keys';
+import type { Services } from '../services/types';
+import { toTimestamp } from '../utils/time';
+
+export const BILLING_TIMEOUT_MS = 15_000;
+
+/** "pending": the store took the purchase but has not granted it, for example until a parent approves. */
+export type PurchaseFailure =
+  BillingFailure | 'unavailable' | 'pending' | 'nothingToRestore';
+export type PurchaseOutcome = PurchaseFailure | 'success';
+type BillingResult<Value> =
+  { value: Value; failure: null } | { value: null; failure: PurchaseFailure };
+
+export interface EntitlementState {
+  cache: EntitlementCache | null;
+  isPremium: boolean;
+}
+
+export type EntitlementStore = ReturnType<typeof createEntitlementStore>;
+
+export function createEntitlementStore(
+  database: Database,
+  { billing, clock }: Services,
+) {
+  const store = createStore<EntitlementState>(() => ({
+    cache: null,
+    isPremium: false,
+  }));
+
+  function setCache(cache: EntitlementCache | null): void {
+    store.setState({
+      cache,
+      isPremium: billing !== null && isPremiumAt(cache, clock.getEpochMs()),
+    });
+  }
+
+  function saveEntitlement({ premium, plan, expiresAt }: Entitlement): void {
+    const cache = {
+      premium,
+      plan,
+      expiresAt,
+      checkedAt: toTimestamp(clock.getEpochMs()),
+    };
+    setCache(cache);
+    database.writeRecord(ENTITLEMENT_KEY, cache);
+  }
+
+  async function callBilling<Value>(
+    call: (adapter: Billing) => Promise<Value>,
+  ): Promise<BillingResult<Value>> {
+    if (!billing) {
+      return { value: null, failure: 'unavailable' };
+    }
+    try {
+      const value = await pTimeout(call(billing), {
+        milliseconds: BILLING_TIMEOUT_MS,
+        message: new BillingError('offline'),
+      });
+      return { value, failure: null };
+    } catch (error) {
+      return {
+        value: null,
+        failure: error instanceof BillingError ? error.reason : 'unavailable',
+      };
+    }
+  }
+
+  async function runTransaction(
+    call: (adapter: Billing) => Promise<Entitlement>,
+    notPremiumOutcome: PurchaseFailure,
+  ): Promise<PurchaseOutcome> {
+    const { value, failure } = await callBilling(call);
+    if (failure !== null) {
+      return failure;
+    }
+    saveEntitlement(value);
+    return store.getState().isPremium ? 'success' : notPremiumOutcome;
+  }
+
+  /** Applies the cache's expiry at once, then the store's answer if one arrives. */
+  async function refreshEntitlement(): Promise<void> {
+    const { cache } = store.getState();
+    setCache(cache);
+    const { value } = await callBilling(adapter => adapter.getEntitlement());
+    // A purchase that finished meanwhile is newer than this answer.
+    if (value && store.getState().cache === cache) {
+      saveEntitlement(value);
+    }
+  }
+
+  return {
+    ...store,
+    refreshEntitlement,
+    loadEntitlement: async () =>
+      setCache(
+        await database.readRecord(ENTITLEMENT_KEY, entitlementCacheSchema),
+      ),
+    fetchPlans: () => callBilling(adapter => adapter.getPlans()),
+    purchasePlan: (planId: PlanId) =>
+      runTransaction(adapter => adapter.purchase(planId), 'pending'),
+    restorePurchases: () =>
+      runTransaction(adapter => adapter.restore(), 'nothingToRestore'),
+  };
+}

@@ -1,0 +1,63 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { getReminderTimes } from '../modules/schedule/reminderTimes';
+import type { Services } from '../services/types';
+import type { SettingsStore } from './settingsStore';
+
+/** "blocked": on, but without permission. "finished": on, but no reminder is left before the test date. */
+export type ReminderStatus =
+  'off' | 'scheduled' | 'blocked' | 'finished' | 'failed';
+
+export function createReminderStore(
+  settings: SettingsStore,
+  { reminders, clock }: Services,
+) {
+  const store = createStore<{ status: ReminderStatus }>(() => ({
+    status: 'off',
+  }));
+  const runInOrder = pLimit(1);
+  let scheduledTimes: number[] | null = null;
+
+  async function updateSchedule(): Promise<ReminderStatus> {
+    const { reminderOn, reminderTime, testDate } = settings.getState();
+    const isPermitted = reminderOn && (await reminders.hasPermission());
+    const times = isPermitted
+      ? getReminderTimes(reminderTime, testDate, clock.getEpochMs())
+      : [];
+    if (!shallow(times, scheduledTimes)) {
+      scheduledTimes = null;
+      await reminders.replaceSchedule(times);
+      scheduledTimes = times;
+    }
+    if (!isPermitted) {
+      return reminderOn ? 'blocked' : 'off';
+    }
+    return times.length > 0 ? 'scheduled' : 'finished';
+  }
+
+  const reportFailure = () => store.setState({ status: 'failed' });
+
+  /** Makes the pending notifications match the settings, the permission and the local time zone. */
+  function syncReminders(): Promise<void> {
+    return runInOrder(updateSchedule).then(
+      status => store.setState({ status }),
+      reportFailure,
+    );
+  }
+
+  function setReminderOn(reminderOn: boolean): void {
+    if (reminderOn) {
+      // Queued ahead of the sync that the settings change triggers.
+      runInOrder(() => reminders.requestPermission()).catch(reportFailure);
+    }
+    settings.updateSettings({ reminderOn });
+  }
+
+  return {
+    ...store,
+    syncReminders,
+    setReminderOn,
+    openSystemSettings: () => reminders.openSystemSettings(),
+  };
+}
