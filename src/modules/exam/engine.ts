@@ -6,6 +6,7 @@ import type { SessionState, TriageAction, Visibility } from './records';
 import {
   getCurrentResponse,
   getSectionRange,
+  isMock,
   isSectionOpen,
 } from './selectors';
 import { displayQuestion } from './updates';
@@ -55,7 +56,9 @@ function applySectionEvent(
         ? openNextSection(closeSection(state, 'ended'))
         : state;
     case 'triage':
-      return applyTriageAction(state, event.action);
+      return isMock(state.session)
+        ? state
+        : applyTriageAction(state, event.action);
   }
 }
 

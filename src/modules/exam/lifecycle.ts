@@ -113,7 +113,9 @@ export function reopenSession(
   sequenceNumber: number,
   nowMs: number,
 ): SessionState {
-  return updateSession(state, {
+  // Hidden, so that the period since it was abandoned is not added to the current question.
+  const hidden: SessionState = { ...state, visibility: 'hidden' };
+  return updateSession(hidden, {
     status: 'inProgress',
     sequenceNumber,
     reopenedAt: toTimestamp(nowMs),

@@ -68,6 +68,8 @@ export function recordSelection(
     changedCount: response.changedCount + (isChange ? 1 : 0),
     answeredAtRemainingSec: getRemainingSeconds(state),
     wasDeferredBeforeAnswer:
+      response.wasDeferredBeforeAnswer ||
+      state.session.isSecondPass ||
       response.flagged ||
       response.firstAction === 'flag' ||
       response.firstAction === 'skip',

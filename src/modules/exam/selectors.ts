@@ -102,7 +102,7 @@ export function getRemainingMs({ session, responses }: SessionState): number {
     );
   }
   return isSectionOpen(session)
-    ? getDeadlineMs(session) - session.lastTickMs
+    ? Math.max(0, getDeadlineMs(session) - session.lastTickMs)
     : 0;
 }
 
