@@ -3,6 +3,7 @@ import { SECTION_IDS } from '../../content/sections';
 import type { SectionId } from '../../content/types';
 import { minBy } from '../../utils/collections';
 import { localDateSchema } from '../../utils/time';
+import { countDrillQuestions } from './drillPlan';
 import { drillTargetSchema } from './nextAction';
 import { countUnseen } from './questionLog';
 import {
@@ -53,17 +54,19 @@ export function chooseDailyDrill(
   };
 }
 
-/** A free user who has seen every taster question gets the review of wrong answers instead. */
+/** A free user who has seen every taster question gets the review of wrong answers, if there are any. */
 export function createDailyDrillRequest(
   dailyDrill: DailyDrill,
   context: PracticeContext,
 ): DrillRequest {
   const { unlockedPacks, questionLog } = context;
+  const reviewRequest: DrillRequest = { type: 'drill', mode: 'review' };
   const isReview =
     unlockedPacks.every(pack => pack.isTaster) &&
-    countUnseen(unlockedPacks, questionLog) === 0;
-  const request: DrillRequest = isReview
-    ? { type: 'drill', mode: 'review' }
+    countUnseen(unlockedPacks, questionLog) === 0 &&
+    countDrillQuestions(reviewRequest, context).questionCount > 0;
+  const request = isReview
+    ? reviewRequest
     : createDrillRequest(dailyDrill.target, context);
   return { ...request, dailyDrillDate: dailyDrill.date };
 }

@@ -8,7 +8,7 @@ import {
   RUSHING_THRESHOLD,
 } from '../exam/grading';
 import { countSchema, type Session, type SessionState } from '../exam/records';
-import { getSectionRange } from '../exam/selectors';
+import { getSectionRange, isMock } from '../exam/selectors';
 import { isOverBudget } from './evidence';
 import { buildHistoryEntry, historyEntrySchema } from './historyEntry';
 import {
@@ -99,7 +99,15 @@ function buildPacePoints(
   });
 }
 
-function findTimeOverruns(results: GradedResponse[]): Report['timeOverruns'] {
+function findTimeOverruns(
+  session: Session,
+  results: GradedResponse[],
+): Report['timeOverruns'] {
+  // A drill is one section, even if its questions come from several.
+  const getSectionStart = (sectionId: SectionId) =>
+    isMock(session)
+      ? results.findIndex(result => result.sectionId === sectionId)
+      : 0;
   const getOverrunSeconds = (result: GradedResponse) =>
     result.response.secondsSpent - result.targetSeconds;
   const overruns = results.filter(result => getOverrunSeconds(result) >= 1);
@@ -108,10 +116,7 @@ function findTimeOverruns(results: GradedResponse[]): Report['timeOverruns'] {
     .map(({ response, sectionId, targetSeconds, credit }) => ({
       index: response.orderInSession,
       sectionId,
-      number:
-        response.orderInSession -
-        results.findIndex(result => result.sectionId === sectionId) +
-        1,
+      number: getQuestionNumber(session, response.orderInSession),
       secondsSpent: response.secondsSpent,
       targetSeconds,
       credit,
@@ -150,7 +155,7 @@ export function buildReport(state: SessionState, skillsBefore: Skills): Report {
     ...entry,
     sectionScores,
     pacePoints: buildPacePoints(session, results),
-    timeOverruns: findTimeOverruns(results),
+    timeOverruns: findTimeOverruns(session, results),
     fatigueQuarters: quarters.map(getMeanCredit),
     quarterSectionIds: quarters.map(listSectionIds),
     guessRate:

@@ -1,0 +1,86 @@
+import {
+  createPack,
+  listQuestionIds,
+  TASTER_PACKS,
+} from '../../../test/support/questionFixtures';
+import {
+  createPracticeContext,
+  createSkills,
+} from '../../../test/support/sessionFixtures';
+import { createDrillRequest, getSkillTarget } from './requests';
+
+describe('getSkillTarget', () => {
+  const skills = createSkills({
+    'QR.accuracy': { value: 30 },
+    'SJ.accuracy': { value: 40 },
+  });
+  const createContext = seenIds =>
+    createPracticeContext({ unlockedPacks: TASTER_PACKS, skills, seenIds });
+
+  test('trains an accuracy skill in its own section', () => {
+    expect(getSkillTarget('DM.accuracy', createContext([]))).toEqual({
+      skillKey: 'DM.accuracy',
+      sectionId: 'DM',
+    });
+  });
+
+  test.each([
+    ['the weakest section', [], 'QR'],
+    [
+      'the next weakest, when the weakest has no unseen question',
+      listQuestionIds('qr-taster', 1, 12),
+      'SJ',
+    ],
+    [
+      'the weakest section, when every question is seen',
+      TASTER_PACKS.flatMap(pack => pack.questionIds),
+      'QR',
+    ],
+  ])('trains a behaviour in %s', (_, seenIds, sectionId) => {
+    expect(getSkillTarget('triage', createContext(seenIds))).toEqual({
+      skillKey: 'triage',
+      sectionId,
+    });
+  });
+});
+
+describe('createDrillRequest', () => {
+  const unlockedPacks = ['vr-themed', 'qr-rates', 'qr-money'].map(createPack);
+  const createRequest = (skillKey, seenIds) =>
+    createDrillRequest(
+      { skillKey, sectionId: 'QR' },
+      createPracticeContext({ unlockedPacks, seenIds }),
+    );
+
+  test.each([
+    ['pace', 'pace'],
+    ['triage', 'triage'],
+    ['guess', 'guess'],
+    ['fatigue', 'stamina'],
+  ])('the %s skill opens the %s drill', (skillKey, mode) => {
+    expect(createRequest(skillKey, [])).toEqual({
+      type: 'drill',
+      mode,
+      sectionId: 'QR',
+    });
+  });
+
+  test.each([
+    ['the first pack of its section', [], 'qr-rates'],
+    ['the pack with the most unseen questions', ['qr-rates-1'], 'qr-money'],
+    [
+      'the least recently seen pack, when every question is seen',
+      [
+        ...listQuestionIds('qr-money', 1, 20),
+        ...listQuestionIds('qr-rates', 1, 20),
+      ],
+      'qr-money',
+    ],
+  ])('an accuracy skill opens %s', (_, seenIds, packId) => {
+    expect(createRequest('QR.accuracy', seenIds)).toEqual({
+      type: 'drill',
+      mode: 'pack',
+      packId,
+    });
+  });
+});
