@@ -1,4 +1,6 @@
 const MAX_DIGITS = 8;
+/** The decimal digits that a double holds exactly. Any further digits are floating-point error. */
+const SIGNIFICANT_DIGITS = 15;
 
 type Operator = '+' | '−' | '×' | '÷';
 type EntryKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '.';
@@ -31,14 +33,16 @@ const OPERATIONS: Record<Operator, (left: number, right: number) => number> = {
 
 /** False for an overflow, for infinity and for NaN. */
 function isDisplayable(value: number): boolean {
-  return Math.abs(value) < 10 ** MAX_DIGITS;
+  return (
+    Number(Math.abs(value).toPrecision(SIGNIFICANT_DIGITS)) < 10 ** MAX_DIGITS
+  );
 }
 
 /** Truncates to eight digits, after rounding away binary floating-point error. */
 function formatValue(value: number): string {
   const integerDigitCount = String(Math.trunc(Math.abs(value))).length;
   const digits = Math.abs(value)
-    .toFixed(14 - integerDigitCount)
+    .toFixed(SIGNIFICANT_DIGITS - integerDigitCount)
     .slice(0, MAX_DIGITS + 1)
     .replace(/\.?0*$/, '');
   return value < 0 && digits !== '0' ? `-${digits}` : digits;
