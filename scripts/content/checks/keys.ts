@@ -11,8 +11,7 @@ export function parseOptionNumbers(option: string): number[] {
     .replace(/(\d),(?=\d{3})/g, '$1')
     .replace(/[£$€]/g, '')
     .replace(/−/g, '-');
-  const numbers =
-    normalised.match(/(?<![\d\w])-\d+(\.\d+)?|\d+(\.\d+)?(\/\d+)?/g) ?? [];
+  const numbers = normalised.match(/((?<!\w)-)?\d+(\.\d+)?(\/\d+)?/g) ?? [];
   return numbers.map(number => evaluate(number));
 }
 

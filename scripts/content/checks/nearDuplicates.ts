@@ -60,6 +60,19 @@ function compareDocuments(documents: Document[]): string[] {
   );
 }
 
+/** Questions on one stimulus share most of their text, so they are duplicates only if their masked wording is equal. */
+function compareQuestionsWithinStimuli({ questions }: QuestionSet): string[] {
+  const wordings = questions.map(({ stimulusId, stem, options }) =>
+    [stimulusId, ...maskWords(collectText([stem, options]))].join(' '),
+  );
+  return questions.flatMap((question, index) => {
+    const firstIndex = wordings.indexOf(wordings[index]);
+    return firstIndex < index
+      ? `${questions[firstIndex].id}: near-duplicate of ${question.id}`
+      : [];
+  });
+}
+
 export function checkNearDuplicates(sets: QuestionSet[]): string[] {
   const stimuli = sets
     .flatMap(set => set.stimuli)
@@ -79,5 +92,9 @@ export function checkNearDuplicates(sets: QuestionSet[]): string[] {
       ),
     ),
   );
-  return [...compareDocuments(stimuli), ...compareDocuments(questions)];
+  return [
+    ...compareDocuments(stimuli),
+    ...compareDocuments(questions),
+    ...sets.flatMap(compareQuestionsWithinStimuli),
+  ];
 }

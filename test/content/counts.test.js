@@ -1,0 +1,122 @@
+import { checkCounts } from '../../scripts/content/checks/counts';
+import {
+  createQuestionRecord,
+  createQuestionSet,
+} from '../support/questionFixtures';
+
+const MEAN_TARGET_SECONDS = { VR: 30, DM: 63, QR: 43, SJ: 23 };
+const DM_MIX = {
+  syllogism: 6,
+  interpreting: 6,
+  puzzle: 6,
+  argument: 4,
+  venn: 8,
+  probability: 5,
+};
+
+/** Every question has the mean target of its section. */
+function createSet(id, sectionId, countsByTopic) {
+  const questions = Object.entries(countsByTopic).flatMap(([topic, count]) =>
+    Array.from({ length: count }, () =>
+      createQuestionRecord({
+        topic,
+        targetSeconds: MEAN_TARGET_SECONDS[sectionId],
+      }),
+    ),
+  );
+  return createQuestionSet({ id, sectionId, questions });
+}
+
+test.each([
+  ['qr-taster', 'QR', { rate: 12 }],
+  ['qr-rates', 'QR', { rate: 20 }],
+  ['sprint-1-dm', 'DM', { venn: 9 }],
+  ['sprint-1-sj', 'SJ', { importance: 17 }],
+  ['full-1-vr', 'VR', { 'true-false': 12, inference: 32 }],
+  ['full-1-dm', 'DM', DM_MIX],
+  ['full-1-qr', 'QR', { rate: 36 }],
+  ['full-1-sj', 'SJ', { importance: 66, 'most-least': 3 }],
+])('passes a valid %s', (id, sectionId, countsByTopic) => {
+  expect(checkCounts(createSet(id, sectionId, countsByTopic))).toEqual([]);
+});
+
+test.each([
+  ['qr-taster', 11, 12],
+  ['qr-rates', 21, 20],
+  ['sprint-2-qr', 10, 9],
+  ['full-2-qr', 35, 36],
+])(
+  'reports %s with %d questions in place of %d',
+  (id, count, expectedCount) => {
+    expect(checkCounts(createSet(id, 'QR', { rate: count }))).toContain(
+      `${id}: has ${count} questions, expected ${expectedCount}`,
+    );
+  },
+);
+
+describe('targets that should total 600 s', () => {
+  function createSetWithTotal(targetTotal) {
+    const set = createSet('vr-detail', 'VR', { detail: 20 });
+    set.questions[0].targetSeconds += (targetTotal - 600) / 2;
+    set.questions[1].targetSeconds += (targetTotal - 600) / 2;
+    return set;
+  }
+
+  test.each([570, 630])('passes %d s', targetTotal => {
+    expect(checkCounts(createSetWithTotal(targetTotal))).toEqual([]);
+  });
+
+  test.each([568, 632])('reports %d s', targetTotal => {
+    expect(checkCounts(createSetWithTotal(targetTotal))).toEqual([
+      `vr-detail: targetSeconds total ${targetTotal}, expected within 5% of 600`,
+    ]);
+  });
+});
+
+describe('a missing title', () => {
+  test('is reported for a pack', () => {
+    const set = {
+      ...createSet('qr-rates', 'QR', { rate: 20 }),
+      title: undefined,
+    };
+    expect(checkCounts(set)).toEqual(['qr-rates: a pack needs a title']);
+  });
+
+  test('passes for a section of a paper', () => {
+    const set = {
+      ...createSet('sprint-1-qr', 'QR', { rate: 9 }),
+      title: undefined,
+    };
+    expect(checkCounts(set)).toEqual([]);
+  });
+});
+
+describe('the topic mix of a full paper', () => {
+  test('reports too many True / False questions', () => {
+    expect(
+      checkCounts(
+        createSet('full-1-vr', 'VR', { 'true-false': 16, inference: 28 }),
+      ),
+    ).toEqual(['full-1-vr: has 16 "true-false" questions, expected 12']);
+  });
+
+  test('reports too few most/least questions', () => {
+    expect(
+      checkCounts(createSet('full-1-sj', 'SJ', { importance: 69 })),
+    ).toEqual(['full-1-sj: has 0 "most-least" questions, expected 3']);
+  });
+
+  test.each(Object.entries(DM_MIX))(
+    'reports one missing %s question',
+    (topic, expectedCount) => {
+      const set = createSet('full-1-dm', 'DM', {
+        ...DM_MIX,
+        [topic]: expectedCount - 1,
+        other: 1,
+      });
+      expect(checkCounts(set)).toEqual([
+        `full-1-dm: has ${expectedCount - 1} "${topic}" questions, expected ${expectedCount}`,
+      ]);
+    },
+  );
+});
