@@ -8,9 +8,15 @@ export const deviceClock: Clock = {
   getEpochMs: () => Date.now(),
   getUptimeMs: () => performance.now(),
   subscribeToForeground(listener) {
-    const subscription = AppState.addEventListener('change', status =>
-      listener(status === 'active'),
-    );
+    let wasForeground: boolean | null = null;
+    const subscription = AppState.addEventListener('change', status => {
+      const isForeground = status === 'active';
+      // iOS emits both "inactive" and "background" when the app leaves the foreground.
+      if (isForeground !== wasForeground) {
+        wasForeground = isForeground;
+        listener(isForeground);
+      }
+    });
     return () => subscription.remove();
   },
 };

@@ -1,46 +1,94 @@
 import notifee, {
+  type AndroidChannel,
   AuthorizationStatus,
+  type Notification,
   type NotificationSettings,
   TriggerType,
 } from '@notifee/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Reminders } from '../types';
 
-const CHANNEL = { id: 'daily-reminder', name: 'Daily reminder' };
+/** Android 8, which added channels and the notification settings pages. */
+const CHANNEL_API_LEVEL = 26;
 
-const NOTIFICATION = {
+const CHANNEL: AndroidChannel = {
+  id: 'daily-reminder',
+  name: 'Daily reminder',
+  sound: 'default',
+};
+
+const NOTIFICATION: Notification = {
   title: 'Time for today’s drill',
   body: 'A few minutes on the skill that needs it most.',
   android: {
     channelId: CHANNEL.id,
     smallIcon: 'ic_notification',
     pressAction: { id: 'default' },
+    sound: 'default',
   },
+  ios: { sound: 'default' },
 };
+
+// notifee expects this handler to be registered outside React. A reminder only opens the app.
+notifee.onBackgroundEvent(() => Promise.resolve());
 
 function isAuthorised({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
-export const deviceReminders: Reminders = {
-  hasPermission: async () =>
-    isAuthorised(await notifee.getNotificationSettings()),
-  requestPermission: async () =>
-    isAuthorised(await notifee.requestPermission()),
-  openSystemSettings: () => Linking.openSettings(),
+async function canShowReminders(
+  settings: NotificationSettings,
+): Promise<boolean> {
+  return (
+    isAuthorised(settings) && !(await notifee.isChannelBlocked(CHANNEL.id))
+  );
+}
 
-  async replaceSchedule(epochTimesMs) {
-    await notifee.cancelTriggerNotifications();
-    // notifee rejects a timestamp that is not in the future.
-    for (const timestamp of epochTimesMs.filter(
-      timeMs => timeMs > Date.now(),
-    )) {
-      await notifee.createChannel(CHANNEL);
+async function openSystemSettings(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < CHANNEL_API_LEVEL) {
+    return Linking.openSettings();
+  }
+  // The channel's switch is disabled while the app's notifications are off.
+  const isOnlyChannelBlocked =
+    isAuthorised(await notifee.getNotificationSettings()) &&
+    (await notifee.isChannelBlocked(CHANNEL.id));
+  return isOnlyChannelBlocked
+    ? notifee.openNotificationSettings(CHANNEL.id)
+    : notifee.openNotificationSettings();
+}
+
+async function cancelPendingReminders(): Promise<void> {
+  // Without ids, notifee on Android resolves before it clears its table, and can delete a newer trigger.
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(pendingIds);
+}
+
+async function replaceSchedule(epochTimesMs: readonly number[]): Promise<void> {
+  await cancelPendingReminders();
+  if (epochTimesMs.some(isInFuture)) {
+    await notifee.createChannel(CHANNEL);
+  }
+  for (const timestamp of epochTimesMs) {
+    // notifee throws on a past timestamp, and one can pass during an earlier `await`.
+    if (isInFuture(timestamp)) {
       // Without `alarmManager`, Android uses WorkManager, which needs no exact-alarm permission.
       await notifee.createTriggerNotification(NOTIFICATION, {
         type: TriggerType.TIMESTAMP,
         timestamp,
       });
     }
-  },
+  }
+}
+
+function isInFuture(epochMs: number): boolean {
+  return epochMs > Date.now();
+}
+
+export const deviceReminders: Reminders = {
+  hasPermission: async () =>
+    canShowReminders(await notifee.getNotificationSettings()),
+  requestPermission: async () =>
+    canShowReminders(await notifee.requestPermission()),
+  replaceSchedule,
+  openSystemSettings,
 };
