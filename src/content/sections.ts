@@ -1,4 +1,4 @@
-import sectionRecords from './sections.json';
+import sectionRecords from './examFormat.json';
 import type { Section, SectionId } from './types';
 
 export const SECTIONS: readonly Section[] = [
