@@ -8,7 +8,7 @@ import {
   RUSHING_THRESHOLD,
 } from '../exam/grading';
 import { countSchema, type Session, type SessionState } from '../exam/records';
-import { getSectionRange, isMock } from '../exam/selectors';
+import { getQuestionNumber, getSectionRange } from '../exam/selectors';
 import { isOverBudget } from './evidence';
 import { buildHistoryEntry, historyEntrySchema } from './historyEntry';
 import {
@@ -103,11 +103,6 @@ function findTimeOverruns(
   session: Session,
   results: GradedResponse[],
 ): Report['timeOverruns'] {
-  // A drill is one section, even if its questions come from several.
-  const getSectionStart = (sectionId: SectionId) =>
-    isMock(session)
-      ? results.findIndex(result => result.sectionId === sectionId)
-      : 0;
   const getOverrunSeconds = (result: GradedResponse) =>
     result.response.secondsSpent - result.targetSeconds;
   const overruns = results.filter(result => getOverrunSeconds(result) >= 1);

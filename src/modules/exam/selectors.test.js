@@ -14,6 +14,7 @@ import {
   waitSeconds,
 } from '../../../test/support/sessionFixtures';
 import {
+  getQuestionNumber,
   getRemainingSeconds,
   getResponseStatus,
   getSecondsAhead,
@@ -57,6 +58,13 @@ test.each([
   ['fully filled', 'answered', [goToNext(), selectAnswer('wrong')]],
 ])('a question that is %s has the status %s', (_, expected, steps) => {
   expect(getResponseStatus(playMock(steps).responses[1])).toBe(expected);
+});
+
+test('getQuestionNumber counts from 1 in each section', () => {
+  const { session } = playMock([]);
+  expect([0, 1, 2, 3].map(index => getQuestionNumber(session, index))).toEqual([
+    1, 2, 1, 2,
+  ]);
 });
 
 test('getSectionResponses returns only the current section', () => {

@@ -56,6 +56,16 @@ export function getSectionRange(
   };
 }
 
+/** Returns the position of a question within its section, counting from 1. */
+export function getQuestionNumber(
+  session: Session,
+  orderInSession: number,
+): number {
+  return session.sections.flatMap(section =>
+    section.questionIds.map((_, index) => index + 1),
+  )[orderInSession];
+}
+
 export function getSectionResponses({
   session,
   responses,
