@@ -3,7 +3,7 @@ import type { Content } from '../content';
 import { getAccess } from '../modules/access/access';
 import { decideLaunch, type LaunchDecision } from '../modules/access/launch';
 import { getSourcePacks, planDrill } from '../modules/coaching/drillPlan';
-import { planMock } from '../modules/coaching/mockPlan';
+import { listSeenPaperIds, planMock } from '../modules/coaching/mockPlan';
 import type {
   PracticeContext,
   SessionRequest,
@@ -41,6 +41,9 @@ export function createLauncher({
       settings.getState().freeSprintUsed,
     );
 
+  const getSeenPaperIds = () =>
+    listSeenPaperIds(content.catalogue.mocks, progress.getState().questionLog);
+
   function getPracticeContext(): PracticeContext {
     const { questionLog, summary } = progress.getState();
     return {
@@ -61,11 +64,10 @@ export function createLauncher({
   async function planSession(request: SessionRequest) {
     const { timeMultiplier } = settings.getState();
     if (request.type === 'mock') {
-      const { startedPaperIds } = progress.getState().summary;
       const plan = planMock(
         request.kind,
         getCurrentAccess().unlockedMocks,
-        startedPaperIds,
+        getSeenPaperIds(),
         timeMultiplier,
       );
       return {
@@ -113,13 +115,16 @@ export function createLauncher({
 
   /** Set after the sprint is stored, so that a kill cannot use up a sprint that does not exist. */
   function syncFreeSprintUsed(): void {
-    const { startedPaperIds } = progress.getState().summary;
+    if (settings.getState().freeSprintUsed) {
+      return;
+    }
+    const seenPaperIds = getSeenPaperIds();
     const hasStartedSprint =
       session.getState().current?.session.type === 'sprint' ||
       content.catalogue.mocks.some(
-        mock => mock.kind === 'sprint' && startedPaperIds.includes(mock.id),
+        mock => mock.kind === 'sprint' && seenPaperIds.includes(mock.id),
       );
-    if (hasStartedSprint && !settings.getState().freeSprintUsed) {
+    if (hasStartedSprint) {
       settings.updateSettings({ freeSprintUsed: true });
     }
   }
