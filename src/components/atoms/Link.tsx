@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  color?: ColorName;
+  onPress(): void;
+}
+
+export function Link({ label, color = 'navy', onPress }: Props) {
+  return (
+    <Touchable onPress={onPress}>
+      <Text variant="label" color={color} isCentred style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,160 @@
+import { type PropsWithChildren, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import type { Icon } from '../../config/icons';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { Button } from '../atoms/Button';
+import { Row } from '../atoms/Flex';
+import { IconTile } from '../atoms/IconTile';
+import { Text } from '../atoms/Text';
+
+const FADE_IN_MS = 120;
+const FADE_OUT_MS = 200;
+
+interface Props extends PropsWithChildren {
+  title: string;
+  message?: string;
+  icon?: Icon;
+  isDestructive?: boolean;
+  confirmLabel: string;
+  isConfirmDisabled?: boolean;
+  secondaryLabel?: string;
+  onConfirm(): void;
+  onSecondary?(): void;
+  /** Called after any choice or dismissal. The parent must then unmount the dialog. */
+  onClose(): void;
+}
+
+/**
+ * Open while mounted. The chosen action runs once, after the fade-out, so the second tap of a
+ * double tap lands on the dialog and not on whatever replaces it.
+ */
+export function Dialog(props: Props) {
+  const {
+    title,
+    message,
+    icon,
+    isDestructive,
+    confirmLabel,
+    isConfirmDisabled,
+    secondaryLabel = 'Cancel',
+    children,
+  } = props;
+  const [choice, setChoice] = useState<
+    'confirm' | 'secondary' | 'dismiss' | null
+  >(null);
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const makeChoice = (nextChoice: typeof choice) =>
+    setChoice(firstChoice => firstChoice ?? nextChoice);
+
+  function handleHidden() {
+    props.onClose();
+    if (choice === 'confirm') {
+      props.onConfirm();
+    } else if (choice === 'secondary') {
+      props.onSecondary?.();
+    }
+  }
+
+  return (
+    <Modal
+      isVisible={choice === null}
+      aria-label={title}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={FADE_IN_MS}
+      animationOutTiming={FADE_OUT_MS}
+      backdropTransitionInTiming={FADE_IN_MS}
+      backdropTransitionOutTiming={FADE_OUT_MS}
+      backdropOpacity={0.5}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      useNativeDriver
+      onBackdropPress={() => makeChoice('dismiss')}
+      onBackButtonPress={() => makeChoice('dismiss')}
+      onModalHide={handleHidden}
+      style={styles.modal}
+    >
+      {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need the padding. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View
+          style={[
+            styles.dialog,
+            {
+              marginTop: insets.top + spacing.sm,
+              marginBottom: insets.bottom + spacing.sm,
+            },
+          ]}
+        >
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {icon && (
+              <IconTile
+                icon={icon}
+                tone={isDestructive ? 'danger' : 'brand'}
+                isDisc
+              />
+            )}
+            <Text role="heading" variant="header" isCentred>
+              {title}
+            </Text>
+            {message && <Text isCentred>{message}</Text>}
+            {children}
+          </ScrollView>
+          <Row wrap style={styles.actions}>
+            <Button
+              label={secondaryLabel}
+              tone="quiet"
+              shape="inline"
+              onPress={() => makeChoice('secondary')}
+            />
+            <Button
+              label={confirmLabel}
+              tone={isDestructive ? 'destructive' : 'primary'}
+              shape="inline"
+              disabled={isConfirmDisabled}
+              onPress={() => makeChoice('confirm')}
+            />
+          </Row>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const PADDING = 20;
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.ms,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+    borderRadius: radii.xxl,
+    backgroundColor: colors.white,
+  },
+  content: { gap: spacing.ms, padding: PADDING, paddingBottom: spacing.sm },
+  actions: { padding: PADDING, paddingTop: spacing.ms },
+});

@@ -1,0 +1,34 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
+import { colors, MAX_FIXED_FONT_SCALE, sizes, spacing } from '../../theme';
+import { Row } from '../atoms/Flex';
+
+export function Footer({ children }: PropsWithChildren) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View testID="footer" style={[styles.bar, { paddingBottom: bottom }]}>
+      <Row style={styles.actions}>
+        <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+          {children}
+        </MaxFontScaleContext>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.white,
+  },
+  actions: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.footer,
+    paddingHorizontal: spacing.md,
+  },
+});

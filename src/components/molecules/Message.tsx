@@ -1,0 +1,42 @@
+import type { PropsWithChildren } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { Icon } from '../../config/icons';
+import { colors, spacing } from '../../theme';
+import { Column } from '../atoms/Flex';
+import { IconTile } from '../atoms/IconTile';
+import { Text } from '../atoms/Text';
+
+interface Props extends PropsWithChildren {
+  icon: Icon;
+  title?: string;
+  text: string;
+}
+
+/** An empty or error state. `children` are its actions. */
+export function Message({ icon, title, text, children }: Props) {
+  return (
+    <Column gap="ms" style={styles.message}>
+      <IconTile icon={icon} tone="brand" isDisc />
+      {title && (
+        <Text role="heading" variant="header" isCentred>
+          {title}
+        </Text>
+      )}
+      <Text isCentred>{text}</Text>
+      {children}
+    </Column>
+  );
+}
+
+export function LoadingMessage({ label }: { label: string }) {
+  return (
+    <ActivityIndicator
+      aria-label={label}
+      size="large"
+      color={colors.navy}
+      style={styles.message}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ message: { padding: spacing.lg } });

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import type { Score } from '../../modules/coaching/score';
+import { colors, typography } from '../../theme';
+import { formatMarks, formatScore } from '../../utils/format';
+import { SvgLabel } from '../atoms/SvgLabel';
+
+const SIZE = 112;
+const STROKE_WIDTH = 10;
+const CENTRE = SIZE / 2;
+const RADIUS = CENTRE - STROKE_WIDTH / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE = {
+  cx: CENTRE,
+  cy: CENTRE,
+  r: RADIUS,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
+
+export function ScoreRing({ score }: { score: Score }) {
+  return (
+    <View accessible role="img" aria-label={`${formatScore(score)} marks`}>
+      <Svg width={SIZE} height={SIZE}>
+        <Circle {...CIRCLE} stroke={colors.quietFill} />
+        <Circle
+          {...CIRCLE}
+          stroke={colors.lime}
+          strokeDasharray={[
+            (CIRCUMFERENCE * score.marks) / score.marksAvailable,
+            CIRCUMFERENCE,
+          ]}
+          transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
+        />
+        <SvgLabel
+          x={CENTRE}
+          y={CENTRE - 8}
+          text={formatMarks(score.marks)}
+          size={typography.hero.fontSize}
+          color={colors.navy}
+          isBold
+        />
+        <SvgLabel
+          x={CENTRE}
+          y={CENTRE + 16}
+          text={`of ${score.marksAvailable} marks`}
+        />
+      </Svg>
+    </View>
+  );
+}

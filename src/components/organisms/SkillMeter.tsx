@@ -1,0 +1,34 @@
+import { describeSkill, getSkillName } from '../../config/labels';
+import {
+  getSkillSectionId,
+  isAccuracySkillKey,
+  isRated,
+  type SkillScore,
+} from '../../modules/coaching/skills';
+import { colors, sectionColors } from '../../theme';
+import { LabelledMeter } from '../molecules/LabelledMeter';
+
+/** An unrated skill shows its evidence and an empty bar. */
+export function SkillMeter({
+  skill,
+  note,
+}: {
+  skill: SkillScore;
+  note?: string | null;
+}) {
+  const { skillKey } = skill;
+  return (
+    <LabelledMeter
+      label={getSkillName(skillKey)}
+      valueText={
+        note ? `${describeSkill(skill)} (${note})` : describeSkill(skill)
+      }
+      fraction={isRated(skill) ? skill.value / 100 : 0}
+      color={
+        isAccuracySkillKey(skillKey)
+          ? sectionColors[getSkillSectionId(skillKey)].mark
+          : colors.lime
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { useStores } from '../../context/StoresContext';
+import { Banner } from '../molecules/Banner';
+
+export function StorageBanners() {
+  const { status } = useStores();
+  const isWriteFailing = useStore(status, state => state.isWriteFailing);
+  const hasDamagedRecord = useStore(status, state => state.hasDamagedRecord);
+  if (!useIsFocused()) {
+    return null;
+  }
+  if (isWriteFailing) {
+    return (
+      <Banner
+        isFixed
+        tone="danger"
+        message="Couldn’t save. Your phone may be full. Carry on and keep the app open: it is trying again."
+      />
+    );
+  }
+  return (
+    hasDamagedRecord && (
+      <Banner
+        isFixed
+        tone="warning"
+        message="Some saved data was damaged and has been set aside. Everything else is safe."
+        onDismiss={status.dismissDamageNotice}
+      />
+    )
+  );
+}

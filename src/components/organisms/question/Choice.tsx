@@ -1,0 +1,118 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CheckIcon, XIcon } from '../../../config/icons';
+import { colors, radii, spacing } from '../../../theme';
+import { Text } from '../../atoms/Text';
+import { Touchable } from '../../atoms/Touchable';
+
+export type SelectHandler = (slot: number, value: number) => void;
+
+export interface ChoiceProps {
+  label: string;
+  spokenLabel?: string;
+  /** "row" spans the width, "half" and "third" share it, "toggle" sits beside a statement. */
+  layout: 'row' | 'half' | 'third' | 'toggle';
+  slot: number;
+  value: number;
+  isSelected: boolean;
+  /** Undefined until the key is revealed. */
+  isKey?: boolean;
+  onSelect?: SelectHandler;
+}
+
+function getVerdict({ isKey, isSelected }: ChoiceProps) {
+  if (isKey) {
+    return {
+      icon: CheckIcon,
+      color: 'good',
+      style: styles.correct,
+      text: isSelected ? 'Your answer: correct' : 'Correct answer',
+    } as const;
+  }
+  return isKey === false && isSelected
+    ? ({
+        icon: XIcon,
+        color: 'danger',
+        style: styles.wrong,
+        text: 'Your answer',
+      } as const)
+    : null;
+}
+
+/** One value of one answer slot. */
+export const Choice = memo(function ChoiceView(props: ChoiceProps) {
+  const {
+    label,
+    spokenLabel = label,
+    layout,
+    slot,
+    value,
+    isSelected,
+    onSelect,
+  } = props;
+  const verdict = getVerdict(props);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={verdict ? `${spokenLabel}. ${verdict.text}` : spokenLabel}
+      disabled={!onSelect}
+      onPress={() => onSelect?.(slot, value)}
+      style={[
+        styles.choice,
+        styles[layout],
+        isSelected && styles.selected,
+        verdict?.style,
+      ]}
+    >
+      {verdict ? (
+        <verdict.icon size={INDICATOR_SIZE} color={colors[verdict.color]} />
+      ) : (
+        <View
+          style={[styles.indicator, isSelected && styles.selectedIndicator]}
+        />
+      )}
+      <Text color="ink" style={styles.label}>
+        {label}
+        {verdict && (
+          <Text
+            variant="captionBold"
+            color={verdict.color}
+          >{`\n${verdict.text}`}</Text>
+        )}
+      </Text>
+    </Touchable>
+  );
+});
+
+const INDICATOR_SIZE = 18;
+
+const styles = StyleSheet.create({
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.white,
+  },
+  row: { width: '100%' },
+  half: { minWidth: '48.5%' },
+  third: { minWidth: '31.4%' },
+  toggle: { flexGrow: 1, gap: spacing.xs },
+  selected: { borderColor: colors.navy, backgroundColor: colors.faintLime },
+  correct: { borderColor: colors.good, backgroundColor: colors.goodFill },
+  wrong: { borderColor: colors.danger, backgroundColor: colors.dangerFill },
+  indicator: {
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
+    borderRadius: INDICATOR_SIZE / 2,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  selectedIndicator: { borderWidth: 6, borderColor: colors.navy },
+  label: { flexShrink: 1 },
+});

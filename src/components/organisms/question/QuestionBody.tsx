@@ -1,0 +1,142 @@
+import { StyleSheet } from 'react-native';
+import type { Question } from '../../../content/types';
+import { getKey } from '../../../modules/exam/marking';
+import type { Answer } from '../../../modules/exam/records';
+import { colors, spacing } from '../../../theme';
+import { Row } from '../../atoms/Flex';
+import { Text } from '../../atoms/Text';
+import { splitStem } from './stem';
+import { Choice, type ChoiceProps, type SelectHandler } from './Choice';
+
+const MAX_THIRD_WIDTH_LENGTH = 10;
+const MAX_HALF_WIDTH_LENGTH = 14;
+
+interface Props {
+  question: Question;
+  answer: Answer;
+  isKeyRevealed?: boolean;
+  /** Omit to make the answer read-only. */
+  onSelect?: SelectHandler;
+}
+
+/** Short options share a row, which leaves more height for the stimulus. */
+function getOptionLayout(options: readonly string[]): ChoiceProps['layout'] {
+  const maxLength = Math.max(...options.map(option => option.length));
+  if (maxLength > MAX_HALF_WIDTH_LENGTH) {
+    return 'row';
+  }
+  return options.length === 4 || maxLength > MAX_THIRD_WIDTH_LENGTH
+    ? 'half'
+    : 'third';
+}
+
+/** The two choices beside a statement (yesno) or an action (multi). */
+function getToggles(kind: 'yesno' | 'multi', optionIndex: number) {
+  return kind === 'yesno'
+    ? [
+        { label: 'Yes', slot: optionIndex, value: 1 },
+        { label: 'No', slot: optionIndex, value: 0 },
+      ]
+    : [
+        { label: 'Most', slot: 0, value: optionIndex },
+        { label: 'Least', slot: 1, value: optionIndex },
+      ];
+}
+
+/** The stem and the answer controls. Keys are indexes, so the next question reuses the mounted views. */
+export function QuestionBody({
+  question,
+  answer,
+  isKeyRevealed,
+  onSelect,
+}: Props) {
+  const { kind, options } = question;
+  const { leadIn, prompt } = splitStem(question.stem);
+
+  function renderChoice(
+    choice: Pick<
+      ChoiceProps,
+      'label' | 'spokenLabel' | 'layout' | 'slot' | 'value'
+    >,
+    index: number,
+  ) {
+    const isKey = isKeyRevealed
+      ? getKey(question)[choice.slot] === choice.value
+      : undefined;
+    return (
+      <Choice
+        key={index}
+        {...choice}
+        isSelected={answer?.[choice.slot] === choice.value}
+        isKey={isKey}
+        onSelect={onSelect}
+      />
+    );
+  }
+
+  function renderOptions() {
+    if (kind === 'single' || kind === 'rating') {
+      const layout = getOptionLayout(options);
+      return (
+        <Row role="radiogroup" aria-label="Answer options" wrap>
+          {options.map((label, index) =>
+            renderChoice({ label, layout, slot: 0, value: index }, index),
+          )}
+        </Row>
+      );
+    }
+    return options.map((option, optionIndex) => (
+      <Row
+        key={optionIndex}
+        role="radiogroup"
+        aria-label={option}
+        wrap
+        style={styles.statement}
+      >
+        <Text
+          color="ink"
+          style={[styles.statementText, isKeyRevealed && styles.fullWidth]}
+        >
+          {option}
+        </Text>
+        <Row
+          gap="xs"
+          wrap
+          style={[styles.toggles, isKeyRevealed && styles.fullWidth]}
+        >
+          {getToggles(kind, optionIndex).map((toggle, index) =>
+            renderChoice(
+              {
+                ...toggle,
+                spokenLabel: `${toggle.label}: ${option}`,
+                layout: 'toggle',
+              },
+              index,
+            ),
+          )}
+        </Row>
+      </Row>
+    ));
+  }
+
+  return (
+    <>
+      <Text testID="stem" role="heading" variant="stem">
+        {leadIn !== '' && <Text>{leadIn}</Text>}
+        {prompt}
+      </Text>
+      {renderOptions()}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  statement: {
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  statementText: { flexGrow: 1, flexBasis: '50%' },
+  toggles: { alignItems: 'stretch', maxWidth: '100%' },
+  fullWidth: { flexBasis: '100%' },
+});

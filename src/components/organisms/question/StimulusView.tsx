@@ -1,0 +1,101 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Block, Stimulus } from '../../../content/types';
+import { colors } from '../../../theme';
+import { Column } from '../../atoms/Flex';
+import { Text } from '../../atoms/Text';
+import { BulletList } from '../../molecules/BulletList';
+import { BarChart } from '../figures/BarChart';
+import { DataTable } from '../figures/DataTable';
+import { describeSeriesChart } from '../figures/describeFigure';
+import { LinePlot } from '../figures/LinePlot';
+import { PieChart } from '../figures/PieChart';
+import { VennDiagram } from '../figures/VennDiagram';
+import { splitByQuotes } from './highlight';
+
+interface Props {
+  stimulus: Stimulus;
+  width: number;
+  /** Passage text to highlight. */
+  quotes?: readonly string[];
+}
+
+function Paragraph({ text, quotes }: { text: string } & Pick<Props, 'quotes'>) {
+  if (!quotes) {
+    return <Text variant="passage">{text}</Text>;
+  }
+  return (
+    <Text variant="passage">
+      {splitByQuotes(text, quotes).map((segment, index) =>
+        segment.isHighlighted ? (
+          <Text
+            key={index}
+            testID="highlight"
+            variant="passage"
+            style={styles.highlight}
+          >
+            {segment.text}
+          </Text>
+        ) : (
+          segment.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+function BlockView({
+  block,
+  width,
+  quotes,
+}: { block: Block } & Omit<Props, 'stimulus'>) {
+  switch (block.type) {
+    case 'paragraph':
+      return <Paragraph text={block.text} quotes={quotes} />;
+    case 'list':
+      return <BulletList items={block.items} variant="passage" />;
+    case 'table':
+      // The key resets the horizontal scroll offset for a new table.
+      return <DataTable key={block.title} block={block} width={width} />;
+    case 'bar':
+      return <BarChart block={block} />;
+    case 'pie':
+      return <PieChart block={block} />;
+    case 'venn':
+      return <VennDiagram block={block} />;
+    case 'line':
+      return (
+        <LinePlot
+          width={width}
+          title={block.title}
+          description={describeSeriesChart(block)}
+          xLabel={block.categoryLabel}
+          yLabel={block.valueLabel}
+          xTicks={block.categories.map((label, index) => ({ index, label }))}
+          series={block.series}
+          points="labelled"
+        />
+      );
+  }
+}
+
+export const StimulusView = memo(function StimulusBlocks({
+  stimulus,
+  width,
+  quotes,
+}: Props) {
+  return (
+    <Column gap="ms">
+      {stimulus.blocks.map((block, index) => (
+        <BlockView key={index} block={block} width={width} quotes={quotes} />
+      ))}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  highlight: {
+    backgroundColor: colors.paleLime,
+    textDecorationLine: 'underline',
+  },
+});

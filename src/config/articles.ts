@@ -1,0 +1,79 @@
+import { GRACE_DAYS } from '../modules/access/entitlement';
+import {
+  CLOSE_THRESHOLD,
+  READY_THRESHOLD,
+} from '../modules/coaching/readiness';
+import { RATED_EVIDENCE_COUNT } from '../modules/coaching/skills';
+
+export type ArticleId = 'measures' | 'questions' | 'terms' | 'privacy';
+
+interface Article {
+  title: string;
+  /** Paragraphs, keyed by heading. */
+  parts: Record<string, string>;
+}
+
+export const ARTICLES: Record<ArticleId, Article> = {
+  measures: {
+    title: 'How this is measured',
+    parts: {
+      Readiness: `Your band follows the lowest of your four section skills and your pace: Building below ${CLOSE_THRESHOLD}, Close from ${CLOSE_THRESHOLD}, and Ready from ${READY_THRESHOLD}. It needs one finished mock and all four sections rated. It describes your practice here, and is not a forecast of your result.`,
+      'The trend arrow':
+        'It compares that lowest skill with three counted sessions ago, and stays level within 2 points.',
+      'Section skills':
+        'The share of questions that you get right, with blanks counted as wrong.',
+      Pace: 'Start at 100, and lose 3 for every 1% lost to the clock or to rushing.',
+      Triage:
+        'How often you promptly solved a question, or parked it and came back.',
+      'Guess discipline':
+        'How many of your guesses were planned, by flagging or skipping the question first.',
+      Stamina:
+        'How well your accuracy holds from the first quarter of a mock or stamina drill to the last.',
+      'What counts': `Only the first time that you meet a question, and only in sessions that you finish. A skill starts at 50, moves part of the way towards each new result, and is rated after ${RATED_EVIDENCE_COUNT} questions. In a drill, an answer given after the total target time counts as blank.`,
+      'Lost marks':
+        'A lost mark goes to time if the question was blank or answered in the last 10% of the section, to rushing if you gave it under half its target time, and otherwise to accuracy.',
+    },
+  },
+  questions: {
+    title: 'How the questions were made',
+    parts: {
+      'Model-written':
+        'An AI language model wrote every passage, puzzle, data set and scenario for Pacemark. None is taken from the real test or from a publisher. The people, places and studies in them are invented.',
+      'Model-checked':
+        'A model then solved every question without seeing its answer or explanation, and each disputed question was rewritten and solved again. Numerical answers are also checked by calculation. No person has reviewed the questions, so mistakes can remain.',
+      'Not calibrated on candidates':
+        'Difficulty and target times are estimates, and Situational Judgement answers are a model’s judgement. That is why Pacemark shows raw marks only. Use the official practice materials as well.',
+    },
+  },
+  terms: {
+    title: 'Terms of use',
+    parts: {
+      'What Pacemark is':
+        'A practice tool for your personal study. It does not promise any test result or offer of a place, and its scenarios are not medical or professional advice. Please do not copy or resell its questions.',
+      'Free and Premium':
+        'The tasters, one sprint mock and its basic report are free. Premium unlocks every pack, every mock and the full report.',
+      Paying:
+        'Your app store takes the payment, at the price shown before you confirm, and its terms and refund rules apply.',
+      Renewal:
+        'The monthly plan renews each month until you cancel it in your app store’s subscription settings. A free trial becomes a paid month unless you cancel at least 24 hours before it ends. Deleting the app does not cancel it. The 3-month and lifetime plans are single payments and do not renew.',
+      'Offline use': `If the store cannot be reached, Premium keeps working for ${GRACE_DAYS} days after the end of the period that you last paid for. Lifetime does not expire.`,
+      'Mistakes and your rights':
+        'The questions are model-written and model-checked, and may contain errors. The real test can change, so check its format with the official source. Nothing here limits your rights under consumer law.',
+    },
+  },
+  privacy: {
+    title: 'Privacy',
+    parts: {
+      'Nothing is collected':
+        'Pacemark has no account, server, analytics, advertising or crash reporting. Its developer receives no data about you from the app.',
+      'What stays on your phone':
+        'Your settings, answers, timings, reports, skills and Premium status are stored on this phone only. They are left out of backups, so they do not move to a new phone.',
+      Purchases:
+        'The only thing that the app contacts is your app store, to show prices and to buy, restore or check Premium. The store’s own privacy policy covers that. Pacemark never sees your payment details.',
+      Reminders:
+        'The daily reminder is scheduled on your phone. No server sends it.',
+      'Deleting your data':
+        'Delete one session in Progress, or use “Reset all progress” in Settings. Uninstalling the app removes everything.',
+    },
+  },
+};

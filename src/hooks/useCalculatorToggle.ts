@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useState } from 'react';
+import { getSection } from '../content/sections';
+import { useStores } from '../context/StoresContext';
+import { getCurrentQuestion } from '../modules/exam/selectors';
+import { useSessionState } from './useStoreState';
+
+/** The calculator closes whenever the question changes. */
+export function useCalculatorToggle() {
+  const { session } = useStores();
+  const [isOpen, setIsOpen] = useState(false);
+  const isAvailable = useSessionState(
+    state => getSection(getCurrentQuestion(state).sectionId).calculator,
+  );
+
+  // A subscription, not a selector, so that the caller does not render for every new question.
+  useEffect(
+    () =>
+      session.subscribe((state, previousState) => {
+        if (
+          isOpen &&
+          state.current?.session.currentIndex !==
+            previousState.current?.session.currentIndex
+        ) {
+          setIsOpen(false);
+        }
+      }),
+    [session, isOpen],
+  );
+
+  return {
+    isAvailable,
+    isOpen,
+    toggle: useCallback(() => setIsOpen(wasOpen => !wasOpen), []),
+  };
+}

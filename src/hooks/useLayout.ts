@@ -1,0 +1,25 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '../theme';
+
+const PADDING_WIDTH = 2 * spacing.md;
+const CARD_BORDER_WIDTH = 2;
+
+/** Widths are computed, not measured, so that figures render in the first frame. */
+export function useLayout() {
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const isTwoColumn = width >= sizes.twoColumnWidth;
+  const paneWidth = isTwoColumn
+    ? Math.min(width, sizes.maxTwoColumnWidth) / 2
+    : width;
+  return {
+    isTwoColumn,
+    isTextLarge: fontScale > MAX_FIXED_FONT_SCALE,
+    paneContentWidth: paneWidth - PADDING_WIDTH,
+    cardContentWidth:
+      Math.min(width, sizes.maxContentWidth) -
+      2 * PADDING_WIDTH -
+      CARD_BORDER_WIDTH,
+  };
+}

@@ -1,0 +1,3 @@
+export const shadows = {
+  card: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.03)' },
+};
