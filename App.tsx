@@ -1,0 +1,66 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { FailureScreen } from './src/components/templates/FailureScreen';
+import { bundledContent } from './src/content';
+import { StoresContext } from './src/context/StoresContext';
+import { useStartup } from './src/hooks/useStartup';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { DATABASE_NAME } from './src/services/storage/keys';
+import type { Services } from './src/services/types';
+import { createStores } from './src/store';
+
+interface Props {
+  services: Services;
+  /** Called once there is a screen to show. */
+  onReady?(): void;
+}
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  return (
+    <FailureScreen
+      title="Something went wrong"
+      text="Your answers are safe. If a mock was running, its clock still is, and you can resume it from Home."
+      actionLabel="Back to Home"
+      onAction={resetErrorBoundary}
+    />
+  );
+}
+
+export function App({ services, onReady }: Props) {
+  // The stores live outside the error boundary, so a crashed screen does not end a running session.
+  const [stores] = useState(() =>
+    createStores(services, createAsyncStorage(DATABASE_NAME), bundledContent),
+  );
+  const { status, retryStartup } = useStartup(stores);
+
+  useEffect(() => {
+    if (status !== 'loading') {
+      onReady?.();
+    }
+  }, [status, onReady]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle="dark-content" />
+      <StoresContext value={stores}>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          {status === 'ready' && <RootNavigator />}
+        </ErrorBoundary>
+      </StoresContext>
+      {status === 'failed' && (
+        <FailureScreen
+          title="Your progress couldn’t be read"
+          text="Nothing has been changed. Try again, or restart your phone if this keeps happening."
+          actionLabel="Try again"
+          onAction={retryStartup}
+        />
+      )}
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,24 @@
+import { AppRegistry } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { deviceClock } from './src/services/device/clock';
+import { deviceHaptics } from './src/services/device/haptics';
+import { deviceReminders } from './src/services/device/reminders';
+
+/** @type {import('./src/services/types').Services} */
+const services = {
+  // The publisher's store adapter goes here. See docs/releasing.md.
+  billing: null,
+  reminders: deviceReminders,
+  haptics: deviceHaptics,
+  clock: deviceClock,
+};
+
+const hideSplash = () => BootSplash.hide({ fade: true });
+
+function ReleaseApp() {
+  return <App services={services} onReady={hideSplash} />;
+}
+
+AppRegistry.registerComponent(appName, () => ReleaseApp);

@@ -1,0 +1,101 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSettings } from '../hooks/useStoreState';
+import { ArticleScreen } from '../screens/Article';
+import { DrillScreen } from '../screens/Drill';
+import { DrillIntroScreen } from '../screens/DrillIntro';
+import { DrillSummaryScreen } from '../screens/DrillSummary';
+import { HomeScreen } from '../screens/Home';
+import { MockIntroScreen } from '../screens/MockIntro';
+import { MockPlayerScreen } from '../screens/MockPlayer';
+import { OnboardingScreen } from '../screens/Onboarding';
+import { PaywallScreen } from '../screens/Paywall';
+import { PracticeScreen } from '../screens/Practice';
+import { ProgressScreen } from '../screens/Progress';
+import { QuestionReviewScreen } from '../screens/QuestionReview';
+import { ReportScreen } from '../screens/Report';
+import { SettingsScreen } from '../screens/Settings';
+import { colors } from '../theme';
+import { LauncherProvider } from './LauncherProvider';
+import type { RouteParams } from './types';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
+const PLAYER_OPTIONS = { gestureEnabled: false };
+
+// With Metro's inline requires, `getComponent` defers evaluating a screen until it is first opened.
+export function RootNavigator() {
+  const navigation = useNavigationContainerRef<RouteParams>();
+  const isOnboarded = useSettings(settings => settings.onboarded);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer ref={navigation} theme={THEME}>
+      <LauncherProvider navigation={navigation}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, title: 'Pacemark', animation }}
+        >
+          {isOnboarded ? (
+            <>
+              <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+              <Stack.Screen
+                name="Practice"
+                getComponent={() => PracticeScreen}
+              />
+              <Stack.Screen
+                name="DrillIntro"
+                getComponent={() => DrillIntroScreen}
+              />
+              <Stack.Screen
+                name="Drill"
+                getComponent={() => DrillScreen}
+                options={PLAYER_OPTIONS}
+              />
+              <Stack.Screen
+                name="DrillSummary"
+                getComponent={() => DrillSummaryScreen}
+              />
+              <Stack.Screen
+                name="MockIntro"
+                getComponent={() => MockIntroScreen}
+              />
+              <Stack.Screen
+                name="MockPlayer"
+                getComponent={() => MockPlayerScreen}
+                options={PLAYER_OPTIONS}
+              />
+              <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+              <Stack.Screen
+                name="QuestionReview"
+                getComponent={() => QuestionReviewScreen}
+              />
+              <Stack.Screen
+                name="Progress"
+                getComponent={() => ProgressScreen}
+              />
+              <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+              <Stack.Screen
+                name="Settings"
+                getComponent={() => SettingsScreen}
+              />
+              <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+            </>
+          ) : (
+            <Stack.Screen
+              name="Onboarding"
+              getComponent={() => OnboardingScreen}
+            />
+          )}
+        </Stack.Navigator>
+      </LauncherProvider>
+    </NavigationContainer>
+  );
+}

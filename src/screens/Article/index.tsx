@@ -1,0 +1,18 @@
+import { Card } from '../../components/atoms/Card';
+import { Text } from '../../components/atoms/Text';
+import { Screen } from '../../components/templates/Screen';
+import { ARTICLES } from '../../config/articles';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ArticleScreen({ route }: ScreenProps<'Article'>) {
+  const { title, parts } = ARTICLES[route.params.articleId];
+  return (
+    <Screen title={title}>
+      {Object.entries(parts).map(([heading, text]) => (
+        <Card key={heading} title={heading} gap="xs">
+          <Text>{text}</Text>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

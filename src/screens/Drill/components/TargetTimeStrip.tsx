@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { Column, Row } from '../../../components/atoms/Flex';
+import { Text } from '../../../components/atoms/Text';
+import { TimeBar } from '../../../components/atoms/TimeBar';
+import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useSessionState } from '../../../hooks/useStoreState';
+import {
+  getCurrentQuestion,
+  getCurrentResponse,
+  getTargetSeconds,
+  isOverTarget,
+} from '../../../modules/exam/selectors';
+import { colors, MAX_FIXED_FONT_SCALE } from '../../../theme';
+import { getDrillHint } from '../helpers';
+import { styles } from '../styles';
+
+export function TargetTimeStrip() {
+  const secondsSpent = useSessionState(state =>
+    Math.floor(getCurrentResponse(state).secondsSpent),
+  );
+  const targetSeconds = useSessionState(state =>
+    getTargetSeconds(state.session, getCurrentQuestion(state)),
+  );
+  const isPaceDrill = useSessionState(
+    state => state.session.drillMode === 'pace',
+  );
+  const isOver = useSessionState(isOverTarget);
+  const hint = useSessionState(getDrillHint);
+  useAnnouncement(isOver ? 'Target time reached' : null);
+  return (
+    <Column
+      testID="target-time"
+      gap="xs"
+      style={[styles.strip, isOver && styles.overTargetStrip]}
+    >
+      <Row>
+        <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+          <Text variant="captionBold" color={isOver ? 'warning' : 'body'} fill>
+            {`${secondsSpent} s of ${Math.round(targetSeconds)} s target`}
+          </Text>
+          <Text variant="captionBold" color={isOver ? 'warning' : 'navy'}>
+            {hint}
+          </Text>
+        </MaxFontScaleContext>
+      </Row>
+      <View style={styles.bar}>
+        <TimeBar
+          fraction={Math.min(1, secondsSpent / targetSeconds)}
+          color={isOver ? colors.warning : colors.lime}
+          height={isPaceDrill ? 12 : 6}
+          transitionMs={secondsSpent === 0 ? 0 : 1000}
+        />
+        {isPaceDrill && <View testID="pace-window" style={styles.paceWindow} />}
+      </View>
+    </Column>
+  );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { RUSHING_THRESHOLD } from '../../modules/exam/grading';
+import { colors, radii, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  strip: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  overTargetStrip: { backgroundColor: colors.warningFill },
+  bar: { overflow: 'hidden', borderRadius: radii.xs },
+  paceWindow: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: `${100 * RUSHING_THRESHOLD}%`,
+    right: 0,
+    borderRadius: radii.xs,
+    borderWidth: 2,
+    borderColor: colors.navy,
+  },
+});

@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Banner } from '../../components/molecules/Banner';
+import { Screen } from '../../components/templates/Screen';
+import { SettingsIcon, TargetIcon } from '../../config/icons';
+import { useStores } from '../../context/StoresContext';
+import { useProgress } from '../../hooks/useStoreState';
+import type { ScreenProps } from '../../navigation/types';
+import { DailyDrillCard } from './components/DailyDrillCard';
+import { LatestReportCard } from './components/LatestReportCard';
+import { MocksCard } from './components/MocksCard';
+import { ReadinessCard } from './components/ReadinessCard';
+import { ResumeCard } from './components/ResumeCard';
+import { SectionTiles } from './components/SectionTiles';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const hasPractised = useProgress(
+    progress => progress.summary.completedSessionCount > 0,
+  );
+  useFocusEffect(useStores().dailyDrill.refreshDailyDrill);
+  return (
+    <Screen
+      title="Pacemark"
+      hasBackButton={false}
+      headerRight={
+        <IconButton
+          icon={SettingsIcon}
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <ResumeCard />
+      <ReadinessCard />
+      {!hasPractised && (
+        <Banner
+          tone="brand"
+          icon={TargetIcon}
+          message="No practice yet. Try a taster or your free sprint."
+        />
+      )}
+      <DailyDrillCard />
+      <MocksCard />
+      <LatestReportCard />
+      <SectionTiles />
+    </Screen>
+  );
+}

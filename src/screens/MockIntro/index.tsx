@@ -1,0 +1,78 @@
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Column } from '../../components/atoms/Flex';
+import { SectionTile } from '../../components/atoms/IconTile';
+import { Text } from '../../components/atoms/Text';
+import { BulletList } from '../../components/molecules/BulletList';
+import { ListRow } from '../../components/molecules/ListRow';
+import { RepeatNotice } from '../../components/organisms/RepeatNotice';
+import { Screen } from '../../components/templates/Screen';
+import { EXTRA_TIME_NAMES, getSessionTitle } from '../../config/labels';
+import { getSection } from '../../content/sections';
+import { useMockPlan } from '../../hooks/useMockPlan';
+import { useIsPremium, useProgress } from '../../hooks/useStoreState';
+import { countUnseen } from '../../modules/coaching/questionLog';
+import { useLauncher } from '../../navigation/LauncherProvider';
+import type { ScreenProps } from '../../navigation/types';
+import { formatCount, formatDuration } from '../../utils/format';
+import { Banner } from '../../components/molecules/Banner';
+
+const RULES = [
+  'Each section has its own clock, which keeps running if you leave the app.',
+  'Flag a question to come back to it. A closed section never reopens.',
+  'A wrong answer costs no more than a blank, so answer everything.',
+];
+
+export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
+  const { kind } = route.params;
+  const { startRequest } = useLauncher();
+  const { plan, questionCount, sizeText } = useMockPlan(kind);
+  const questionLog = useProgress(progress => progress.questionLog);
+  const isPremium = useIsPremium();
+  return (
+    <Screen
+      title={getSessionTitle(plan)}
+      footer={
+        <Button
+          label="Start"
+          shape="footer"
+          onPress={() => startRequest({ type: 'mock', kind })}
+        />
+      }
+    >
+      <Card>
+        <Column gap="none">
+          <Text variant="title" color="navy">
+            {sizeText}
+          </Text>
+          {plan.timeMultiplier !== 1 && (
+            <Text>{`Includes ${EXTRA_TIME_NAMES[plan.timeMultiplier]} extra time`}</Text>
+          )}
+        </Column>
+        {plan.sections.map(({ sectionId, questionIds, durationSeconds }) => {
+          const { name, calculator } = getSection(sectionId);
+          return (
+            <ListRow
+              key={sectionId}
+              leading={<SectionTile sectionId={sectionId} />}
+              title={name}
+              subtitle={`${formatCount(questionIds.length, 'question')}${calculator ? ' · calculator' : ''}`}
+            >
+              <Text variant="label">{formatDuration(durationSeconds)}</Text>
+            </ListRow>
+          );
+        })}
+      </Card>
+      {!isPremium && kind === 'sprint' && (
+        <Banner message="This is your one free sprint. You can resume it but not restart it, so pick a quiet moment." />
+      )}
+      <RepeatNotice
+        repeatCount={questionCount - countUnseen(plan.sections, questionLog)}
+        questionCount={questionCount}
+      />
+      <Card title="Before you start">
+        <BulletList items={RULES} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/atoms/Button';
+import { Column } from '../../../components/atoms/Flex';
+import { IconButton } from '../../../components/atoms/IconButton';
+import { Text } from '../../../components/atoms/Text';
+import { Touchable } from '../../../components/atoms/Touchable';
+import { Banner } from '../../../components/molecules/Banner';
+import { Footer } from '../../../components/molecules/Footer';
+import { LeaveGuard } from '../../../components/organisms/player/LeaveGuard';
+import { LiveQuestion } from '../../../components/organisms/player/LiveQuestion';
+import { PlayerHeader } from '../../../components/organisms/player/PlayerHeader';
+import { CalculatorIcon, LayoutGridIcon } from '../../../config/icons';
+import { getSection } from '../../../content/sections';
+import { useStores } from '../../../context/StoresContext';
+import { useCalculatorToggle } from '../../../hooks/useCalculatorToggle';
+import { useSessionVisibility } from '../../../hooks/useSessionVisibility';
+import { useSessionState } from '../../../hooks/useStoreState';
+import { styles } from '../styles';
+import { EndSectionButton } from './EndSectionButton';
+import { NavigatorGrid } from './NavigatorGrid';
+import { QuestionFooter } from './QuestionFooter';
+import { SectionReview } from './SectionReview';
+
+interface Props {
+  sectionIndex: number;
+}
+
+function ExpiryNotice({ sectionIndex }: Props) {
+  const { session } = useStores();
+  const isVisible = useStore(session, state => state.hasExpiryNotice);
+  const sections = useSessionState(state => state.session.sections);
+  const getName = (index: number) => getSection(sections[index].sectionId).name;
+  return (
+    isVisible && (
+      <Banner
+        isFixed
+        tone="warning"
+        message={`${getName(sectionIndex - 1)} ran out of time while you were away. ${getName(sectionIndex)} has just begun.`}
+        onDismiss={session.dismissExpiryNotice}
+      />
+    )
+  );
+}
+
+export function OpenSection({ sectionIndex }: Props) {
+  const { dispatchEvent } = useStores().session;
+  const [panel, setPanel] = useState<'Navigator' | 'Section review' | null>(
+    null,
+  );
+  const calculator = useCalculatorToggle();
+  useSessionVisibility(panel ? 'overview' : 'question');
+
+  const openReview = () => setPanel('Section review');
+  const openQuestion = useCallback(
+    (index: number) => {
+      dispatchEvent({ type: 'goTo', index });
+      setPanel(null);
+    },
+    [dispatchEvent],
+  );
+
+  return (
+    <>
+      <PlayerHeader>
+        {calculator.isAvailable && !panel && (
+          <IconButton
+            icon={CalculatorIcon}
+            label="Calculator"
+            isExpanded={calculator.isOpen}
+            onPress={calculator.toggle}
+          />
+        )}
+        {panel !== 'Section review' && (
+          <>
+            <IconButton
+              icon={LayoutGridIcon}
+              label="Navigator"
+              isExpanded={panel === 'Navigator'}
+              onPress={() => setPanel(panel ? null : 'Navigator')}
+            />
+            <Touchable onPress={openReview} style={styles.endButton}>
+              <Text variant="label" color="navy" isCentred>
+                End section
+              </Text>
+            </Touchable>
+          </>
+        )}
+      </PlayerHeader>
+      <ExpiryNotice sectionIndex={sectionIndex} />
+      <Column fill>
+        {/* The question stays mounted under a panel, so that a passage keeps its scroll offset. */}
+        <Column aria-hidden={panel !== null} gap="none" fill>
+          <LiveQuestion isCalculatorOpen={calculator.isOpen} />
+          <QuestionFooter onOpenReview={openReview} />
+        </Column>
+        {panel && (
+          <View role="dialog" aria-label={panel} style={styles.panel}>
+            {panel === 'Navigator' ? (
+              <NavigatorGrid onOpenQuestion={openQuestion} />
+            ) : (
+              <SectionReview onOpenQuestion={openQuestion} />
+            )}
+            <Footer>
+              <Button
+                label="Back to question"
+                tone="quiet"
+                shape="footer"
+                onPress={() => setPanel(null)}
+              />
+              {panel === 'Section review' && (
+                <EndSectionButton sectionIndex={sectionIndex} />
+              )}
+            </Footer>
+          </View>
+        )}
+      </Column>
+      <LeaveGuard />
+    </>
+  );
+}

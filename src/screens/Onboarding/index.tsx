@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Column, Row } from '../../components/atoms/Flex';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Link } from '../../components/atoms/Link';
+import { Text } from '../../components/atoms/Text';
+import { TestDetails } from '../../components/organisms/TestDetails';
+import { ChevronLeftIcon } from '../../config/icons';
+import { getNonAffiliationNotice } from '../../config/labels';
+import { useStores } from '../../context/StoresContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSettings } from '../../hooks/useStoreState';
+import { Backdrop } from './components/Backdrop';
+import { type DrawingName, Illustration } from './components/Illustration';
+import { styles } from './styles';
+
+const STEPS: { title: string; text: string; drawing?: DrawingName }[] = [
+  {
+    drawing: 'triage',
+    title: 'Solve it, flag it or skip it',
+    text: 'The UCAT rewards knowing which questions to leave. Pacemark measures that call on every question, then helps you train it.',
+  },
+  {
+    drawing: 'timing',
+    title: 'Know where each second goes',
+    text: 'Sit mocks against the clock, in the real section order. See when you fell behind, and which questions ate your time.',
+  },
+  {
+    drawing: 'reporting',
+    title: 'Get an honest report',
+    text: 'Marks lost to time, to rushing and to accuracy, and one thing to do next. No made-up score, and no flattery.',
+  },
+  {
+    title: 'About your test',
+    text: 'There is no account. Everything stays on this phone.',
+  },
+];
+
+const LAST_STEP_INDEX = STEPS.length - 1;
+
+export function OnboardingScreen() {
+  const { updateSettings } = useStores().settings;
+  const region = useSettings(settings => settings.region);
+  const { height } = useSafeAreaFrame();
+  const [stepIndex, setStepIndex] = useState(0);
+  const { title, text, drawing } = STEPS[stepIndex];
+  const isLastStep = stepIndex === LAST_STEP_INDEX;
+  useAnnouncement(title);
+
+  return (
+    <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <Backdrop />
+      <SafeAreaView style={styles.column}>
+        <Row style={styles.topBar}>
+          <View>
+            {stepIndex > 0 && (
+              <IconButton
+                icon={ChevronLeftIcon}
+                label="Back"
+                color="white"
+                onPress={() => setStepIndex(stepIndex - 1)}
+              />
+            )}
+          </View>
+          {!isLastStep && (
+            <Link
+              label="Skip"
+              color="white"
+              onPress={() => setStepIndex(LAST_STEP_INDEX)}
+            />
+          )}
+        </Row>
+        <ScrollView
+          key={stepIndex}
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {drawing && (
+            <Illustration name={drawing} size={Math.min(320, 0.36 * height)} />
+          )}
+          <Text role="heading" variant="hero" color="white" isCentred>
+            {title}
+          </Text>
+          <Text variant="passage" color="secondaryOnDark" isCentred>
+            {text}
+          </Text>
+          {isLastStep && (
+            <>
+              <Card>
+                <TestDetails />
+              </Card>
+              <Text color="secondaryOnDark" isCentred>
+                {getNonAffiliationNotice(region)}
+              </Text>
+            </>
+          )}
+        </ScrollView>
+        <Column gap="md" style={styles.actions}>
+          <Row
+            accessible
+            role="img"
+            aria-label={`Step ${stepIndex + 1} of ${STEPS.length}`}
+            style={styles.dots}
+          >
+            {STEPS.map((step, index) => (
+              <View
+                key={step.title}
+                style={[styles.dot, index === stepIndex && styles.currentDot]}
+              />
+            ))}
+          </Row>
+          <Button
+            label={isLastStep ? 'Start practising' : 'Next'}
+            tone="accent"
+            shape="large"
+            onPress={() =>
+              isLastStep
+                ? updateSettings({ onboarded: true })
+                : setStepIndex(stepIndex + 1)
+            }
+          />
+        </Column>
+      </SafeAreaView>
+    </View>
+  );
+}

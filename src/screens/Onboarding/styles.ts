@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.deepNavy },
+  column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth },
+  topBar: {
+    justifyContent: 'space-between',
+    minHeight: sizes.header,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  dots: { justifyContent: 'center' },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  currentDot: { width: 24, backgroundColor: colors.lime },
+});

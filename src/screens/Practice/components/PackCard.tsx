@@ -1,0 +1,40 @@
+import { TouchableCard } from '../../../components/atoms/Card';
+import { Chip } from '../../../components/atoms/Chip';
+import { SectionTile } from '../../../components/atoms/IconTile';
+import { Meter } from '../../../components/atoms/Meter';
+import { ListRow } from '../../../components/molecules/ListRow';
+import { ChevronRightIcon, LockIcon } from '../../../config/icons';
+import type { Pack } from '../../../content/types';
+import { colors, sectionColors } from '../../../theme';
+import { formatCount } from '../../../utils/format';
+
+interface Props {
+  pack: Pack;
+  unseenCount: number;
+  isLocked: boolean;
+  onPress(): void;
+}
+
+export function PackCard({ pack, unseenCount, isLocked, onPress }: Props) {
+  const questionCount = pack.questionIds.length;
+  return (
+    <TouchableCard onPress={onPress}>
+      <ListRow
+        leading={<SectionTile sectionId={pack.sectionId} />}
+        title={pack.title}
+        subtitle={`${formatCount(questionCount, 'question')} · ${unseenCount} unseen`}
+      >
+        {pack.isTaster && <Chip label="Free" tone="brand" />}
+        {isLocked ? (
+          <Chip label="Locked" tone="warning" icon={LockIcon} />
+        ) : (
+          <ChevronRightIcon size={18} color={colors.outline} />
+        )}
+      </ListRow>
+      <Meter
+        fraction={1 - unseenCount / questionCount}
+        color={sectionColors[pack.sectionId].mark}
+      />
+    </TouchableCard>
+  );
+}

@@ -1,0 +1,57 @@
+import { memo, useCallback } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../../components/atoms/Chip';
+import { Column, Row } from '../../../components/atoms/Flex';
+import { IconButton } from '../../../components/atoms/IconButton';
+import { ListRow } from '../../../components/molecules/ListRow';
+import { contentStyles } from '../../../components/templates/Screen';
+import { TrashIcon } from '../../../config/icons';
+import type { HistoryEntry } from '../../../modules/coaching/historyEntry';
+import { isMock } from '../../../modules/exam/selectors';
+import { formatDateTime, formatScore } from '../../../utils/format';
+import { getEntryTitle } from '../helpers';
+import { styles } from '../styles';
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface Props {
+  entry: HistoryEntry;
+  onOpen(entry: HistoryEntry): void;
+  onDelete(entry: HistoryEntry): void;
+}
+
+export const HistoryRow = memo(function HistoryRowView({
+  entry,
+  onOpen,
+  onDelete,
+}: Props) {
+  const title = getEntryTitle(entry);
+  const date = formatDateTime(entry.endedAt);
+  const isCompleted = entry.status === 'completed';
+  const handleDelete = useCallback(() => onDelete(entry), [entry, onDelete]);
+  return (
+    <View style={[contentStyles.column, styles.rowSlot]}>
+      <SwipeToDelete onDelete={handleDelete}>
+        <Row testID="history-row" gap="none" style={styles.row}>
+          <Column fill>
+            <ListRow
+              title={title}
+              subtitle={date}
+              onPress={isCompleted ? () => onOpen(entry) : undefined}
+            >
+              <Chip
+                label={isCompleted ? formatScore(entry) : 'Abandoned'}
+                tone={isCompleted && isMock(entry) ? 'brand' : 'neutral'}
+              />
+            </ListRow>
+          </Column>
+          <IconButton
+            icon={TrashIcon}
+            label={`Delete ${title}, ${date}`}
+            color="secondary"
+            onPress={handleDelete}
+          />
+        </Row>
+      </SwipeToDelete>
+    </View>
+  );
+});

@@ -1,0 +1,47 @@
+import { Card } from '../../../components/atoms/Card';
+import { Column, Row } from '../../../components/atoms/Flex';
+import { Touchable } from '../../../components/atoms/Touchable';
+import { SkillMeter } from '../../../components/organisms/SkillMeter';
+import { ChevronRightIcon } from '../../../config/icons';
+import { usePracticeContext } from '../../../hooks/useAccess';
+import {
+  createDrillRequest,
+  getSkillTarget,
+} from '../../../modules/coaching/requests';
+import type { SkillKey } from '../../../modules/coaching/skills';
+import { useLauncher } from '../../../navigation/LauncherProvider';
+import { colors } from '../../../theme';
+
+export function SkillsCard({
+  title,
+  skillKeys,
+}: {
+  title: string;
+  skillKeys: readonly SkillKey[];
+}) {
+  const { openRequest } = useLauncher();
+  const context = usePracticeContext();
+  return (
+    <Card title={title} gap="xs">
+      {skillKeys.map(skillKey => (
+        <Touchable
+          key={skillKey}
+          testID={`skill-${skillKey}`}
+          accessibilityHint="Opens this skill’s drill"
+          onPress={() =>
+            openRequest(
+              createDrillRequest(getSkillTarget(skillKey, context), context),
+            )
+          }
+        >
+          <Row>
+            <Column fill>
+              <SkillMeter skill={context.skills[skillKey]} />
+            </Column>
+            <ChevronRightIcon size={18} color={colors.outline} />
+          </Row>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { type PropsWithChildren, useMemo } from 'react';
+import { PanResponder, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { Text } from '../../../components/atoms/Text';
+import { styles } from '../styles';
+
+const START_DISTANCE = 10;
+const DELETE_DISTANCE = 80;
+const MAX_DISTANCE = 140;
+
+/** A long enough swipe calls `onDelete`. The row always closes on release, so a recycled row is never open. */
+export function SwipeToDelete({
+  onDelete,
+  children,
+}: PropsWithChildren<{ onDelete(): void }>) {
+  const offset = useSharedValue(0);
+  const rowStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: offset.get() }] }),
+    [offset],
+  );
+  const { panHandlers } = useMemo(() => {
+    const closeRow = () => offset.set(withTiming(0, { duration: 150 }));
+    return PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+        dx < -START_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderMove: (_, { dx }) =>
+        offset.set(Math.max(-MAX_DISTANCE, Math.min(0, dx))),
+      onPanResponderTerminate: closeRow,
+      onPanResponderRelease(_, { dx }) {
+        closeRow();
+        if (dx <= -DELETE_DISTANCE) {
+          onDelete();
+        }
+      },
+    });
+  }, [offset, onDelete]);
+
+  return (
+    <View {...panHandlers}>
+      <View aria-hidden style={styles.swipeAction}>
+        <Text variant="label" color="white">
+          Delete
+        </Text>
+      </View>
+      <Animated.View style={rowStyle}>{children}</Animated.View>
+    </View>
+  );
+}

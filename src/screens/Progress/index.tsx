@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../../components/atoms/Flex';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Text } from '../../components/atoms/Text';
+import { Banner } from '../../components/molecules/Banner';
+import { Dialog } from '../../components/molecules/Dialog';
+import { Message } from '../../components/molecules/Message';
+import { contentStyles, Screen } from '../../components/templates/Screen';
+import {
+  CircleQuestionMarkIcon,
+  ClockIcon,
+  TrashIcon,
+} from '../../config/icons';
+import { useStores } from '../../context/StoresContext';
+import { useProgress } from '../../hooks/useStoreState';
+import type { HistoryEntry } from '../../modules/coaching/historyEntry';
+import {
+  ACCURACY_SKILL_KEYS,
+  BEHAVIOUR_SKILL_KEYS,
+} from '../../modules/coaching/skills';
+import { isMock } from '../../modules/exam/selectors';
+import type { ScreenProps } from '../../navigation/types';
+import { formatDateTime } from '../../utils/format';
+import { HistoryRow } from './components/HistoryRow';
+import { LossTrendCard } from './components/LossTrendCard';
+import { SkillsCard } from './components/SkillsCard';
+import { getEntryTitle } from './helpers';
+import { styles } from './styles';
+
+const LIST_HEADER = (
+  <Column gap="md" style={[contentStyles.column, styles.header]}>
+    <SkillsCard title="Sections" skillKeys={ACCURACY_SKILL_KEYS} />
+    <SkillsCard title="Behaviours" skillKeys={BEHAVIOUR_SKILL_KEYS} />
+    <LossTrendCard />
+    <Text role="heading" variant="title" color="navy">
+      History
+    </Text>
+  </Column>
+);
+
+const EMPTY_LIST = (
+  <Message
+    icon={ClockIcon}
+    text="No sessions yet. Tap a skill above to start its drill."
+  />
+);
+
+const getEntryKey = (entry: HistoryEntry) => entry.sessionId;
+
+export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
+  const { loadHistory, deleteSession } = useStores().progress;
+  const { bottom } = useSafeAreaInsets();
+  const entries = useProgress(progress => progress.entries);
+  const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
+  const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
+  const [hasReadFailed, setHasReadFailed] = useState(false);
+
+  useEffect(() => {
+    loadHistory().catch(() => setHasReadFailed(true));
+  }, [loadHistory]);
+
+  const openEntry = useCallback(
+    (entry: HistoryEntry) =>
+      navigation.navigate(isMock(entry) ? 'Report' : 'DrillSummary', {
+        sessionId: entry.sessionId,
+      }),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: HistoryEntry }) => (
+      <HistoryRow entry={item} onOpen={openEntry} onDelete={setEntryToDelete} />
+    ),
+    [openEntry],
+  );
+
+  return (
+    <Screen
+      title="Progress"
+      isScrollable={false}
+      headerRight={
+        <IconButton
+          icon={CircleQuestionMarkIcon}
+          label="How this is measured"
+          onPress={() =>
+            navigation.navigate('Article', { articleId: 'measures' })
+          }
+        />
+      }
+    >
+      {hasReadFailed && (
+        <Banner
+          isFixed
+          tone="danger"
+          message="Your older sessions couldn’t be read, and nothing was changed. Go back and try again."
+        />
+      )}
+      <FlashList
+        testID="history-list"
+        data={newestFirst}
+        keyExtractor={getEntryKey}
+        renderItem={renderRow}
+        ListHeaderComponent={LIST_HEADER}
+        ListEmptyComponent={EMPTY_LIST}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottom }}
+      />
+      {entryToDelete && (
+        <Dialog
+          icon={TrashIcon}
+          isDestructive
+          title="Delete this session?"
+          message={`“${getEntryTitle(entryToDelete)}” from ${formatDateTime(entryToDelete.endedAt)} will be removed for good, and your skills worked out again without it. Its questions still count as seen.`}
+          confirmLabel="Delete"
+          onConfirm={() =>
+            deleteSession(entryToDelete.sessionId).catch(() =>
+              setHasReadFailed(true),
+            )
+          }
+          onClose={() => setEntryToDelete(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  rowSlot: { paddingBottom: spacing.sm },
+  row: {
+    paddingLeft: spacing.ms,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.white,
+  },
+  swipeAction: {
+    position: 'absolute',
+    inset: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ChipProps } from '../../components/atoms/Chip';
+import { CheckIcon, XIcon } from '../../config/icons';
+import type { GradedResponse } from '../../modules/exam/grading';
+import type { Response } from '../../modules/exam/records';
+import { formatCount } from '../../utils/format';
+
+const FIRST_ACTION_TEXTS = {
+  answer: 'You answered it first.',
+  flag: 'You flagged it first.',
+  skip: 'You skipped it first.',
+};
+
+export function getResultChip({
+  credit,
+  isBlank,
+}: Pick<GradedResponse, 'credit' | 'isBlank'>): ChipProps {
+  if (credit === 0) {
+    return {
+      label: isBlank ? 'Left blank' : 'Wrong',
+      tone: 'danger',
+      icon: XIcon,
+    };
+  }
+  return credit === 1
+    ? { label: 'Correct', tone: 'good', icon: CheckIcon }
+    : { label: 'Half marks', tone: 'warning' };
+}
+
+export function describeTriage({
+  firstAction,
+  wasDisplayed,
+  changedCount,
+}: Pick<Response, 'firstAction' | 'wasDisplayed' | 'changedCount'>): string {
+  if (firstAction === null) {
+    return wasDisplayed
+      ? 'You saw it but did not answer, flag or skip.'
+      : 'You did not reach it.';
+  }
+  const changeText =
+    changedCount > 0
+      ? ` You changed your answer ${formatCount(changedCount, 'time')}.`
+      : '';
+  return `${FIRST_ACTION_TEXTS[firstAction]}${changeText}`;
+}

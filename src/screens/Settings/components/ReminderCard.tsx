@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/atoms/Button';
+import { Card } from '../../../components/atoms/Card';
+import { IconTile } from '../../../components/atoms/IconTile';
+import { Touchable } from '../../../components/atoms/Touchable';
+import { ListRow } from '../../../components/molecules/ListRow';
+import { BellIcon, ClockIcon } from '../../../config/icons';
+import { useStores } from '../../../context/StoresContext';
+import { useSettings } from '../../../hooks/useStoreState';
+import type { ReminderStatus } from '../../../store/reminderStore';
+import { styles } from '../styles';
+import { ReminderTimeDialog } from './ReminderTimeDialog';
+
+const STATUS_TEXTS: Record<ReminderStatus, string> = {
+  off: 'Off',
+  scheduled: 'Once a day, until your test',
+  blocked: 'Notifications are blocked for Pacemark',
+  finished: 'Stopped, as your test date has come',
+  failed: 'Couldn’t be scheduled. Turn it off and on to try again.',
+};
+
+export function ReminderCard() {
+  const { reminder, settings } = useStores();
+  const status = useStore(reminder, state => state.status);
+  const reminderOn = useSettings(state => state.reminderOn);
+  const reminderTime = useSettings(state => state.reminderTime);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <Card title="Reminder">
+      <Touchable
+        role="switch"
+        aria-checked={reminderOn}
+        onPress={() => reminder.setReminderOn(!reminderOn)}
+      >
+        <ListRow
+          leading={<IconTile icon={BellIcon} />}
+          title="Daily reminder"
+          subtitle={STATUS_TEXTS[status]}
+        >
+          <View
+            style={[styles.switchTrack, reminderOn && styles.switchTrackOn]}
+          >
+            <View
+              style={[styles.switchThumb, reminderOn && styles.switchThumbOn]}
+            />
+          </View>
+        </ListRow>
+      </Touchable>
+      {status === 'blocked' && (
+        <Button
+          label="Enable in system settings"
+          tone="warning"
+          onPress={reminder.openSystemSettings}
+        />
+      )}
+      {reminderOn && (
+        <ListRow
+          leading={<IconTile icon={ClockIcon} />}
+          title="Reminder time"
+          subtitle={reminderTime}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
+      {isPickerOpen && (
+        <ReminderTimeDialog
+          time={reminderTime}
+          onChange={time => settings.updateSettings({ reminderTime: time })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { IconTile } from '../../components/atoms/IconTile';
+import { Text } from '../../components/atoms/Text';
+import { Banner } from '../../components/molecules/Banner';
+import { ListRow } from '../../components/molecules/ListRow';
+import { PillGroup } from '../../components/molecules/PillGroup';
+import { TestDetails } from '../../components/organisms/TestDetails';
+import { Screen } from '../../components/templates/Screen';
+import { ARTICLES } from '../../config/articles';
+import {
+  CircleQuestionMarkIcon,
+  FileTextIcon,
+  HourglassIcon,
+  InfoIcon,
+  ShieldCheckIcon,
+  TrashIcon,
+} from '../../config/icons';
+import { EXTRA_TIME_NAMES, getNonAffiliationNotice } from '../../config/labels';
+import { useStores } from '../../context/StoresContext';
+import { useSettings } from '../../hooks/useStoreState';
+import { timeMultiplierSchema } from '../../modules/exam/records';
+import type { ScreenProps } from '../../navigation/types';
+import { CurrentPlanCard } from './components/CurrentPlanCard';
+import { ReminderCard } from './components/ReminderCard';
+import { ResetDialog } from './components/ResetDialog';
+
+const EXTRA_TIME_OPTIONS = timeMultiplierSchema.options.map(value => ({
+  value,
+  label: EXTRA_TIME_NAMES[value],
+}));
+
+const ARTICLE_LINKS = [
+  { articleId: 'measures', icon: CircleQuestionMarkIcon },
+  { articleId: 'questions', icon: InfoIcon },
+  { articleId: 'terms', icon: FileTextIcon },
+  { articleId: 'privacy', icon: ShieldCheckIcon },
+] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { settings, resetAllProgress } = useStores();
+  const region = useSettings(state => state.region);
+  const timeMultiplier = useSettings(state => state.timeMultiplier);
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const [hasResetFailed, setHasResetFailed] = useState(false);
+
+  function handleReset() {
+    resetAllProgress().then(
+      () => navigation.popToTop(),
+      () => setHasResetFailed(true),
+    );
+  }
+
+  return (
+    <Screen
+      title="Settings"
+      banner={
+        hasResetFailed && (
+          <Banner
+            isFixed
+            tone="danger"
+            message="Your progress couldn’t be reset. Please try again."
+          />
+        )
+      }
+    >
+      <Card title="Your test">
+        <TestDetails />
+        <ListRow
+          leading={<IconTile icon={HourglassIcon} />}
+          title="Extra time"
+          subtitle="Match your access arrangements. Applies to new sessions."
+        />
+        <PillGroup
+          label="Extra time"
+          options={EXTRA_TIME_OPTIONS}
+          value={timeMultiplier}
+          onChange={value => settings.updateSettings({ timeMultiplier: value })}
+        />
+      </Card>
+      <ReminderCard />
+      <CurrentPlanCard />
+      <Card title="About">
+        {ARTICLE_LINKS.map(({ articleId, icon }) => (
+          <ListRow
+            key={articleId}
+            leading={<IconTile icon={icon} />}
+            title={ARTICLES[articleId].title}
+            onPress={() => navigation.navigate('Article', { articleId })}
+          />
+        ))}
+        <Text variant="caption">{getNonAffiliationNotice(region)}</Text>
+      </Card>
+      <Button
+        label="Reset all progress"
+        icon={TrashIcon}
+        tone="danger"
+        onPress={() => setIsConfirmingReset(true)}
+      />
+      {isConfirmingReset && (
+        <ResetDialog
+          onConfirm={handleReset}
+          onClose={() => setIsConfirmingReset(false)}
+        />
+      )}
+    </Screen>
+  );
+}
