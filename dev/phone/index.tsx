@@ -1,0 +1,48 @@
+// The entry of debug builds: real reminders and haptics, with local billing and a clock that can skip.
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Suspense, use } from 'react';
+import { AppRegistry, DevSettings } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { App } from '../../App';
+import { name as appName } from '../../app.json';
+import { deviceClock } from '../../src/services/device/clock';
+import { deviceHaptics } from '../../src/services/device/haptics';
+import { deviceReminders } from '../../src/services/device/reminders';
+import type { Services } from '../../src/services/types';
+import { loadDevServices } from '../services';
+import { DEV_DATABASE_NAME } from '../services/devStorage';
+import { BILLING_OUTCOMES } from '../services/localBilling';
+
+async function loadServices(): Promise<Services> {
+  const { clock, billing } = await loadDevServices(
+    createAsyncStorage(DEV_DATABASE_NAME),
+    deviceClock,
+  );
+  DevSettings.addMenuItem('Skip 1 minute', () => clock.skipSeconds(60));
+  DevSettings.addMenuItem('Store: remove the purchase', () =>
+    billing.setAccountPlan(null),
+  );
+  BILLING_OUTCOMES.forEach(outcome =>
+    DevSettings.addMenuItem(`Store outcome: ${outcome}`, () =>
+      billing.setOutcome(outcome),
+    ),
+  );
+  return { clock, billing, reminders: deviceReminders, haptics: deviceHaptics };
+}
+
+const servicesPromise = loadServices();
+const hideSplash = () => BootSplash.hide();
+
+function LoadedApp() {
+  return <App services={use(servicesPromise)} onReady={hideSplash} />;
+}
+
+function DebugApp() {
+  return (
+    <Suspense>
+      <LoadedApp />
+    </Suspense>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => DebugApp);

@@ -1,0 +1,59 @@
+import dayjs from 'dayjs';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+import { createDailyDrillRequest } from '../../src/modules/coaching/dailyDrill';
+import type { SessionRequest } from '../../src/modules/coaching/requests';
+import type { MockKind } from '../../src/content/types';
+import { toLocalDate } from '../../src/utils/time';
+import type { Simulation } from './generateRecords';
+import { type Candidate, playSession } from './playSession';
+
+export const VETERAN_DAY_COUNT = 21;
+const SEED = 7;
+const MOCKS_BY_DAY: Record<number, MockKind> = {
+  0: 'sprint',
+  5: 'full',
+  10: 'sprint',
+  15: 'sprint',
+  20: 'full',
+};
+
+/** Plays three weeks of daily drills and mocks, as a candidate who starts slow and improves. */
+export async function simulateVeteran({
+  stores,
+  time,
+}: Simulation): Promise<void> {
+  const generator = mersenne(SEED);
+  const firstEvening = dayjs(time.nowMs).startOf('day').add(18, 'hour');
+  stores.settings.updateSettings({
+    testDate: toLocalDate(firstEvening.add(VETERAN_DAY_COUNT + 24, 'day')),
+  });
+
+  for (let dayIndex = 0; dayIndex < VETERAN_DAY_COUNT; dayIndex++) {
+    const improvement = dayIndex / VETERAN_DAY_COUNT;
+    const candidate: Candidate = {
+      accuracy: 0.66 + 0.16 * improvement,
+      rushRate: 0.16 - 0.08 * improvement,
+      deferRate: 0.05 + 0.08 * improvement,
+      timeFactor: 1.4 - 0.38 * improvement,
+      getRandom: () => uniformFloat64(generator),
+      spendSeconds: seconds => (time.nowMs += Math.round(seconds * 1000)),
+    };
+    time.nowMs = firstEvening.add(dayIndex, 'day').valueOf();
+    stores.dailyDrill.refreshDailyDrill();
+    const requests: SessionRequest[] = [
+      createDailyDrillRequest(
+        stores.dailyDrill.getState(),
+        stores.launcher.getPracticeContext(),
+      ),
+    ];
+    if (MOCKS_BY_DAY[dayIndex]) {
+      requests.push({ type: 'mock', kind: MOCKS_BY_DAY[dayIndex] });
+    }
+    for (const request of requests) {
+      await stores.launcher.launchSession(request);
+      playSession(stores, candidate);
+      await stores.waitForWrites();
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import { useStore } from 'zustand';
+import { SCENARIO_NAMES } from '../scenarios';
+import type { DevServices } from '../services';
+import {
+  BILLING_CALLS,
+  BILLING_OUTCOMES,
+  type BillingOutcome,
+} from '../services/localBilling';
+
+const SKIP_SECONDS = {
+  '10 s': 10,
+  '1 min': 60,
+  '5 min': 300,
+  '40 min': 2400,
+  '1 day': 86400,
+};
+
+interface Props {
+  services: DevServices;
+  onRestartAs(scenario: string): void;
+  onReinstall(): void;
+}
+
+export function DevPanel({
+  services: { clock, billing, reminders, haptics },
+  onRestartAs,
+  onReinstall,
+}: Props) {
+  const { isForeground } = useStore(clock.foreground);
+  const { purchase, outcomes } = useStore(billing.store);
+  const { isAllowed, scheduledTimesMs } = useStore(reminders.store);
+  const { tapCount, warningCount } = useStore(haptics.store);
+  return (
+    <>
+      <h2>Dev panel</h2>
+      <fieldset>
+        <legend>Time</legend>
+        {Object.entries(SKIP_SECONDS).map(([label, seconds]) => (
+          <button key={label} onClick={() => clock.skipSeconds(seconds)}>
+            +{label}
+          </button>
+        ))}
+        <button onClick={() => clock.shiftWallClock(-3600)}>
+          Set the clock 1 h earlier
+        </button>
+        <button onClick={() => clock.setForeground(!isForeground)}>
+          {isForeground ? 'Send to background' : 'Bring to foreground'}
+        </button>
+      </fieldset>
+      <fieldset>
+        <legend>Start again as</legend>
+        {SCENARIO_NAMES.map(name => (
+          <button key={name} onClick={() => onRestartAs(name)}>
+            {name}
+          </button>
+        ))}
+        <button onClick={onReinstall}>
+          Reinstall, keeping the store account
+        </button>
+      </fieldset>
+      <fieldset>
+        <legend>Store account: {purchase?.planId ?? 'no purchase'}</legend>
+        {BILLING_CALLS.map(call => (
+          <label key={call}>
+            {call}
+            <select
+              value={outcomes[call] ?? 'success'}
+              onChange={event =>
+                billing.setOutcome(event.target.value as BillingOutcome, [call])
+              }
+            >
+              {BILLING_OUTCOMES.map(outcome => (
+                <option key={outcome}>{outcome}</option>
+              ))}
+            </select>
+          </label>
+        ))}
+        <button onClick={() => billing.setAccountPlan(null)}>
+          Remove the purchase
+        </button>
+      </fieldset>
+      <fieldset>
+        <legend>Device</legend>
+        <label>
+          Allow notifications
+          <input
+            type="checkbox"
+            checked={isAllowed}
+            onChange={event =>
+              reminders.store.setState({ isAllowed: event.target.checked })
+            }
+          />
+        </label>
+        <div>
+          Next reminder:{' '}
+          {scheduledTimesMs.length > 0
+            ? new Date(scheduledTimesMs[0]).toLocaleString('en-GB')
+            : 'none'}
+        </div>
+        <div>
+          Haptics: {tapCount} taps, {warningCount} warnings
+        </div>
+      </fieldset>
+    </>
+  );
+}
