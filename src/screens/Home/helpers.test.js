@@ -1,0 +1,43 @@
+import { describeTestDate, explainReadiness } from './helpers';
+
+test.each([
+  [null, 'Set your test date'],
+  ['2027-07-15', '14 days to your test'],
+  ['2027-07-02', '1 day to your test'],
+  ['2027-07-01', 'Your test is today'],
+  ['2027-06-30', 'Test date has passed'],
+])('describes the test date %s on 1 July', (testDate, expected) => {
+  expect(describeTestDate(testDate, '2027-07-01')).toBe(expected);
+});
+
+test.each([
+  [
+    { band: 'notEnoughData', isMockMissing: true, unratedSections: [] },
+    'For a first band, finish a mock.',
+  ],
+  [
+    {
+      band: 'notEnoughData',
+      isMockMissing: false,
+      unratedSections: [
+        { sectionId: 'DM', missingCount: 11 },
+        { sectionId: 'SJ', missingCount: 3 },
+      ],
+    },
+    'For a first band, answer more new questions: 11 in DM and 3 in SJ.',
+  ],
+  [
+    { band: 'building', limitingSkill: { skillKey: 'pace', value: 41 } },
+    'Pace holds you back: that skill is at 41, and Close starts at 50.',
+  ],
+  [
+    { band: 'close', limitingSkill: { skillKey: 'DM.accuracy', value: 69.9 } },
+    'Decision Making holds you back: that skill is at 69, and Ready starts at 70.',
+  ],
+  [
+    { band: 'ready', limitingSkill: { skillKey: 'pace', value: 72.5 } },
+    'Every section and your pace are at 70 or more. Pace is lowest, at 72.',
+  ],
+])('explains readiness %#', (readiness, expected) => {
+  expect(explainReadiness(readiness)).toBe(expected);
+});

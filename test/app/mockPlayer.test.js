@@ -1,0 +1,106 @@
+import { advanceSeconds, pressButton, renderSprint } from './renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import { ScreenStackItem } from 'react-native-screens';
+import * as questionBodyModule from '../../src/components/organisms/question/QuestionBody';
+
+const SPRINT_VR_SECONDS = 6 * 60;
+
+/** Returns a function that calls the subscribed handlers as Android does: newest first, until one returns true. */
+function mockHardwareBack() {
+  const handlers = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, handler) => {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    });
+  return () =>
+    act(async () => [...handlers].reverse().some(handler => handler()));
+}
+
+describe('leaving', () => {
+  test('Android Back asks first and says that the clock keeps running', async () => {
+    const pressBack = mockHardwareBack();
+    await renderSprint();
+
+    await pressBack();
+
+    expect(screen.getByText(/The clock keeps running/)).toBeOnTheScreen();
+    expect(screen.getByTestId('position')).toHaveTextContent('VR · 1 of 12');
+  });
+
+  test('expiry closes the leave dialog', async () => {
+    const pressBack = mockHardwareBack();
+    await renderSprint();
+    await pressBack();
+
+    await advanceSeconds(SPRINT_VR_SECONDS);
+
+    expect(screen.queryByText('Leave this mock?')).not.toBeOnTheScreen();
+    expect(screen.getByText(/Time’s up/)).toBeOnTheScreen();
+  });
+
+  test('the iOS back swipe is off', async () => {
+    await renderSprint();
+
+    expect(
+      screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled,
+    ).toBe(false);
+  });
+});
+
+describe('the clock', () => {
+  test('ticks without rendering the question', async () => {
+    const renderSpy = jest.spyOn(questionBodyModule, 'QuestionBody');
+    await renderSprint();
+    expect(renderSpy).toHaveBeenCalled();
+    renderSpy.mockClear();
+
+    await advanceSeconds(10);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('5:50');
+    expect(renderSpy).not.toHaveBeenCalled();
+  });
+
+  test('does not speak every second', async () => {
+    await renderSprint();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await advanceSeconds(30);
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName(
+      'Up to 6 minutes left',
+    );
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
+  test('plays one warning haptic at expiry', async () => {
+    await renderSprint();
+    trigger.mockClear();
+
+    await advanceSeconds(SPRINT_VR_SECONDS + 2);
+
+    expect(trigger.mock.calls).toEqual([['notificationWarning']]);
+  });
+});
+
+test('a crashed screen leads back to the running mock, with its answer and its clock', async () => {
+  const renderSpy = jest.spyOn(questionBodyModule, 'QuestionBody');
+  const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await renderSprint();
+  renderSpy.mockImplementation(() => {
+    throw new Error('Injected render failure');
+  });
+  fireEvent.press(screen.getAllByRole('radio')[1]);
+  renderSpy.mockRestore();
+  errorSpy.mockRestore();
+
+  await advanceSeconds(20);
+  await pressButton('Back to Home');
+  await pressButton('Resume');
+
+  expect(screen.getAllByRole('radio')[1]).toBeChecked();
+  expect(screen.getByRole('timer')).toHaveTextContent('5:40');
+});

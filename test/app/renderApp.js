@@ -1,0 +1,59 @@
+/* eslint-env jest */
+// Renders the app with the native renderer, on the Jest mocks that its native libraries publish.
+import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import '@shopify/flash-list/jestSetup';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+
+// The first test also pays for compiling every screen.
+jest.setTimeout(120_000);
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../index');
+export const [registeredName, getRootComponent] =
+  registerComponent.mock.lastCall;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  clearAllMockStorages();
+});
+
+export function advanceSeconds(seconds) {
+  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceSeconds(0);
+}
+
+export async function renderReleaseApp() {
+  const RootComponent = getRootComponent();
+  render(<RootComponent />);
+  await advanceSeconds(0);
+}
+
+export async function renderHome() {
+  await renderReleaseApp();
+  await pressButton('Skip');
+  await pressButton('Start practising');
+}
+
+export async function renderSprint() {
+  await renderHome();
+  await pressButton('Start sprint mock');
+  await pressButton('Start');
+}
