@@ -7,6 +7,7 @@ import { installScenario } from '../scenarios';
 import { loadDevServices } from '../services';
 import { DEV_DATABASE_NAME } from '../services/devStorage';
 import { DevPanel } from './DevPanel';
+import { emulateFontScale } from './fontScale';
 
 const INSTALLED_SCENARIO_KEY = 'installedScenario';
 
@@ -21,10 +22,8 @@ async function restartAsScenario(name: string): Promise<void> {
 
 async function startPreview(): Promise<void> {
   const services = await loadDevServices(devStorage, deviceClock);
-  const scenario = new URLSearchParams(location.search)
-    .get('scenario')
-    ?.trim()
-    .toLowerCase();
+  const parameters = new URLSearchParams(location.search);
+  const scenario = parameters.get('scenario')?.trim().toLowerCase();
   // A scenario is installed once, so that a reload keeps what was done since.
   if (
     scenario &&
@@ -34,6 +33,9 @@ async function startPreview(): Promise<void> {
     await devStorage.setItem(INSTALLED_SCENARIO_KEY, scenario);
   }
 
+  if (parameters.has('largeText')) {
+    emulateFontScale(2);
+  }
   createRoot(appElement).render(<App services={services} />);
 
   /** Clears the app's data, but not the store account. */

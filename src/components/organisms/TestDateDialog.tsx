@@ -6,6 +6,7 @@ import DateTimePicker, {
   type CalendarComponents,
 } from 'react-native-ui-datepicker';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../config/icons';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useStores } from '../../context/StoresContext';
 import { useSettings, useToday } from '../../hooks/useStoreState';
 import { getNextTestSeasonDate } from '../../modules/schedule/testDate';
@@ -15,7 +16,6 @@ import {
   radii,
   sizes,
   spacing,
-  typography,
 } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { toLocalDate } from '../../utils/time';
@@ -27,24 +27,18 @@ const MONDAY = 1;
 const CALENDAR_COMPONENTS: CalendarComponents = {
   IconPrev: <ChevronLeftIcon color={colors.navy} />,
   IconNext: <ChevronRightIcon color={colors.navy} />,
-  Weekday: weekday => (
-    <Text
-      testID="calendar-label"
-      variant="captionBold"
-      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-    >
-      {weekday.name.min}
+  MonthSelector: ({ text }) => (
+    <Text variant="cardTitle" color="navy">
+      {text}
     </Text>
   ),
-  Day: day => (
-    <Text
-      testID="calendar-label"
-      color={day.isSelected ? 'white' : 'ink'}
-      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-    >
-      {day.text}
+  YearSelector: ({ year }) => (
+    <Text variant="cardTitle" color="navy">
+      {year}
     </Text>
   ),
+  Weekday: weekday => <Text variant="captionBold">{weekday.name.min}</Text>,
+  Day: day => <Text color={day.isSelected ? 'white' : 'ink'}>{day.text}</Text>,
 };
 
 export function TestDateDialog({ onClose }: { onClose(): void }) {
@@ -62,20 +56,22 @@ export function TestDateDialog({ onClose }: { onClose(): void }) {
       onConfirm={() => updateSettings({ testDate: selectedDate })}
       onClose={onClose}
     >
-      <DateTimePicker
-        mode="single"
-        date={selectedDate ?? undefined}
-        minDate={today}
-        month={initialDate.month()}
-        year={initialDate.year()}
-        firstDayOfWeek={MONDAY}
-        disableMonthPicker
-        disableYearPicker
-        onChange={({ date }) => setSelectedDate(toLocalDate(date))}
-        components={CALENDAR_COMPONENTS}
-        style={styles.calendar}
-        styles={calendarStyles}
-      />
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        <DateTimePicker
+          mode="single"
+          date={selectedDate ?? undefined}
+          minDate={today}
+          month={initialDate.month()}
+          year={initialDate.year()}
+          firstDayOfWeek={MONDAY}
+          disableMonthPicker
+          disableYearPicker
+          onChange={({ date }) => setSelectedDate(toLocalDate(date))}
+          components={CALENDAR_COMPONENTS}
+          style={styles.calendar}
+          styles={calendarStyles}
+        />
+      </MaxFontScaleContext>
     </Dialog>
   );
 }
@@ -90,8 +86,6 @@ const arrowStyle = {
 const calendarStyles = {
   button_prev: arrowStyle,
   button_next: arrowStyle,
-  month_selector_label: { ...typography.cardTitle, color: colors.navy },
-  year_selector_label: { ...typography.cardTitle, color: colors.navy },
   selected: { borderRadius: radii.pill, backgroundColor: colors.navy },
   disabled: { opacity: 0.3 },
 };
