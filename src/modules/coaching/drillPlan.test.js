@@ -185,6 +185,12 @@ describe('the review drill', () => {
 });
 
 describe('the plan', () => {
+  test('rounds a fractional budget up to a whole second', () => {
+    const bank = BANK.map(question => ({ ...question, targetSeconds: 43 }));
+    const { plan } = planRequest(RATES_REQUEST, { bank, timeMultiplier: 1.25 });
+    expect(plan.sections[0].durationSeconds).toBe(538);
+  });
+
   test('identifies the drill and lists its questions as one section', () => {
     expect(
       planRequest({ ...RATES_REQUEST, dailyDrillDate: '2027-03-01' }).plan,

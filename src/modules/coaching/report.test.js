@@ -117,6 +117,13 @@ describe('timeOverruns', () => {
     ).toEqual([]);
   });
 
+  test('start at one whole second over the target', () => {
+    const { timeOverruns } = buildMockReport({
+      VR: [{ seconds: 60.9 }, { seconds: 61 }],
+    });
+    expect(timeOverruns).toMatchObject([{ secondsSpent: 61 }]);
+  });
+
   test('are numbered within their section', () => {
     const { timeOverruns } = buildMockReport({
       VR: [{}, {}],
