@@ -1,12 +1,12 @@
 import { getAccuracySkillKey } from '../../src/modules/coaching/skills';
 import type { KindId } from './candidateKinds';
-import type { Outcome } from './simulation';
+import type { GroundTruth, Outcome } from './simulation';
 
 export interface Check {
   kindId: KindId;
   description: string;
   /** Selects the candidates that the check applies to. Defaults to all of the kind. */
-  isEligible?: (outcome: Outcome) => boolean;
+  isEligible?: (truth: GroundTruth) => boolean;
   isMatch: (outcome: Outcome) => boolean;
   comparison: '≤' | '≥';
   bound: number;
@@ -35,8 +35,7 @@ export const CHECKS: Check[] = [
   {
     kindId: 'strong',
     description: 'not "Ready" on the last day',
-    isEligible: outcome =>
-      outcome.weakestSectionShare >= 0.75 && outcome.isOnTime,
+    isEligible: truth => truth.weakestSectionShare >= 0.75 && truth.isOnTime,
     isMatch: outcome => !outcome.isReadyOnLastDay,
     comparison: '≤',
     bound: 0.1,
@@ -71,7 +70,11 @@ export function evaluateCheck(
   { isEligible, isMatch, comparison, bound }: Check,
   outcomes: Outcome[],
 ) {
-  const eligible = isEligible ? outcomes.filter(isEligible) : outcomes;
+  const eligible = isEligible
+    ? outcomes.filter(
+        ({ groundTruth }) => groundTruth && isEligible(groundTruth),
+      )
+    : outcomes;
   const matchCount = eligible.filter(isMatch).length;
   const rate = matchCount / eligible.length;
   return {

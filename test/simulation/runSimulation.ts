@@ -4,11 +4,10 @@ import { meanBy } from '../../src/utils/collections';
 import { CANDIDATE_KINDS } from './candidateKinds';
 import { type Check, CHECKS, evaluateCheck } from './checks';
 import { DAY_COUNT } from './schedule';
-import {
-  type Outcome,
-  simulateKind,
-  type SimulationOptions,
-} from './simulation';
+import { HOLDOUT_PAPER_COUNT, type Outcome, simulateKind } from './simulation';
+
+const CANDIDATE_COUNT = 300;
+const GROUND_TRUTH_SAMPLE_SIZE = 30;
 
 const formatPercent = (share: number) => `${(100 * share).toFixed(1)}%`;
 
@@ -33,18 +32,16 @@ function formatCheckCells(check: Check, outcomes: Outcome[]): string[] {
 }
 
 function formatKindCells(outcomes: Outcome[]): string[] {
-  const fields = [
-    'weakestSectionShare',
-    'isOnTime',
-    'wasEverReady',
-    'isReadyOnLastDay',
-  ] as const;
-  return fields.map(field =>
-    formatPercent(meanBy(outcomes, outcome => Number(outcome[field]))),
-  );
+  const truths = outcomes.flatMap(outcome => outcome.groundTruth ?? []);
+  return [
+    meanBy(truths, truth => truth.weakestSectionShare),
+    meanBy(truths, truth => Number(truth.isOnTime)),
+    meanBy(outcomes, outcome => Number(outcome.wasEverReady)),
+    meanBy(outcomes, outcome => Number(outcome.isReadyOnLastDay)),
+  ].map(formatPercent);
 }
 
-function parseOptions(): SimulationOptions {
+function parseSeed(): number {
   const { values } = parseArgs({
     options: { seed: { type: 'string', default: '1' } },
   });
@@ -52,21 +49,30 @@ function parseOptions(): SimulationOptions {
   if (!Number.isInteger(seed)) {
     throw new Error(`--seed must be an integer, received "${values.seed}"`);
   }
-  return { seed, candidateCount: 300, holdoutPaperCount: 6 };
+  return seed;
 }
 
 async function main(): Promise<void> {
-  const options = parseOptions();
+  const seed = parseSeed();
   console.log(
-    `Simulating ${options.candidateCount} invented candidates of each kind for ${DAY_COUNT} days (seed ${options.seed}).`,
-    `Ground truth comes from ${options.holdoutPaperCount} fresh full mocks each.\n`,
+    `Simulating ${CANDIDATE_COUNT} invented candidates of each kind for ${DAY_COUNT} days (seed ${seed}).`,
+  );
+  console.log(
+    `Ground truth: ${HOLDOUT_PAPER_COUNT} fresh full mocks, sat by ${GROUND_TRUTH_SAMPLE_SIZE} of each kind, or by all where a check depends on it.\n`,
   );
   const checkRows: string[][] = [];
   const kindRows: string[][] = [];
-  for (const [id, kind] of Object.entries(CANDIDATE_KINDS)) {
-    const outcomes = simulateKind(kind, options);
+  for (const [kindId, kind] of Object.entries(CANDIDATE_KINDS)) {
+    const check = CHECKS.find(item => item.kindId === kindId);
+    const outcomes = simulateKind(kind, {
+      seed,
+      candidateCount: CANDIDATE_COUNT,
+      groundTruthCount: check?.isEligible
+        ? CANDIDATE_COUNT
+        : GROUND_TRUTH_SAMPLE_SIZE,
+    });
     kindRows.push([kind.label, ...formatKindCells(outcomes)]);
-    for (const check of CHECKS.filter(({ kindId }) => kindId === id)) {
+    if (check) {
       checkRows.push([kind.label, ...formatCheckCells(check, outcomes)]);
     }
   }

@@ -15,13 +15,16 @@ import {
   createPracticeBank,
 } from './syntheticBank';
 
+export const HOLDOUT_PAPER_COUNT = 6;
+
 /** The largest share of marks that a candidate who finishes on time loses to the clock. */
 const ON_TIME_LOSS_LIMIT = 0.05;
 
 export interface SimulationOptions {
   seed: number;
   candidateCount: number;
-  holdoutPaperCount: number;
+  /** How many of the candidates also sit the holdout papers, which nearly doubles their run time. */
+  groundTruthCount: number;
 }
 
 /** What a candidate achieves on full mocks outside the practice bank. */
@@ -30,7 +33,8 @@ export interface GroundTruth {
   isOnTime: boolean;
 }
 
-export interface Outcome extends GroundTruth {
+export interface Outcome {
+  groundTruth: GroundTruth | null;
   wasEverReady: boolean;
   isReadyOnLastDay: boolean;
   /** The section with the candidate's lowest defined accuracy. */
@@ -76,12 +80,12 @@ function measureGroundTruth(
 /** Every kind gets the same banks and random streams, so variants of a kind are the same candidates. */
 export function simulateKind(
   kind: CandidateKind,
-  { seed, candidateCount, holdoutPaperCount }: SimulationOptions,
+  { seed, candidateCount, groundTruthCount }: SimulationOptions,
 ): Outcome[] {
   const createGenerator = createGeneratorFactory(seed);
   const practiceBank = createPracticeBank(createGenerator());
-  const holdoutBank = createHoldoutBank(createGenerator(), holdoutPaperCount);
-  return createRange(0, candidateCount).map(() => {
+  const holdoutBank = createHoldoutBank(createGenerator(), HOLDOUT_PAPER_COUNT);
+  return createRange(0, candidateCount).map(index => {
     const candidate = createCandidate(kind, createGenerator());
     const app = new SimulatedApp(practiceBank);
     for (let day = 1; day <= DAY_COUNT; day++) {
@@ -92,7 +96,10 @@ export function simulateKind(
       report => report.type === 'full',
     );
     return {
-      ...measureGroundTruth(candidate, holdoutBank),
+      groundTruth:
+        index < groundTruthCount
+          ? measureGroundTruth(candidate, holdoutBank)
+          : null,
       wasEverReady: app.readinessLog.some(isReady),
       isReadyOnLastDay: isReady(app.readinessLog.at(-1)),
       weakestSectionId: minBy(SECTION_IDS, id => candidate.accuracies[id]),
