@@ -25,7 +25,10 @@ html {
   flex-direction: column;
 }
 
-/* As on a phone, text is not selectable and scroll bars take no width. */
+/* As on a phone, icons do not shrink, text is not selectable and scroll bars take no width. */
+svg {
+  flex-shrink: 0;
+}
 body {
   user-select: none;
 }

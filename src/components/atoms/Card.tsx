@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   dark: { borderColor: colors.navy, backgroundColor: colors.navy },
-  touchable: { gap: spacing.ms },
+  touchable: { gap: spacing.sm },
 });

@@ -11,7 +11,7 @@ interface Props {
 
 export function Link({ label, color = 'navy', onPress }: Props) {
   return (
-    <Touchable onPress={onPress}>
+    <Touchable onPress={onPress} style={styles.link}>
       <Text variant="label" color={color} isCentred style={styles.label}>
         {label}
       </Text>
@@ -20,5 +20,6 @@ export function Link({ label, color = 'navy', onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
+  link: { flexShrink: 1 },
   label: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChevronRightIcon } from '../../config/icons';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, sizes } from '../../theme';
 import { Column, Row } from '../atoms/Flex';
 import { Text } from '../atoms/Text';
@@ -13,7 +14,7 @@ interface Props extends PropsWithChildren {
   onPress?(): void;
 }
 
-/** `children` trail the text, and drop below it when large text leaves too little width. */
+/** `children` trail the text. Large text takes the whole row: they drop below it, and `leading` is left out. */
 export function ListRow({
   title,
   subtitle,
@@ -21,11 +22,12 @@ export function ListRow({
   children,
   onPress,
 }: Props) {
+  const { isTextLarge } = useLayout();
   const content = (
     <Row gap="ms" style={styles.row}>
-      {leading}
+      {!isTextLarge && leading}
       <Row wrap fill>
-        <Column gap="none" style={styles.text}>
+        <Column gap="none" style={isTextLarge ? styles.largeText : styles.text}>
           <Text variant="label">{title}</Text>
           {subtitle && <Text variant="caption">{subtitle}</Text>}
         </Column>
@@ -39,5 +41,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget },
+  largeText: { width: '100%' },
   text: { flexGrow: 1, flexBasis: '55%' },
 });

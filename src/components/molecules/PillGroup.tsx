@@ -8,8 +8,6 @@ interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; spokenLabel?: string }[];
   value: Value;
-  /** Lays the pills out as a grid. By default they share their row. */
-  columnCount?: number;
   onChange(value: NoInfer<Value>): void;
 }
 
@@ -17,12 +15,8 @@ export function PillGroup<Value extends string | number>({
   label,
   options,
   value,
-  columnCount,
   onChange,
 }: Props<Value>) {
-  const gridStyle = columnCount
-    ? ({ flexBasis: `${100 / (columnCount + 1)}%` } as const)
-    : null;
   return (
     <Row role="radiogroup" aria-label={label} gap="xs" wrap>
       {options.map(option => {
@@ -34,7 +28,7 @@ export function PillGroup<Value extends string | number>({
             aria-checked={isSelected}
             aria-label={option.spokenLabel ?? option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, gridStyle, isSelected && styles.selected]}
+            style={[styles.pill, isSelected && styles.selected]}
           >
             <Text
               variant={isSelected ? 'label' : 'body'}

@@ -16,7 +16,7 @@ function DrillSummary({ report }: { report: Report }) {
   return (
     <>
       <ScoreCard report={report}>
-        <Text variant="passage">{describeDrillOutcome(report)}</Text>
+        <Text color="ink">{describeDrillOutcome(report)}</Text>
       </ScoreCard>
       {unreachedCount > 0 && (
         <Banner

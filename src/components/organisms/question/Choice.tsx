@@ -10,8 +10,8 @@ export type SelectHandler = (slot: number, value: number) => void;
 export interface ChoiceProps {
   label: string;
   spokenLabel?: string;
-  /** "row" spans the width, "half" and "third" share it, "toggle" sits beside a statement. */
-  layout: 'row' | 'half' | 'third' | 'toggle';
+  /** The share of the row's width. "flexible" fits the label, then divides what is left. */
+  layout: 'row' | 'half' | 'third' | 'flexible';
   slot: number;
   value: number;
   isSelected: boolean;
@@ -101,8 +101,8 @@ const styles = StyleSheet.create({
   },
   row: { width: '100%' },
   half: { minWidth: '48.5%' },
-  third: { minWidth: '31.4%' },
-  toggle: { flexGrow: 1, gap: spacing.xs },
+  third: { minWidth: '31.4%', gap: spacing.xs, paddingRight: 0 },
+  flexible: { flexGrow: 1, gap: spacing.xs },
   selected: { borderColor: colors.navy, backgroundColor: colors.faintLime },
   correct: { borderColor: colors.good, backgroundColor: colors.goodFill },
   wrong: { borderColor: colors.danger, backgroundColor: colors.dangerFill },

@@ -25,6 +25,9 @@ function getOptionLayout(options: readonly string[]): ChoiceProps['layout'] {
   if (maxLength > MAX_HALF_WIDTH_LENGTH) {
     return 'row';
   }
+  if (options.length === 3) {
+    return 'flexible';
+  }
   return options.length === 4 || maxLength > MAX_THIRD_WIDTH_LENGTH
     ? 'half'
     : 'third';
@@ -109,7 +112,7 @@ export function QuestionBody({
               {
                 ...toggle,
                 spokenLabel: `${toggle.label}: ${option}`,
-                layout: 'toggle',
+                layout: isKeyRevealed ? 'half' : 'flexible',
               },
               index,
             ),

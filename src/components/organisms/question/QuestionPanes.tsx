@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxTwoColumnWidth,
     backgroundColor: colors.border,
   },
-  stimulus: { flex: 1, backgroundColor: colors.white },
+  stimulus: { flex: 1, minHeight: 130, backgroundColor: colors.white },
   question: { flexGrow: 0, backgroundColor: colors.page },
   column: { flexGrow: 1, flexBasis: 0 },
 });

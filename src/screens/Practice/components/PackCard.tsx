@@ -1,5 +1,6 @@
 import { TouchableCard } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
+import { Column, Row } from '../../../components/atoms/Flex';
 import { SectionTile } from '../../../components/atoms/IconTile';
 import { Meter } from '../../../components/atoms/Meter';
 import { ListRow } from '../../../components/molecules/ListRow';
@@ -23,18 +24,22 @@ export function PackCard({ pack, unseenCount, isLocked, onPress }: Props) {
         leading={<SectionTile sectionId={pack.sectionId} />}
         title={pack.title}
         subtitle={`${formatCount(questionCount, 'question')} · ${unseenCount} unseen`}
-      >
+      />
+      <Row gap="ms">
+        <Column fill>
+          {' '}
+          <Meter
+            fraction={1 - unseenCount / questionCount}
+            color={sectionColors[pack.sectionId].mark}
+          />
+        </Column>
         {pack.isTaster && <Chip label="Free" tone="brand" />}
         {isLocked ? (
           <Chip label="Locked" tone="warning" icon={LockIcon} />
         ) : (
           <ChevronRightIcon size={18} color={colors.outline} />
         )}
-      </ListRow>
-      <Meter
-        fraction={1 - unseenCount / questionCount}
-        color={sectionColors[pack.sectionId].mark}
-      />
+      </Row>
     </TouchableCard>
   );
 }

@@ -22,7 +22,7 @@ export function SkillsCard({
   const { openRequest } = useLauncher();
   const context = usePracticeContext();
   return (
-    <Card title={title} gap="xs">
+    <Card title={title} gap="sm">
       {skillKeys.map(skillKey => (
         <Touchable
           key={skillKey}

@@ -24,8 +24,8 @@ export function TimeOverrunsCard({ report }: { report: Report }) {
           <ListRow
             key={index}
             leading={<SectionTile sectionId={sectionId} />}
-            title={`${sectionId} question ${number}: ${formatDuration(secondsSpent)}`}
-            subtitle={`${formatDuration(secondsSpent - targetSeconds)} over target, for ${CREDIT_TEXTS[credit]}`}
+            title={`${sectionId} question ${number}`}
+            subtitle={`${formatDuration(secondsSpent)} against a target of ${formatDuration(targetSeconds)}, for ${CREDIT_TEXTS[credit]}`}
             onPress={() =>
               navigation.navigate('QuestionReview', {
                 sessionId: report.sessionId,

@@ -32,7 +32,7 @@ export function ReminderTimeDialog({ time, onChange, onClose }: Props) {
       <PillGroup
         label="Hour"
         options={HOUR_OPTIONS}
-        columnCount={6}
+
         value={hour}
         onChange={value => setTimeParts([value, minute])}
       />
