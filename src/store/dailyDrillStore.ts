@@ -47,10 +47,11 @@ export function createDailyDrillStore(
 
   return {
     ...store,
-    readDailyDrill: () =>
-      database.readRecord(DAILY_DRILL_KEY, dailyDrillSchema),
+    loadDailyDrill: async () =>
+      restoreDailyDrill(
+        await database.readRecord(DAILY_DRILL_KEY, dailyDrillSchema),
+      ),
     refreshDailyDrill: () => restoreDailyDrill(store.getState()),
-    restoreDailyDrill,
     resetDailyDrill,
     recordEndedSession,
   };

@@ -41,6 +41,9 @@ export function createEntitlementStore(
     cache: null,
     isPremium: false,
   }));
+  // Calls can overlap and finish in any order, so each answer carries a sequence number.
+  let nextSequenceNumber = 0;
+  let savedSequenceNumber = -1;
 
   function setCache(cache: EntitlementCache | null): void {
     store.setState({
@@ -49,7 +52,15 @@ export function createEntitlementStore(
     });
   }
 
-  function saveEntitlement({ premium, plan, expiresAt }: Entitlement): void {
+  /** Ignores an answer that is older than the saved one. */
+  function saveEntitlement(
+    { premium, plan, expiresAt }: Entitlement,
+    sequenceNumber: number,
+  ): void {
+    if (sequenceNumber < savedSequenceNumber) {
+      return;
+    }
+    savedSequenceNumber = sequenceNumber;
     const cache = {
       premium,
       plan,
@@ -84,22 +95,26 @@ export function createEntitlementStore(
     call: (adapter: Billing) => Promise<Entitlement>,
     notPremiumOutcome: PurchaseFailure,
   ): Promise<PurchaseOutcome> {
+    const sequenceNumber = nextSequenceNumber++;
     const { value, failure } = await callBilling(call);
     if (failure !== null) {
       return failure;
     }
-    saveEntitlement(value);
+    // A grant is newer than every call that started while the transaction was open.
+    saveEntitlement(
+      value,
+      value.premium ? nextSequenceNumber++ : sequenceNumber,
+    );
     return store.getState().isPremium ? 'success' : notPremiumOutcome;
   }
 
   /** Applies the cache's expiry at once, then the store's answer if one arrives. */
   async function refreshEntitlement(): Promise<void> {
-    const { cache } = store.getState();
-    setCache(cache);
+    setCache(store.getState().cache);
+    const sequenceNumber = nextSequenceNumber++;
     const { value } = await callBilling(adapter => adapter.getEntitlement());
-    // A purchase that finished meanwhile is newer than this answer.
-    if (value && store.getState().cache === cache) {
-      saveEntitlement(value);
+    if (value) {
+      saveEntitlement(value, sequenceNumber);
     }
   }
 

@@ -49,15 +49,17 @@ export function createStores(
 
   /** Reads what the first screen needs. Rejects if storage cannot be read. */
   async function loadStores(): Promise<void> {
-    const [activeState, storedDailyDrill] = await Promise.all([
+    const [latestState] = await Promise.all([
       progress.loadProgress(),
-      dailyDrill.readDailyDrill(),
       settings.loadSettings(),
       entitlement.loadEntitlement(),
     ]);
-    dailyDrill.restoreDailyDrill(storedDailyDrill);
-    if (activeState) {
-      session.runSession(activeState, activeState);
+    // Follows `loadProgress`, which may finish an interrupted reset.
+    await dailyDrill.loadDailyDrill();
+    if (latestState?.session.status === 'inProgress') {
+      session.runSession(latestState);
+    } else if (latestState) {
+      dailyDrill.recordEndedSession(latestState.session);
     }
     launcher.syncFreeSprintUsed();
   }
@@ -97,6 +99,12 @@ export function createStores(
     dailyDrill.resetDailyDrill();
   }
 
+  /** Resolves once the writes of every action called so far have landed. */
+  async function waitForWrites(): Promise<void> {
+    await progress.waitForActions();
+    await database.waitForWrites();
+  }
+
   return {
     status,
     settings,
@@ -108,7 +116,7 @@ export function createStores(
     launcher,
     loadStores,
     startSync,
-    resetAllProgress,
-    waitForWrites: database.waitForWrites,
+    resetAllProgress: () => launcher.runBetweenLaunches(resetAllProgress),
+    waitForWrites,
   };
 }

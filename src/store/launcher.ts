@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
 import type { Content } from '../content';
 import { getAccess } from '../modules/access/access';
@@ -8,7 +9,8 @@ import type {
   PracticeContext,
   SessionRequest,
 } from '../modules/coaching/requests';
-import { reopenSession, startSession } from '../modules/exam/lifecycle';
+import { startSession } from '../modules/exam/lifecycle';
+import type { SessionState } from '../modules/exam/records';
 import { getQuestionIds } from '../modules/exam/selectors';
 import type { Clock } from '../services/types';
 import type { EntitlementStore } from './entitlementStore';
@@ -34,6 +36,9 @@ export function createLauncher({
   progress,
   session,
 }: LauncherDependencies) {
+  const runInOrder = pLimit(1);
+  let pendingLaunch: Promise<void> | null = null;
+
   const getCurrentAccess = () =>
     getAccess(
       content.catalogue,
@@ -82,35 +87,35 @@ export function createLauncher({
     return planDrill(request, context, candidates, timeMultiplier);
   }
 
-  async function startNewSession(request: SessionRequest): Promise<void> {
-    const id = uuid.v4();
-    // Planning follows activation, which waits until an abandoned session's questions are logged as seen.
-    const sequenceNumber = await progress.activateSession(id);
+  async function createSessionState(
+    request: SessionRequest,
+    sequenceNumber: number,
+  ): Promise<SessionState> {
+    const { isPremium } = entitlement.getState();
     const { plan, questions } = await planSession(request);
-    const isFreeSprint =
-      plan.type === 'sprint' && !entitlement.getState().isPremium;
+    const isFreeSprint = plan.type === 'sprint' && !isPremium;
     const { seenIds } = progress.getState().questionLog;
-    session.runSession(
-      startSession(
-        { id, sequenceNumber, isFreeSprint, plan, questions, seenIds },
-        clock.getEpochMs(),
-      ),
-      null,
+    return startSession(
+      { id: uuid.v4(), sequenceNumber, isFreeSprint, plan, questions, seenIds },
+      clock.getEpochMs(),
     );
+  }
+
+  async function startNewSession(request: SessionRequest): Promise<void> {
+    // Planning runs inside activation, which waits until an abandoned session's questions are logged as seen.
+    const state = await progress.activateSession(sequenceNumber =>
+      createSessionState(request, sequenceNumber),
+    );
+    session.runSession(state);
     syncFreeSprintUsed();
   }
 
   async function reopenFreeSprint(): Promise<void> {
-    const sessionId = progress.getState().summary.abandonedFreeSprintId;
-    const state = await progress.loadSessionState(sessionId);
+    const state = await progress.reactivateFreeSprint(clock.getEpochMs());
     if (!state) {
-      throw new Error(`Session "${sessionId}" is missing or damaged`);
+      throw new Error('The abandoned free sprint is missing or damaged');
     }
-    const sequenceNumber = await progress.reactivateSession(state.session.id);
-    session.runSession(
-      reopenSession(state, sequenceNumber, clock.getEpochMs()),
-      state,
-    );
+    session.runSession(state);
   }
 
   /** Set after the sprint is stored, so that a kill cannot use up a sprint that does not exist. */
@@ -130,6 +135,8 @@ export function createLauncher({
   }
 
   async function runLaunch(request: SessionRequest): Promise<void> {
+    // The decision depends on the history, which must include a session that has just ended.
+    await progress.waitForActions();
     const decision = getLaunchDecision(request);
     if (decision === 'locked') {
       throw new Error(`Request ${JSON.stringify(request)} needs premium`);
@@ -142,11 +149,9 @@ export function createLauncher({
     }
   }
 
-  let pendingLaunch: Promise<void> | null = null;
-
   /** Abandons any other session in progress. A call made during a launch joins that launch. */
   function launchSession(request: SessionRequest): Promise<void> {
-    pendingLaunch ??= runLaunch(request).finally(() => {
+    pendingLaunch ??= runInOrder(runLaunch, request).finally(() => {
       pendingLaunch = null;
     });
     return pendingLaunch;
@@ -157,5 +162,6 @@ export function createLauncher({
     getLaunchDecision,
     launchSession,
     syncFreeSprintUsed,
+    runBetweenLaunches: (action: () => Promise<void>) => runInOrder(action),
   };
 }

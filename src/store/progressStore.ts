@@ -15,16 +15,10 @@ import {
   type Report,
   reportSchema,
 } from '../modules/coaching/report';
+import { reopenSession } from '../modules/exam/lifecycle';
 import type { SessionState } from '../modules/exam/records';
 import type { Database } from '../services/storage/database';
-import {
-  ENTITLEMENT_KEY,
-  getReportKey,
-  OVERVIEW_KEY,
-  parseKey,
-  QUESTION_LOG_KEY,
-  SETTINGS_KEY,
-} from '../services/storage/keys';
+import { getReportKey, OVERVIEW_KEY } from '../services/storage/keys';
 import {
   EMPTY_PROGRESS,
   getPageIndex,
@@ -39,11 +33,15 @@ import {
   rebuildProgress,
   rebuildReport,
 } from '../services/storage/rebuildProgress';
+import { removeProgressRecords } from '../services/storage/resetRecords';
 import {
-  readSession,
+  readSessions,
   readSessionState,
   removeSessionRecords,
+  writeSessionState,
 } from '../services/storage/sessionRecords';
+
+type SessionStateFactory = (sequenceNumber: number) => Promise<SessionState>;
 
 export type ProgressStore = ReturnType<typeof createProgressStore>;
 
@@ -60,8 +58,10 @@ export function createProgressStore(database: Database, content: Content) {
   async function loadSessionState(
     sessionId: string | null,
   ): Promise<SessionState | null> {
-    const session =
-      sessionId === null ? null : await readSession(database, sessionId);
+    if (sessionId === null) {
+      return null;
+    }
+    const [session] = await readSessions(database, content, [sessionId]);
     return (
       session &&
       readSessionState(
@@ -73,7 +73,7 @@ export function createProgressStore(database: Database, content: Content) {
     );
   }
 
-  /** Resolves to the session in progress, if there is one. */
+  /** Resolves to the session in progress or, if a rebuild finds none, to the one that ended last. */
   async function loadProgress(): Promise<SessionState | null> {
     const progress = await readProgress(database);
     if (progress) {
@@ -87,7 +87,10 @@ export function createProgressStore(database: Database, content: Content) {
       }
     }
     store.setState(await rebuildProgress(database, content));
-    return loadSessionState(store.getState().activeSessionId);
+    const { activeSessionId, entries } = store.getState();
+    return loadSessionState(
+      activeSessionId ?? entries.at(-1)?.sessionId ?? null,
+    );
   }
 
   /** Reads one page per storage call, so that parsing never blocks input for long. */
@@ -123,14 +126,25 @@ export function createProgressStore(database: Database, content: Content) {
       : null;
   }
 
-  /** Call before the session's own records are written. Returns its sequence number. */
-  function activateSession(sessionId: string): number {
-    const sequenceNumber = store.getState().nextSequenceNumber;
+  /** The overview goes first, so that launch finds every stored session in progress. */
+  function saveActiveSession(
+    state: SessionState,
+    storedState: SessionState | null,
+  ): void {
     commitProgress({
-      activeSessionId: sessionId,
-      nextSequenceNumber: sequenceNumber + 1,
+      activeSessionId: state.session.id,
+      nextSequenceNumber: state.session.sequenceNumber + 1,
     });
-    return sequenceNumber;
+    writeSessionState(database, state, storedState);
+  }
+
+  /** Stores the result of `createState` as the session in progress. */
+  async function activateSession(
+    createState: SessionStateFactory,
+  ): Promise<SessionState> {
+    const state = await createState(store.getState().nextSequenceNumber);
+    saveActiveSession(state, null);
+    return state;
   }
 
   function recordEndedSession(state: SessionState): void {
@@ -148,7 +162,7 @@ export function createProgressStore(database: Database, content: Content) {
         buildReport(state, progress.summary.skills),
       );
     }
-    // A rebuild takes a stored history entry as proof that the report and the log were written.
+    // A rebuild takes a stored history entry as proof that the log and the report were written.
     writeQuestionLog(database, questionLog);
     writeHistoryPage(database, entries, getPageIndex(entry));
     commitProgress({
@@ -160,47 +174,52 @@ export function createProgressStore(database: Database, content: Content) {
     });
   }
 
-  /** Removes a session from the history and the skills. The caller must commit. */
-  async function removeHistoryEntry(
-    sessionId: string,
-  ): Promise<HistoryEntry | undefined> {
-    const allEntries = await loadHistory();
-    const entry = allEntries.find(
-      candidate => candidate.sessionId === sessionId,
-    );
-    if (entry) {
-      const entries = allEntries.filter(candidate => candidate !== entry);
-      database.removeKeys([OVERVIEW_KEY]);
-      writeHistoryPage(database, entries, getPageIndex(entry));
-      store.setState({ entries, summary: summariseHistory(entries) });
-    }
-    return entry;
+  async function findHistoryEntry(sessionId: string | null) {
+    return (await loadHistory()).find(entry => entry.sessionId === sessionId);
   }
 
-  async function reactivateSession(sessionId: string): Promise<number> {
-    await removeHistoryEntry(sessionId);
-    return activateSession(sessionId);
+  /** Also recomputes the skills. The caller must remove the overview before, and commit after. */
+  function removeHistoryEntry(entry: HistoryEntry): void {
+    const entries = store.getState().entries.filter(other => other !== entry);
+    writeHistoryPage(database, entries, getPageIndex(entry));
+    store.setState({ entries, summary: summariseHistory(entries) });
   }
 
   async function deleteSession(sessionId: string): Promise<void> {
-    const entry = await removeHistoryEntry(sessionId);
+    const entry = await findHistoryEntry(sessionId);
     if (entry) {
+      database.removeKeys([OVERVIEW_KEY]);
       removeSessionRecords(database, sessionId, entry.questionCount);
+      removeHistoryEntry(entry);
       commitProgress({});
     }
   }
 
+  /** Puts the abandoned free sprint back in progress. Resolves to null if it is missing or damaged. */
+  async function reactivateFreeSprint(
+    nowMs: number,
+  ): Promise<SessionState | null> {
+    const sessionId = store.getState().summary.abandonedFreeSprintId;
+    const entry = await findHistoryEntry(sessionId);
+    if (!entry) {
+      return null;
+    }
+    const storedState = await loadSessionState(sessionId);
+    database.removeKeys([OVERVIEW_KEY]);
+    // A damaged sprint also leaves the history, so that it is no longer offered.
+    removeHistoryEntry(entry);
+    if (!storedState) {
+      commitProgress({});
+      return null;
+    }
+    const { nextSequenceNumber } = store.getState();
+    const state = reopenSession(storedState, nextSequenceNumber, nowMs);
+    saveActiveSession(state, storedState);
+    return state;
+  }
+
   async function resetProgress(): Promise<void> {
-    const keys = (await database.listKeys())
-      .map(parseKey)
-      .filter(({ kind }) => kind !== SETTINGS_KEY && kind !== ENTITLEMENT_KEY);
-    database.removeKeys([OVERVIEW_KEY, QUESTION_LOG_KEY]);
-    database.removeKeys(
-      keys.filter(({ kind }) => kind === 'session').map(({ key }) => key),
-    );
-    database.removeKeys(
-      keys.filter(({ kind }) => kind !== 'session').map(({ key }) => key),
-    );
+    await removeProgressRecords(database);
     writeQuestionLog(database, EMPTY_PROGRESS.questionLog);
     commitProgress(EMPTY_PROGRESS);
   }
@@ -213,13 +232,14 @@ export function createProgressStore(database: Database, content: Content) {
     loadReport: (sessionId: string) => runInOrder(loadReport, sessionId),
     loadSessionState: (sessionId: string | null) =>
       runInOrder(loadSessionState, sessionId),
-    activateSession: (sessionId: string) =>
-      runInOrder(activateSession, sessionId),
-    reactivateSession: (sessionId: string) =>
-      runInOrder(reactivateSession, sessionId),
+    activateSession: (createState: SessionStateFactory) =>
+      runInOrder(activateSession, createState),
+    reactivateFreeSprint: (nowMs: number) =>
+      runInOrder(reactivateFreeSprint, nowMs),
     recordEndedSession: (state: SessionState) =>
       runInOrder(recordEndedSession, state),
     deleteSession: (sessionId: string) => runInOrder(deleteSession, sessionId),
     resetProgress: () => runInOrder(resetProgress),
+    waitForActions: () => runInOrder(() => {}),
   };
 }

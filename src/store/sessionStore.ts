@@ -108,12 +108,6 @@ export function createSessionStore(
     const hasQuestionChanged =
       next.session.currentIndex !== previous.session.currentIndex;
 
-    store.setState({
-      current: next,
-      hasExpiryNotice: hasQuestionChanged
-        ? event.type === 'setVisibility'
-        : hasExpiryNotice,
-    });
     scheduleTick(next);
     if (
       event.type !== 'tick' ||
@@ -127,6 +121,13 @@ export function createSessionStore(
     if (hasEnded) {
       onSessionEnd(next);
     }
+    // Subscribers run after the save, so that an event which they dispatch is stored after this one.
+    store.setState({
+      current: next,
+      hasExpiryNotice: hasQuestionChanged
+        ? event.type === 'setVisibility'
+        : hasExpiryNotice,
+    });
     if (hasSectionStatusChanged && next.session.sectionStatus === 'expired') {
       haptics.playWarning();
     } else if (event.type === 'triage' || event.type === 'toggleFlag') {
@@ -134,12 +135,9 @@ export function createSessionStore(
     }
   }
 
-  /** `storedState` is what storage already holds of this session. */
-  function runSession(
-    state: SessionState,
-    storedState: SessionState | null,
-  ): void {
-    savedState = storedState;
+  /** `state` must already be stored. */
+  function runSession(state: SessionState): void {
+    savedState = state;
     measureClockRollback();
     store.setState({ current: state, hasExpiryNotice: false });
     syncVisibility();

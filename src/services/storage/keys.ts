@@ -5,6 +5,7 @@ export const ENTITLEMENT_KEY = 'entitlement';
 export const OVERVIEW_KEY = 'overview';
 export const QUESTION_LOG_KEY = 'questionLog';
 export const DAILY_DRILL_KEY = 'dailyDrill';
+export const PENDING_RESET_KEY = 'pendingReset';
 
 export const getHistoryPageKey = (pageIndex: number) => `history:${pageIndex}`;
 export const getSessionKey = (sessionId: string) => `session:${sessionId}`;

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { Content } from '../../content';
 import { createBlankResponse } from '../../modules/exam/recorder';
 import {
@@ -45,11 +46,27 @@ export function writeSessionState(
   database.writeRecord(getSessionKey(state.session.id), state.session);
 }
 
-export function readSession(
+/** A session that names a question missing from the bank cannot be opened, so it counts as damaged. */
+export function readSessions(
   database: Database,
-  sessionId: string,
-): Promise<Session | null> {
-  return database.readRecord(getSessionKey(sessionId), sessionSchema);
+  { catalogue }: Content,
+  sessionIds: readonly string[],
+): Promise<(Session | null)[]> {
+  const bankQuestionIds = new Set(
+    [
+      ...catalogue.packs,
+      ...catalogue.mocks.flatMap(mock => mock.sections),
+    ].flatMap(group => group.questionIds),
+  );
+  return database.readRecords(
+    sessionIds.map(getSessionKey),
+    v.pipe(
+      sessionSchema,
+      v.check(session =>
+        getQuestionIds(session).every(id => bankQuestionIds.has(id)),
+      ),
+    ),
+  );
 }
 
 /** Loads a session's questions and responses. An unreadable response is replaced with a blank one. */
