@@ -1,0 +1,125 @@
+import { sumBy } from '../../src/utils/collections';
+import {
+  fillHistory,
+  FULL_MOCK,
+  loadHistoryIds,
+  openSession,
+  selectOption,
+} from '../support/appActions';
+import {
+  installFakeTimers,
+  killApp,
+  launchPremiumApp,
+  restartApp,
+} from '../support/testApp';
+import { createTestStorage, failCall } from '../support/testStorage';
+
+jest.setTimeout(120000);
+
+beforeAll(installFakeTimers);
+
+describe('with 200 full mocks in a storage that cannot read a value over 2 MB', () => {
+  const MAX_VALUE_BYTES = 2000000;
+  let records;
+  let mockIds;
+  let storage;
+
+  beforeAll(async () => {
+    const app = await launchPremiumApp();
+    mockIds = await fillHistory(app, 200, FULL_MOCK);
+    records = killApp(app);
+  });
+
+  beforeEach(() => {
+    storage = createTestStorage(records);
+    const isTooLarge = key =>
+      Buffer.byteLength(storage.records.get(key) ?? '') > MAX_VALUE_BYTES;
+    storage.beforeRead = keys => keys.some(isTooLarge) && failCall();
+  });
+
+  test('every report and every set of answers opens', async () => {
+    const { progress } = await launchPremiumApp({ storage });
+    for (const mockId of mockIds) {
+      const { responses } = await progress.loadSessionState(mockId);
+      expect(responses[0].answer).toEqual([1]);
+      expect((await progress.loadReport(mockId)).questionCount).toBe(184);
+    }
+  });
+
+  test('the history lists them all', async () => {
+    const app = await launchPremiumApp({ storage });
+    expect(await loadHistoryIds(app)).toEqual(mockIds);
+  });
+
+  test('a rebuild keeps them all', async () => {
+    storage.records.delete('overview');
+    const app = await launchPremiumApp({ storage });
+    expect(await loadHistoryIds(app)).toEqual(mockIds);
+  });
+});
+
+describe('whatever the history size', () => {
+  const SESSION_COUNTS = [1, 51, 1000];
+  const recordsBySessionCount = new Map();
+
+  const launchWithHistory = sessionCount =>
+    launchPremiumApp({ records: recordsBySessionCount.get(sessionCount) });
+
+  async function measureAnswerBytes(sessionCount) {
+    const app = await launchWithHistory(sessionCount);
+    await openSession(app, FULL_MOCK);
+    await app.waitForWrites();
+    app.storage.writtenBatches = [];
+    selectOption(app, 1);
+    await app.waitForWrites();
+    return sumBy(app.storage.writtenBatches.flat(), ([key, value]) =>
+      Buffer.byteLength(key + value),
+    );
+  }
+
+  beforeAll(async () => {
+    const app = await launchPremiumApp();
+    let storedCount = 0;
+    for (const sessionCount of SESSION_COUNTS) {
+      await fillHistory(app, sessionCount - storedCount);
+      storedCount = sessionCount;
+      recordsBySessionCount.set(sessionCount, new Map(app.storage.records));
+    }
+  });
+
+  test.each(SESSION_COUNTS)(
+    'launch with %d sessions reads 6 keys and never lists them',
+    async sessionCount => {
+      const storage = createTestStorage(
+        recordsBySessionCount.get(sessionCount),
+      );
+      storage.beforeListKeys = failCall;
+      await launchPremiumApp({ storage });
+      expect(storage.readKeys).toHaveLength(6);
+    },
+  );
+
+  test.each(SESSION_COUNTS)(
+    'launch with %d sessions reads 185 more keys for a full mock in progress',
+    async sessionCount => {
+      const app = await launchWithHistory(sessionCount);
+      await openSession(app, FULL_MOCK);
+      await app.waitForWrites();
+      expect((await restartApp(app)).storage.readKeys).toHaveLength(6 + 185);
+    },
+  );
+
+  test.each(SESSION_COUNTS)(
+    'an answer with %d sessions writes the bytes of one with none, but for the digits of the sequence number',
+    async sessionCount => {
+      const extraDigitCount = String(sessionCount).length - 1;
+      expect(await measureAnswerBytes(sessionCount)).toBe(
+        (await measureAnswerBytes(0)) + extraDigitCount,
+      );
+    },
+  );
+
+  test('an answer in a full mock writes at most 20 kB', async () => {
+    expect(await measureAnswerBytes(1000)).toBeLessThanOrEqual(20000);
+  });
+});
