@@ -1,20 +1,28 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 import type { BlockOfType } from '../../../content/types';
-import { colors, radii } from '../../../theme';
+import { colors, radii, spacing, typography } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { Column, Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { describeSeriesChart } from './describeFigure';
 import { Figure } from './Figure';
+import { estimateMaxWidth, splitIntoWords } from './textWidth';
 
 /** Dark, medium and light, so that the series differ without colour. */
 const FILLS = [colors.navy, colors.lime, colors.quietFill];
-/** The rest of the row is left for the value label. */
+/** At the default text size. The rest of the row is left for the value label. */
 const MAX_BAR_PERCENT = 70;
 
 /** Horizontal, so that every category and value has room for its label on a phone. */
 export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
+  const { fontScale } = useWindowDimensions();
+  const longestWordWidth = estimateMaxWidth(
+    splitIntoWords([block.categoryLabel, ...block.categories]),
+    typography.caption.fontSize * fontScale,
+  );
+  const categoryStyle = [styles.category, { minWidth: longestWordWidth }];
+  const maxBarPercent = MAX_BAR_PERCENT / Math.max(1, fontScale);
   const maxValue = Math.max(...block.series.flatMap(series => series.values));
   const legend = block.series.map(({ name }, index) => ({
     label: name,
@@ -38,26 +46,26 @@ export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
     >
       <View>
         <Row>
-          <Text variant="caption" style={styles.category}>
+          <Text variant="captionBold" style={categoryStyle}>
             {block.categoryLabel}
           </Text>
-          <Text variant="caption" fill>
-            {block.valueLabel}
-          </Text>
+          <Column fill style={[styles.axis, styles.valueLabel]}>
+            <Text variant="captionBold">{block.valueLabel}</Text>
+          </Column>
         </Row>
         {block.categories.map((category, categoryIndex) => (
           <Row key={category}>
-            <Text variant="caption" color="ink" style={styles.category}>
+            <Text variant="caption" color="ink" style={categoryStyle}>
               {category}
             </Text>
-            <Column gap="none" fill style={styles.bars}>
+            <Column gap="none" fill style={styles.axis}>
               {block.series.map(({ name, values }, seriesIndex) => (
                 <Row key={name} gap="xs" wrap>
                   <View
                     style={[
                       styles.bar,
                       {
-                        width: `${(MAX_BAR_PERCENT * values[categoryIndex]) / maxValue}%`,
+                        width: `${(maxBarPercent * values[categoryIndex]) / maxValue}%`,
                         backgroundColor: FILLS[seriesIndex],
                       },
                     ]}
@@ -77,8 +85,11 @@ export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
 
 const styles = StyleSheet.create({
   category: { width: '28%', textAlign: 'right' },
-  bars: {
-    paddingVertical: 5,
+  valueLabel: { paddingLeft: spacing.sm },
+  axis: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
     borderLeftWidth: 1,
     borderLeftColor: colors.outline,
   },

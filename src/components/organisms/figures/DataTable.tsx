@@ -5,11 +5,16 @@ import {
   View,
 } from 'react-native';
 import type { BlockOfType } from '../../../content/types';
-import { colors, radii } from '../../../theme';
+import { colors, radii, spacing } from '../../../theme';
 import { sumBy } from '../../../utils/collections';
 import { Column } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
-import { CELL_PADDING, getColumnWidths } from './columnWidths';
+import {
+  CELL_BORDER_WIDTH,
+  CELL_PADDING,
+  getColumnAlignments,
+  getColumnWidths,
+} from './tableColumns';
 
 interface Props {
   block: BlockOfType<'table'>;
@@ -19,7 +24,8 @@ interface Props {
 export function DataTable({ block, width }: Props) {
   const { fontScale } = useWindowDimensions();
   const rows = [block.columns, ...block.rows];
-  const columnWidths = getColumnWidths(rows, width, fontScale);
+  const columnWidths = getColumnWidths(block, width, fontScale);
+  const alignments = getColumnAlignments(block);
   const isScrollable =
     sumBy(columnWidths, columnWidth => columnWidth) > width + 1;
   const describeRow = (row: string[], rowIndex: number) =>
@@ -49,19 +55,26 @@ export function DataTable({ block, width }: Props) {
               style={[styles.row, rowIndex === 0 && styles.headerRow]}
             >
               {row.map((cell, columnIndex) => (
-                <Text
+                <View
                   key={columnIndex}
                   role={rowIndex === 0 ? 'columnheader' : 'cell'}
-                  variant={rowIndex === 0 ? 'captionBold' : 'body'}
-                  color="ink"
                   style={[
                     styles.cell,
-                    columnIndex > 0 && styles.value,
+                    columnIndex > 0 && styles.divider,
                     { width: columnWidths[columnIndex] },
                   ]}
                 >
-                  {cell}
-                </Text>
+                  <Text
+                    variant={rowIndex === 0 ? 'captionBold' : 'body'}
+                    color="ink"
+                    style={[
+                      styles.text,
+                      { textAlign: alignments[columnIndex] },
+                    ]}
+                  >
+                    {cell}
+                  </Text>
+                </View>
               ))}
             </View>
           ))}
@@ -79,11 +92,18 @@ const styles = StyleSheet.create({
   },
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
+    borderBottomWidth: CELL_BORDER_WIDTH,
     borderBottomColor: colors.border,
   },
   headerRow: { backgroundColor: colors.quietFill },
-  cell: { padding: CELL_PADDING },
-  value: { textAlign: 'right' },
+  cell: {
+    justifyContent: 'center',
+    paddingHorizontal: CELL_PADDING,
+    paddingVertical: spacing.xs,
+  },
+  divider: {
+    borderLeftWidth: CELL_BORDER_WIDTH,
+    borderLeftColor: colors.border,
+  },
+  text: { fontVariant: ['tabular-nums'] },
 });

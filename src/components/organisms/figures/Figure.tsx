@@ -18,10 +18,10 @@ interface Props extends PropsWithChildren {
   title?: string;
   /** The text alternative. It must give every value that the figure shows. */
   description: string;
-  legend: LegendItem[];
+  legend?: LegendItem[];
 }
 
-export function Figure({ title, description, legend, children }: Props) {
+export function Figure({ title, description, legend = [], children }: Props) {
   return (
     <Column accessible role="img" aria-label={description}>
       {title && <Text variant="label">{title}</Text>}

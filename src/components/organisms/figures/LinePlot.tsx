@@ -1,15 +1,16 @@
-import Svg, { Circle, G, Line, Polyline, Rect } from 'react-native-svg';
-import { colors, seriesColors } from '../../../theme';
+import Svg, { G, Line, Rect } from 'react-native-svg';
+import { colors, seriesColors, spacing, typography } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { SvgLabel } from '../../atoms/SvgLabel';
 import { Figure, SWATCH_HEIGHT, SWATCH_WIDTH } from './Figure';
+import { SeriesLine, SeriesMarker } from './LineSeries';
 import { getAxisTicks } from './scale';
+import { estimateMaxWidth } from './textWidth';
+import { getValueLabelY } from './valueLabels';
 
-const HEIGHT = 230;
 const PLOT_TOP = 40;
-const PLOT_BOTTOM = HEIGHT - 44;
-const CHARACTER_WIDTH = 7.5;
-const VALUE_LABEL_OFFSET = 14;
+const PLOT_BOTTOM = 186;
+const { fontSize, lineHeight } = typography.caption;
 
 interface Props {
   width: number;
@@ -28,30 +29,6 @@ interface Props {
   points: 'hidden' | 'marked' | 'labelled';
 }
 
-function getStroke(seriesIndex: number) {
-  return {
-    stroke: seriesColors[seriesIndex],
-    strokeWidth: 2.5,
-    strokeDasharray: seriesIndex === 0 ? undefined : [5, 4],
-  };
-}
-
-/** Labels the higher point above and the lower one below, unless that would cross the axis. */
-function getValueLabelYs(pointYs: number[]): number[] {
-  const topY = Math.min(...pointYs);
-  const bottomY = Math.max(...pointYs);
-  const fitsBelow =
-    pointYs.length === 1 || PLOT_BOTTOM - bottomY >= 1.5 * VALUE_LABEL_OFFSET;
-  const lowerLabelY = fitsBelow
-    ? bottomY + VALUE_LABEL_OFFSET
-    : (bottomY - topY < 2 * VALUE_LABEL_OFFSET ? topY : bottomY) -
-      VALUE_LABEL_OFFSET;
-  const upperLabelY = Math.min(topY, lowerLabelY) - VALUE_LABEL_OFFSET;
-  return pointYs.map((_, index) =>
-    index === pointYs.indexOf(topY) ? upperLabelY : lowerLabelY,
-  );
-}
-
 export function LinePlot({
   width,
   title,
@@ -68,54 +45,73 @@ export function LinePlot({
     Math.max(minAxisMax, ...series.flatMap(({ values }) => values)),
   );
   const left =
-    CHARACTER_WIDTH *
-      Math.max(...yTicks.map(tick => formatNumber(tick).length)) +
-    6;
+    estimateMaxWidth(yTicks.map(formatNumber), fontSize) + spacing.xs;
   const step = (width - left) / series[0].values.length;
   const getX = (index: number) => left + (index + 0.5) * step;
   const getY = (value: number) =>
     PLOT_BOTTOM - (value / Math.max(...yTicks)) * (PLOT_BOTTOM - PLOT_TOP);
-  const legend = series.map(({ name }, index) => ({
+  const seriesYs = series.map(({ values }) => values.map(getY));
+  const markers =
+    points === 'hidden'
+      ? []
+      : series.flatMap(({ values }, seriesIndex) =>
+          values.map((value, index) => ({
+            id: `${seriesIndex}-${index}`,
+            seriesIndex,
+            index,
+            value,
+          })),
+        );
+  const valueLabels =
+    points !== 'labelled'
+      ? []
+      : markers.map(({ id, seriesIndex, index, value }) => {
+          const text = formatNumber(value);
+          const y = getValueLabelY({
+            seriesYs,
+            seriesIndex,
+            index,
+            relativeWidth: estimateMaxWidth([text], fontSize) / step,
+            axisY: PLOT_BOTTOM,
+          });
+          return {
+            id,
+            text,
+            x: getX(index),
+            y,
+            color: seriesColors[seriesIndex],
+          };
+        });
+  // A value label may fall below the axis, which moves the tick labels down.
+  const xTickY =
+    Math.max(PLOT_BOTTOM, ...valueLabels.map(({ y }) => y)) + lineHeight;
+  const xLabelY = xTickY + lineHeight + spacing.xs;
+  const swatchY = SWATCH_HEIGHT / 2;
+  const legend = series.map(({ name }, seriesIndex) => ({
     label: name,
     swatch: (
-      <Line
-        x1={0}
-        x2={SWATCH_WIDTH}
-        y1={SWATCH_HEIGHT / 2}
-        y2={SWATCH_HEIGHT / 2}
-        {...getStroke(index)}
-      />
+      <>
+        <SeriesLine
+          seriesIndex={seriesIndex}
+          points={[
+            [0, swatchY],
+            [SWATCH_WIDTH, swatchY],
+          ]}
+        />
+        {points !== 'hidden' && (
+          <SeriesMarker
+            seriesIndex={seriesIndex}
+            x={SWATCH_WIDTH / 2}
+            y={swatchY}
+          />
+        )}
+      </>
     ),
   }));
 
-  function renderPoints(index: number) {
-    const pointValues = series.map(({ values }) => values[index]);
-    const labelYs = getValueLabelYs(pointValues.map(getY));
-    return pointValues.map((value, seriesIndex) => (
-      <G key={`${index}-${seriesIndex}`}>
-        <Circle
-          cx={getX(index)}
-          cy={getY(value)}
-          r={3.5}
-          fill={seriesColors[seriesIndex]}
-        />
-        {points === 'labelled' && (
-          <SvgLabel
-            x={getX(index)}
-            y={labelYs[seriesIndex]}
-            text={formatNumber(value)}
-            color={seriesColors[seriesIndex]}
-            isBold
-            hasHalo
-          />
-        )}
-      </G>
-    ));
-  }
-
   return (
     <Figure title={title} description={description} legend={legend}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={xLabelY + spacing.ms}>
         {bands.map(({ firstIndex, lastIndex, color }) => (
           <Rect
             key={firstIndex}
@@ -126,7 +122,7 @@ export function LinePlot({
             fill={color}
           />
         ))}
-        <SvgLabel x={0} y={8} text={yLabel} anchor="start" />
+        <SvgLabel x={0} y={lineHeight / 2} text={yLabel} anchor="start" />
         {yTicks.map(tick => (
           <G key={tick}>
             <Line
@@ -137,7 +133,7 @@ export function LinePlot({
               stroke={tick === 0 ? colors.outline : colors.border}
             />
             <SvgLabel
-              x={left - 6}
+              x={left - spacing.xs}
               y={getY(tick)}
               text={formatNumber(tick)}
               anchor="end"
@@ -148,25 +144,30 @@ export function LinePlot({
           <SvgLabel
             key={index}
             x={getX(index)}
-            y={PLOT_BOTTOM + 14}
+            y={xTickY}
             text={label}
             color={colors.ink}
           />
         ))}
-        <SvgLabel x={(left + width) / 2} y={HEIGHT - 10} text={xLabel} />
-        {series.map(({ name, values }, seriesIndex) => (
-          <Polyline
-            key={name}
-            points={values
-              .map((value, index) => `${getX(index)},${getY(value)}`)
-              .join(' ')}
-            fill="none"
-            strokeLinejoin="round"
-            {...getStroke(seriesIndex)}
+        <SvgLabel x={(left + width) / 2} y={xLabelY} text={xLabel} />
+        {seriesYs.map((ys, seriesIndex) => (
+          <SeriesLine
+            key={seriesIndex}
+            seriesIndex={seriesIndex}
+            points={ys.map((y, index) => [getX(index), y])}
           />
         ))}
-        {points !== 'hidden' &&
-          series[0].values.flatMap((_, index) => renderPoints(index))}
+        {valueLabels.map(({ id, ...label }) => (
+          <SvgLabel key={id} {...label} isBold hasHalo />
+        ))}
+        {markers.map(({ id, seriesIndex, index, value }) => (
+          <SeriesMarker
+            key={id}
+            seriesIndex={seriesIndex}
+            x={getX(index)}
+            y={getY(value)}
+          />
+        ))}
       </Svg>
     </Figure>
   );

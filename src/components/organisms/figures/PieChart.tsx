@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { BlockOfType } from '../../../content/types';
 import { colors, seriesColors } from '../../../theme';
@@ -12,6 +12,9 @@ import { Figure } from './Figure';
 
 const RADIUS = 64;
 const KEY_RADIUS = 10;
+/** At the default text size. With less width beside the pie, the key moves below it. */
+const MIN_KEY_WIDTH = 144;
+const MAX_KEY_WIDTH = 200;
 
 /** `turn` is the fraction of a full turn, clockwise from the top. */
 function getPoint(turn: number, distance: number) {
@@ -30,16 +33,13 @@ function getSlicePath(startTurn: number, endTurn: number): string {
 }
 
 export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
+  const { fontScale } = useWindowDimensions();
   const sumSlices = (count: number) =>
     sumBy(block.slices.slice(0, count), slice => slice.value);
   const getTurn = (index: number) =>
     sumSlices(index) / sumSlices(block.slices.length);
   return (
-    <Figure
-      title={block.title}
-      description={describePieChart(block)}
-      legend={[]}
-    >
+    <Figure title={block.title} description={describePieChart(block)}>
       <Row gap="ms" wrap style={styles.chart}>
         <Svg width={2 * RADIUS} height={2 * RADIUS}>
           {block.slices.map(({ label }, index) => (
@@ -52,7 +52,7 @@ export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
               <SvgLabel
                 {...getPoint(
                   (getTurn(index) + getTurn(index + 1)) / 2,
-                  0.75 * RADIUS,
+                  0.78 * RADIUS,
                 )}
                 text={LETTERS[index]}
                 color={colors.white}
@@ -61,9 +61,18 @@ export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
             </G>
           ))}
         </Svg>
-        <Column gap="xs" style={styles.key}>
+        <Column
+          gap="xs"
+          style={[
+            styles.key,
+            {
+              flexBasis: MIN_KEY_WIDTH * fontScale,
+              maxWidth: MAX_KEY_WIDTH * fontScale,
+            },
+          ]}
+        >
           {block.slices.map(({ label, value }, index) => (
-            <Row key={label}>
+            <Row key={label} gap="xs">
               <Svg width={2 * KEY_RADIUS} height={2 * KEY_RADIUS}>
                 <Circle
                   cx={KEY_RADIUS}
@@ -79,7 +88,7 @@ export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
                   isBold
                 />
               </Svg>
-              <Text color="ink" style={styles.key}>
+              <Text color="ink" fill>
                 {label}
               </Text>
               <Text variant="label">{`${formatNumber(value)}${block.unit ?? ''}`}</Text>

@@ -4,8 +4,10 @@ type Point = [x: number, y: number];
 
 interface VennLayout {
   height: number;
-  /** One SVG path per set, and the same shape at the size of a legend swatch. */
-  shapes: { path: string; swatchPath: string }[];
+  /** One SVG path per set. */
+  paths: string[];
+  /** The same shapes at the size of a legend swatch. */
+  swatchPaths?: string[];
   labelPoints: Record<string, Point>;
   outsidePoint: Point;
 }
@@ -14,64 +16,55 @@ function createCirclePath(x: number, y: number, radius: number): string {
   return `M${x - radius} ${y} a${radius} ${radius} 0 1 0 ${2 * radius} 0 a${radius} ${radius} 0 1 0 ${-2 * radius} 0 Z`;
 }
 
-function createCircle(x: number, y: number, radius: number) {
-  return {
-    path: createCirclePath(x, y, radius),
-    swatchPath: createCirclePath(12, 10, 8),
-  };
-}
-
 /** Keyed by the number of sets. */
 export const VENN_LAYOUTS: Record<number, VennLayout> = {
   2: {
-    height: 160,
-    shapes: [createCircle(105, 80, 68), createCircle(175, 80, 68)],
-    labelPoints: { A: [72, 80], AB: [140, 80], B: [208, 80] },
-    outsidePoint: [256, 142],
+    height: 146,
+    paths: [createCirclePath(100, 72, 68), createCirclePath(180, 72, 68)],
+    labelPoints: { A: [72, 72], AB: [140, 72], B: [208, 72] },
+    outsidePoint: [256, 132],
   },
   3: {
-    height: 220,
-    shapes: [
-      createCircle(106, 78, 68),
-      createCircle(174, 78, 68),
-      createCircle(140, 140, 68),
+    height: 206,
+    paths: [
+      createCirclePath(106, 72, 68),
+      createCirclePath(174, 72, 68),
+      createCirclePath(140, 134, 68),
     ],
     labelPoints: {
-      A: [76, 62],
-      B: [204, 62],
-      C: [140, 174],
-      AB: [140, 52],
-      AC: [98, 124],
-      BC: [182, 124],
-      ABC: [140, 100],
+      A: [76, 56],
+      B: [204, 56],
+      C: [140, 168],
+      AB: [140, 44],
+      AC: [97, 120],
+      BC: [183, 120],
+      ABC: [140, 94],
     },
-    outsidePoint: [252, 198],
+    outsidePoint: [248, 180],
   },
   // Circles cannot form all 15 regions of four sets. Two upright shapes cross two horizontal ones.
+  // A ends inside D, and C inside B, so that no region is split into a second, unlabelled part.
   4: {
-    height: 236,
-    shapes: [
-      { path: 'M84 12 H198 V214 H84 Z', swatchPath: 'M6 2 H18 V18 H6 Z' },
-      {
-        path: 'M168 22 H226 a26 26 0 0 1 26 26 V200 a26 26 0 0 1 -26 26 H168 a26 26 0 0 1 -26 -26 V48 a26 26 0 0 1 26 -26 Z',
-        swatchPath: 'M6 8 a6 6 0 0 1 12 0 V12 a6 6 0 0 1 -12 0 Z',
-      },
-      {
-        path: 'M22 70 H260 L275 113 L260 156 H22 L7 113 Z',
-        swatchPath: 'M6 4 H18 L23 10 L18 16 H6 L1 10 Z',
-      },
-      {
-        path: 'M34 113 H262 L272 200 H22 Z',
-        swatchPath: 'M6 4 H18 L22 16 H2 Z',
-      },
+    height: 224,
+    paths: [
+      'M78 4 H174 V176 H78 Z',
+      'M152 16 H246 a26 26 0 0 1 26 26 V174 a26 26 0 0 1 -26 26 H152 a26 26 0 0 1 -26 -26 V42 a26 26 0 0 1 26 -26 Z',
+      'M21 56 H216 L230 96 L216 136 H21 L7 96 Z',
+      'M36 96 H246 L260 218 H22 Z',
+    ],
+    swatchPaths: [
+      'M6 2 H18 V18 H6 Z',
+      'M6 8 a6 6 0 0 1 12 0 V12 a6 6 0 0 1 -12 0 Z',
+      'M6 4 H18 L23 10 L18 16 H6 L1 10 Z',
+      'M6 4 H18 L22 16 H2 Z',
     ],
     // prettier-ignore
     labelPoints: {
-                     A: [113, 48],    AB: [170, 48],    B: [225, 48],
-      C: [56, 92],   AC: [113, 92],   ABC: [170, 92],   BC: [225, 92],
-      CD: [58, 135], ACD: [113, 135], ABCD: [170, 135], BCD: [225, 135],
-      D: [56, 178],  AD: [113, 178],  ABD: [170, 178],  BD: [225, 178],
+                     A: [102, 38],    AB: [150, 38],    B: [222, 38],
+      C: [50, 76],   AC: [102, 76],   ABC: [150, 76],   BC: [198, 76],
+      CD: [56, 116], ACD: [102, 116], ABCD: [150, 116], BCD: [198, 116],
+      D: [53, 176],  AD: [102, 156],  ABD: [150, 156],  BD: [212, 168],
     },
-    outsidePoint: [40, 34],
+    outsidePoint: [38, 24],
   },
 };
