@@ -7,6 +7,7 @@
     <style>
       body {
         margin: 0;
+        font-synthesis: none;
         background: #e4e6ef;
       }
       section {

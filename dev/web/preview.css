@@ -31,6 +31,7 @@ svg {
 }
 body {
   user-select: none;
+  font-synthesis: none;
 }
 body * {
   scrollbar-width: none;

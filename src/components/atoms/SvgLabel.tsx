@@ -30,6 +30,8 @@ export function SvgLabel({
     textAnchor: anchor,
     fontSize: size,
     fontFamily: isBold ? fonts.bold : fonts.regular,
+    // Unlike React Native's Text, react-native-svg on iOS selects the face by weight.
+    fontWeight: isBold ? 'bold' : 'normal',
   };
   return (
     <>
