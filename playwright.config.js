@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/journeys/support/chromium';
+
+const VITE_OPTIONS = '--config dev/web/vite.config.mts';
+
+export default defineConfig({
+  testDir: 'test/journeys',
+  testMatch: '*.spec.js',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // These timeouts only bound a failure, so they allow for a slow machine.
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: process.env.PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getLaunchOptions(),
+  },
+  webServer: {
+    command: `npx vite build ${VITE_OPTIONS} --logLevel error && npx vite preview ${VITE_OPTIONS} --host 127.0.0.1`,
+    // Vite picks a free port. Playwright exports the named group as PREVIEW_URL.
+    wait: { stdout: /(?<preview_url>http:\/\/127\.0\.0\.1:\d+)/ },
+    env: { NO_COLOR: '1', FORCE_COLOR: '0' },
+    timeout: 300_000,
+  },
+});

@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { waitForWrites } from './storage';
+
+// `scope` is a page or a locator. A string name must match in full.
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getHeading(scope, name) {
+  return scope.getByRole('heading', { name, exact: true });
+}
+
+export function getImage(scope, name) {
+  return scope.getByRole('img', { name, exact: true });
+}
+
+export function getRadio(scope, name) {
+  return scope.getByRole('radio', { name, exact: true });
+}
+
+/** Matches a substring, and excludes the screens under the current one, which stay mounted. */
+export function getText(scope, text) {
+  return scope.getByText(text).filter({ visible: true });
+}
+
+export function getModal(page) {
+  return page.getByRole('dialog').and(page.locator('[aria-modal]'));
+}
+
+export function tapButton(scope, name) {
+  return getButton(scope, name).click();
+}
+
+/** Also waits for the modal to close, which is when its action runs. */
+export async function tapModalButton(page, name) {
+  await tapButton(getModal(page), name);
+  await expect(getModal(page)).toBeHidden();
+}
+
+function waitForFirstScreen(page) {
+  return page.getByRole('main').getByRole('heading').first().waitFor();
+}
+
+/** `scenario` is "new", "free", "premium" or "veteran". */
+export async function openApp(page, scenario) {
+  await page.goto(`/?scenario=${scenario}`);
+  await waitForFirstScreen(page);
+}
+
+/** Performs a cold start, after the pending writes have completed. */
+export async function restartApp(page) {
+  await waitForWrites(page);
+  await page.reload();
+  await waitForFirstScreen(page);
+}
+
+/** Clears the app's data and keeps the store account. */
+export async function reinstallApp(page) {
+  await waitForWrites(page);
+  await page.evaluate(() => window.pacemarkDev.appStorage.clear());
+  await restartApp(page);
+}
+
+export async function skipOnboarding(page) {
+  await tapButton(page, 'Skip');
+  await tapButton(page, 'Start practising');
+}

@@ -1,0 +1,23 @@
+import { expect } from '@playwright/test';
+import { getButton, getHeading, tapButton, tapModalButton } from './app';
+
+/** `name` is the skill's label on the Progress screen, such as "Pace". */
+export function getSkillBar(page, name) {
+  return getButton(page, new RegExp(`^${name} (Skill|Unrated)`));
+}
+
+/** Matches the mounted rows only, because the list is virtualised. */
+export function getHistoryRows(page) {
+  return page.getByTestId('history-row');
+}
+
+/** Starts and ends on Home. */
+export async function resetProgress(page, confirmationText = 'RESET') {
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Reset all progress');
+  await page
+    .getByRole('textbox', { name: 'Type RESET to confirm' })
+    .fill(confirmationText);
+  await tapModalButton(page, 'Reset');
+  await expect(getHeading(page, 'Readiness')).toBeVisible();
+}

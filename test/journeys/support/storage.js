@@ -1,0 +1,41 @@
+import { DATABASE_NAME } from '../../../src/services/storage/keys';
+
+/** Counts the page's open IndexedDB transactions, for `waitForWrites`. Call before navigating. */
+export function trackTransactions(page) {
+  return page.addInitScript(() => {
+    const openTransaction = IDBDatabase.prototype.transaction;
+    window.openTransactionCount = 0;
+    IDBDatabase.prototype.transaction = function (...args) {
+      const transaction = openTransaction.apply(this, args);
+      window.openTransactionCount++;
+      for (const type of ['complete', 'abort']) {
+        transaction.addEventListener(type, () => window.openTransactionCount--);
+      }
+      return transaction;
+    };
+  });
+}
+
+/** A queued write starts in the task that ends the previous one, so a count of 0 means an empty queue. */
+export function waitForWrites(page) {
+  return page.waitForFunction(() => window.openTransactionCount === 0);
+}
+
+/** Makes every write to the app's database throw. Resolves to the function that undoes this. */
+export async function failWrites(page) {
+  const originalPut = await page.evaluateHandle(databaseName => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...args) {
+      if (this.transaction.db.name === databaseName) {
+        throw new DOMException('The storage is full', 'QuotaExceededError');
+      }
+      return put.apply(this, args);
+    };
+    return put;
+  }, DATABASE_NAME);
+
+  return () =>
+    originalPut.evaluate(put => {
+      IDBObjectStore.prototype.put = put;
+    });
+}
