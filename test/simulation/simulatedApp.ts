@@ -11,7 +11,10 @@ import {
   buildHistoryEntry,
   type HistoryEntry,
 } from '../../src/modules/coaching/historyEntry';
-import { planMock } from '../../src/modules/coaching/mockPlan';
+import {
+  listSeenPaperIds,
+  planMock,
+} from '../../src/modules/coaching/mockPlan';
 import {
   applyHistoryEntry,
   EMPTY_SUMMARY,
@@ -135,7 +138,7 @@ export class SimulatedApp {
       const plan = planMock(
         request.kind,
         this.access.unlockedMocks,
-        this.summary.startedPaperIds,
+        listSeenPaperIds(this.bank.catalogue.mocks, this.questionLog),
         STANDARD_TIME,
       );
       return { plan, questions: getQuestionIds(plan).map(getQuestion) };
