@@ -122,17 +122,6 @@ describe('latestMock', () => {
   });
 });
 
-test('startedPaperIds lists each completed or abandoned paper once, least recent first', () => {
-  const secondPaper = createMockEntry({}, { templateOrPackId: 'sprint-2' });
-  const { startedPaperIds } = summariseHistory([
-    correctMock,
-    secondPaper,
-    drill,
-    abandonedSprint,
-  ]);
-  expect(startedPaperIds).toEqual(['sprint-2', 'sprint-1']);
-});
-
 test.each([
   [
     'an abandoned free sprint and a drill',

@@ -13,8 +13,6 @@ export const progressSummarySchema = v.object({
   completedSessionCount: countSchema,
   hasCountedMock: v.boolean(),
   latestMock: v.nullable(historyEntrySchema),
-  /** The papers that have been started, least recent first. */
-  startedPaperIds: v.array(v.string()),
   abandonedFreeSprintId: v.nullable(v.string()),
 });
 
@@ -26,7 +24,6 @@ export const EMPTY_SUMMARY: ProgressSummary = {
   completedSessionCount: 0,
   hasCountedMock: false,
   latestMock: null,
-  startedPaperIds: [],
   abandonedFreeSprintId: null,
 };
 
@@ -50,14 +47,6 @@ export function applyHistoryEntry(
     hasCountedMock:
       summary.hasCountedMock || (isMock(entry) && entry.isCounted),
     latestMock: isMock(entry) && isCompleted ? entry : summary.latestMock,
-    startedPaperIds: isMock(entry)
-      ? [
-          ...summary.startedPaperIds.filter(
-            id => id !== entry.templateOrPackId,
-          ),
-          entry.templateOrPackId,
-        ]
-      : summary.startedPaperIds,
     abandonedFreeSprintId:
       entry.isFreeSprint && !isCompleted
         ? entry.sessionId
