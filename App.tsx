@@ -10,6 +10,7 @@ import { FailureScreen } from './src/components/templates/FailureScreen';
 import { bundledContent } from './src/content';
 import { StoresContext } from './src/context/StoresContext';
 import { useStartup } from './src/hooks/useStartup';
+import { useWakeLock } from './src/hooks/useWakeLock';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { DATABASE_NAME } from './src/services/storage/keys';
 import type { Services } from './src/services/types';
@@ -20,6 +21,9 @@ interface Props {
   /** Called once there is a screen to show. */
   onReady?(): void;
 }
+
+/** A constant element, so that a render of `App` does not render the screens. */
+const NAVIGATOR = <RootNavigator />;
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
@@ -38,6 +42,7 @@ export function App({ services, onReady }: Props) {
     createStores(services, createAsyncStorage(DATABASE_NAME), bundledContent),
   );
   const { status, retryStartup } = useStartup(stores);
+  useWakeLock(stores.session, services.wakeLock);
 
   useEffect(() => {
     if (status !== 'loading') {
@@ -50,7 +55,7 @@ export function App({ services, onReady }: Props) {
       <StatusBar barStyle="dark-content" />
       <StoresContext value={stores}>
         <ErrorBoundary FallbackComponent={CrashScreen}>
-          {status === 'ready' && <RootNavigator />}
+          {status === 'ready' && NAVIGATOR}
         </ErrorBoundary>
       </StoresContext>
       {status === 'failed' && (

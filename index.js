@@ -5,6 +5,7 @@ import { name as appName } from './app.json';
 import { deviceClock } from './src/services/device/clock';
 import { deviceHaptics } from './src/services/device/haptics';
 import { deviceReminders } from './src/services/device/reminders';
+import { deviceWakeLock } from './src/services/device/wakeLock';
 
 /** @type {import('./src/services/types').Services} */
 const services = {
@@ -12,6 +13,7 @@ const services = {
   billing: null,
   reminders: deviceReminders,
   haptics: deviceHaptics,
+  wakeLock: deviceWakeLock,
   clock: deviceClock,
 };
 

@@ -1,4 +1,4 @@
-// The entry of debug builds: real reminders and haptics, with local billing and a clock that can skip.
+// The entry of debug builds: the device's services, but with local billing and a clock that can skip.
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Suspense, use } from 'react';
 import { AppRegistry, DevSettings } from 'react-native';
@@ -8,6 +8,7 @@ import { name as appName } from '../../app.json';
 import { deviceClock } from '../../src/services/device/clock';
 import { deviceHaptics } from '../../src/services/device/haptics';
 import { deviceReminders } from '../../src/services/device/reminders';
+import { deviceWakeLock } from '../../src/services/device/wakeLock';
 import type { Services } from '../../src/services/types';
 import { loadDevServices } from '../services';
 import { DEV_DATABASE_NAME } from '../services/devStorage';
@@ -27,7 +28,13 @@ async function loadServices(): Promise<Services> {
       billing.setOutcome(outcome),
     ),
   );
-  return { clock, billing, reminders: deviceReminders, haptics: deviceHaptics };
+  return {
+    clock,
+    billing,
+    reminders: deviceReminders,
+    haptics: deviceHaptics,
+    wakeLock: deviceWakeLock,
+  };
 }
 
 const servicesPromise = loadServices();

@@ -4,6 +4,7 @@ import { createDevClock } from './devClock';
 import { createLocalBilling } from './localBilling';
 import { createLocalHaptics } from './localHaptics';
 import { createLocalReminders } from './localReminders';
+import { createLocalWakeLock } from './localWakeLock';
 
 export type DevServices = Awaited<ReturnType<typeof loadDevServices>>;
 
@@ -17,5 +18,11 @@ export async function loadDevServices(storage: AsyncStorage, baseClock: Clock) {
       service.store.persist.rehydrate(),
     ),
   );
-  return { clock, billing, reminders, haptics: createLocalHaptics() };
+  return {
+    clock,
+    billing,
+    reminders,
+    haptics: createLocalHaptics(),
+    wakeLock: createLocalWakeLock(),
+  };
 }

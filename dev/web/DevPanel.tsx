@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function DevPanel({
-  services: { clock, billing, reminders, haptics },
+  services: { clock, billing, reminders, haptics, wakeLock },
   onRestartAs,
   onReinstall,
 }: Props) {
@@ -30,6 +30,7 @@ export function DevPanel({
   const { purchase, outcomes } = useStore(billing.store);
   const { isAllowed, scheduledTimesMs } = useStore(reminders.store);
   const { tapCount, warningCount } = useStore(haptics.store);
+  const { isHeld } = useStore(wakeLock.store);
   return (
     <>
       <h2>Dev panel</h2>
@@ -100,6 +101,7 @@ export function DevPanel({
         <div>
           Haptics: {tapCount} taps, {warningCount} warnings
         </div>
+        <div>Screen: {isHeld ? 'kept on' : 'may lock'}</div>
       </fieldset>
     </>
   );

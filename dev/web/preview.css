@@ -75,7 +75,8 @@ body * {
     border: 1px solid #b5b9cc;
     border-radius: 8px;
   }
-  #dev-panel label {
+  #dev-panel label,
+  #dev-panel fieldset div {
     display: flex;
     justify-content: space-between;
     width: 100%;

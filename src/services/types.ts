@@ -14,6 +14,12 @@ export interface Haptics {
   playWarning(): void;
 }
 
+/** Keeps the screen on while it is held. */
+export interface WakeLock {
+  acquire(): void;
+  release(): void;
+}
+
 export interface Reminders {
   hasPermission(): Promise<boolean>;
   /** Shows the system prompt if the system allows it. Resolves to true if permission is granted. */
@@ -29,5 +35,6 @@ export interface Services {
   billing: Billing | null;
   reminders: Reminders;
   haptics: Haptics;
+  wakeLock: WakeLock;
   clock: Clock;
 }

@@ -1,4 +1,8 @@
 import { advanceSeconds, pressButton, renderSprint } from './renderApp';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
@@ -74,6 +78,17 @@ describe('the clock', () => {
       'Up to 6 minutes left',
     );
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
+  test('keeps the screen on until the section expires', async () => {
+    jest.clearAllMocks();
+    await renderSprint();
+    expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+    await advanceSeconds(SPRINT_VR_SECONDS);
+
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 
   test('plays one warning haptic at expiry', async () => {
