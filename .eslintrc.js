@@ -40,6 +40,7 @@ module.exports = {
       files: ['index.js', 'App.tsx', 'src/**/*.{ts,tsx}'],
       rules: {
         'react-native/no-color-literals': 'error',
+        'react-native/no-raw-text': 'error',
         'import/no-restricted-paths': [
           'error',
           {

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import { MAX_FONT_SCALE } from '../theme';
 
 /** The `maxFontSizeMultiplier` of all text below the provider. */
-export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);

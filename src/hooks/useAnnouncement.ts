@@ -1,10 +1,18 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 /** Has the screen reader speak `message` once. The "alert" role alone is silent on phones. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    if (message) {
+    if (!message) {
+      return;
+    }
+    if (Platform.OS === 'ios') {
+      // Unqueued, VoiceOver drops whatever it is saying.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
+    } else {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);

@@ -1,14 +1,18 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '../theme';
+import { MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, sizes, spacing } from '../theme';
 
 const PADDING_WIDTH = 2 * spacing.md;
 const CARD_BORDER_WIDTH = 2;
 
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
 /** Widths are computed, not measured, so that figures render in the first frame. */
 export function useLayout() {
   const { width } = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isTwoColumn = width >= sizes.twoColumnWidth;
   const paneWidth = isTwoColumn
     ? Math.min(width, sizes.maxTwoColumnWidth) / 2

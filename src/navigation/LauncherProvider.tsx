@@ -6,8 +6,9 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { Dialog } from '../components/molecules/Dialog';
-import { CircleAlertIcon, TimerIcon } from '../config/icons';
+import { TimerIcon } from '../config/icons';
 import { getSessionTitle } from '../config/labels';
 import { useStores } from '../context/StoresContext';
 import type { SessionRequest } from '../modules/coaching/requests';
@@ -17,14 +18,17 @@ import { getActiveSession } from '../store/sessionStore';
 import type { RouteParams } from './types';
 
 type Navigation = NavigationContainerRef<RouteParams>;
-type Prompt =
-  | { type: 'conflict'; request: SessionRequest; activeSession: Session }
-  | { type: 'failure'; request: SessionRequest };
+
+interface Conflict {
+  request: SessionRequest;
+  activeSession: Session;
+}
 
 function createLaunchActions(
   navigation: Navigation,
   { launcher, session }: Stores,
-  showPrompt: (prompt: Prompt) => void,
+  showConflict: (conflict: Conflict) => void,
+  showError: (error: unknown) => void,
 ) {
   const getPlayerName = () =>
     session.getState().current?.session.type === 'drill'
@@ -45,9 +49,7 @@ function createLaunchActions(
   }
 
   function launchAndOpen(request: SessionRequest): void {
-    launcher
-      .launchSession(request)
-      .then(openPlayer, () => showPrompt({ type: 'failure', request }));
+    launcher.launchSession(request).then(openPlayer, showError);
   }
 
   /** Starts at once, unless the request is locked or another session is in progress. */
@@ -61,7 +63,7 @@ function createLaunchActions(
     if (decision === 'locked') {
       navigation.navigate('Paywall', { request });
     } else if (activeSession && decision !== 'resume') {
-      showPrompt({ type: 'conflict', request, activeSession });
+      showConflict({ request, activeSession });
     } else {
       launchAndOpen(request);
     }
@@ -100,35 +102,25 @@ export function LauncherProvider({
   children,
 }: PropsWithChildren<{ navigation: Navigation }>) {
   const stores = useStores();
-  const [prompt, setPrompt] = useState<Prompt | null>(null);
+  const { showBoundary } = useErrorBoundary();
+  const [conflict, setConflict] = useState<Conflict | null>(null);
   const actions = useMemo(
-    () => createLaunchActions(navigation, stores, setPrompt),
-    [navigation, stores],
+    () => createLaunchActions(navigation, stores, setConflict, showBoundary),
+    [navigation, stores, showBoundary],
   );
-  const closePrompt = () => setPrompt(null);
   return (
     <LauncherContext value={actions}>
       {children}
-      {prompt?.type === 'conflict' && (
+      {conflict && (
         <Dialog
           icon={TimerIcon}
           title="You have a session in progress"
-          message={`Resume “${getSessionTitle(prompt.activeSession)}”, or abandon it and start the new one. An abandoned session does not count towards your skills.`}
+          message={`Resume “${getSessionTitle(conflict.activeSession)}”, or abandon it and start the new one. An abandoned session does not count towards your skills.`}
           secondaryLabel="Abandon it"
           confirmLabel="Resume it"
-          onSecondary={() => actions.launchAndOpen(prompt.request)}
+          onSecondary={() => actions.launchAndOpen(conflict.request)}
           onConfirm={actions.openPlayer}
-          onClose={closePrompt}
-        />
-      )}
-      {prompt?.type === 'failure' && (
-        <Dialog
-          icon={CircleAlertIcon}
-          title="That couldn’t be started"
-          message="Its questions could not be opened."
-          confirmLabel="Try again"
-          onConfirm={() => actions.startRequest(prompt.request)}
-          onClose={closePrompt}
+          onClose={() => setConflict(null)}
         />
       )}
     </LauncherContext>

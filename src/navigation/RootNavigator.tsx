@@ -92,6 +92,7 @@ export function RootNavigator() {
             <Stack.Screen
               name="Onboarding"
               getComponent={() => OnboardingScreen}
+              getId={({ params }) => String(params?.stepIndex)}
             />
           )}
         </Stack.Navigator>

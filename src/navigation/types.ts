@@ -8,7 +8,7 @@ import type {
 import type { LossCause } from '../modules/exam/grading';
 
 export type RouteParams = {
-  Onboarding: undefined;
+  Onboarding: { stepIndex: number } | undefined;
   Home: undefined;
   Practice: Pick<BehaviourDrillRequest, 'sectionId'>;
   DrillIntro: { request: BehaviourDrillRequest };

@@ -17,6 +17,7 @@ export const colors = {
   border: '#E5E5EA',
   /** 3:1 against white, for the outlines of controls and for axes. */
   outline: '#8E8E93',
+  scrim: 'rgba(0, 0, 0, 0.5)',
   good: '#166534',
   goodFill: '#E2FBE9',
   warning: '#92400E',

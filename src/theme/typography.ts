@@ -28,5 +28,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Above this text scale, long words no longer fit a small screen. */
+export const MAX_FONT_SCALE = 2;
+
 /** The text scale limit in fixed bars, where larger text would push controls off a small screen. */
 export const MAX_FIXED_FONT_SCALE = 1.3;

@@ -9,6 +9,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   colors,
   MAX_FIXED_FONT_SCALE,
+  MAX_FONT_SCALE,
   radii,
   spacing,
   type Tone,
@@ -52,7 +53,7 @@ export function Banner({
       <Text
         role={isAlert ? 'alert' : undefined}
         color={foreground}
-        maxFontSizeMultiplier={isFixed ? MAX_FIXED_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={isFixed ? MAX_FIXED_FONT_SCALE : MAX_FONT_SCALE}
         fill
         style={styles.message}
       >

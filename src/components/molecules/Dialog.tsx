@@ -1,15 +1,13 @@
 import { type PropsWithChildren, useState } from 'react';
 import {
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Icon } from '../../config/icons';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { Button } from '../atoms/Button';
@@ -52,7 +50,6 @@ export function Dialog(props: Props) {
   const [choice, setChoice] = useState<
     'confirm' | 'secondary' | 'dismiss' | null
   >(null);
-  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const makeChoice = (nextChoice: typeof choice) =>
     setChoice(firstChoice => firstChoice ?? nextChoice);
@@ -74,18 +71,21 @@ export function Dialog(props: Props) {
       animationOut="fadeOut"
       animationInTiming={FADE_IN_MS}
       animationOutTiming={FADE_OUT_MS}
-      backdropTransitionInTiming={FADE_IN_MS}
-      backdropTransitionOutTiming={FADE_OUT_MS}
-      backdropOpacity={0.5}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      // The library's backdrop flickers with the native driver, and is an unlabelled screen reader stop.
+      hasBackdrop={false}
       statusBarTranslucent
       useNativeDriver
-      onBackdropPress={() => makeChoice('dismiss')}
       onBackButtonPress={() => makeChoice('dismiss')}
       onModalHide={handleHidden}
       style={styles.modal}
     >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => makeChoice('dismiss')}
+        style={styles.scrim}
+      />
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View
@@ -141,6 +141,7 @@ const PADDING = 20;
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   container: {
     flex: 1,
     alignItems: 'center',

@@ -62,6 +62,8 @@ export function ScrollingContent({
   return (
     <ScrollView
       tabIndex={0}
+      // Taps in a dialog rendered below this view would otherwise only dismiss the keyboard.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         contentStyles.column,
         styles.content,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '../../components/atoms/Button';
@@ -11,8 +10,8 @@ import { TestDetails } from '../../components/organisms/TestDetails';
 import { ChevronLeftIcon } from '../../config/icons';
 import { getNonAffiliationNotice } from '../../config/labels';
 import { useStores } from '../../context/StoresContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSettings } from '../../hooks/useStoreState';
+import type { ScreenProps } from '../../navigation/types';
 import { Backdrop } from './components/Backdrop';
 import { type DrawingName, Illustration } from './components/Illustration';
 import { styles } from './styles';
@@ -41,14 +40,19 @@ const STEPS: { title: string; text: string; drawing?: DrawingName }[] = [
 
 const LAST_STEP_INDEX = STEPS.length - 1;
 
-export function OnboardingScreen() {
+/** Each step is its own route, so that the system's back gestures go to the previous one. */
+export function OnboardingScreen({
+  navigation,
+  route,
+}: ScreenProps<'Onboarding'>) {
   const { updateSettings } = useStores().settings;
   const region = useSettings(settings => settings.region);
   const { height } = useSafeAreaFrame();
-  const [stepIndex, setStepIndex] = useState(0);
+  const stepIndex = route.params?.stepIndex ?? 0;
+  const openStep = (index: number) =>
+    navigation.push('Onboarding', { stepIndex: index });
   const { title, text, drawing } = STEPS[stepIndex];
   const isLastStep = stepIndex === LAST_STEP_INDEX;
-  useAnnouncement(title);
 
   return (
     <View style={styles.screen}>
@@ -62,7 +66,7 @@ export function OnboardingScreen() {
                 icon={ChevronLeftIcon}
                 label="Back"
                 color="white"
-                onPress={() => setStepIndex(stepIndex - 1)}
+                onPress={navigation.goBack}
               />
             )}
           </View>
@@ -70,7 +74,7 @@ export function OnboardingScreen() {
             <Link
               label="Skip"
               color="white"
-              onPress={() => setStepIndex(LAST_STEP_INDEX)}
+              onPress={() => openStep(LAST_STEP_INDEX)}
             />
           )}
         </Row>
@@ -121,7 +125,7 @@ export function OnboardingScreen() {
             onPress={() =>
               isLastStep
                 ? updateSettings({ onboarded: true })
-                : setStepIndex(stepIndex + 1)
+                : openStep(stepIndex + 1)
             }
           />
         </Column>

@@ -55,6 +55,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
   const entries = useProgress(progress => progress.entries);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const [hasReadFailed, setHasReadFailed] = useState(false);
 
   useEffect(() => {
@@ -70,7 +71,12 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
   );
   const renderRow = useCallback(
     ({ item }: { item: HistoryEntry }) => (
-      <HistoryRow entry={item} onOpen={openEntry} onDelete={setEntryToDelete} />
+      <HistoryRow
+        entry={item}
+        onOpen={openEntry}
+        onDelete={setEntryToDelete}
+        onSwipeChange={setIsSwiping}
+      />
     ),
     [openEntry],
   );
@@ -98,6 +104,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
       )}
       <FlashList
         testID="history-list"
+        scrollEnabled={!isSwiping}
         data={newestFirst}
         keyExtractor={getEntryKey}
         renderItem={renderRow}

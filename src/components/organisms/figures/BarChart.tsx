@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 import type { BlockOfType } from '../../../content/types';
+import { useFontScale } from '../../../hooks/useLayout';
 import { colors, radii, spacing, typography } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { Column, Row } from '../../atoms/Flex';
@@ -16,7 +17,7 @@ const MAX_BAR_PERCENT = 70;
 
 /** Horizontal, so that every category and value has room for its label on a phone. */
 export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const longestWordWidth = estimateMaxWidth(
     splitIntoWords([block.categoryLabel, ...block.categories]),
     typography.caption.fontSize * fontScale,

@@ -1,10 +1,6 @@
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { BlockOfType } from '../../../content/types';
+import { useFontScale } from '../../../hooks/useLayout';
 import { colors, radii, spacing } from '../../../theme';
 import { sumBy } from '../../../utils/collections';
 import { Column } from '../../atoms/Flex';
@@ -22,7 +18,7 @@ interface Props {
 }
 
 export function DataTable({ block, width }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const rows = [block.columns, ...block.rows];
   const columnWidths = getColumnWidths(block, width, fontScale);
   const alignments = getColumnAlignments(block);

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { BlockOfType } from '../../../content/types';
+import { useFontScale } from '../../../hooks/useLayout';
 import { colors, seriesColors } from '../../../theme';
 import { sumBy } from '../../../utils/collections';
 import { formatNumber } from '../../../utils/format';
@@ -33,7 +34,7 @@ function getSlicePath(startTurn: number, endTurn: number): string {
 }
 
 export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const sumSlices = (count: number) =>
     sumBy(block.slices.slice(0, count), slice => slice.value);
   const getTurn = (index: number) =>

@@ -127,6 +127,8 @@ const styles = StyleSheet.create({
   key: {
     flexGrow: 1,
     flexBasis: 0,
+    // Yoga would otherwise use Touchable's minimum as the basis, and misalign the wide key's row.
+    minWidth: 0,
     alignItems: 'center',
     borderRadius: radii.sm,
   },

@@ -10,8 +10,8 @@ export type SelectHandler = (slot: number, value: number) => void;
 export interface ChoiceProps {
   label: string;
   spokenLabel?: string;
-  /** The share of the row's width. "flexible" fits the label, then divides what is left. */
-  layout: 'row' | 'half' | 'third' | 'flexible';
+  /** The share of the row's width. "fitted" fits the label, and "flexible" also divides what is left. */
+  layout: 'row' | 'half' | 'third' | 'flexible' | 'fitted';
   slot: number;
   value: number;
   isSelected: boolean;
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
   row: { width: '100%' },
   half: { minWidth: '48.5%' },
   third: { minWidth: '31.4%', gap: spacing.xs, paddingRight: 0 },
+  fitted: { gap: spacing.xs },
   flexible: { flexGrow: 1, gap: spacing.xs },
   selected: { borderColor: colors.navy, backgroundColor: colors.faintLime },
   correct: { borderColor: colors.good, backgroundColor: colors.goodFill },

@@ -112,7 +112,7 @@ export function QuestionBody({
               {
                 ...toggle,
                 spokenLabel: `${toggle.label}: ${option}`,
-                layout: isKeyRevealed ? 'half' : 'flexible',
+                layout: isKeyRevealed ? 'half' : 'fitted',
               },
               index,
             ),

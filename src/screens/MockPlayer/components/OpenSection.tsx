@@ -14,6 +14,7 @@ import { PlayerHeader } from '../../../components/organisms/player/PlayerHeader'
 import { CalculatorIcon, LayoutGridIcon } from '../../../config/icons';
 import { getSection } from '../../../content/sections';
 import { useStores } from '../../../context/StoresContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCalculatorToggle } from '../../../hooks/useCalculatorToggle';
 import { useSessionVisibility } from '../../../hooks/useSessionVisibility';
 import { useSessionState } from '../../../hooks/useStoreState';
@@ -51,6 +52,7 @@ export function OpenSection({ sectionIndex }: Props) {
   );
   const calculator = useCalculatorToggle();
   useSessionVisibility(panel ? 'overview' : 'question');
+  useAnnouncement(panel);
 
   const openReview = () => setPanel('Section review');
   const openQuestion = useCallback(

@@ -27,7 +27,6 @@ export function PackCard({ pack, unseenCount, isLocked, onPress }: Props) {
       />
       <Row gap="ms">
         <Column fill>
-          {' '}
           <Meter
             fraction={1 - unseenCount / questionCount}
             color={sectionColors[pack.sectionId].mark}

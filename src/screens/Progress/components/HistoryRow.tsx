@@ -17,12 +17,14 @@ interface Props {
   entry: HistoryEntry;
   onOpen(entry: HistoryEntry): void;
   onDelete(entry: HistoryEntry): void;
+  onSwipeChange(isSwiping: boolean): void;
 }
 
 export const HistoryRow = memo(function HistoryRowView({
   entry,
   onOpen,
   onDelete,
+  onSwipeChange,
 }: Props) {
   const title = getEntryTitle(entry);
   const date = formatDateTime(entry.endedAt);
@@ -30,7 +32,7 @@ export const HistoryRow = memo(function HistoryRowView({
   const handleDelete = useCallback(() => onDelete(entry), [entry, onDelete]);
   return (
     <View style={[contentStyles.column, styles.rowSlot]}>
-      <SwipeToDelete onDelete={handleDelete}>
+      <SwipeToDelete onDelete={handleDelete} onSwipeChange={onSwipeChange}>
         <Row testID="history-row" gap="none" style={styles.row}>
           <Column fill>
             <ListRow

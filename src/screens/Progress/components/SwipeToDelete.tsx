@@ -12,21 +12,28 @@ const START_DISTANCE = 10;
 const DELETE_DISTANCE = 80;
 const MAX_DISTANCE = 140;
 
+interface Props extends PropsWithChildren {
+  onDelete(): void;
+  /** The list must stop scrolling during a swipe, which iOS does not do by itself. */
+  onSwipeChange(isSwiping: boolean): void;
+}
+
 /** A long enough swipe calls `onDelete`. The row always closes on release, so a recycled row is never open. */
-export function SwipeToDelete({
-  onDelete,
-  children,
-}: PropsWithChildren<{ onDelete(): void }>) {
+export function SwipeToDelete({ onDelete, onSwipeChange, children }: Props) {
   const offset = useSharedValue(0);
   const rowStyle = useAnimatedStyle(
     () => ({ transform: [{ translateX: offset.get() }] }),
     [offset],
   );
   const { panHandlers } = useMemo(() => {
-    const closeRow = () => offset.set(withTiming(0, { duration: 150 }));
+    const closeRow = () => {
+      offset.set(withTiming(0, { duration: 150 }));
+      onSwipeChange(false);
+    };
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
         dx < -START_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
+      onPanResponderGrant: () => onSwipeChange(true),
       onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_, { dx }) =>
         offset.set(Math.max(-MAX_DISTANCE, Math.min(0, dx))),
@@ -38,7 +45,7 @@ export function SwipeToDelete({
         }
       },
     });
-  }, [offset, onDelete]);
+  }, [offset, onDelete, onSwipeChange]);
 
   return (
     <View {...panHandlers}>
