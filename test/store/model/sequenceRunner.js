@@ -77,7 +77,17 @@ export class SequenceRunner {
 
   async waitInForeground({ durationMs, clockShiftMs }) {
     await advanceSeconds(durationMs / 1000);
-    this.passModelTime({ durationMs, clockShiftMs: 0, isVisible: true });
+    // A checkpoint can be stored at any time up to the deadline, so the model stops there first.
+    const openMs = model.isSectionOpen(this.state)
+      ? Math.min(durationMs, this.state.mock.remainingMs - 1)
+      : 0;
+    for (const partMs of [openMs, durationMs - openMs]) {
+      this.passModelTime({
+        durationMs: partMs,
+        clockShiftMs: 0,
+        isVisible: true,
+      });
+    }
     this.clock.shiftWallClock(clockShiftMs / 1000);
     this.passModelTime({ durationMs: 0, clockShiftMs, isVisible: true });
   }
