@@ -1,0 +1,80 @@
+import { getButton, getText, openApp, tapButton } from './support/app';
+import { skipSeconds } from './support/clock';
+import { startTaster } from './support/drill';
+import { expect, test } from './support/fixtures';
+import { scrollDown } from './support/gestures';
+import { skipToSection, startMock } from './support/mock';
+
+const getDisplay = page => page.getByTestId('calculator-display');
+
+async function pressKeys(page, names) {
+  for (const name of names) {
+    await tapButton(page, name);
+  }
+}
+
+test.beforeEach(({ page }) => openApp(page, 'free'));
+
+test.describe('in a mock', () => {
+  test.beforeEach(async ({ page }) => {
+    await startMock(page, 'sprint');
+    await skipToSection(page, 'QR');
+    await tapButton(page, 'Calculator');
+  });
+
+  test('the calculator closes and clears on a new question', async ({
+    page,
+  }) => {
+    await pressKeys(page, ['4', '2', 'M plus']);
+    await expect(getDisplay(page)).toHaveText('42');
+
+    await tapButton(page, 'Next');
+
+    await expect(getDisplay(page)).toBeHidden();
+    await tapButton(page, 'Calculator');
+    await expect(getDisplay(page)).toHaveText('0');
+    await pressKeys(page, ['MRC, recall memory']);
+    await expect(getDisplay(page)).toHaveText('0');
+  });
+
+  test('the calculator leaves the data uncovered and scrollable', async ({
+    page,
+  }) => {
+    const dataPane = page.getByTestId('stimulus-pane');
+    const dataBox = await dataPane.boundingBox();
+    const calculatorBox = await page.getByTestId('calculator').boundingBox();
+    expect(dataBox.y + dataBox.height).toBeLessThanOrEqual(calculatorBox.y);
+    await expect(dataPane.getByRole('row').first()).toBeInViewport();
+
+    expect(await scrollDown(dataPane, 1000)).toBeGreaterThan(0);
+
+    await expect(dataPane.getByText(/\w/).last()).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, 'Equals')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test.describe('in a drill', () => {
+  test('the calculator evaluates from left to right', async ({ page }) => {
+    await startTaster(page, 'QR');
+    await tapButton(page, 'Calculator');
+
+    await pressKeys(page, ['3', 'Plus', '4', 'Multiply', '5', 'Equals']);
+
+    await expect(getDisplay(page)).toHaveText('35');
+  });
+
+  test('question time runs while the calculator is open', async ({ page }) => {
+    await startTaster(page, 'DM');
+    await tapButton(page, 'Calculator');
+
+    await skipSeconds(page, 25);
+
+    await expect(getText(page, /^25 s of \d+ s target$/)).toBeVisible();
+  });
+
+  test('SJ has no calculator', async ({ page }) => {
+    await startTaster(page, 'SJ');
+
+    await expect(getButton(page, 'Calculator')).toBeHidden();
+  });
+});

@@ -1,0 +1,117 @@
+import {
+  getButton,
+  getHeading,
+  getImage,
+  getText,
+  openApp,
+  restartApp,
+  tapButton,
+  tapModalButton,
+} from './support/app';
+import { backgroundApp, DAY_SECONDS } from './support/clock';
+import { openPractice, submitAnswers } from './support/drill';
+import { expect, test } from './support/fixtures';
+import {
+  finishMock,
+  playQuestions,
+  skipToSection,
+  startMock,
+} from './support/mock';
+import { getPosition, leavePlayer } from './support/player';
+import { getHistoryRows, getSkillBar, resetProgress } from './support/progress';
+
+async function abandonSprint(page) {
+  await openPractice(page, 'QR');
+  await tapButton(page, /^Quantitative Reasoning taster/);
+  await tapModalButton(page, 'Abandon it');
+  await submitAnswers(page, 12);
+  await tapButton(page, 'Home');
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, 'free');
+  await startMock(page, 'sprint');
+  await playQuestions(page, 'sprint-1-vr', [{ seconds: 30 }, { seconds: 30 }]);
+});
+
+test('the sprint button resumes a free sprint in progress', async ({
+  page,
+}) => {
+  await leavePlayer(page);
+
+  await tapButton(page, 'Continue free sprint');
+
+  await expect(getPosition(page)).toHaveText('VR · 3 of 12');
+  await expect(page.getByRole('timer')).toHaveText('5:00');
+});
+
+test('an abandoned free sprint resumes in its first unclosed section', async ({
+  page,
+}) => {
+  await skipToSection(page, 'DM');
+  await tapButton(page, 'Next');
+  await leavePlayer(page);
+  await abandonSprint(page);
+
+  await tapButton(page, 'Continue free sprint');
+
+  await expect(getPosition(page)).toHaveText('DM · 2 of 9');
+});
+
+test.describe('after 24 hours', () => {
+  test.beforeEach(async ({ page }) => {
+    await backgroundApp(page, DAY_SECONDS);
+    await expect(getHeading(page, 'Readiness')).toBeVisible();
+    await restartApp(page);
+  });
+
+  test('the free sprint resumes after its expired section, with its answers', async ({
+    page,
+  }) => {
+    await expect(getButton(page, 'Resume')).toBeHidden();
+
+    await tapButton(page, 'Continue free sprint');
+
+    await expect(getPosition(page)).toHaveText('DM · 1 of 9');
+    await expect(page.getByRole('timer')).toHaveText('10:00');
+    await finishMock(page);
+    await expect(getImage(page, '2 of 50 marks')).toBeVisible();
+  });
+
+  test('the resumed free sprint counts for no skill', async ({ page }) => {
+    await tapButton(page, 'Continue free sprint');
+    await finishMock(page);
+
+    await expect(
+      getText(page, 'does not count towards your skills or readiness'),
+    ).toBeVisible();
+    await tapButton(page, 'Home');
+    await tapButton(page, 'Progress');
+    await expect(getHistoryRows(page)).toHaveText([/^Sprint mock 1.*2 of 50/]);
+    await expect(getSkillBar(page, 'Pace')).toContainText('Unrated · 0 of 20');
+  });
+});
+
+test('deleting the free sprint does not give it back', async ({ page }) => {
+  await finishMock(page);
+  await tapButton(page, 'Home');
+  await tapButton(page, 'Progress');
+
+  await tapButton(page, /^Delete Sprint mock 1/);
+  await tapModalButton(page, 'Delete');
+  await expect(getText(page, 'No sessions yet.')).toBeVisible();
+  await restartApp(page);
+
+  await expect(getButton(page, 'Start sprint mock, locked')).toBeVisible();
+});
+
+test('resetting all progress does not give the free sprint back', async ({
+  page,
+}) => {
+  await leavePlayer(page);
+
+  await resetProgress(page);
+
+  await expect(getButton(page, 'Start sprint mock, locked')).toBeVisible();
+  await expect(getButton(page, 'Resume')).toBeHidden();
+});

@@ -1,0 +1,91 @@
+import {
+  getHeading,
+  getModal,
+  openApp,
+  tapButton,
+  tapModalButton,
+} from './support/app';
+import { DAY_SECONDS, START_TIME } from './support/clock';
+import { expect, test } from './support/fixtures';
+import { swipeLeft } from './support/gestures';
+import { getHistoryRows } from './support/progress';
+import { seedHistory } from './support/seedHistory';
+
+/** One session a day for 50 days, newest first. */
+const SESSIONS = Array.from({ length: 50 }, (_, index) => {
+  const startMs = Date.parse(START_TIME) - (index + 1) * DAY_SECONDS * 1000;
+  const dateText = new Date(startMs).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'Europe/London',
+  });
+  return { startMs, dateText };
+});
+const SWIPED_INDEX = 3;
+const LONG_SWIPE_DISTANCE = 150;
+const SHORT_SWIPE_DISTANCE = 40;
+const CLOSED_ROW_X = 16;
+
+function getRow(page, index) {
+  return getHistoryRows(page).filter({
+    hasText: new RegExp(` ${SESSIONS[index].dateText},`),
+  });
+}
+
+/** The row must be mounted. Centring it mounts its neighbours. */
+function scrollToRow(page, index) {
+  return getRow(page, index).evaluate(row =>
+    row.scrollIntoView({ block: 'center' }),
+  );
+}
+
+async function expectRowClosed(page, index) {
+  await expect
+    .poll(() => getRow(page, index).boundingBox())
+    .toMatchObject({ x: CLOSED_ROW_X });
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, 'free');
+  await seedHistory(page, SESSIONS.map(({ startMs }) => startMs).reverse());
+  await tapButton(page, 'Progress');
+  for (let index = 0; index <= SWIPED_INDEX; index++) {
+    await scrollToRow(page, index);
+  }
+});
+
+test('a swipe deletes only its own row of 50, and leaves no recycled row open', async ({
+  page,
+}) => {
+  await swipeLeft(getRow(page, SWIPED_INDEX), LONG_SWIPE_DISTANCE);
+  await tapModalButton(page, 'Delete');
+
+  await expect(getRow(page, SWIPED_INDEX)).toHaveCount(0);
+  const remainingIndexes = [...SESSIONS.keys()].filter(
+    index => index !== SWIPED_INDEX,
+  );
+  for (const index of remainingIndexes) {
+    await scrollToRow(page, index);
+    await expectRowClosed(page, index);
+  }
+});
+
+test('cancelling after a swipe keeps the row, and closes it', async ({
+  page,
+}) => {
+  await swipeLeft(getRow(page, SWIPED_INDEX), LONG_SWIPE_DISTANCE);
+
+  await tapModalButton(page, 'Cancel');
+
+  await expectRowClosed(page, SWIPED_INDEX);
+});
+
+test('a short swipe neither deletes nor opens the session', async ({
+  page,
+}) => {
+  await swipeLeft(getRow(page, SWIPED_INDEX), SHORT_SWIPE_DISTANCE);
+
+  await expectRowClosed(page, SWIPED_INDEX);
+  await expect(getModal(page)).toBeHidden();
+  await expect(getHeading(page, 'Progress')).toBeVisible();
+});
