@@ -4,7 +4,7 @@ import { getLaunchOptions } from './test/journeys/support/chromium';
 const VITE_OPTIONS = '--config dev/web/vite.config.mts';
 
 export default defineConfig({
-  testDir: 'test/journeys',
+  testDir: 'test',
   testMatch: '*.spec.js',
   fullyParallel: true,
   workers: 2,

@@ -95,6 +95,7 @@ export function createStores(
   /** Keeps the settings, the entitlement and the use of the free sprint. */
   async function resetAllProgress(): Promise<void> {
     session.dispatchEvent({ type: 'abandon' });
+    session.dismissNotices();
     await progress.resetProgress();
     dailyDrill.resetDailyDrill();
   }

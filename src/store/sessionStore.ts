@@ -23,7 +23,11 @@ export interface SessionStoreState {
   current: SessionState | null;
   /** True from the user's return after a section expired unseen, until dismissed or the question changes. */
   hasExpiryNotice: boolean;
+  /** True after the clock ended the session without its results being shown, until dismissed. */
+  hasEndNotice: boolean;
 }
+
+const NO_NOTICES = { hasExpiryNotice: false, hasEndNotice: false };
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
@@ -42,7 +46,7 @@ export function createSessionStore(
 ) {
   const store = createStore<SessionStoreState>(() => ({
     current: null,
-    hasExpiryNotice: false,
+    ...NO_NOTICES,
   }));
   let savedState: SessionState | null = null;
   let screenVisibility: Visibility = 'hidden';
@@ -127,6 +131,10 @@ export function createSessionStore(
       hasExpiryNotice: hasQuestionChanged
         ? event.type === 'setVisibility'
         : hasExpiryNotice,
+      hasEndNotice:
+        next.session.status === 'abandoned'
+          ? event.type !== 'abandon'
+          : hasEnded && screenVisibility === 'hidden',
     });
     if (hasSectionStatusChanged && next.session.sectionStatus === 'expired') {
       haptics.playWarning();
@@ -139,7 +147,7 @@ export function createSessionStore(
   function runSession(state: SessionState): void {
     savedState = state;
     measureClockRollback();
-    store.setState({ current: state, hasExpiryNotice: false });
+    store.setState({ current: state, ...NO_NOTICES });
     syncVisibility();
   }
 
@@ -162,6 +170,6 @@ export function createSessionStore(
     setScreenVisibility,
     syncVisibility,
     stopTicking,
-    dismissExpiryNotice: () => store.setState({ hasExpiryNotice: false }),
+    dismissNotices: () => store.setState(NO_NOTICES),
   };
 }

@@ -88,6 +88,7 @@ test('an answer after the deadline is refused', async ({ page }) => {
   // With the tick paused, the question is still on screen after its deadline.
   await pauseTimers(page);
   await answerQuestion(page, VR_QUESTIONS[0], { seconds: 6 * 60 + 0.1 });
+  await advanceTimers(page, 1);
   await tapButton(page, 'Continue');
   await page.clock.resume();
 
@@ -175,6 +176,7 @@ test.describe('Leave', () => {
     await advanceTimers(page, 1);
 
     await expect(getModal(page)).toBeHidden();
+    await advanceTimers(page, 1);
     await tapButton(page, 'Continue');
     await expect(getPosition(page)).toHaveText('DM · 1 of 9');
   });

@@ -111,7 +111,7 @@ test('the report of a scripted sprint matches the scoring rules', async ({
     await expect(
       getText(
         page,
-        'The clock cost you 8 marks, including 4 in Quantitative Reasoning.',
+        'Blanks and last-minute answers cost you 8 marks, including 4 in Quantitative Reasoning.',
       ),
     ).toBeVisible();
     await expect(getButton(page, 'Start QR triage drill')).toBeVisible();

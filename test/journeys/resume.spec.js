@@ -107,3 +107,24 @@ test.describe('starting a drill while a mock is in progress', () => {
     );
   });
 });
+
+test('Home says that a session was abandoned after 24 hours', async ({
+  page,
+}) => {
+  await startMock(page, 'sprint');
+  await leavePlayer(page);
+
+  await skipSeconds(page, 25 * HOUR_SECONDS);
+
+  await expect(getText(page, 'was unfinished after 24 hours')).toBeVisible();
+});
+
+test('Home says that the last section ran out of time', async ({ page }) => {
+  await startMock(page, 'sprint');
+  await skipToSection(page, 'SJ');
+  await leavePlayer(page);
+
+  await skipSeconds(page, HOUR_SECONDS);
+
+  await expect(getText(page, '“Sprint mock 1” ran out of time')).toBeVisible();
+});

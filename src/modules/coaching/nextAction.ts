@@ -46,7 +46,7 @@ export function chooseNextAction(
     );
     return {
       target: { skillKey: 'triage', sectionId },
-      text: `The clock cost you ${formatMarkCount(timeLoss)}, including ${formatMarks(marksLostTime)} in ${getSection(sectionId).name}. Practise parking slow questions so that you reach the quick ones.`,
+      text: `Blanks and last-minute answers cost you ${formatMarkCount(timeLoss)}, including ${formatMarks(marksLostTime)} in ${getSection(sectionId).name}. Practise parking slow questions so that you reach the quick ones.`,
     };
   }
   if (rushingLoss === largestLoss) {

@@ -12,6 +12,7 @@ import { MocksCard } from './components/MocksCard';
 import { ReadinessCard } from './components/ReadinessCard';
 import { ResumeCard } from './components/ResumeCard';
 import { SectionTiles } from './components/SectionTiles';
+import { SessionEndNotice } from './components/SessionEndNotice';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const hasPractised = useProgress(
@@ -30,6 +31,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         />
       }
     >
+      <SessionEndNotice />
       <ResumeCard />
       <ReadinessCard />
       {!hasPractised && (

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { Button } from '../../../components/atoms/Button';
-import { Footer } from '../../../components/molecules/Footer';
+import { PlayerFooter } from '../../../components/organisms/player/PlayerFooter';
 import { FlagIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
@@ -27,10 +27,10 @@ function TriageButton({
 
 export function TriageFooter() {
   return (
-    <Footer>
+    <PlayerFooter>
       <TriageButton action="skip" label="Skip" tone="quiet" />
       <TriageButton action="flag" label="Flag" tone="quiet" icon={FlagIcon} />
       <TriageButton action="answer" label="Answer" tone="accent" />
-    </Footer>
+    </PlayerFooter>
   );
 }

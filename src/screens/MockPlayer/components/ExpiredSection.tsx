@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Banner } from '../../../components/molecules/Banner';
-import { Footer } from '../../../components/molecules/Footer';
+import { PlayerFooter } from '../../../components/organisms/player/PlayerFooter';
 import { PlayerHeader } from '../../../components/organisms/player/PlayerHeader';
 import { getSection } from '../../../content/sections';
 import { useStores } from '../../../context/StoresContext';
@@ -42,9 +42,9 @@ export function ExpiredSection({ onContinue }: { onContinue(): void }) {
         message={`Time’s up. ${nextStep} in ${REVIEW_SECONDS} seconds.`}
       />
       <SectionReview />
-      <Footer>
+      <PlayerFooter>
         <Button label="Continue" shape="footer" onPress={onContinue} />
-      </Footer>
+      </PlayerFooter>
     </>
   );
 }

@@ -39,7 +39,7 @@ function ExpiryNotice({ sectionIndex }: Props) {
         isFixed
         tone="warning"
         message={`${getName(sectionIndex - 1)} ran out of time while you were away. ${getName(sectionIndex)} has just begun.`}
-        onDismiss={session.dismissExpiryNotice}
+        onDismiss={session.dismissNotices}
       />
     )
   );
