@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { HourglassIcon } from '../../../config/icons';
 import type { Question } from '../../../content/types';
 import { useStores } from '../../../context/StoresContext';
@@ -38,20 +38,25 @@ export function LiveQuestion({
   const question = useSessionState(getCurrentQuestion);
   const isStimulusHidden = useSessionState(isDecisionForced);
   const { paneContentWidth } = useLayout();
-  const stimulus = isStimulusHidden ? (
-    <Message
-      icon={HourglassIcon}
-      title="Time to commit"
-      text="This question has had its time. Answer, flag or skip."
-    />
-  ) : (
-    <StimulusView stimulus={question.stimulus} width={paneContentWidth} />
+  // Memoised, so that the stimulus pane does not render between questions that share it.
+  const stimulusView = useMemo(
+    () =>
+      isStimulusHidden ? (
+        <Message
+          icon={HourglassIcon}
+          title="Time to commit"
+          text="This question has had its time. Answer, flag or skip."
+        />
+      ) : (
+        <StimulusView stimulus={question.stimulus} width={paneContentWidth} />
+      ),
+    [isStimulusHidden, paneContentWidth, question.stimulus],
   );
   return (
     <>
       <QuestionPanes
         question={question}
-        stimulus={stimulus}
+        stimulus={stimulusView}
         isCompact={isCalculatorOpen}
       >
         <LiveQuestionBody question={question} />

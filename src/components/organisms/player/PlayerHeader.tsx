@@ -46,7 +46,9 @@ function Position() {
 export function PlayerHeader({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   const isTimed = useSessionState(state => hasTimeLimit(state.session));
-  const title = useSessionState(state => getSessionTitle(state.session));
+  const title = useSessionState(
+    state => !isTimed && getSessionTitle(state.session),
+  );
   return (
     <>
       <HeaderBar>

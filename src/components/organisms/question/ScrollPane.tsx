@@ -1,5 +1,6 @@
 import {
   type ComponentRef,
+  memo,
   type PropsWithChildren,
   useLayoutEffect,
   useRef,
@@ -12,6 +13,8 @@ import {
 } from 'react-native';
 import { spacing } from '../../../theme';
 
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 interface Props extends PropsWithChildren {
   /** The pane returns to its top when this changes, and keeps its offset otherwise. */
   contentId: string;
@@ -19,16 +22,28 @@ interface Props extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ScrollPane({ contentId, children, ...props }: Props) {
+export const ScrollPane = memo(function ScrollPaneView({
+  contentId,
+  children,
+  ...props
+}: Props) {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const hasScrolled = useRef(false);
   useLayoutEffect(() => {
-    scrollView.current?.scrollTo({ y: 0, animated: false });
+    if (hasScrolled.current) {
+      hasScrolled.current = false;
+      scrollView.current?.scrollTo({ y: 0, animated: false });
+    }
     scrollView.current?.flashScrollIndicators();
   }, [contentId]);
   return (
     <ScrollView
       ref={scrollView}
       tabIndex={0}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={({ nativeEvent }) => {
+        hasScrolled.current ||= nativeEvent.contentOffset.y !== 0;
+      }}
       persistentScrollbar
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}
@@ -37,7 +52,7 @@ export function ScrollPane({ contentId, children, ...props }: Props) {
       {children}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {
