@@ -131,9 +131,9 @@ describe('a kill during a deletion', () => {
       historyIds: await loadHistoryIds(restarted),
       evidenceCount: getSummary(restarted).skills['VR.accuracy'].evidenceCount,
     }));
-    // The session has 12 responses and a report.
+    // The session has its sections, 12 responses and a report.
     expect(outcomes).toEqual([
-      { keyCount: 14, historyIds: [deletedId, keptId], evidenceCount: 12 },
+      { keyCount: 15, historyIds: [deletedId, keptId], evidenceCount: 12 },
       { keyCount: 0, historyIds: [keptId], evidenceCount: 0 },
     ]);
   });

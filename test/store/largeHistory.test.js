@@ -100,12 +100,12 @@ describe('whatever the history size', () => {
   );
 
   test.each(SESSION_COUNTS)(
-    'launch with %d sessions reads 185 more keys for a full mock in progress',
+    'launch with %d sessions reads 186 more keys for a full mock in progress',
     async sessionCount => {
       const app = await launchWithHistory(sessionCount);
       await openSession(app, FULL_MOCK);
       await app.waitForWrites();
-      expect((await restartApp(app)).storage.readKeys).toHaveLength(6 + 185);
+      expect((await restartApp(app)).storage.readKeys).toHaveLength(6 + 186);
     },
   );
 

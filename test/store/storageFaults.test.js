@@ -126,6 +126,7 @@ describe.each([
   'questionLog',
   'history',
   'session',
+  'sections',
   'response',
   'settings',
   'entitlement',

@@ -9,6 +9,7 @@ export const PENDING_RESET_KEY = 'pendingReset';
 
 export const getHistoryPageKey = (pageIndex: number) => `history:${pageIndex}`;
 export const getSessionKey = (sessionId: string) => `session:${sessionId}`;
+export const getSectionsKey = (sessionId: string) => `sections:${sessionId}`;
 export const getReportKey = (sessionId: string) => `report:${sessionId}`;
 export const getResponseKey = (sessionId: string, orderInSession: number) =>
   `response:${sessionId}:${orderInSession}`;

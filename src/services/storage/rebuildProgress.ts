@@ -57,7 +57,7 @@ async function scanDatabase(database: Database, content: Content) {
   const sessionIds = new Set(
     keys.filter(key => key.kind === 'session').map(key => key.id),
   );
-  const orphanedKeys = findKeys('response', 'report').filter(
+  const orphanedKeys = findKeys('sections', 'response', 'report').filter(
     ({ id }) => !sessionIds.has(id),
   );
   database.removeKeys(orphanedKeys.map(({ key }) => key));

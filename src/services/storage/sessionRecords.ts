@@ -11,7 +11,12 @@ import {
 import { getQuestionIds } from '../../modules/exam/selectors';
 import { createRange } from '../../utils/collections';
 import type { Database } from './database';
-import { getReportKey, getResponseKey, getSessionKey } from './keys';
+import {
+  getReportKey,
+  getResponseKey,
+  getSectionsKey,
+  getSessionKey,
+} from './keys';
 
 function getResponseKeys(sessionId: string, questionCount: number): string[] {
   return createRange(0, questionCount).map(index =>
@@ -31,23 +36,28 @@ function writeResponses(
   );
 }
 
-/** Writes what differs from `savedState`. Responses go first, so a stored session is never ahead of them. */
+/** Writes what differs from `savedState`. The session record goes last, so it is never ahead of the others. */
 export function writeSessionState(
   database: Database,
   state: SessionState,
   savedState: SessionState | null,
 ): void {
+  // The sections list every question and never change, so they are written once, under their own key.
+  const { sections, ...sessionFields } = state.session;
+  if (!savedState) {
+    database.writeRecord(getSectionsKey(sessionFields.id), sections);
+  }
   writeResponses(
     database,
     state.responses.filter(
       (response, index) => response !== savedState?.responses[index],
     ),
   );
-  database.writeRecord(getSessionKey(state.session.id), state.session);
+  database.writeRecord(getSessionKey(sessionFields.id), sessionFields);
 }
 
-/** A session that names a question missing from the bank cannot be opened, so it counts as damaged. */
-export function readSessions(
+/** A session counts as damaged if its sections are unreadable or name a question missing from the bank. */
+export async function readSessions(
   database: Database,
   { catalogue }: Content,
   sessionIds: readonly string[],
@@ -58,9 +68,18 @@ export function readSessions(
       ...catalogue.mocks.flatMap(mock => mock.sections),
     ].flatMap(group => group.questionIds),
   );
+  const sectionLists = await database.readRecords(
+    sessionIds.map(getSectionsKey),
+    sessionSchema.entries.sections,
+  );
   return database.readRecords(
     sessionIds.map(getSessionKey),
     v.pipe(
+      v.looseObject({ id: v.string() }),
+      v.transform((fields): unknown => ({
+        ...fields,
+        sections: sectionLists[sessionIds.indexOf(fields.id)],
+      })),
       sessionSchema,
       v.check(session =>
         getQuestionIds(session).every(id => bankQuestionIds.has(id)),
@@ -109,6 +128,7 @@ export function removeSessionRecords(
 ): void {
   database.removeKeys([getSessionKey(sessionId)]);
   database.removeKeys([
+    getSectionsKey(sessionId),
     getReportKey(sessionId),
     ...getResponseKeys(sessionId, questionCount),
   ]);
