@@ -34,7 +34,7 @@ export const SECTION_ICONS: Record<SectionId, Icon> = {
   SJ: HeartHandshakeIcon,
 };
 
-export const MOCK_NAMES: Record<MockKind, string> = {
+const MOCK_NAMES: Record<MockKind, string> = {
   sprint: 'Sprint mock',
   full: 'Full mock',
 };

@@ -17,7 +17,7 @@ import { ENTITLEMENT_KEY } from '../services/storage/keys';
 import type { Services } from '../services/types';
 import { toTimestamp } from '../utils/time';
 
-export const BILLING_TIMEOUT_MS = 15_000;
+const BILLING_TIMEOUT_MS = 15_000;
 
 /** "pending": the store took the purchase but has not granted it, for example until a parent approves. */
 export type PurchaseFailure =

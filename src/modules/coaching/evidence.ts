@@ -23,7 +23,7 @@ export function isOverBudget({ answeredAtRemainingSec }: Response): boolean {
 }
 
 /** Grades the questions met for the first time, treating answers after a drill's budget as blank. */
-export function gradeCountedResponses(state: SessionState): GradedResponse[] {
+function gradeCountedResponses(state: SessionState): GradedResponse[] {
   if (!isSessionCounted(state.session)) {
     return [];
   }

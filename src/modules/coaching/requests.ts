@@ -54,7 +54,7 @@ export function getSectionPacks(
   return packs.filter(pack => pack.sectionId === sectionId);
 }
 
-export function countUnseenInSection(
+function countUnseenInSection(
   sectionId: SectionId,
   context: PracticeContext,
 ): number {

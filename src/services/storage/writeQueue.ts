@@ -2,7 +2,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import { splitIntoChunks } from '../../utils/collections';
 
-export const RETRY_DELAY_MS = 2000;
+const RETRY_DELAY_MS = 2000;
 /** Below the limit of 999 bound variables in the SQLite of older Android versions. */
 const MAX_BATCH_SIZE = 400;
 
