@@ -1,6 +1,13 @@
+import { meanBy } from '../utils/collections';
 import catalogue from './generated/catalogue.json';
 import { SET_LOADERS } from './generated/loaders';
-import type { Catalogue, Question, QuestionSet, Stimulus } from './types';
+import type {
+  Catalogue,
+  Question,
+  QuestionRecord,
+  QuestionSet,
+  Stimulus,
+} from './types';
 
 export interface Content {
   catalogue: Catalogue;
@@ -13,12 +20,31 @@ function getSetId(questionId: string): string {
   return questionId.slice(0, questionId.lastIndexOf('-'));
 }
 
+/** Estimates the reading time as the first target on the stimulus, less the mean of the others. */
+function getReadingSeconds(
+  set: QuestionSet,
+  question: QuestionRecord,
+): number | undefined {
+  const [first, ...others] = set.questions.filter(
+    ({ stimulusId }) => stimulusId === question.stimulusId,
+  );
+  return question === first
+    ? undefined
+    : Math.max(
+        0,
+        Math.round(
+          first.targetSeconds - meanBy(others, other => other.targetSeconds),
+        ),
+      );
+}
+
 // `npm run content:check` validates the bundled files, so they are not validated again here.
 async function loadSet(setId: string): Promise<Question[]> {
   const set = (await SET_LOADERS[setId]()).default as QuestionSet;
   return set.questions.map(question => ({
     ...question,
     sectionId: set.sectionId,
+    readingSeconds: getReadingSeconds(set, question),
     stimulus: set.stimuli.find(
       stimulus => stimulus.id === question.stimulusId,
     ) as Stimulus,

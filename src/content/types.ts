@@ -23,6 +23,8 @@ export type QuestionRecord = InferOutput<typeof questionSchema>;
 export type Question = QuestionRecord & {
   sectionId: SectionId;
   stimulus: Stimulus;
+  /** The time to read the stimulus, if the target of an earlier question includes it and this one does not. */
+  readingSeconds?: number;
 };
 
 export interface Section {

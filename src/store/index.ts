@@ -100,7 +100,7 @@ export function createStores(
     dailyDrill.resetDailyDrill();
   }
 
-  /** Resolves once the writes of every action called so far have landed. */
+  /** Resolves once the writes of every action called so far have completed. */
   async function waitForWrites(): Promise<void> {
     await progress.waitForActions();
     await database.waitForWrites();

@@ -37,6 +37,14 @@ export function getActiveSession({
   return current?.session.status === 'inProgress' ? current.session : null;
 }
 
+/** Ticks when the displayed second changes, so the last tick falls on the deadline. */
+function getTickDelayMs(state: SessionState): number {
+  const untilNextSecondMs = getRemainingMs(state) % TICK_INTERVAL_MS;
+  return state.visibility !== 'hidden' && untilNextSecondMs >= 1
+    ? untilNextSecondMs
+    : TICK_INTERVAL_MS;
+}
+
 /** Runs one session: feeds events and clock ticks to the engine, and writes each result through. */
 export function createSessionStore(
   database: Database,
@@ -64,20 +72,15 @@ export function createSessionStore(
     clearTimeout(tickTimer);
   }
 
-  /** Ticks when the displayed second changes, so the last tick falls on the deadline. */
   function scheduleTick(state: SessionState): void {
     stopTicking();
     if (
       state.session.status === 'inProgress' &&
       status.getState().isForeground
     ) {
-      const delayMs =
-        state.visibility === 'hidden'
-          ? 0
-          : getRemainingMs(state) % TICK_INTERVAL_MS;
       tickTimer = setTimeout(
         () => dispatchEvent({ type: 'tick' }),
-        delayMs >= 1 ? delayMs : TICK_INTERVAL_MS,
+        getTickDelayMs(state),
       );
     }
   }

@@ -56,10 +56,6 @@ export function formatDate(dateOrTimestamp: string): string {
   return dayjs(dateOrTimestamp).format('D MMMM YYYY');
 }
 
-export function formatShortDate(timestamp: string): string {
-  return dayjs(timestamp).format('D MMM');
-}
-
 export function formatDateTime(timestamp: string): string {
   return dayjs(timestamp).format('ddd D MMM, HH:mm');
 }

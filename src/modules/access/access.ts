@@ -1,4 +1,6 @@
 import type { Catalogue, MockTemplate, Pack } from '../../content/types';
+import { countUnseen, type QuestionLog } from '../coaching/questionLog';
+import type { Readiness } from '../coaching/readiness';
 import type { SessionRequest } from '../coaching/requests';
 
 /** Everything that the user may open. Screens and stores read this and nothing else. */
@@ -37,5 +39,32 @@ export function canStart(request: SessionRequest, access: Access): boolean {
   return (
     request.mode !== 'pack' ||
     access.unlockedPacks.some(pack => pack.id === request.packId)
+  );
+}
+
+/** Returns the packs and the mock sections that the user may open. */
+export function listUnlockedSets({ unlockedPacks, unlockedMocks }: Access) {
+  return [...unlockedPacks, ...unlockedMocks.flatMap(mock => mock.sections)];
+}
+
+/** False if a first band needs a mock or more unseen questions than the user may open. */
+export function canReachBand(
+  readiness: Readiness,
+  access: Access,
+  questionLog: QuestionLog,
+): boolean {
+  if (readiness.band !== 'notEnoughData') {
+    return true;
+  }
+  const hasEnoughQuestions = readiness.unratedSections.every(
+    ({ sectionId, missingCount }) =>
+      countUnseen(
+        listUnlockedSets(access).filter(set => set.sectionId === sectionId),
+        questionLog,
+      ) >= missingCount,
+  );
+  return (
+    hasEnoughQuestions &&
+    (!readiness.isMockMissing || access.unlockedMocks.length > 0)
   );
 }

@@ -27,6 +27,18 @@ function chooseForSkills(skillOverrides, contextFields) {
 }
 
 describe('chooseDailyDrill', () => {
+  test('moves a free user on from a weakest section whose taster is all seen', () => {
+    const dailyDrill = chooseForSkills(
+      { 'VR.accuracy': { value: 40 } },
+      { unlockedPacks: TASTER_PACKS, seenIds: TASTER_IDS.slice(0, -2) },
+    );
+
+    expect(dailyDrill).toMatchObject({
+      target: { skillKey: 'SJ.accuracy' },
+      reason: 'unseen',
+    });
+  });
+
   test('starts a new user on the first section', () => {
     expect(
       chooseDailyDrill(

@@ -9,6 +9,7 @@ import { countUnseen } from './questionLog';
 import {
   createDrillRequest,
   type DrillRequest,
+  findWeakestOpenSection,
   getSkillTarget,
   type PracticeContext,
   preferSectionsWithUnseen,
@@ -18,17 +19,20 @@ import { getAccuracySkillKey, isRated } from './skills';
 export const dailyDrillSchema = v.object({
   date: localDateSchema,
   target: drillTargetSchema,
-  reason: v.picklist(['unrated', 'lowest']),
+  reason: v.picklist(['unrated', 'lowest', 'unseen']),
   isDone: v.boolean(),
 });
 
 export type DailyDrill = v.InferOutput<typeof dailyDrillSchema>;
 
+function hasOnlyTasters({ unlockedPacks }: PracticeContext): boolean {
+  return unlockedPacks.every(pack => pack.isTaster);
+}
+
 /** Picks the unrated section with the least evidence, or else the lowest rated skill. */
-export function chooseDailyDrill(
-  date: string,
+function chooseWeakestSkill(
   context: PracticeContext,
-): DailyDrill {
+): Pick<DailyDrill, 'target' | 'reason'> {
   const getAccuracySkill = (sectionId: SectionId) =>
     context.skills[getAccuracySkillKey(sectionId)];
   const unratedSectionIds = SECTION_IDS.filter(
@@ -47,11 +51,32 @@ export function chooseDailyDrill(
         skill => skill.value,
       );
   return {
-    date,
     target: getSkillTarget(skillKey, context),
     reason: hasUnratedSection ? 'unrated' : 'lowest',
-    isDone: false,
   };
+}
+
+/** A free user who has seen all of the weakest section's taster moves on to a taster with unseen questions. */
+export function chooseDailyDrill(
+  date: string,
+  context: PracticeContext,
+): DailyDrill {
+  const choice = chooseWeakestSkill(context);
+  if (
+    hasOnlyTasters(context) &&
+    !preferSectionsWithUnseen(SECTION_IDS, context).includes(
+      choice.target.sectionId,
+    )
+  ) {
+    const sectionId = findWeakestOpenSection(context);
+    return {
+      date,
+      target: { skillKey: getAccuracySkillKey(sectionId), sectionId },
+      reason: 'unseen',
+      isDone: false,
+    };
+  }
+  return { date, ...choice, isDone: false };
 }
 
 /** A free user who has seen every taster question gets the review of wrong answers, if there are any. */
@@ -62,7 +87,7 @@ export function createDailyDrillRequest(
   const { unlockedPacks, questionLog } = context;
   const reviewRequest: DrillRequest = { type: 'drill', mode: 'review' };
   const isReview =
-    unlockedPacks.every(pack => pack.isTaster) &&
+    hasOnlyTasters(context) &&
     countUnseen(unlockedPacks, questionLog) === 0 &&
     countDrillQuestions(reviewRequest, context).questionCount > 0;
   const request = isReview

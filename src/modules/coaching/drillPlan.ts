@@ -1,6 +1,7 @@
 import type { Pack, Question } from '../../content/types';
 import { sortBy, sumBy } from '../../utils/collections';
 import type { SessionPlan } from '../exam/lifecycle';
+import { addReadingTime } from '../exam/readingTime';
 import type { TimeMultiplier } from '../exam/records';
 import { getTargetSeconds } from '../exam/selectors';
 import { countUnseen } from './questionLog';
@@ -123,7 +124,9 @@ export function planDrill(
   candidates: readonly Question[],
   timeMultiplier: TimeMultiplier,
 ): { plan: SessionPlan; questions: Question[] } {
-  const questions = selectQuestions(request, context, candidates);
+  const questions = addReadingTime(
+    selectQuestions(request, context, candidates),
+  );
   if (questions.length === 0) {
     throw new Error(
       `No questions are available for request ${JSON.stringify(request)}`,

@@ -66,6 +66,6 @@ export function chooseNextAction(
   );
   return {
     target: { skillKey: getAccuracySkillKey(sectionId), sectionId },
-    text: `In ${getSection(sectionId).name} you lost ${formatMarks(marksLostAccuracy)} of ${formatMarkCount(marksAvailable)} on questions that you gave enough time. Work on the method, not the speed.`,
+    text: `In ${getSection(sectionId).name} you lost ${formatMarks(marksLostAccuracy)} of ${formatMarkCount(marksAvailable)} without rushing or running out of time. Work on the method, not the speed.`,
   };
 }

@@ -1,4 +1,5 @@
-import type { SessionState } from '../exam/records';
+import type { Session, SessionState } from '../exam/records';
+import { getSeenQuestionIds } from '../exam/selectors';
 
 /** Which questions the user has met. It survives deleting or abandoning a session. */
 export interface QuestionLog {
@@ -13,29 +14,34 @@ export const EMPTY_QUESTION_LOG: QuestionLog = {
   missedIds: new Set(),
 };
 
+export function logSeenQuestions(
+  log: QuestionLog,
+  session: Session,
+): QuestionLog {
+  const seenIds = new Set(log.seenIds);
+  for (const questionId of getSeenQuestionIds(session)) {
+    seenIds.delete(questionId);
+    seenIds.add(questionId);
+  }
+  return { ...log, seenIds };
+}
+
 /** Idempotent, so that recovery can repeat it. */
 export function logSessionQuestions(
   log: QuestionLog,
   { session, responses }: SessionState,
 ): QuestionLog {
-  const seenIds = new Set(log.seenIds);
   const missedIds = new Set(log.missedIds);
-  for (const { questionId, isCorrect } of responses.slice(
-    0,
-    session.seenCount,
-  )) {
-    seenIds.delete(questionId);
-    seenIds.add(questionId);
-    if (session.status !== 'completed') {
-      continue;
-    }
+  const markedResponses =
+    session.status === 'completed' ? responses.slice(0, session.seenCount) : [];
+  for (const { questionId, isCorrect } of markedResponses) {
     if (isCorrect) {
       missedIds.delete(questionId);
     } else {
       missedIds.add(questionId);
     }
   }
-  return { seenIds, missedIds };
+  return logSeenQuestions({ ...log, missedIds }, session);
 }
 
 export function countUnseen(

@@ -75,17 +75,21 @@ export function preferSectionsWithUnseen(
   return withUnseen.length > 0 ? withUnseen : sectionIds;
 }
 
-/** A behaviour is trained in the weakest section that still has unseen questions. */
+/** Returns the weakest section that still has unseen questions. */
+export function findWeakestOpenSection(context: PracticeContext): SectionId {
+  return minBy(
+    preferSectionsWithUnseen(SECTION_IDS, context),
+    id => context.skills[getAccuracySkillKey(id)].value,
+  );
+}
+
 export function getSkillTarget(
   skillKey: SkillKey,
   context: PracticeContext,
 ): DrillTarget {
   const sectionId = isAccuracySkillKey(skillKey)
     ? getSkillSectionId(skillKey)
-    : minBy(
-        preferSectionsWithUnseen(SECTION_IDS, context),
-        id => context.skills[getAccuracySkillKey(id)].value,
-      );
+    : findWeakestOpenSection(context);
   return { skillKey, sectionId };
 }
 

@@ -40,6 +40,13 @@ function applySectionEvent(
   event: SectionEvent,
 ): SessionState {
   const { currentIndex, currentSectionIndex } = state.session;
+  if (
+    state.visibility === 'overview' &&
+    (event.type === 'select' || event.type === 'toggleFlag')
+  ) {
+    // A hardware keyboard can still reach the controls that the navigator covers.
+    return state;
+  }
   switch (event.type) {
     case 'select':
       return recordSelection(state, event.slot, event.value);

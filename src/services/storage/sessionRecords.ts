@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Content } from '../../content';
+import { addReadingTime } from '../../modules/exam/readingTime';
 import { createBlankResponse } from '../../modules/exam/recorder';
 import {
   type Response,
@@ -97,7 +98,7 @@ export async function readSessionState(
 ): Promise<SessionState> {
   const questionIds = getQuestionIds(session);
   const [questions, storedResponses] = await Promise.all([
-    content.loadQuestions(questionIds),
+    content.loadQuestions(questionIds).then(addReadingTime),
     database.readRecords(
       getResponseKeys(session.id, questionIds.length),
       responseSchema,

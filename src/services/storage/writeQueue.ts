@@ -13,7 +13,7 @@ export type KeyValueStorage = Pick<
 
 /**
  * Applies writes in order, one call at a time, and retries each until it succeeds. Reads include the
- * writes that are still queued. The keys of one call may land in any order, or only in part.
+ * writes that are still queued. The keys of one call may be stored in any order, or only in part.
  */
 export function createWriteQueue(
   storage: KeyValueStorage,
@@ -91,7 +91,7 @@ export function createWriteQueue(
 
     isIdle: () => pendingBatches.length === 0,
 
-    /** Resolves once every write queued so far has landed. */
+    /** Resolves once every write queued so far has completed. */
     waitForWrites: () => runInOrder(() => {}),
   };
 }
