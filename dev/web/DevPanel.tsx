@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { DAY_MS } from '../../src/utils/time';
 import { SCENARIO_NAMES } from '../scenarios';
 import type { DevServices } from '../services';
 import {
@@ -12,7 +13,6 @@ const SKIP_SECONDS = {
   '1 min': 60,
   '5 min': 300,
   '40 min': 2400,
-  '1 day': 86400,
 };
 
 interface Props {
@@ -31,6 +31,13 @@ export function DevPanel({
   const { isAllowed, scheduledTimesMs } = useStore(reminders.store);
   const { tapCount, warningCount } = useStore(haptics.store);
   const { isHeld } = useStore(wakeLock.store);
+
+  function skipDayInBackground() {
+    clock.setForeground(false);
+    clock.skipSeconds(DAY_MS / 1000);
+    clock.setForeground(true);
+  }
+
   return (
     <>
       <h2>Dev panel</h2>
@@ -41,6 +48,7 @@ export function DevPanel({
             +{label}
           </button>
         ))}
+        <button onClick={skipDayInBackground}>+1 day away</button>
         <button onClick={() => clock.shiftWallClock(-3600)}>
           Set the clock 1 h earlier
         </button>

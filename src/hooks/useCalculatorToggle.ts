@@ -30,6 +30,6 @@ export function useCalculatorToggle() {
   return {
     isAvailable,
     isOpen,
-    toggle: useCallback(() => setIsOpen(wasOpen => !wasOpen), []),
+    toggleOpen: useCallback(() => setIsOpen(wasOpen => !wasOpen), []),
   };
 }

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useStores } from '../context/StoresContext';
 import type { SessionState } from '../modules/exam/records';
 import type { Progress } from '../services/storage/progressRecords';
+import { getActiveSession } from '../store/sessionStore';
 import type { Settings } from '../store/settingsStore';
 
 export function useSettings<Value>(
@@ -20,6 +21,13 @@ export function useIsPremium(): boolean {
   return useStore(
     useStores().entitlement,
     entitlement => entitlement.isPremium,
+  );
+}
+
+export function useIsFreeSprintRunning(): boolean {
+  return useStore(
+    useStores().session,
+    state => getActiveSession(state)?.isFreeSprint ?? false,
   );
 }
 

@@ -9,7 +9,7 @@ import {
 import { useErrorBoundary } from 'react-error-boundary';
 import { Dialog } from '../components/molecules/Dialog';
 import { TimerIcon } from '../config/icons';
-import { getSessionTitle } from '../config/labels';
+import { FREE_SPRINT_NOTE, getSessionTitle } from '../config/labels';
 import { useStores } from '../context/StoresContext';
 import type { SessionRequest } from '../modules/coaching/requests';
 import type { Session } from '../modules/exam/records';
@@ -49,7 +49,11 @@ function createLaunchActions(
   }
 
   function launchAndOpen(request: SessionRequest): void {
-    launcher.launchSession(request).then(openPlayer, showError);
+    if (launcher.getLaunchDecision(request) === 'locked') {
+      navigation.navigate('Paywall', { request });
+    } else {
+      launcher.launchSession(request).then(openPlayer, showError);
+    }
   }
 
   /** Starts at once, unless the request is locked or another session is in progress. */
@@ -60,9 +64,7 @@ function createLaunchActions(
     }
     const decision = launcher.getLaunchDecision(request);
     const activeSession = getActiveSession(session.getState());
-    if (decision === 'locked') {
-      navigation.navigate('Paywall', { request });
-    } else if (activeSession && decision !== 'resume') {
+    if (activeSession && (decision === 'start' || decision === 'reopen')) {
       showConflict({ request, activeSession });
     } else {
       launchAndOpen(request);
@@ -115,7 +117,7 @@ export function LauncherProvider({
         <Dialog
           icon={TimerIcon}
           title="You have a session in progress"
-          message={`Resume “${getSessionTitle(conflict.activeSession)}”, or abandon it and start the new one. An abandoned session does not count towards your skills.`}
+          message={`Resume “${getSessionTitle(conflict.activeSession)}”, or abandon it and start the new one. An abandoned session does not count towards your skills.${conflict.activeSession.isFreeSprint ? FREE_SPRINT_NOTE : ''}`}
           secondaryLabel="Abandon it"
           confirmLabel="Resume it"
           onSecondary={() => actions.launchAndOpen(conflict.request)}

@@ -2,7 +2,7 @@ export const spacing = {
   none: 0,
   xs: 4,
   sm: 8,
-  ms: 12,
+  compact: 12,
   md: 16,
   lg: 24,
   xl: 32,

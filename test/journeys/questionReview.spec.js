@@ -71,7 +71,10 @@ test('Question review shows both answers, the explanation, the time and the tria
   await expect(getRadio(page, `${correctName}. Correct answer`)).toBeVisible();
   await expect(getText(page, question.explanation)).toBeVisible();
   await expect(
-    getText(page, /^40 s against a target of .+ You flagged it first\.$/),
+    getText(
+      page,
+      /^40 s against a target of .+ Your first move was to flag it\.$/,
+    ),
   ).toBeVisible();
 });
 

@@ -128,3 +128,16 @@ test('Home says that the last section ran out of time', async ({ page }) => {
 
   await expect(getText(page, '“Sprint mock 1” ran out of time')).toBeVisible();
 });
+
+test('with a mock in progress, the intro names the paper that would start', async ({
+  page,
+}) => {
+  await startMock(page, 'full');
+  await leavePlayer(page);
+
+  await tapButton(page, 'Start full mock');
+
+  await expect(
+    page.getByRole('heading', { name: 'Full mock 2' }),
+  ).toBeVisible();
+});

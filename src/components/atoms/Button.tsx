@@ -64,13 +64,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.lg,
   },
-  block: { paddingHorizontal: spacing.ms },
+  block: { paddingHorizontal: spacing.compact },
   large: {
     minHeight: sizes.largeButton,
     paddingHorizontal: spacing.md,
     borderRadius: radii.xl,
   },
-  inline: { flexGrow: 1, paddingHorizontal: spacing.ms },
+  inline: { flexGrow: 1, paddingHorizontal: spacing.compact },
   footer: {
     flex: 1,
     paddingHorizontal: spacing.xs,

@@ -12,7 +12,7 @@ interface Props extends FlexProps {
 export function Card({
   title,
   isDark,
-  gap = 'ms',
+  gap = 'compact',
   style,
   children,
   ...props

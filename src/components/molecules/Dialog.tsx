@@ -34,7 +34,7 @@ interface Props extends PropsWithChildren {
 
 /**
  * Open while mounted. The chosen action runs once, after the fade-out, so the second tap of a
- * double tap lands on the dialog and not on whatever replaces it.
+ * double tap hits the dialog and not whatever replaces it.
  */
 export function Dialog(props: Props) {
   const {
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.ms,
+    paddingHorizontal: spacing.compact,
     pointerEvents: 'box-none',
   },
   dialog: {
@@ -156,6 +156,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.xxl,
     backgroundColor: colors.white,
   },
-  content: { gap: spacing.ms, padding: PADDING, paddingBottom: spacing.sm },
-  actions: { padding: PADDING, paddingTop: spacing.ms },
+  content: {
+    gap: spacing.compact,
+    padding: PADDING,
+    paddingBottom: spacing.sm,
+  },
+  actions: { padding: PADDING, paddingTop: spacing.compact },
 });

@@ -1,12 +1,20 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { colors, MAX_FIXED_FONT_SCALE, sizes, spacing } from '../../theme';
 import { Row } from '../atoms/Flex';
 
+const DOUBLE_TAP_MS = 300;
+
+/** Ignores touches just after it mounts, since those were aimed at the button that it replaced. */
 export function Footer({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
+  const [isBlocked, setIsBlocked] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsBlocked(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View testID="footer" style={[styles.bar, { paddingBottom: bottom }]}>
       <Row style={styles.actions}>
@@ -14,6 +22,9 @@ export function Footer({ children }: PropsWithChildren) {
           {children}
         </MaxFontScaleContext>
       </Row>
+      {isBlocked && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

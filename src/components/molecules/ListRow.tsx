@@ -24,7 +24,7 @@ export function ListRow({
 }: Props) {
   const { isTextLarge } = useLayout();
   const content = (
-    <Row gap="ms" style={styles.row}>
+    <Row gap="compact" style={styles.row}>
       {!isTextLarge && leading}
       <Row wrap fill>
         <Column gap="none" style={isTextLarge ? styles.largeText : styles.text}>

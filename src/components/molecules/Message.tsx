@@ -15,7 +15,7 @@ interface Props extends PropsWithChildren {
 /** An empty or error state. `children` are its actions. */
 export function Message({ icon, title, text, children }: Props) {
   return (
-    <Column gap="ms" style={styles.message}>
+    <Column gap="compact" style={styles.message}>
       <IconTile icon={icon} tone="brand" isDisc />
       {title && (
         <Text role="heading" variant="header" isCentred>

@@ -7,7 +7,13 @@ import { LinePlot } from './figures/LinePlot';
 
 const QUARTER_NAMES = ['1st', '2nd', '3rd', '4th'];
 
-export function FatigueCard({ report }: { report: Report }) {
+export function FatigueCard({
+  title,
+  report,
+}: {
+  title: string;
+  report: Report;
+}) {
   const { cardContentWidth } = useLayout();
   const { fatigueQuarters, quarterSectionIds } = report;
   const hasSeveralSections = report.sectionScores.length > 1;
@@ -16,7 +22,7 @@ export function FatigueCard({ report }: { report: Report }) {
       `${QUARTER_NAMES[index]} quarter, ${formatList(quarterSectionIds[index])}: ${formatPercent(accuracy)}`,
   );
   return (
-    <Card title="Fatigue">
+    <Card title={title}>
       <Text>
         {`Your accuracy was ${formatPercent(fatigueQuarters[0])} in the first quarter and ${formatPercent(fatigueQuarters[3])} in the last.`}
         {hasSeveralSections &&

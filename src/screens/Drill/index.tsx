@@ -34,7 +34,7 @@ export function DrillScreen({ navigation }: ScreenProps<'Drill'>) {
             icon={CalculatorIcon}
             label="Calculator"
             isExpanded={calculator.isOpen}
-            onPress={calculator.toggle}
+            onPress={calculator.toggleOpen}
           />
         )}
       </PlayerHeader>

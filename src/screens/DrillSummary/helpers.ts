@@ -1,7 +1,7 @@
 import { describeGuesses } from '../../config/labels';
 import type { Report } from '../../modules/coaching/report';
 import { getDisplayValue, isRated } from '../../modules/coaching/skills';
-import { formatDuration } from '../../utils/format';
+import { formatDuration, formatPercent } from '../../utils/format';
 
 /** Returns one sentence on how the drill's own behaviour went. */
 export function describeDrillOutcome(report: Report): string {
@@ -14,12 +14,15 @@ export function describeDrillOutcome(report: Report): string {
     case 'guess':
       return describeGuesses(report);
     case 'stamina': {
+      if (report.seenCount < questionCount) {
+        return `You reached ${report.seenCount} of ${questionCount} questions, so work on pace before stamina.`;
+      }
       const dropPoints = Math.round(
         100 * (fatigueQuarters[0] - fatigueQuarters[3]),
       );
       return dropPoints > 0
         ? `Your accuracy fell by ${dropPoints} points from the first quarter to the last.`
-        : 'Your accuracy held from the first quarter to the last.';
+        : `Your accuracy did not fall, and ended at ${formatPercent(fatigueQuarters[3])}.`;
     }
     default: {
       const { cumSeconds, idealSeconds } = pacePoints[pacePoints.length - 1];

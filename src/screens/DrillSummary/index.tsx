@@ -20,7 +20,7 @@ function DrillSummary({ report }: { report: Report }) {
       </ScoreCard>
       {unreachedCount > 0 && (
         <Banner
-          message={`The clock ran out with ${formatCount(unreachedCount, 'question')} not reached.`}
+          message={`The clock ran out with ${formatCount(unreachedCount, 'question')} not reached. Those score nothing here, but stay unseen and do not affect your skills.`}
         />
       )}
       {report.overBudgetCount > 0 && (
@@ -43,7 +43,9 @@ function DrillSummary({ report }: { report: Report }) {
           ))}
         </Card>
       )}
-      {report.drillMode === 'stamina' && <FatigueCard report={report} />}
+      {report.drillMode === 'stamina' && (
+        <FatigueCard title="Accuracy by quarter" report={report} />
+      )}
     </>
   );
 }

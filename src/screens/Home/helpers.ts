@@ -66,9 +66,11 @@ export function describeDailyDrill(
       request.mode === 'pack'
         ? sectionName
         : `${BEHAVIOUR_DRILLS[request.mode].title}: ${sectionName}`,
-    reason:
-      reason === 'unrated'
-        ? 'Picked because this section had too few answers to be rated.'
-        : `Picked because ${getSkillName(target.skillKey)} was your lowest skill at the start of today.`,
+    reason: {
+      unrated: 'Picked because this section had too few answers to be rated.',
+      lowest: `Picked because ${getSkillName(target.skillKey)} was your lowest skill at the start of today.`,
+      unseen:
+        'Picked because it was your weakest section with taster questions left.',
+    }[reason],
   };
 }

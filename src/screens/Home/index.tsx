@@ -4,7 +4,9 @@ import { Banner } from '../../components/molecules/Banner';
 import { Screen } from '../../components/templates/Screen';
 import { SettingsIcon, TargetIcon } from '../../config/icons';
 import { useStores } from '../../context/StoresContext';
+import { useAccess } from '../../hooks/useAccess';
 import { useProgress } from '../../hooks/useStoreState';
+import { canStart } from '../../modules/access/access';
 import type { ScreenProps } from '../../navigation/types';
 import { DailyDrillCard } from './components/DailyDrillCard';
 import { LatestReportCard } from './components/LatestReportCard';
@@ -18,6 +20,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const hasPractised = useProgress(
     progress => progress.summary.completedSessionCount > 0,
   );
+  const hasSprint = canStart({ type: 'mock', kind: 'sprint' }, useAccess());
   useFocusEffect(useStores().dailyDrill.refreshDailyDrill);
   return (
     <Screen
@@ -38,7 +41,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <Banner
           tone="brand"
           icon={TargetIcon}
-          message="No practice yet. Try a taster or your free sprint."
+          message={`No practice yet. Try a taster${hasSprint ? ' or your free sprint' : ''}.`}
         />
       )}
       <DailyDrillCard />

@@ -10,8 +10,7 @@ import { Screen } from '../../components/templates/Screen';
 import { EXTRA_TIME_NAMES, getSessionTitle } from '../../config/labels';
 import { getSection } from '../../content/sections';
 import { useMockPlan } from '../../hooks/useMockPlan';
-import { useIsPremium, useProgress } from '../../hooks/useStoreState';
-import { countUnseen } from '../../modules/coaching/questionLog';
+import { useIsPremium } from '../../hooks/useStoreState';
 import { useLauncher } from '../../navigation/LauncherProvider';
 import type { ScreenProps } from '../../navigation/types';
 import { formatCount, formatDuration } from '../../utils/format';
@@ -26,8 +25,7 @@ const RULES = [
 export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
   const { kind } = route.params;
   const { startRequest } = useLauncher();
-  const { plan, questionCount, sizeText } = useMockPlan(kind);
-  const questionLog = useProgress(progress => progress.questionLog);
+  const { plan, questionCount, repeatCount, sizeText } = useMockPlan(kind);
   const isPremium = useIsPremium();
   return (
     <Screen
@@ -66,10 +64,7 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
       {!isPremium && kind === 'sprint' && (
         <Banner message="This is your one free sprint. You can resume it but not restart it, so pick a quiet moment." />
       )}
-      <RepeatNotice
-        repeatCount={questionCount - countUnseen(plan.sections, questionLog)}
-        questionCount={questionCount}
-      />
+      <RepeatNotice repeatCount={repeatCount} questionCount={questionCount} />
       <Card title="Before you start">
         <BulletList items={RULES} />
       </Card>

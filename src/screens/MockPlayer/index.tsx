@@ -27,7 +27,9 @@ export function MockPlayerScreen({ navigation }: ScreenProps<'MockPlayer'>) {
   }, [dispatchEvent, hasExpiredWhileAway, navigation, sessionId, status]);
 
   // A last section that expired on screen still gets its read-only review.
-  const shouldExit = status !== 'inProgress' && sectionStatus !== 'expired';
+  const shouldExit =
+    status === 'abandoned' ||
+    (status === 'completed' && sectionStatus !== 'expired');
   useEffect(() => {
     if (shouldExit) {
       continueMock();

@@ -4,10 +4,10 @@ import { colors, radii, spacing } from '../../theme';
 export const styles = StyleSheet.create({
   panel: { position: 'absolute', inset: 0, backgroundColor: colors.page },
   endButton: { maxWidth: 104, paddingHorizontal: spacing.sm },
-  reviewHeader: { paddingVertical: spacing.ms },
+  reviewHeader: { paddingVertical: spacing.compact },
   reviewList: {
     flex: 1,
-    marginBottom: spacing.ms,
+    marginBottom: spacing.compact,
     overflow: 'hidden',
     borderRadius: radii.xl,
     borderWidth: 1,
@@ -17,7 +17,7 @@ export const styles = StyleSheet.create({
   reviewRow: {
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.ms,
+    paddingVertical: spacing.compact,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

@@ -3,6 +3,7 @@ import type { HistoryEntry } from '../../modules/coaching/historyEntry';
 import { getMarksLost } from '../../modules/coaching/score';
 import type { LossCause } from '../../modules/exam/grading';
 import { isMock } from '../../modules/exam/selectors';
+import { formatDateTime } from '../../utils/format';
 
 const MAX_CHARTED_MOCK_COUNT = 10;
 
@@ -15,6 +16,13 @@ export function getEntryTitle(entry: HistoryEntry): string {
   return isBehaviourDrill
     ? `${getSessionTitle(entry)}: ${entry.sectionId}`
     : getSessionTitle(entry);
+}
+
+export function describeDeletion(entry: HistoryEntry): string {
+  const freeSprintWarning = entry.isFreeSprint
+    ? ' You will not be able to continue or restart your free sprint.'
+    : '';
+  return `“${getEntryTitle(entry)}” from ${formatDateTime(entry.endedAt)} will be removed for good, and your skills worked out again without it. Its questions still count as seen.${freeSprintWarning}`;
 }
 
 export function getRecentMocks(

@@ -22,11 +22,10 @@ import {
 } from '../../modules/coaching/skills';
 import { isMock } from '../../modules/exam/selectors';
 import type { ScreenProps } from '../../navigation/types';
-import { formatDateTime } from '../../utils/format';
 import { HistoryRow } from './components/HistoryRow';
 import { LossTrendCard } from './components/LossTrendCard';
 import { SkillsCard } from './components/SkillsCard';
-import { getEntryTitle } from './helpers';
+import { describeDeletion } from './helpers';
 import { styles } from './styles';
 
 const LIST_HEADER = (
@@ -51,12 +50,16 @@ const getEntryKey = (entry: HistoryEntry) => entry.sessionId;
 
 export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
   const { loadHistory, deleteSession } = useStores().progress;
+  const { dismissNotices } = useStores().session;
   const { bottom } = useSafeAreaInsets();
   const entries = useProgress(progress => progress.entries);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
   const [isSwiping, setIsSwiping] = useState(false);
   const [hasReadFailed, setHasReadFailed] = useState(false);
+
+  // Home's notice of an ended session points here, so it has been acted on.
+  useEffect(dismissNotices, [dismissNotices]);
 
   useEffect(() => {
     loadHistory().catch(() => setHasReadFailed(true));
@@ -118,7 +121,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
           icon={TrashIcon}
           isDestructive
           title="Delete this session?"
-          message={`“${getEntryTitle(entryToDelete)}” from ${formatDateTime(entryToDelete.endedAt)} will be removed for good, and your skills worked out again without it. Its questions still count as seen.`}
+          message={describeDeletion(entryToDelete)}
           confirmLabel="Delete"
           onConfirm={() =>
             deleteSession(entryToDelete.sessionId).catch(() =>

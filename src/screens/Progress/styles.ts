@@ -5,7 +5,7 @@ export const styles = StyleSheet.create({
   header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   rowSlot: { paddingBottom: spacing.sm },
   row: {
-    paddingLeft: spacing.ms,
+    paddingLeft: spacing.compact,
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: 1,

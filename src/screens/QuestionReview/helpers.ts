@@ -2,12 +2,11 @@ import type { ChipProps } from '../../components/atoms/Chip';
 import { CheckIcon, XIcon } from '../../config/icons';
 import type { GradedResponse } from '../../modules/exam/grading';
 import type { Response } from '../../modules/exam/records';
-import { formatCount } from '../../utils/format';
 
 const FIRST_ACTION_TEXTS = {
-  answer: 'You answered it first.',
-  flag: 'You flagged it first.',
-  skip: 'You skipped it first.',
+  answer: 'Your first move was to answer.',
+  flag: 'Your first move was to flag it.',
+  skip: 'Your first move was to skip it.',
 };
 
 export function getResultChip({
@@ -38,7 +37,7 @@ export function describeTriage({
   }
   const changeText =
     changedCount > 0
-      ? ` You changed your answer ${formatCount(changedCount, 'time')}.`
+      ? ` You changed your answer ${changedCount === 1 ? 'once' : `${changedCount} times`}.`
       : '';
   return `${FIRST_ACTION_TEXTS[firstAction]}${changeText}`;
 }

@@ -5,7 +5,7 @@ export const styles = StyleSheet.create({
   sections: { paddingVertical: spacing.sm },
   page: { backgroundColor: colors.white },
   panel: {
-    padding: spacing.ms,
+    padding: spacing.compact,
     borderRadius: radii.lg,
     backgroundColor: colors.quietFill,
   },

@@ -51,7 +51,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
           {hasFullReport ? (
             <>
               <TimeOverrunsCard report={report} />
-              <FatigueCard report={report} />
+              <FatigueCard title="Fatigue" report={report} />
               <GuessCard report={report} />
               <NextActionCard nextAction={report.nextAction} />
             </>

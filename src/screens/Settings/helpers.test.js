@@ -17,9 +17,9 @@ test.each([
   [
     'monthly',
     EXPIRES_AT,
-    'Renews on 8 April 2027, unless you cancel in your app store',
+    'Renewal date: 8 April 2027. Cancel in your app store.',
   ],
-  ['block3', EXPIRES_AT, 'Ends on 8 April 2027'],
+  ['block3', EXPIRES_AT, 'End date: 8 April 2027'],
   ['lifetime', null, 'Never expires'],
 ])('describes the end of the %s plan', (plan, expiresAt, expected) => {
   expect(

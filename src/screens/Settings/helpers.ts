@@ -21,7 +21,7 @@ export function describeCurrentPlan({ cache, isPremium }: EntitlementState) {
     title,
     subtitle:
       cache.plan === 'monthly'
-        ? `Renews on ${date}, unless you cancel in your app store`
-        : `Ends on ${date}`,
+        ? `Renewal date: ${date}. Cancel in your app store.`
+        : `End date: ${date}`,
   };
 }

@@ -4,7 +4,7 @@ import { colors, fonts, radii, sizes, spacing, typography } from '../../theme';
 export const styles = StyleSheet.create({
   input: {
     minHeight: sizes.button,
-    paddingHorizontal: spacing.ms,
+    paddingHorizontal: spacing.compact,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -9,7 +9,7 @@ async function getCentre(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Double-taps `button` as on a fast phone, where the second tap lands on the view that replaced it. Pause the timers first. */
+/** Double-taps `button` as on a fast phone, where the second tap hits the view that replaced it. Pause the timers first. */
 export async function doubleTapAcrossTransition(button) {
   const page = button.page();
   const { x, y } = await getCentre(button);

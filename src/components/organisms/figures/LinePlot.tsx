@@ -111,7 +111,7 @@ export function LinePlot({
 
   return (
     <Figure title={title} description={description} legend={legend}>
-      <Svg width={width} height={xLabelY + spacing.ms}>
+      <Svg width={width} height={xLabelY + spacing.compact}>
         {bands.map(({ firstIndex, lastIndex, color }) => (
           <Rect
             key={firstIndex}

@@ -41,7 +41,7 @@ export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
     sumSlices(index) / sumSlices(block.slices.length);
   return (
     <Figure title={block.title} description={describePieChart(block)}>
-      <Row gap="ms" wrap style={styles.chart}>
+      <Row gap="compact" wrap style={styles.chart}>
         <Svg width={2 * RADIUS} height={2 * RADIUS}>
           {block.slices.map(({ label }, index) => (
             <G key={label}>

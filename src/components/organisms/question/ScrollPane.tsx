@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.ms,
+    paddingVertical: spacing.compact,
   },
 });

@@ -85,7 +85,7 @@ export const StimulusView = memo(function StimulusBlocks({
   quotes,
 }: Props) {
   return (
-    <Column gap="ms">
+    <Column gap="compact">
       {stimulus.blocks.map((block, index) => (
         <BlockView key={index} block={block} width={width} quotes={quotes} />
       ))}

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { Button } from '../../../components/atoms/Button';
-import { PlayerFooter } from '../../../components/organisms/player/PlayerFooter';
+import { Footer } from '../../../components/molecules/Footer';
 import { FlagIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
@@ -27,10 +27,10 @@ function TriageButton({
 
 export function TriageFooter() {
   return (
-    <PlayerFooter>
+    <Footer>
       <TriageButton action="skip" label="Skip" tone="quiet" />
       <TriageButton action="flag" label="Flag" tone="quiet" icon={FlagIcon} />
       <TriageButton action="answer" label="Answer" tone="accent" />
-    </PlayerFooter>
+    </Footer>
   );
 }

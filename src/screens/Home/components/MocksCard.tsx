@@ -1,27 +1,24 @@
-import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { ClipboardListIcon, LockIcon, ZapIcon } from '../../../config/icons';
 import type { MockKind } from '../../../content/types';
-import { useStores } from '../../../context/StoresContext';
 import { useAccess } from '../../../hooks/useAccess';
 import { useMockPlan } from '../../../hooks/useMockPlan';
-import { useIsPremium, useProgress } from '../../../hooks/useStoreState';
+import {
+  useIsFreeSprintRunning,
+  useIsPremium,
+  useProgress,
+} from '../../../hooks/useStoreState';
 import { decideLaunch } from '../../../modules/access/launch';
 import { useLauncher } from '../../../navigation/LauncherProvider';
-import { getActiveSession } from '../../../store/sessionStore';
 
 function MockButton({ kind }: { kind: MockKind }) {
   const { openRequest } = useLauncher();
-  const { session } = useStores();
   const access = useAccess();
   const isPremium = useIsPremium();
-  const isFreeSprint = useStore(
-    session,
-    state => getActiveSession(state)?.isFreeSprint ?? false,
-  );
+  const isFreeSprintRunning = useIsFreeSprintRunning();
   const abandonedFreeSprintId = useProgress(
     progress => progress.summary.abandonedFreeSprintId,
   );
@@ -31,7 +28,9 @@ function MockButton({ kind }: { kind: MockKind }) {
   const decision = decideLaunch(request, {
     access,
     abandonedFreeSprintId,
-    activeSession: { isFreeSprint, dailyDrillDate: null },
+    activeSession: isFreeSprintRunning
+      ? { isFreeSprint: true, dailyDrillDate: null }
+      : null,
   });
   const isLocked = decision === 'locked';
   const label =

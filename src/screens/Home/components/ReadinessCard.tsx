@@ -21,10 +21,12 @@ import {
 import { SECTION_IDS } from '../../../content/sections';
 import { useAccess } from '../../../hooks/useAccess';
 import {
+  useIsFreeSprintRunning,
   useProgress,
   useSettings,
   useToday,
 } from '../../../hooks/useStoreState';
+import { canReachBand, listUnlockedSets } from '../../../modules/access/access';
 import { countUnseen } from '../../../modules/coaching/questionLog';
 import {
   getReadiness,
@@ -54,16 +56,15 @@ export function ReadinessCard() {
   const questionLog = useProgress(progress => progress.questionLog);
   const testDate = useSettings(settings => settings.testDate);
   const today = useToday();
-  const { unlockedPacks, unlockedMocks } = useAccess();
+  const access = useAccess();
+  const isFreeSprintRunning = useIsFreeSprintRunning();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const readiness = getReadiness(summary);
   const band = BANDS[readiness.band];
   const hasUnseen =
-    countUnseen(
-      [...unlockedPacks, ...unlockedMocks.flatMap(mock => mock.sections)],
-      questionLog,
-    ) > 0;
+    isFreeSprintRunning ||
+    countUnseen(listUnlockedSets(access), questionLog) > 0;
   // Every counted session updates pace.
   const lastMeasuredAt = summary.skills.pace.updatedAt;
 
@@ -117,6 +118,11 @@ export function ReadinessCard() {
       </Row>
       <Text color="secondaryOnDark">
         {explainReadiness(readiness)}
+        {!isFreeSprintRunning &&
+          !canReachBand(readiness, access, questionLog) &&
+          (access.hasFullReport
+            ? ' Too few unseen questions are left for that.'
+            : ' What is left of your free practice is not enough for that, so it needs Premium.')}
         {!hasUnseen &&
           lastMeasuredAt &&
           ` You have no unseen questions left, so this was last measured on ${formatDate(lastMeasuredAt)}.`}

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Banner } from '../../../components/molecules/Banner';
-import { PlayerFooter } from '../../../components/organisms/player/PlayerFooter';
+import { Footer } from '../../../components/molecules/Footer';
 import { PlayerHeader } from '../../../components/organisms/player/PlayerHeader';
 import { getSection } from '../../../content/sections';
 import { useStores } from '../../../context/StoresContext';
@@ -39,12 +39,12 @@ export function ExpiredSection({ onContinue }: { onContinue(): void }) {
       <Banner
         isFixed
         tone="warning"
-        message={`Time’s up. ${nextStep} in ${REVIEW_SECONDS} seconds.`}
+        message={`Time’s up. ${nextStep} in a few seconds.`}
       />
       <SectionReview />
-      <PlayerFooter>
+      <Footer>
         <Button label="Continue" shape="footer" onPress={onContinue} />
-      </PlayerFooter>
+      </Footer>
     </>
   );
 }

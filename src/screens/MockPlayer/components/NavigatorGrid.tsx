@@ -30,7 +30,7 @@ export function NavigatorGrid({
       <Text role="heading" variant="title" color="navy">
         Navigator
       </Text>
-      <Row gap="ms" wrap>
+      <Row gap="compact" wrap>
         {(['answered', 'incomplete', 'unseen'] as const).map(status => (
           <Row key={status} gap="xs">
             <View style={[styles.cell, styles.legendCell, styles[status]]} />

@@ -71,7 +71,7 @@ export function OpenSection({ sectionIndex }: Props) {
             icon={CalculatorIcon}
             label="Calculator"
             isExpanded={calculator.isOpen}
-            onPress={calculator.toggle}
+            onPress={calculator.toggleOpen}
           />
         )}
         {panel !== 'Section review' && (

@@ -1,5 +1,5 @@
 import { Button } from '../../../components/atoms/Button';
-import { PlayerFooter } from '../../../components/organisms/player/PlayerFooter';
+import { Footer } from '../../../components/molecules/Footer';
 import { FlagIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
@@ -27,7 +27,7 @@ export function QuestionFooter({ onOpenReview }: { onOpenReview(): void }) {
   }
 
   return (
-    <PlayerFooter>
+    <Footer>
       <Button
         label="Previous"
         tone="quiet"
@@ -43,6 +43,6 @@ export function QuestionFooter({ onOpenReview }: { onOpenReview(): void }) {
         onPress={() => dispatchEvent({ type: 'toggleFlag' })}
       />
       <Button label="Next" shape="footer" onPress={handleNext} />
-    </PlayerFooter>
+    </Footer>
   );
 }

@@ -1,12 +1,14 @@
+import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { onboardingGradient } from '../../../theme';
 
 export function Backdrop() {
+  const gradientId = useId();
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
-        <LinearGradient id="backdrop" x1={0} y1={0} x2={0} y2={1}>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           {onboardingGradient.map((color, index) => (
             <Stop
               key={color}
@@ -16,7 +18,7 @@ export function Backdrop() {
           ))}
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill="url(#backdrop)" />
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
     </Svg>
   );
 }

@@ -25,7 +25,7 @@ export function PackCard({ pack, unseenCount, isLocked, onPress }: Props) {
         title={pack.title}
         subtitle={`${formatCount(questionCount, 'question')} · ${unseenCount} unseen`}
       />
-      <Row gap="ms">
+      <Row gap="compact">
         <Column fill>
           <Meter
             fraction={1 - unseenCount / questionCount}

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useMemo } from 'react';
-import { PanResponder, View } from 'react-native';
+import { type PropsWithChildren, useMemo, useState } from 'react';
+import { PanResponder, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -21,6 +21,7 @@ interface Props extends PropsWithChildren {
 /** A long enough swipe calls `onDelete`. The row always closes on release, so a recycled row is never open. */
 export function SwipeToDelete({ onDelete, onSwipeChange, children }: Props) {
   const offset = useSharedValue(0);
+  const [isSwiping, setIsSwiping] = useState(false);
   const rowStyle = useAnimatedStyle(
     () => ({ transform: [{ translateX: offset.get() }] }),
     [offset],
@@ -28,12 +29,16 @@ export function SwipeToDelete({ onDelete, onSwipeChange, children }: Props) {
   const { panHandlers } = useMemo(() => {
     const closeRow = () => {
       offset.set(withTiming(0, { duration: 150 }));
+      setIsSwiping(false);
       onSwipeChange(false);
     };
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
         dx < -START_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
-      onPanResponderGrant: () => onSwipeChange(true),
+      onPanResponderGrant() {
+        setIsSwiping(true);
+        onSwipeChange(true);
+      },
       onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_, { dx }) =>
         offset.set(Math.max(-MAX_DISTANCE, Math.min(0, dx))),
@@ -55,6 +60,8 @@ export function SwipeToDelete({ onDelete, onSwipeChange, children }: Props) {
         </Text>
       </View>
       <Animated.View style={rowStyle}>{children}</Animated.View>
+      {/* Releasing a mouse button over the row would otherwise also press it. */}
+      {isSwiping && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

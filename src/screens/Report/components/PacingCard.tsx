@@ -43,7 +43,11 @@ export function PacingCard({ report }: { report: Report }) {
         value={scope}
         onChange={setScope}
       />
-      <Text>{sentence}</Text>
+      <Text>
+        {sentence}
+        {report.blankCount > 0 &&
+          ' Questions that you skipped or never reached add little time, so they make the line look better.'}
+      </Text>
       <LinePlot
         width={cardContentWidth}
         description={`Pacing curve: time used against question number, with the ideal line. ${sentence}`}

@@ -15,7 +15,7 @@ import { ReminderTimeDialog } from './ReminderTimeDialog';
 
 const STATUS_TEXTS: Record<ReminderStatus, string> = {
   off: 'Off',
-  scheduled: 'Once a day, until your test',
+  scheduled: 'Once a day. Stops after a test date.',
   blocked: 'Notifications are blocked for Pacemark',
   finished: 'Stopped, as your test date has come',
   failed: 'Couldn’t be scheduled. Turn it off and on to try again.',

@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { Dialog } from '../../../components/molecules/Dialog';
 import { PillGroup } from '../../../components/molecules/PillGroup';
-import { createRange } from '../../../utils/collections';
+import { createRange, splitIntoChunks } from '../../../utils/collections';
 
+const HOURS_PER_ROW = 4;
 const HOUR_OPTIONS = createRange(0, 24)
   .map(hour => String(hour).padStart(2, '0'))
   .map(value => ({ value, label: value }));
@@ -29,13 +31,17 @@ export function ReminderTimeDialog({ time, onChange, onClose }: Props) {
       onClose={onClose}
     >
       <Text variant="label">Hour</Text>
-      <PillGroup
-        label="Hour"
-        options={HOUR_OPTIONS}
-
-        value={hour}
-        onChange={value => setTimeParts([value, minute])}
-      />
+      <Column gap="xs">
+        {splitIntoChunks(HOUR_OPTIONS, HOURS_PER_ROW).map(options => (
+          <PillGroup
+            key={options[0].value}
+            label={`Hours from ${options[0].value}`}
+            options={options}
+            value={hour}
+            onChange={value => setTimeParts([value, minute])}
+          />
+        ))}
+      </Column>
       <Text variant="label">Minutes</Text>
       <PillGroup
         label="Minutes"
