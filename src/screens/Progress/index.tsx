@@ -13,6 +13,7 @@ import {
   ClockIcon,
   TrashIcon,
 } from '../../config/icons';
+import { LIST_OVERRIDE_PROPS } from '../../config/lists';
 import { useStores } from '../../context/StoresContext';
 import { useProgress } from '../../hooks/useStoreState';
 import type { HistoryEntry } from '../../modules/coaching/historyEntry';
@@ -108,6 +109,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
       <FlashList
         testID="history-list"
         scrollEnabled={!isSwiping}
+        overrideProps={LIST_OVERRIDE_PROPS}
         data={newestFirst}
         keyExtractor={getEntryKey}
         renderItem={renderRow}

@@ -26,7 +26,7 @@ function getVerdict({ isKey, isSelected }: ChoiceProps) {
       icon: CheckIcon,
       color: 'good',
       style: styles.correct,
-      text: isSelected ? 'Your answer: correct' : 'Correct answer',
+      text: isSelected ? 'You were right' : 'Correct answer',
     } as const;
   }
   return isKey === false && isSelected

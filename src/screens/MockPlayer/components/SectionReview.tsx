@@ -11,6 +11,7 @@ import { PillGroup } from '../../../components/molecules/PillGroup';
 import { splitStem } from '../../../components/organisms/question/stem';
 import { contentStyles } from '../../../components/templates/Screen';
 import { CheckIcon, FlagIcon } from '../../../config/icons';
+import { LIST_OVERRIDE_PROPS } from '../../../config/lists';
 import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
 import { useSessionState } from '../../../hooks/useStoreState';
 import type { Response } from '../../../modules/exam/records';
@@ -93,6 +94,7 @@ export function SectionReview({ onOpenQuestion }: Props) {
         <FlashList
           key={filter}
           tabIndex={0}
+          overrideProps={LIST_OVERRIDE_PROPS}
           data={responses.filter(response => matchesFilter(response, filter))}
           keyExtractor={response => response.questionId}
           ListEmptyComponent={
