@@ -38,7 +38,7 @@ export const ARTICLES: Record<ArticleId, Article> = {
     title: 'How the questions were made',
     parts: {
       'Model-written':
-        'An AI language model wrote every passage, puzzle, data set and scenario for Pacemark. None is taken from the real test or from a publisher. The people, places and studies in them are invented.',
+        'An AI language model wrote every passage, puzzle, data set and scenario for Pacemark. None is taken from the real test or from a publisher. They are practice material, so do not take what they say as fact.',
       'Model-checked':
         'A model then solved every question without seeing its answer or explanation, and each disputed question was rewritten and solved again. Numerical answers are also checked by calculation. No person has reviewed the questions, so mistakes can remain.',
       'Not calibrated on candidates':

@@ -1,6 +1,10 @@
 import { CATALOGUE } from '../../content';
 import type { MockKind } from '../../content/types';
-import { type Access, getAccess } from '../../modules/access/access';
+import {
+  type Access,
+  getAccess,
+  listUnlockedSets,
+} from '../../modules/access/access';
 import type { Plan } from '../../services/billing';
 import { sumBy } from '../../utils/collections';
 import { formatCount, formatNumber } from '../../utils/format';
@@ -18,19 +22,14 @@ export function describePlan({ id, price, trialDays }: Plan): string {
   }
 }
 
-function listAllowances({
-  unlockedPacks,
-  unlockedMocks,
-  hasFullReport,
-}: Access): Record<string, string> {
+function listAllowances(access: Access): Record<string, string> {
+  const { unlockedPacks, unlockedMocks, hasFullReport } = access;
   const countMocks = (kind: MockKind) =>
     String(unlockedMocks.filter(mock => mock.kind === kind).length);
-  const groups = [
-    ...unlockedPacks,
-    ...unlockedMocks.flatMap(mock => mock.sections),
-  ];
   return {
-    Questions: formatNumber(sumBy(groups, group => group.questionIds.length)),
+    Questions: formatNumber(
+      sumBy(listUnlockedSets(access), set => set.questionIds.length),
+    ),
     'Packs, with tasters': String(unlockedPacks.length),
     'Sprint papers': countMocks('sprint'),
     'Full papers': countMocks('full'),
