@@ -70,6 +70,13 @@ describe('the clock', () => {
 
   test('does not speak every second', async () => {
     await renderSprint();
+    // Jest runs as iOS, where announcements are queued.
+    const announceSpy = AccessibilityInfo.announceForAccessibilityWithOptions;
+    expect(announceSpy).toHaveBeenCalledWith(
+      'Verbal Reasoning, question 1 of 12',
+      { queue: true },
+    );
+    announceSpy.mockClear();
     AccessibilityInfo.announceForAccessibility.mockClear();
 
     await advanceSeconds(30);
@@ -77,6 +84,7 @@ describe('the clock', () => {
     expect(screen.getByRole('timer')).toHaveAccessibleName(
       'Up to 6 minutes left',
     );
+    expect(announceSpy).not.toHaveBeenCalled();
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
