@@ -1,11 +1,24 @@
 // Each flow calls `inspect(stateName, expectedText, maxPageCount)` at every state that it reaches.
-import { getRadio, tapButton, tapModalButton } from '../journeys/support/app';
-import { backgroundApp, skipSeconds } from '../journeys/support/clock';
+import { maxBy } from '../../src/utils/collections';
+import {
+  getRadio,
+  restartApp,
+  tapButton,
+  tapModalButton,
+} from '../journeys/support/app';
+import { getQuestions } from '../journeys/support/bank';
+import {
+  backgroundApp,
+  DAY_SECONDS,
+  HOUR_SECONDS,
+  skipSeconds,
+} from '../journeys/support/clock';
 import { openPractice, startBehaviourDrill } from '../journeys/support/drill';
 import {
   finishMock,
   getSectionReview,
   goToQuestion,
+  SECTION_IDS,
   skipToSection,
   startMock,
 } from '../journeys/support/mock';
@@ -163,6 +176,43 @@ async function visitHistory(page, inspect) {
   await inspect('delete', 'Delete this session?');
 }
 
+async function visitLongestContent(page, inspect) {
+  await startMock(page, 'full');
+  for (const sectionId of SECTION_IDS) {
+    const questions = getQuestions(`full-1-${sectionId.toLowerCase()}`);
+    const longest = maxBy(
+      questions,
+      ({ stem, options }) => [stem, ...options].join('').length,
+    );
+    const number = questions.indexOf(longest) + 1;
+    await skipToSection(page, sectionId);
+    await goToQuestion(page, number);
+    await inspect(sectionId, `${sectionId} · ${number} of`, 2);
+  }
+  await tapButton(page, 'Navigator');
+  await inspect('navigator', 'Unseen');
+}
+
+async function visitNotices(page, inspect) {
+  await startBehaviourDrill(page, 'Stamina drill', 'SJ');
+  await skipSeconds(page, HOUR_SECONDS);
+  await inspect('unreached', 'not reached', 3);
+  await tapButton(page, 'Home');
+  await startMock(page, 'sprint');
+  await backgroundApp(page, DAY_SECONDS + 1);
+  await page
+    .getByRole('alert')
+    .filter({ hasText: 'abandoned' })
+    .scrollIntoViewIfNeeded();
+  await inspect('abandoned', 'has been abandoned');
+  await restartApp(page);
+  await page.evaluate(() =>
+    window.pacemarkDev.appStorage.setItem('overview', '{'),
+  );
+  await restartApp(page);
+  await inspect('damaged', 'has been set aside');
+}
+
 async function visitErrors(page, inspect) {
   await startMock(page, 'sprint');
   await failWrites(page);
@@ -195,5 +245,7 @@ export const FLOWS = [
   { name: 'questions', scenario: 'free', visitStates: visitQuestionKinds },
   { name: 'drills', scenario: 'premium', visitStates: visitDrills },
   { name: 'history', scenario: 'veteran', visitStates: visitHistory },
+  { name: 'longest', scenario: 'premium', visitStates: visitLongestContent },
+  { name: 'notices', scenario: 'free', visitStates: visitNotices },
   { name: 'errors', scenario: 'premium', visitStates: visitErrors },
 ];
