@@ -106,6 +106,13 @@ export function getSessionTitle({
     : BEHAVIOUR_DRILLS[drillMode].title;
 }
 
+export function describeQuestionCounts(
+  questionCount: number,
+  unseenCount: number,
+): string {
+  return `${formatCount(questionCount, 'question')} · ${unseenCount} unseen`;
+}
+
 export function describeSkill(skill: SkillScore): string {
   return isRated(skill)
     ? `Skill ${getDisplayValue(skill)}`

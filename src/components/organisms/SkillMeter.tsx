@@ -2,7 +2,7 @@ import { describeSkill, getSkillName } from '../../config/labels';
 import {
   getSkillSectionId,
   isAccuracySkillKey,
-  isRated,
+  getDisplayFraction,
   type SkillScore,
 } from '../../modules/coaching/skills';
 import { colors, sectionColors } from '../../theme';
@@ -23,7 +23,7 @@ export function SkillMeter({
       valueText={
         note ? `${describeSkill(skill)} (${note})` : describeSkill(skill)
       }
-      fraction={isRated(skill) ? skill.value / 100 : 0}
+      fraction={getDisplayFraction(skill)}
       color={
         isAccuracySkillKey(skillKey)
           ? sectionColors[getSkillSectionId(skillKey)].mark

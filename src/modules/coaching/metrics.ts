@@ -1,5 +1,6 @@
 import { createRange, meanBy } from '../../utils/collections';
 import { type GradedResponse, GUESS_THRESHOLD } from '../exam/grading';
+import { wasDeferredFirst } from '../exam/selectors';
 
 /** The latest first action that counts as a good call, as a multiple of the target time. */
 const LATE_DECISION_THRESHOLD = 1.5;
@@ -37,10 +38,7 @@ export function countGoodTriageCalls(
   results: readonly GradedResponse[],
 ): number {
   const allowedDeferrals = results
-    .filter(
-      ({ response }) =>
-        response.firstAction === 'flag' || response.firstAction === 'skip',
-    )
+    .filter(({ response }) => wasDeferredFirst(response))
     .slice(0, Math.ceil(results.length / 4));
   return results.filter(result => {
     const { firstAction, firstActionSeconds } = result.response;

@@ -79,6 +79,11 @@ export function getDisplayValue(skill: SkillScore): number {
   return Math.floor(skill.value);
 }
 
+/** Returns the length of a skill's bar, from 0 to 1. An unrated skill's bar is empty. */
+export function getDisplayFraction(skill: SkillScore): number {
+  return isRated(skill) ? skill.value / 100 : 0;
+}
+
 export function applyEvidence(
   skills: Skills,
   evidence: readonly Evidence[],

@@ -5,6 +5,7 @@ import {
   getCurrentQuestion,
   getCurrentResponse,
   getRemainingSeconds,
+  wasDeferredFirst,
 } from './selectors';
 import { updateCurrentResponse } from './updates';
 
@@ -71,8 +72,7 @@ export function recordSelection(
       response.wasDeferredBeforeAnswer ||
       state.session.isSecondPass ||
       response.flagged ||
-      response.firstAction === 'flag' ||
-      response.firstAction === 'skip',
+      wasDeferredFirst(response),
   });
 }
 

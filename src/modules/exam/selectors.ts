@@ -146,6 +146,10 @@ export function getSecondsAhead({
   });
 }
 
+export function wasDeferredFirst({ firstAction }: Response): boolean {
+  return firstAction === 'flag' || firstAction === 'skip';
+}
+
 /** "Incomplete" covers a displayed question that is blank or partly answered. */
 export function getResponseStatus(response: Response): ResponseStatus {
   if (isAnswerComplete(response.answer)) {

@@ -8,12 +8,12 @@ import { SectionPills } from '../../components/molecules/SectionPills';
 import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { Screen } from '../../components/templates/Screen';
 import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
+import { describeQuestionCounts } from '../../config/labels';
 import { getSection } from '../../content/sections';
 import { usePracticeContext } from '../../hooks/useAccess';
 import { countDrillQuestions } from '../../modules/coaching/drillPlan';
 import { useLauncher } from '../../navigation/LauncherProvider';
 import type { ScreenProps } from '../../navigation/types';
-import { formatCount } from '../../utils/format';
 
 export function DrillIntroScreen({
   navigation,
@@ -55,7 +55,7 @@ export function DrillIntroScreen({
         <ListRow
           leading={<SectionTile sectionId={request.sectionId} />}
           title={getSection(request.sectionId).name}
-          subtitle={`${formatCount(questionCount, 'question')} · ${unseenCount} unseen`}
+          subtitle={describeQuestionCounts(questionCount, unseenCount)}
         />
       </Card>
       <RepeatNotice

@@ -5,12 +5,12 @@ import { IconTile, SectionTile } from '../../../components/atoms/IconTile';
 import { Text } from '../../../components/atoms/Text';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { CheckIcon, RotateCcwIcon } from '../../../config/icons';
+import { describeQuestionCounts } from '../../../config/labels';
 import { useStores } from '../../../context/StoresContext';
 import { usePracticeContext } from '../../../hooks/useAccess';
 import { createDailyDrillRequest } from '../../../modules/coaching/dailyDrill';
 import { countDrillQuestions } from '../../../modules/coaching/drillPlan';
 import { useLauncher } from '../../../navigation/LauncherProvider';
-import { formatCount } from '../../../utils/format';
 import { describeDailyDrill } from '../helpers';
 
 function DailyDrillContent() {
@@ -41,7 +41,7 @@ function DailyDrillContent() {
           )
         }
         title={title}
-        subtitle={`${formatCount(questionCount, 'question')} · ${unseenCount} unseen`}
+        subtitle={describeQuestionCounts(questionCount, unseenCount)}
       />
       <Text>{reason}</Text>
       <Button

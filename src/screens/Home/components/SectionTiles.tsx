@@ -8,7 +8,10 @@ import { describeSkill } from '../../../config/labels';
 import { SECTIONS } from '../../../content/sections';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProgress } from '../../../hooks/useStoreState';
-import { getAccuracySkillKey, isRated } from '../../../modules/coaching/skills';
+import {
+  getAccuracySkillKey,
+  getDisplayFraction,
+} from '../../../modules/coaching/skills';
 import { sectionColors } from '../../../theme';
 import { styles } from '../styles';
 
@@ -35,7 +38,7 @@ export function SectionTiles() {
             <Column gap="xs">
               <Text variant="caption">{describeSkill(skill)}</Text>
               <Meter
-                fraction={isRated(skill) ? skill.value / 100 : 0}
+                fraction={getDisplayFraction(skill)}
                 color={sectionColors[id].mark}
               />
             </Column>

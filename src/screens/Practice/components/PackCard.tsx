@@ -5,9 +5,9 @@ import { SectionTile } from '../../../components/atoms/IconTile';
 import { Meter } from '../../../components/atoms/Meter';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { ChevronRightIcon, LockIcon } from '../../../config/icons';
+import { describeQuestionCounts } from '../../../config/labels';
 import type { Pack } from '../../../content/types';
 import { colors, sectionColors } from '../../../theme';
-import { formatCount } from '../../../utils/format';
 
 interface Props {
   pack: Pack;
@@ -23,7 +23,7 @@ export function PackCard({ pack, unseenCount, isLocked, onPress }: Props) {
       <ListRow
         leading={<SectionTile sectionId={pack.sectionId} />}
         title={pack.title}
-        subtitle={`${formatCount(questionCount, 'question')} · ${unseenCount} unseen`}
+        subtitle={describeQuestionCounts(questionCount, unseenCount)}
       />
       <Row gap="compact">
         <Column fill>
