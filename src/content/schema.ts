@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { QUESTION_TYPES } from './questionTypes';
 
 // String and array limits are the largest that the figure components render
 // without clipping at a width of 320 points.
@@ -12,6 +13,7 @@ const limitArray = <Item extends v.GenericSchema>(
 ) => v.pipe(v.array(item), v.minLength(minLength), v.maxLength(maxLength));
 
 export const sectionIdSchema = v.picklist(['VR', 'DM', 'QR', 'SJ']);
+export const questionTypeSchema = v.picklist(QUESTION_TYPES);
 
 const seriesSchema = v.strictObject({
   name: limitText(28),
@@ -74,7 +76,7 @@ export const stimulusSchema = v.strictObject({
 const questionFields = {
   id: text,
   stimulusId: text,
-  topic: text,
+  type: questionTypeSchema,
   stem: text,
   targetSeconds: v.pipe(v.number(), v.integer(), v.minValue(10)),
   explanation: text,
@@ -96,6 +98,8 @@ export const questionSchema = v.variant('kind', [
     options: limitArray(text, 5, 5),
     /** One value per statement: 1 is Yes, 0 is No. */
     correct: limitArray(v.picklist([0, 1]), 5, 5),
+    /** The reason for each statement's key, in order. Only a retired question may lack it. */
+    verdicts: v.optional(limitArray(text, 5, 5)),
   }),
   v.strictObject({
     ...questionFields,

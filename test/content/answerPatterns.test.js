@@ -8,7 +8,7 @@ import {
 const FOUR_OPTIONS = ['Ann', 'Raj', 'Mei', 'Tom'];
 const FIVE_NUMBERS = ['10', '20', '30', '40', '50'];
 const TRUE_FALSE_FIELDS = {
-  topic: 'true-false',
+  type: 'true-false',
   options: ['True', 'False', "Can't tell"],
 };
 

@@ -15,11 +15,11 @@ const DM_MIX = {
 };
 
 /** Every question has the mean target of its section. */
-function createSet(id, sectionId, countsByTopic) {
-  const questions = Object.entries(countsByTopic).flatMap(([topic, count]) =>
+function createSet(id, sectionId, countsByType) {
+  const questions = Object.entries(countsByType).flatMap(([type, count]) =>
     Array.from({ length: count }, () =>
       createQuestionRecord({
-        topic,
+        type,
         targetSeconds: MEAN_TARGET_SECONDS[sectionId],
       }),
     ),
@@ -36,8 +36,8 @@ test.each([
   ['full-1-dm', 'DM', DM_MIX],
   ['full-1-qr', 'QR', { rate: 36 }],
   ['full-1-sj', 'SJ', { importance: 66, 'most-least': 3 }],
-])('passes a valid %s', (id, sectionId, countsByTopic) => {
-  expect(checkCounts(createSet(id, sectionId, countsByTopic))).toEqual([]);
+])('passes a valid %s', (id, sectionId, countsByType) => {
+  expect(checkCounts(createSet(id, sectionId, countsByType))).toEqual([]);
 });
 
 test.each([
@@ -91,7 +91,7 @@ describe('a missing title', () => {
   });
 });
 
-describe('the topic mix of a full paper', () => {
+describe('the type mix of a full paper', () => {
   test('reports too many True / False questions', () => {
     expect(
       checkCounts(
@@ -108,14 +108,14 @@ describe('the topic mix of a full paper', () => {
 
   test.each(Object.entries(DM_MIX))(
     'reports one missing %s question',
-    (topic, expectedCount) => {
+    (type, expectedCount) => {
       const set = createSet('full-1-dm', 'DM', {
         ...DM_MIX,
-        [topic]: expectedCount - 1,
+        [type]: expectedCount - 1,
         other: 1,
       });
       expect(checkCounts(set)).toEqual([
-        `full-1-dm: has ${expectedCount - 1} "${topic}" questions, expected ${expectedCount}`,
+        `full-1-dm: has ${expectedCount - 1} "${type}" questions, expected ${expectedCount}`,
       ]);
     },
   );

@@ -138,7 +138,7 @@ function createSet(rng: RandomGenerator, spec: SetSpec) {
         sectionId: section.id,
         stimulusId: stimulus.id,
         stimulus,
-        topic: '',
+        type: 'detail',
         stem: '',
         explanation: '',
         targetSeconds,

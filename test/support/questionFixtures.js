@@ -40,7 +40,7 @@ export function createQuestionRecord({ kind = 'single', ...overrides } = {}) {
     id: 'sample-1',
     stimulusId: 'sample-s1',
     kind,
-    topic: 'sample',
+    type: 'detail',
     stem: 'Which option follows?',
     targetSeconds: 60,
     explanation: 'Only the keyed option follows.',

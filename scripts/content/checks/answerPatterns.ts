@@ -124,7 +124,7 @@ export function measureAnswerPatterns(sets: QuestionSet[]): PatternStatistic[] {
       .flatMap(getChoices)
       .map(choice => choice.keyIndex);
   const trueFalseKeys = getKeyIndexes(
-    question => question.topic === 'true-false',
+    question => question.type === 'true-false',
   );
   const ratingKeys = getKeyIndexes(question => question.kind === 'rating');
   const statementKeys = questions.flatMap(question =>

@@ -9,7 +9,7 @@ const TASTER_QUESTION_COUNT = 12;
 const PACK_QUESTION_COUNT = 20;
 const TARGET_TOLERANCE = 0.05;
 
-/** Question counts that are fixed in a full paper, by topic. */
+/** Question counts that are fixed in a full paper, by type. */
 const FULL_PAPER_MIX: Record<SectionId, Record<string, number>> = {
   VR: { 'true-false': 12 },
   DM: {
@@ -35,7 +35,7 @@ function getExpectedCount(set: QuestionSet): number {
   return isTasterId(set.id) ? TASTER_QUESTION_COUNT : PACK_QUESTION_COUNT;
 }
 
-/** Checks a set's question count, target total, title and topic mix. */
+/** Checks a set's question count, target total, title and type mix. */
 export function checkCounts(set: QuestionSet): string[] {
   const errors: string[] = [];
   const expectedCount = getExpectedCount(set);
@@ -63,13 +63,13 @@ export function checkCounts(set: QuestionSet): string[] {
     errors.push('a pack needs a title');
   }
   const mix = paper?.kind === 'full' ? FULL_PAPER_MIX[set.sectionId] : {};
-  for (const [topic, expectedTopicCount] of Object.entries(mix)) {
-    const topicCount = set.questions.filter(
-      question => question.topic === topic,
+  for (const [type, expectedTypeCount] of Object.entries(mix)) {
+    const typeCount = set.questions.filter(
+      question => question.type === type,
     ).length;
-    if (topicCount !== expectedTopicCount) {
+    if (typeCount !== expectedTypeCount) {
       errors.push(
-        `has ${topicCount} "${topic}" questions, expected ${expectedTopicCount}`,
+        `has ${typeCount} "${type}" questions, expected ${expectedTypeCount}`,
       );
     }
   }

@@ -1,0 +1,18 @@
+/** Each section's question types. A type belongs to one section. */
+export const QUESTION_TYPES_BY_SECTION = {
+  VR: ['true-false', 'detail', 'inference', 'author', 'except'],
+  DM: [
+    'syllogism',
+    'interpreting',
+    'puzzle',
+    'argument',
+    'venn',
+    'probability',
+  ],
+  QR: ['percentage', 'ratio', 'rate', 'tariff', 'units', 'geometry', 'average'],
+  SJ: ['appropriateness', 'importance', 'most-least'],
+} as const;
+
+export const QUESTION_TYPES = Object.values(QUESTION_TYPES_BY_SECTION).flat();
+
+export type QuestionType = (typeof QUESTION_TYPES)[number];
