@@ -7,11 +7,19 @@ type EntryKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '.';
 export type CalculatorKey =
   EntryKey | Operator | '=' | '+/−' | '√' | '%' | 'MRC' | 'M−' | 'M+' | 'ON/C';
 
+interface Operation {
+  operand: number;
+  operator: Operator;
+}
+
 export interface CalculatorState {
   display: string;
   /** "typing": digits append. "value": a finished operand or result. "operator": no second operand yet. */
   phase: 'typing' | 'value' | 'operator' | 'error';
-  pending: { operand: number; operator: Operator } | null;
+  /** The first operand and the operator, until the second operand is complete. */
+  pending: Operation | null;
+  /** What "=" applies to the display when nothing is pending. */
+  constant: Operation | null;
   memory: number;
   lastKey: CalculatorKey | null;
 }
@@ -20,6 +28,7 @@ export const INITIAL_CALCULATOR: CalculatorState = {
   display: '0',
   phase: 'value',
   pending: null,
+  constant: null,
   memory: 0,
   lastKey: null,
 };
@@ -99,7 +108,25 @@ function applyOperator(
         ...evaluated,
         phase: 'operator',
         pending: { operand: Number(evaluated.display), operator },
+        constant: null,
       };
+}
+
+/** As on a TI-108, the constant is the first operand of ×, and the second of the other operators. */
+function applyEquals(state: CalculatorState): CalculatorState {
+  const { pending, constant } = state;
+  const value = Number(state.display);
+  if (pending) {
+    return {
+      ...evaluatePending(state),
+      constant:
+        pending.operator === '×' ? pending : { ...pending, operand: value },
+    };
+  }
+  return showValue(
+    state,
+    constant ? calculate(value, constant.operator, constant.operand) : value,
+  );
 }
 
 /** After + or −, the percentage is of the first operand: 200 + 10 % is 220. */
@@ -146,7 +173,7 @@ function applyKey(state: CalculatorState, key: CalculatorKey): CalculatorState {
     case '÷':
       return applyOperator(state, key);
     case '=':
-      return evaluatePending(state);
+      return applyEquals(state);
     case '%':
       return applyPercent(state);
     case '√':
