@@ -18,6 +18,10 @@ const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
   from: toPaths(LAYERS.slice(index + 1).flat()),
 }));
 
+const COLOR_LITERAL_PATTERN = /^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\(|white$|black$)/i;
+const THEME_MESSAGE =
+  'Import from src/theme only, and read colours with useTheme() or createThemedStyles().';
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -48,6 +52,23 @@ module.exports = {
               { target: '.', from: ['./dev', './test', './scripts'] },
               ...layerZones,
             ],
+          },
+        ],
+      },
+    },
+    {
+      files: ['index.js', 'App.tsx', '{src,dev}/**/*.{ts,tsx}'],
+      excludedFiles: ['src/theme/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { patterns: [{ group: ['**/theme/*'], message: THEME_MESSAGE }] },
+        ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: `Literal[value=${COLOR_LITERAL_PATTERN}]`,
+            message: THEME_MESSAGE,
           },
         ],
       },

@@ -1,11 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { StatusBar } from 'react-native';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { AppFrame } from './src/components/templates/AppFrame';
 import { FailureScreen } from './src/components/templates/FailureScreen';
 import { bundledContent } from './src/content';
 import { StoresContext } from './src/context/StoresContext';
@@ -15,6 +12,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { DATABASE_NAME } from './src/services/storage/keys';
 import type { Services } from './src/services/types';
 import { createStores } from './src/store';
+import { ThemeProvider } from './src/theme';
 
 interface Props {
   services: Services;
@@ -42,6 +40,7 @@ export function App({ services, onReady }: Props) {
     createStores(services, createAsyncStorage(DATABASE_NAME), bundledContent),
   );
   const { status, retryStartup } = useStartup(stores);
+  const appearance = useStore(stores.settings, state => state.appearance);
   useWakeLock(stores.session, services.wakeLock);
 
   useEffect(() => {
@@ -51,21 +50,22 @@ export function App({ services, onReady }: Props) {
   }, [status, onReady]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle="dark-content" />
-      <StoresContext value={stores}>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          {status === 'ready' && NAVIGATOR}
-        </ErrorBoundary>
-      </StoresContext>
-      {status === 'failed' && (
-        <FailureScreen
-          title="Your progress couldn’t be read"
-          text="Nothing has been changed. Try again, or restart your phone if this keeps happening."
-          actionLabel="Try again"
-          onAction={retryStartup}
-        />
-      )}
-    </SafeAreaProvider>
+    <ThemeProvider appearance={appearance}>
+      <AppFrame>
+        <StoresContext value={stores}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            {status === 'ready' && NAVIGATOR}
+          </ErrorBoundary>
+        </StoresContext>
+        {status === 'failed' && (
+          <FailureScreen
+            title="Your progress couldn’t be read"
+            text="Nothing has been changed. Try again, or restart your phone if this keeps happening."
+            actionLabel="Try again"
+            onAction={retryStartup}
+          />
+        )}
+      </AppFrame>
+    </ThemeProvider>
   );
 }

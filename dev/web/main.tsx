@@ -8,6 +8,7 @@ import { loadDevServices } from '../services';
 import { DEV_DATABASE_NAME } from '../services/devStorage';
 import { DevPanel } from './DevPanel';
 import { emulateFontScale } from './fontScale';
+import './polyfills';
 
 const INSTALLED_SCENARIO_KEY = 'installedScenario';
 

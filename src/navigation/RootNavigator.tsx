@@ -1,5 +1,4 @@
 import {
-  DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -20,29 +19,24 @@ import { ProgressScreen } from '../screens/Progress';
 import { QuestionReviewScreen } from '../screens/QuestionReview';
 import { ReportScreen } from '../screens/Report';
 import { SettingsScreen } from '../screens/Settings';
-import { colors } from '../theme';
 import { LauncherProvider } from './LauncherProvider';
 import type { RouteParams } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-const THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: colors.page },
-};
 const PLAYER_OPTIONS = { gestureEnabled: false };
 
 // With Metro's inline requires, `getComponent` defers evaluating a screen until it is first opened.
 export function RootNavigator() {
   const navigation = useNavigationContainerRef<RouteParams>();
   const isOnboarded = useSettings(settings => settings.onboarded);
+  const theme = useNavigationTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <NavigationContainer ref={navigation} theme={THEME}>
+    <NavigationContainer ref={navigation} theme={theme}>
       <LauncherProvider navigation={navigation}>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false, title: 'Pacemark', animation }}
-        >
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
           {isOnboarded ? (
             <>
               <Stack.Screen name="Home" getComponent={() => HomeScreen} />

@@ -12,6 +12,8 @@ const settingsSchema = v.object({
   reminderOn: v.boolean(),
   /** HH:mm, local time. */
   reminderTime: v.pipe(v.string(), v.isoTime()),
+  /** Optional, because the first release did not store it. */
+  appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
   onboarded: v.boolean(),
   freeSprintUsed: v.boolean(),
 });
@@ -26,6 +28,7 @@ const DEFAULT_SETTINGS: Settings = {
   timeMultiplier: 1,
   reminderOn: false,
   reminderTime: '18:00',
+  appearance: 'system',
   onboarded: false,
   freeSprintUsed: false,
 };

@@ -1,6 +1,10 @@
-export * from './colors';
+export type { ColorRole, ColorScheme } from './colors';
+export * from './createThemedStyles';
 export * from './radii';
 export * from './shadows';
 export * from './sizes';
 export * from './spacing';
+export * from './ThemeProvider';
+export type { Theme } from './themes';
+export * from './tones';
 export * from './typography';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Icon } from '../../config/icons';
-import { colors, radii, sizes, spacing, type Tone, tones } from '../../theme';
+import { radii, sizes, spacing, type Tone, tones, useTheme } from '../../theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -23,6 +23,7 @@ export const Button = memo(function ButtonView({
   style,
   ...props
 }: Props) {
+  const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   return (
     <Touchable

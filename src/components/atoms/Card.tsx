@@ -1,33 +1,34 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { Column, type FlexProps } from './Flex';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends FlexProps {
   title?: string;
-  isDark?: boolean;
+  /** The navy card that leads a screen. Its content takes the `onHero` roles and tones. */
+  isHero?: boolean;
 }
 
 export function Card({
   title,
-  isDark,
+  isHero,
   gap = 'compact',
   style,
   children,
   ...props
 }: Props) {
+  const styles = useStyles();
   return (
     <Column
       gap={gap}
-      style={[styles.card, isDark && styles.dark, style]}
+      style={[styles.card, isHero && styles.hero, style]}
       {...props}
     >
       {title && (
         <Text
           role="heading"
           variant="cardTitle"
-          color={isDark ? 'paleLime' : 'navy'}
+          color={isHero ? 'onHeroAccent' : 'heading'}
         >
           {title}
         </Text>
@@ -38,20 +39,21 @@ export function Card({
 }
 
 export function TouchableCard({ style, ...props }: TouchableProps) {
+  const styles = useStyles();
   return (
     <Touchable style={[styles.card, styles.touchable, style]} {...props} />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     padding: spacing.md,
     borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.white,
+    backgroundColor: colors.surface,
     ...shadows.card,
   },
-  dark: { borderColor: colors.navy, backgroundColor: colors.navy },
+  hero: { borderColor: colors.hero, backgroundColor: colors.hero },
   touchable: { gap: spacing.sm },
-});
+}));

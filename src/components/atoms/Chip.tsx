@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Icon } from '../../config/icons';
-import { colors, radii, spacing, type Tone, tones } from '../../theme';
+import { radii, spacing, type Tone, tones, useTheme } from '../../theme';
 import { Row } from './Flex';
 import { Text } from './Text';
 
@@ -11,6 +11,7 @@ export interface ChipProps {
 }
 
 export function Chip({ label, tone = 'neutral', icon: ChipIcon }: ChipProps) {
+  const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   return (
     <Row

@@ -1,13 +1,17 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Icon } from '../../config/icons';
-import { type ColorName, colors, radii } from '../../theme';
+import {
+  type ColorRole,
+  createThemedStyles,
+  radii,
+  useTheme,
+} from '../../theme';
 import { Touchable } from './Touchable';
 
 interface Props {
   icon: Icon;
   label: string;
-  color?: ColorName;
+  color?: ColorRole;
   /** Set for a button that opens and closes a panel. */
   isExpanded?: boolean;
   onPress(): void;
@@ -16,10 +20,12 @@ interface Props {
 export const IconButton = memo(function IconButtonView({
   icon: ButtonIcon,
   label,
-  color = 'navy',
+  color = 'action',
   isExpanded,
   onPress,
 }: Props) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
@@ -32,7 +38,7 @@ export const IconButton = memo(function IconButtonView({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: { alignItems: 'center', borderRadius: radii.lg },
-  expanded: { backgroundColor: colors.paleLime },
-});
+  expanded: { backgroundColor: colors.selectedFill },
+}));

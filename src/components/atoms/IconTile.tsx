@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Icon } from '../../config/icons';
 import { SECTION_ICONS } from '../../config/labels';
 import type { SectionId } from '../../content/types';
-import { colors, radii, sectionColors, type Tone, tones } from '../../theme';
+import { radii, sectionRoles, type Tone, tones, useTheme } from '../../theme';
 
 interface Props {
   icon: Icon;
@@ -11,6 +11,7 @@ interface Props {
 }
 
 export function IconTile({ icon: TileIcon, tone = 'quiet', isDisc }: Props) {
+  const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   return (
     <View
@@ -26,12 +27,12 @@ export function IconTile({ icon: TileIcon, tone = 'quiet', isDisc }: Props) {
 }
 
 export function SectionTile({ sectionId }: { sectionId: SectionId }) {
+  const { colors } = useTheme();
   const SectionIcon = SECTION_ICONS[sectionId];
+  const { mark, fill } = sectionRoles[sectionId];
   return (
-    <View
-      style={[styles.tile, { backgroundColor: sectionColors[sectionId].tint }]}
-    >
-      <SectionIcon size={20} color={sectionColors[sectionId].mark} />
+    <View style={[styles.tile, { backgroundColor: colors[fill] }]}>
+      <SectionIcon size={20} color={colors[mark]} />
     </View>
   );
 }

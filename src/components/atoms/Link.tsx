@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '../../theme';
+import type { ColorRole } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
-  color?: ColorName;
+  color?: ColorRole;
   onPress(): void;
 }
 
-export function Link({ label, color = 'navy', onPress }: Props) {
+export function Link({ label, color = 'action', onPress }: Props) {
   return (
     <Touchable onPress={onPress} style={styles.link}>
       <Text variant="label" color={color} isCentred style={styles.label}>

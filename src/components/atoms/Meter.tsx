@@ -1,16 +1,17 @@
 import Svg, { Rect } from 'react-native-svg';
-import { colors } from '../../theme';
+import { type ColorRole, useTheme } from '../../theme';
 
 const HEIGHT = 8;
 
 interface Props {
   /** From 0 to 1. */
   fraction: number;
-  color?: string;
+  color?: ColorRole;
 }
 
 /** Decorative: the text beside it must give the value. */
-export function Meter({ fraction, color = colors.lime }: Props) {
+export function Meter({ fraction, color = 'accent' }: Props) {
+  const { colors } = useTheme();
   return (
     <Svg aria-hidden width="100%" height={HEIGHT}>
       <Rect
@@ -23,7 +24,7 @@ export function Meter({ fraction, color = colors.lime }: Props) {
         width={`${100 * fraction}%`}
         height={HEIGHT}
         rx={HEIGHT / 2}
-        fill={color}
+        fill={colors[color]}
       />
     </Svg>
   );

@@ -1,5 +1,5 @@
 import { Text } from 'react-native-svg';
-import { colors, fonts, typography } from '../../theme';
+import { type ColorRole, fonts, typography, useTheme } from '../../theme';
 
 interface Props {
   x: number;
@@ -7,10 +7,10 @@ interface Props {
   y: number;
   text: string;
   anchor?: 'start' | 'middle' | 'end';
-  color?: string;
+  color?: ColorRole;
   size?: number;
   isBold?: boolean;
-  /** Outlines the text in white, so that it stays readable over a line. */
+  /** Outlines the text in the surface colour, so that it stays readable over a line. */
   hasHalo?: boolean;
 }
 
@@ -19,11 +19,12 @@ export function SvgLabel({
   y,
   text,
   anchor = 'middle',
-  color = colors.body,
+  color = 'textBody',
   size = typography.caption.fontSize,
   isBold,
   hasHalo,
 }: Props) {
+  const { colors } = useTheme();
   const textProps = {
     x,
     y: y + size * 0.35,
@@ -38,14 +39,14 @@ export function SvgLabel({
       {hasHalo && (
         <Text
           {...textProps}
-          stroke={colors.white}
+          stroke={colors.surface}
           strokeWidth={5}
           strokeLinejoin="round"
         >
           {text}
         </Text>
       )}
-      <Text {...textProps} fill={color}>
+      <Text {...textProps} fill={colors[color]}>
         {text}
       </Text>
     </>

@@ -2,34 +2,35 @@ import { useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import {
-  type ColorName,
-  colors,
+  type ColorRole,
+  createThemedStyles,
   type TextVariant,
   typography,
 } from '../../theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
-  color?: ColorName;
+  color?: ColorRole;
   isCentred?: boolean;
   /** Takes the free width of a row, and wraps within it. */
   fill?: boolean;
 }
 
-const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
-  body: 'body',
-  caption: 'secondary',
-  captionBold: 'secondary',
+const DEFAULT_COLORS: Partial<Record<TextVariant, ColorRole>> = {
+  body: 'textBody',
+  caption: 'textMuted',
+  captionBold: 'textMuted',
 };
 
 export function Text({
   variant = 'body',
-  color = DEFAULT_COLORS[variant] ?? 'ink',
+  color = DEFAULT_COLORS[variant] ?? 'text',
   isCentred,
   fill,
   style,
   ...props
 }: Props) {
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
@@ -46,9 +47,9 @@ export function Text({
 }
 
 const variantStyles = StyleSheet.create(typography);
-const colorStyles = StyleSheet.create(
+const useColorStyles = createThemedStyles(({ colors }) =>
   Object.fromEntries(
-    Object.entries(colors).map(([name, color]) => [name, { color }]),
+    Object.entries(colors).map(([role, color]) => [role, { color }]),
   ),
 );
 const styles = StyleSheet.create({

@@ -7,13 +7,13 @@ import {
 } from '../../config/icons';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
-  colors,
   MAX_FIXED_FONT_SCALE,
   MAX_FONT_SCALE,
   radii,
   spacing,
   type Tone,
   tones,
+  useTheme,
 } from '../../theme';
 import { Row } from '../atoms/Flex';
 import { IconButton } from '../atoms/IconButton';
@@ -36,6 +36,7 @@ export function Banner({
   isFixed,
   onDismiss,
 }: Props) {
+  const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const isAlert = tone !== 'neutral';
   const BannerIcon = icon ?? (isAlert ? CircleAlertIcon : InfoIcon);

@@ -3,13 +3,12 @@ import {
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
-  StyleSheet,
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Icon } from '../../config/icons';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Button } from '../atoms/Button';
 import { Row } from '../atoms/Flex';
 import { IconTile } from '../atoms/IconTile';
@@ -37,6 +36,7 @@ interface Props extends PropsWithChildren {
  * double tap hits the dialog and not whatever replaces it.
  */
 export function Dialog(props: Props) {
+  const styles = useStyles();
   const {
     title,
     message,
@@ -139,7 +139,7 @@ export function Dialog(props: Props) {
 
 const PADDING = 20;
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   modal: { margin: 0 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   container: {
@@ -154,7 +154,9 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
     borderRadius: radii.xxl,
-    backgroundColor: colors.white,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   content: {
     gap: spacing.compact,
@@ -162,4 +164,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   actions: { padding: PADDING, paddingTop: spacing.compact },
-});
+}));

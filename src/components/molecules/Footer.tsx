@@ -2,13 +2,19 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
-import { colors, MAX_FIXED_FONT_SCALE, sizes, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_FIXED_FONT_SCALE,
+  sizes,
+  spacing,
+} from '../../theme';
 import { Row } from '../atoms/Flex';
 
 const DOUBLE_TAP_MS = 300;
 
 /** Ignores touches just after it mounts, since those were aimed at the button that it replaced. */
 export function Footer({ children }: PropsWithChildren) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [isBlocked, setIsBlocked] = useState(true);
   useEffect(() => {
@@ -29,12 +35,12 @@ export function Footer({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     alignItems: 'center',
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    backgroundColor: colors.white,
+    backgroundColor: colors.surface,
   },
   actions: {
     width: '100%',
@@ -42,4 +48,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.footer,
     paddingHorizontal: spacing.md,
   },
-});
+}));

@@ -1,11 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
-import { colors, MAX_FIXED_FONT_SCALE, sizes, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_FIXED_FONT_SCALE,
+  sizes,
+  spacing,
+} from '../../theme';
 import { Text } from '../atoms/Text';
 
 export function HeaderBar({ children }: PropsWithChildren) {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View
@@ -26,10 +32,11 @@ interface Props {
 }
 
 export function Header({ title, left, right }: Props) {
+  const styles = useStyles();
   return (
     <HeaderBar>
       <View style={styles.slot}>{left}</View>
-      <Text role="heading" variant="header" color="navy" isCentred fill>
+      <Text role="heading" variant="header" color="heading" isCentred fill>
         {title}
       </Text>
       <View style={styles.slot}>{right}</View>
@@ -37,14 +44,14 @@ export function Header({ title, left, right }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
-    backgroundColor: colors.white,
+    backgroundColor: colors.surface,
   },
   slot: { width: sizes.touchTarget },
-});
+}));

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import type { ColorRole } from '../../theme';
 import { Column, Row } from '../atoms/Flex';
 import { Meter } from '../atoms/Meter';
 import { Text } from '../atoms/Text';
@@ -7,14 +8,14 @@ interface Props {
   label: string;
   valueText: string;
   fraction: number;
-  color?: string;
+  color?: ColorRole;
 }
 
 export function LabelledMeter({ label, valueText, fraction, color }: Props) {
   return (
     <Column gap="xs">
       <Row gap="xs" wrap style={styles.labels}>
-        <Text color="ink" style={styles.text}>
+        <Text color="text" style={styles.text}>
           {label}
         </Text>
         <Text variant="label" style={styles.text}>

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChevronRightIcon } from '../../config/icons';
 import { useLayout } from '../../hooks/useLayout';
-import { colors, sizes } from '../../theme';
+import { sizes, useTheme } from '../../theme';
 import { Column, Row } from '../atoms/Flex';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
@@ -22,6 +22,7 @@ export function ListRow({
   children,
   onPress,
 }: Props) {
+  const { colors } = useTheme();
   const { isTextLarge } = useLayout();
   const content = (
     <Row gap="compact" style={styles.row}>

@@ -2,16 +2,16 @@ import { type PropsWithChildren, useId } from 'react';
 import Svg, { FeGaussianBlur, Filter, G, Rect } from 'react-native-svg';
 import { LockIcon } from '../../config/icons';
 import { useLayout } from '../../hooks/useLayout';
-import { colors } from '../../theme';
+import { useTheme } from '../../theme';
 import { Card } from '../atoms/Card';
 import { Chip } from '../atoms/Chip';
 import { ListRow } from './ListRow';
 
 const PLACEHOLDER_BARS = [
-  { widthFraction: 0.85, color: colors.navy },
-  { widthFraction: 0.45, color: colors.lime },
-  { widthFraction: 0.65, color: colors.outline },
-];
+  { widthFraction: 0.85, color: 'action' },
+  { widthFraction: 0.45, color: 'accent' },
+  { widthFraction: 0.65, color: 'outline' },
+] as const;
 
 /** A blurred placeholder. It is given no figures, so a screen reader cannot read any. */
 export function LockedPanel({
@@ -19,6 +19,7 @@ export function LockedPanel({
   description,
   children,
 }: PropsWithChildren<{ title: string; description: string }>) {
+  const { colors } = useTheme();
   const { cardContentWidth } = useLayout();
   const filterId = useId();
   return (
@@ -39,7 +40,7 @@ export function LockedPanel({
               width={cardContentWidth * widthFraction}
               height={12}
               rx={6}
-              fill={color}
+              fill={colors[color]}
             />
           ))}
         </G>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Icon } from '../../config/icons';
-import { colors, spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { Column } from '../atoms/Flex';
 import { IconTile } from '../atoms/IconTile';
 import { Text } from '../atoms/Text';
@@ -29,11 +29,12 @@ export function Message({ icon, title, text, children }: Props) {
 }
 
 export function LoadingMessage({ label }: { label: string }) {
+  const { colors } = useTheme();
   return (
     <ActivityIndicator
       aria-label={label}
       size="large"
-      color={colors.navy}
+      color={colors.action}
       style={styles.message}
     />
   );

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { Row } from '../atoms/Flex';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
@@ -17,6 +16,7 @@ export function PillGroup<Value extends string | number>({
   value,
   onChange,
 }: Props<Value>) {
+  const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} gap="xs" wrap>
       {options.map(option => {
@@ -32,7 +32,7 @@ export function PillGroup<Value extends string | number>({
           >
             <Text
               variant={isSelected ? 'label' : 'body'}
-              color={isSelected ? 'white' : 'ink'}
+              color={isSelected ? 'onPrimary' : 'text'}
               isCentred
             >
               {option.label}
@@ -44,14 +44,14 @@ export function PillGroup<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     flexGrow: 1,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.white,
+    backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.navy, backgroundColor: colors.navy },
-});
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

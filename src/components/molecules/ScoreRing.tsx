@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { Score } from '../../modules/coaching/score';
-import { colors, typography } from '../../theme';
+import { typography, useTheme } from '../../theme';
 import { formatMarks, formatScore } from '../../utils/format';
 import { SvgLabel } from '../atoms/SvgLabel';
 
@@ -19,13 +19,14 @@ const CIRCLE = {
 };
 
 export function ScoreRing({ score }: { score: Score }) {
+  const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={`${formatScore(score)} marks`}>
       <Svg width={SIZE} height={SIZE}>
         <Circle {...CIRCLE} stroke={colors.quietFill} />
         <Circle
           {...CIRCLE}
-          stroke={colors.lime}
+          stroke={colors.accent}
           strokeDasharray={[
             (CIRCUMFERENCE * score.marks) / score.marksAvailable,
             CIRCUMFERENCE,
@@ -37,7 +38,7 @@ export function ScoreRing({ score }: { score: Score }) {
           y={CENTRE - 8}
           text={formatMarks(score.marks)}
           size={typography.hero.fontSize}
-          color={colors.navy}
+          color="heading"
           isBold
         />
         <SvgLabel

@@ -18,7 +18,7 @@ export function ScoreCard({
   return (
     <Card testID="score">
       <Column gap="none">
-        <Text role="heading" variant="title" color="navy">
+        <Text role="heading" variant="title" color="heading">
           {getSessionTitle(report)}
         </Text>
         <Text variant="caption">{formatDateTime(report.endedAt)}</Text>

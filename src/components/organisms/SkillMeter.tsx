@@ -5,7 +5,7 @@ import {
   getDisplayFraction,
   type SkillScore,
 } from '../../modules/coaching/skills';
-import { colors, sectionColors } from '../../theme';
+import { sectionRoles } from '../../theme';
 import { LabelledMeter } from '../molecules/LabelledMeter';
 
 /** An unrated skill shows its evidence and an empty bar. */
@@ -26,8 +26,8 @@ export function SkillMeter({
       fraction={getDisplayFraction(skill)}
       color={
         isAccuracySkillKey(skillKey)
-          ? sectionColors[getSkillSectionId(skillKey)].mark
-          : colors.lime
+          ? sectionRoles[getSkillSectionId(skillKey)].mark
+          : 'accent'
       }
     />
   );

@@ -5,17 +5,22 @@ import { StyleSheet } from 'react-native';
 import DateTimePicker, {
   type CalendarComponents,
 } from 'react-native-ui-datepicker';
-import { ChevronLeftIcon, ChevronRightIcon } from '../../config/icons';
+import {
+  ChevronLeftIcon,
+  ChevronRightIcon,
+  type Icon,
+} from '../../config/icons';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useStores } from '../../context/StoresContext';
 import { useSettings, useToday } from '../../hooks/useStoreState';
 import { getNextTestSeasonDate } from '../../modules/schedule/testDate';
 import {
-  colors,
+  createThemedStyles,
   MAX_FIXED_FONT_SCALE,
   radii,
   sizes,
   spacing,
+  useTheme,
 } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { toLocalDate } from '../../utils/time';
@@ -24,27 +29,34 @@ import { Dialog } from '../molecules/Dialog';
 
 const MONDAY = 1;
 
+function MonthArrow({ icon: ArrowIcon }: { icon: Icon }) {
+  return <ArrowIcon color={useTheme().colors.action} />;
+}
+
 const CALENDAR_COMPONENTS: CalendarComponents = {
-  IconPrev: <ChevronLeftIcon color={colors.navy} />,
-  IconNext: <ChevronRightIcon color={colors.navy} />,
+  IconPrev: <MonthArrow icon={ChevronLeftIcon} />,
+  IconNext: <MonthArrow icon={ChevronRightIcon} />,
   MonthSelector: ({ text }) => (
-    <Text variant="cardTitle" color="navy">
+    <Text variant="cardTitle" color="heading">
       {text}
     </Text>
   ),
   YearSelector: ({ year }) => (
-    <Text variant="cardTitle" color="navy">
+    <Text variant="cardTitle" color="heading">
       {year}
     </Text>
   ),
   Weekday: weekday => <Text variant="captionBold">{weekday.name.min}</Text>,
-  Day: day => <Text color={day.isSelected ? 'white' : 'ink'}>{day.text}</Text>,
+  Day: day => (
+    <Text color={day.isSelected ? 'onPrimary' : 'text'}>{day.text}</Text>
+  ),
 };
 
 export function TestDateDialog({ onClose }: { onClose(): void }) {
   const { updateSettings } = useStores().settings;
   const testDate = useSettings(settings => settings.testDate);
   const today = useToday();
+  const calendarStyles = useCalendarStyles();
   const upcomingDate = testDate !== null && testDate >= today ? testDate : null;
   const [selectedDate, setSelectedDate] = useState(upcomingDate);
   const initialDate = dayjs(upcomingDate ?? getNextTestSeasonDate(today));
@@ -83,12 +95,12 @@ const arrowStyle = {
   justifyContent: 'center',
 } as const;
 
-const calendarStyles = {
+const useCalendarStyles = createThemedStyles(({ colors }) => ({
   button_prev: arrowStyle,
   button_next: arrowStyle,
-  selected: { borderRadius: radii.pill, backgroundColor: colors.navy },
+  selected: { borderRadius: radii.pill, backgroundColor: colors.primary },
   disabled: { opacity: 0.3 },
-};
+}));
 
 // The negative margin widens the seven columns into the dialog's padding.
 const styles = StyleSheet.create({

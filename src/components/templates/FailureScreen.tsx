@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CircleAlertIcon } from '../../config/icons';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Button } from '../atoms/Button';
 import { Message } from '../molecules/Message';
 import { ScrollingContent } from './Screen';
@@ -27,5 +27,5 @@ export function FailureScreen({ title, text, actionLabel, onAction }: Props) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, paddingTop: spacing.xxl, backgroundColor: colors.page },
+  screen: { flex: 1, paddingTop: spacing.xxl },
 });

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { RUSHING_THRESHOLD } from '../../modules/exam/grading';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
-export const styles = StyleSheet.create({
+export const useStyles = createThemedStyles(({ colors }) => ({
   strip: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -20,6 +19,6 @@ export const styles = StyleSheet.create({
     right: 0,
     borderRadius: radii.xs,
     borderWidth: 2,
-    borderColor: colors.navy,
+    borderColor: colors.target,
   },
-});
+}));

@@ -37,9 +37,9 @@ export function DrillIntroScreen({
         />
       }
     >
-      <Card isDark>
-        <IconTile icon={icon} tone="brand" />
-        <Text variant="stem" color="white">
+      <Card isHero>
+        <IconTile icon={icon} tone="onHeroAccent" />
+        <Text variant="stem" color="onHero">
           {coaching}
         </Text>
       </Card>

@@ -16,7 +16,7 @@ function DrillSummary({ report }: { report: Report }) {
   return (
     <>
       <ScoreCard report={report}>
-        <Text color="ink">{describeDrillOutcome(report)}</Text>
+        <Text color="text">{describeDrillOutcome(report)}</Text>
       </ScoreCard>
       {unreachedCount > 0 && (
         <Banner

@@ -1,17 +1,16 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii } from '../../theme';
+import { createThemedStyles, radii } from '../../theme';
 
-export const styles = StyleSheet.create({
+export const useStyles = createThemedStyles(({ colors }) => ({
   spread: { justifyContent: 'space-between' },
   shrink: { flexShrink: 1 },
   bandStep: {
     flex: 1,
     height: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.lightNavy,
+    backgroundColor: colors.heroControl,
   },
-  reachedBandStep: { backgroundColor: colors.lime },
+  reachedBandStep: { backgroundColor: colors.accent },
   tiles: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between' },
   fullWidthTile: { flexBasis: '100%' },
-});
+}));

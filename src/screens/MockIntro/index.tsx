@@ -40,7 +40,7 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
     >
       <Card>
         <Column gap="none">
-          <Text variant="title" color="navy">
+          <Text variant="title" color="heading">
             {sizeText}
           </Text>
           {plan.timeMultiplier !== 1 && (

@@ -7,7 +7,7 @@ import {
 import { formatCount, formatList } from '../../utils/format';
 
 export const STATUS_CHIPS: Record<ResponseStatus, ChipProps> = {
-  answered: { label: 'Answered', tone: 'good' },
+  answered: { label: 'Answered', tone: 'selected' },
   incomplete: { label: 'Incomplete', tone: 'danger' },
   unseen: { label: 'Unseen', tone: 'neutral' },
 };

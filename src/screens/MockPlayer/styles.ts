@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
-export const styles = StyleSheet.create({
+export const useStyles = createThemedStyles(({ colors }) => ({
   panel: { position: 'absolute', inset: 0, backgroundColor: colors.page },
   endButton: { maxWidth: 104, paddingHorizontal: spacing.sm },
   reviewHeader: { paddingVertical: spacing.compact },
@@ -12,7 +11,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.white,
+    backgroundColor: colors.surface,
   },
   reviewRow: {
     gap: spacing.xs,
@@ -30,13 +29,14 @@ export const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   legendCell: { minWidth: 20, minHeight: 20, borderRadius: radii.chip },
-  answered: { borderColor: colors.navy, backgroundColor: colors.navy },
-  incomplete: { borderColor: colors.navy, backgroundColor: colors.white },
+  answered: { borderColor: colors.primary, backgroundColor: colors.primary },
+  incomplete: { borderColor: colors.selected, backgroundColor: colors.surface },
   unseen: { borderStyle: 'dashed', borderColor: colors.outline },
   currentCell: {
-    outlineWidth: 3,
+    outlineWidth: 2,
+    outlineOffset: 2,
     outlineStyle: 'solid',
-    outlineColor: colors.lime,
+    outlineColor: colors.selected,
   },
   flagBadge: {
     position: 'absolute',
@@ -46,4 +46,4 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.warningFill,
   },
-});
+}));

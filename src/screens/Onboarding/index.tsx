@@ -14,7 +14,7 @@ import { useSettings } from '../../hooks/useStoreState';
 import type { ScreenProps } from '../../navigation/types';
 import { Backdrop } from './components/Backdrop';
 import { type DrawingName, Illustration } from './components/Illustration';
-import { styles } from './styles';
+import { useStyles } from './styles';
 
 const STEPS: { title: string; text: string; drawing?: DrawingName }[] = [
   {
@@ -45,6 +45,7 @@ export function OnboardingScreen({
   navigation,
   route,
 }: ScreenProps<'Onboarding'>) {
+  const styles = useStyles();
   const { updateSettings } = useStores().settings;
   const region = useSettings(settings => settings.region);
   const { height } = useSafeAreaFrame();
@@ -65,7 +66,7 @@ export function OnboardingScreen({
               <IconButton
                 icon={ChevronLeftIcon}
                 label="Back"
-                color="white"
+                color="onHero"
                 onPress={navigation.goBack}
               />
             )}
@@ -73,7 +74,7 @@ export function OnboardingScreen({
           {!isLastStep && (
             <Link
               label="Skip"
-              color="white"
+              color="onHero"
               onPress={() => openStep(LAST_STEP_INDEX)}
             />
           )}
@@ -87,10 +88,10 @@ export function OnboardingScreen({
           {drawing && (
             <Illustration name={drawing} size={Math.min(320, 0.36 * height)} />
           )}
-          <Text role="heading" variant="hero" color="white" isCentred>
+          <Text role="heading" variant="hero" color="onHero" isCentred>
             {title}
           </Text>
-          <Text variant="passage" color="secondaryOnDark" isCentred>
+          <Text variant="passage" color="onHeroMuted" isCentred>
             {text}
           </Text>
           {isLastStep && (
@@ -98,7 +99,7 @@ export function OnboardingScreen({
               <Card>
                 <TestDetails />
               </Card>
-              <Text color="secondaryOnDark" isCentred>
+              <Text color="onHeroMuted" isCentred>
                 {getNonAffiliationNotice(region)}
               </Text>
             </>

@@ -1,8 +1,11 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
-export const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.deepNavy },
+export const useStyles = createThemedStyles(({ colors }) => ({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    backgroundColor: colors.backdropTop,
+  },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth },
   topBar: {
     justifyContent: 'space-between',
@@ -24,5 +27,5 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
-  currentDot: { width: 24, backgroundColor: colors.lime },
-});
+  currentDot: { width: 24, backgroundColor: colors.accent },
+}));

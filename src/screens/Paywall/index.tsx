@@ -18,11 +18,12 @@ import type { ScreenProps } from '../../navigation/types';
 import { PlanCard } from './components/PlanCard';
 import { getComparisonRows } from './helpers';
 import { usePaywall } from './hooks/usePaywall';
-import { styles } from './styles';
+import { useStyles } from './styles';
 
 const PLAN_IDS = ['monthly', 'block3', 'lifetime'] as const;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const styles = useStyles();
   const { request } = route.params;
   const { openRequest } = useLauncher();
   const { cardContentWidth } = useLayout();
@@ -52,11 +53,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   );
   return (
     <Screen title="Premium" banner={banner}>
-      <Card isDark gap="sm">
-        <Text role="heading" variant="hero" color="white">
+      <Card isHero gap="sm">
+        <Text role="heading" variant="hero" color="onHero">
           See where every mark goes
         </Text>
-        <Text color="secondaryOnDark">
+        <Text color="onHeroMuted">
           Every pack, every mock and the full coaching report. All three plans
           unlock the same things.
         </Text>

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 
-export const styles = StyleSheet.create({
-  plan: { gap: spacing.xs, borderWidth: 2, borderColor: colors.navy },
+export const useStyles = createThemedStyles(({ colors }) => ({
+  plan: { gap: spacing.xs, borderWidth: 2, borderColor: colors.primary },
   planName: { flexGrow: 1 },
   links: { justifyContent: 'center', columnGap: spacing.lg },
-});
+}));

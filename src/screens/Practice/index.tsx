@@ -30,7 +30,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
         value={sectionId}
         onChange={value => navigation.setParams({ sectionId: value })}
       />
-      <Text role="heading" variant="title" color="navy">
+      <Text role="heading" variant="title" color="heading">
         {getSection(sectionId).name}
       </Text>
       {getSectionPacks(CATALOGUE.packs, sectionId).map(pack => {

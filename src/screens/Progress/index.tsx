@@ -27,18 +27,21 @@ import { HistoryRow } from './components/HistoryRow';
 import { LossTrendCard } from './components/LossTrendCard';
 import { SkillsCard } from './components/SkillsCard';
 import { describeDeletion } from './helpers';
-import { styles } from './styles';
+import { useStyles } from './styles';
 
-const LIST_HEADER = (
-  <Column gap="md" style={[contentStyles.column, styles.header]}>
-    <SkillsCard title="Sections" skillKeys={ACCURACY_SKILL_KEYS} />
-    <SkillsCard title="Behaviours" skillKeys={BEHAVIOUR_SKILL_KEYS} />
-    <LossTrendCard />
-    <Text role="heading" variant="title" color="navy">
-      History
-    </Text>
-  </Column>
-);
+function ListHeader() {
+  const styles = useStyles();
+  return (
+    <Column gap="md" style={[contentStyles.column, styles.header]}>
+      <SkillsCard title="Sections" skillKeys={ACCURACY_SKILL_KEYS} />
+      <SkillsCard title="Behaviours" skillKeys={BEHAVIOUR_SKILL_KEYS} />
+      <LossTrendCard />
+      <Text role="heading" variant="title" color="heading">
+        History
+      </Text>
+    </Column>
+  );
+}
 
 const EMPTY_LIST = (
   <Message
@@ -113,7 +116,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
         data={newestFirst}
         keyExtractor={getEntryKey}
         renderItem={renderRow}
-        ListHeaderComponent={LIST_HEADER}
+        ListHeaderComponent={ListHeader}
         ListEmptyComponent={EMPTY_LIST}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom }}

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
-export const styles = StyleSheet.create({
+export const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   rowSlot: { paddingBottom: spacing.sm },
   row: {
@@ -10,7 +9,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.white,
+    backgroundColor: colors.surface,
   },
   swipeAction: {
     position: 'absolute',
@@ -19,6 +18,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: spacing.md,
     borderRadius: radii.lg,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.destructive,
   },
-});
+}));

@@ -13,7 +13,7 @@ import type { SessionState } from '../../modules/exam/records';
 import { getQuestionNumber, isMock } from '../../modules/exam/selectors';
 import type { RouteParams, ScreenProps } from '../../navigation/types';
 import { ReviewedQuestion } from './components/ReviewedQuestion';
-import { styles } from './styles';
+import { useStyles } from './styles';
 
 type PagerProps = RouteParams['QuestionReview'] & {
   title: string;
@@ -26,6 +26,7 @@ function QuestionPager({
   lossCause,
   startIndex = 0,
 }: PagerProps) {
+  const styles = useStyles();
   const { hasFullReport } = useAccess();
   // Questions that a drill never showed stay hidden, so that they are still unseen next time.
   const seenResults = useMemo(

@@ -1,12 +1,11 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
-export const styles = StyleSheet.create({
+export const useStyles = createThemedStyles(({ colors }) => ({
   sections: { paddingVertical: spacing.sm },
-  page: { backgroundColor: colors.white },
+  page: { backgroundColor: colors.surface },
   panel: {
     padding: spacing.compact,
     borderRadius: radii.lg,
     backgroundColor: colors.quietFill,
   },
-});
+}));

@@ -6,7 +6,7 @@ import { ScoreCard } from '../../components/organisms/ScoreCard';
 import { ResultScreen } from '../../components/templates/ResultScreen';
 import { useAccess } from '../../hooks/useAccess';
 import type { ScreenProps } from '../../navigation/types';
-import { sectionColors } from '../../theme';
+import { sectionRoles } from '../../theme';
 import { formatScore } from '../../utils/format';
 import { GuessCard } from './components/GuessCard';
 import { LockedCoaching } from './components/LockedCoaching';
@@ -35,7 +35,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
                 label={score.sectionId}
                 valueText={formatScore(score)}
                 fraction={score.marks / score.marksAvailable}
-                color={sectionColors[score.sectionId].mark}
+                color={sectionRoles[score.sectionId].mark}
               />
             ))}
           </ScoreCard>

@@ -22,6 +22,7 @@ import { useStores } from '../../context/StoresContext';
 import { useSettings } from '../../hooks/useStoreState';
 import { timeMultiplierSchema } from '../../modules/exam/records';
 import type { ScreenProps } from '../../navigation/types';
+import { AppearanceCard } from './components/AppearanceCard';
 import { CurrentPlanCard } from './components/CurrentPlanCard';
 import { ReminderCard } from './components/ReminderCard';
 import { ResetDialog } from './components/ResetDialog';
@@ -80,6 +81,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
       </Card>
       <ReminderCard />
+      <AppearanceCard />
       <CurrentPlanCard />
       <Card title="About">
         {ARTICLE_LINKS.map(({ articleId, icon }) => (

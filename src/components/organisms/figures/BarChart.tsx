@@ -1,8 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Rect } from 'react-native-svg';
 import type { BlockOfType } from '../../../content/types';
 import { useFontScale } from '../../../hooks/useLayout';
-import { colors, radii, spacing, typography } from '../../../theme';
+import {
+  barRoles,
+  createThemedStyles,
+  radii,
+  spacing,
+  typography,
+  useTheme,
+} from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { Column, Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
@@ -10,13 +17,13 @@ import { describeSeriesChart } from './describeFigure';
 import { Figure } from './Figure';
 import { estimateMaxWidth, splitIntoWords } from './textWidth';
 
-/** Dark, medium and light, so that the series differ without colour. */
-const FILLS = [colors.navy, colors.lime, colors.quietFill];
 /** At the default text size. The rest of the row is left for the value label. */
 const MAX_BAR_PERCENT = 70;
 
 /** Horizontal, so that every category and value has room for its label on a phone. */
 export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const fontScale = useFontScale();
   const longestWordWidth = estimateMaxWidth(
     splitIntoWords([block.categoryLabel, ...block.categories]),
@@ -34,8 +41,8 @@ export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
         width={22}
         height={12}
         rx={2}
-        fill={FILLS[index]}
-        stroke={colors.navy}
+        fill={colors[barRoles[index]]}
+        stroke={colors.barStrong}
       />
     ),
   }));
@@ -56,7 +63,7 @@ export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
         </Row>
         {block.categories.map((category, categoryIndex) => (
           <Row key={category}>
-            <Text variant="caption" color="ink" style={categoryStyle}>
+            <Text variant="caption" color="text" style={categoryStyle}>
               {category}
             </Text>
             <Column gap="none" fill style={styles.axis}>
@@ -67,11 +74,11 @@ export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
                       styles.bar,
                       {
                         width: `${(maxBarPercent * values[categoryIndex]) / maxValue}%`,
-                        backgroundColor: FILLS[seriesIndex],
+                        backgroundColor: colors[barRoles[seriesIndex]],
                       },
                     ]}
                   />
-                  <Text variant="captionBold" color="ink">
+                  <Text variant="captionBold" color="text">
                     {formatNumber(values[categoryIndex])}
                   </Text>
                 </Row>
@@ -84,7 +91,7 @@ export function BarChart({ block }: { block: BlockOfType<'bar'> }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   category: { width: '28%', textAlign: 'right' },
   valueLabel: { paddingLeft: spacing.sm },
   axis: {
@@ -98,8 +105,8 @@ const styles = StyleSheet.create({
     height: 14,
     borderWidth: 1,
     borderLeftWidth: 0,
-    borderColor: colors.navy,
+    borderColor: colors.barStrong,
     borderTopRightRadius: radii.xs,
     borderBottomRightRadius: radii.xs,
   },
-});
+}));

@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { BlockOfType } from '../../../content/types';
 import { useFontScale } from '../../../hooks/useLayout';
-import { colors, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 import { sumBy } from '../../../utils/collections';
 import { Column } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
@@ -18,6 +18,7 @@ interface Props {
 }
 
 export function DataTable({ block, width }: Props) {
+  const styles = useStyles();
   const fontScale = useFontScale();
   const rows = [block.columns, ...block.rows];
   const columnWidths = getColumnWidths(block, width, fontScale);
@@ -62,7 +63,7 @@ export function DataTable({ block, width }: Props) {
                 >
                   <Text
                     variant={rowIndex === 0 ? 'captionBold' : 'body'}
-                    color="ink"
+                    color="text"
                     style={[
                       styles.text,
                       { textAlign: alignments[columnIndex] },
@@ -80,7 +81,7 @@ export function DataTable({ block, width }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   table: {
     borderTopLeftRadius: radii.sm,
     borderTopRightRadius: radii.sm,
@@ -102,4 +103,4 @@ const styles = StyleSheet.create({
     borderLeftColor: colors.border,
   },
   text: { fontVariant: ['tabular-nums'] },
-});
+}));

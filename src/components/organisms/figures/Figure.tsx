@@ -32,7 +32,7 @@ export function Figure({ title, description, legend = [], children }: Props) {
               <Svg width={SWATCH_WIDTH} height={SWATCH_HEIGHT}>
                 {swatch}
               </Svg>
-              <Text variant="caption" color="ink" style={styles.item}>
+              <Text variant="caption" color="text" style={styles.item}>
                 {label}
               </Text>
             </Row>

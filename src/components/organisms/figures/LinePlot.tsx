@@ -1,5 +1,11 @@
 import Svg, { G, Line, Rect } from 'react-native-svg';
-import { colors, seriesColors, spacing, typography } from '../../../theme';
+import {
+  type ColorRole,
+  seriesRoles,
+  spacing,
+  typography,
+  useTheme,
+} from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { SvgLabel } from '../../atoms/SvgLabel';
 import { Figure, SWATCH_HEIGHT, SWATCH_WIDTH } from './Figure';
@@ -25,7 +31,7 @@ interface Props {
   /** The value axis reaches at least this. */
   minAxisMax?: number;
   /** Shaded ranges of value indexes, inclusive. */
-  bands?: { firstIndex: number; lastIndex: number; color: string }[];
+  bands?: { firstIndex: number; lastIndex: number; color: ColorRole }[];
   points: 'hidden' | 'marked' | 'labelled';
 }
 
@@ -41,6 +47,7 @@ export function LinePlot({
   bands = [],
   points,
 }: Props) {
+  const { colors } = useTheme();
   const yTicks = getAxisTicks(
     Math.max(minAxisMax, ...series.flatMap(({ values }) => values)),
   );
@@ -79,7 +86,7 @@ export function LinePlot({
             text,
             x: getX(index),
             y,
-            color: seriesColors[seriesIndex],
+            color: seriesRoles[seriesIndex],
           };
         });
   // A value label may fall below the axis, which moves the tick labels down.
@@ -119,7 +126,7 @@ export function LinePlot({
             y={PLOT_TOP}
             width={(lastIndex - firstIndex + 1) * step}
             height={PLOT_BOTTOM - PLOT_TOP}
-            fill={color}
+            fill={colors[color]}
           />
         ))}
         <SvgLabel x={0} y={lineHeight / 2} text={yLabel} anchor="start" />
@@ -146,7 +153,7 @@ export function LinePlot({
             x={getX(index)}
             y={xTickY}
             text={label}
-            color={colors.ink}
+            color="text"
           />
         ))}
         <SvgLabel x={(left + width) / 2} y={xLabelY} text={xLabel} />

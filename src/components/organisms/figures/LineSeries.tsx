@@ -1,5 +1,5 @@
 import { Circle, Polyline, Rect } from 'react-native-svg';
-import { colors, seriesColors } from '../../../theme';
+import { seriesRoles, useTheme } from '../../../theme';
 import { MARKER_RADIUS } from './valueLabels';
 
 // The first series is solid with filled circles. The second is dashed with hollow squares.
@@ -10,11 +10,12 @@ interface LineProps {
 }
 
 export function SeriesLine({ seriesIndex, points }: LineProps) {
+  const { colors } = useTheme();
   return (
     <Polyline
       points={points.map(([x, y]) => `${x},${y}`).join(' ')}
       fill="none"
-      stroke={seriesColors[seriesIndex]}
+      stroke={colors[seriesRoles[seriesIndex]]}
       strokeWidth={2.5}
       strokeLinejoin="round"
       strokeDasharray={seriesIndex === 0 ? undefined : [5, 4]}
@@ -29,7 +30,8 @@ interface MarkerProps {
 }
 
 export function SeriesMarker({ seriesIndex, x, y }: MarkerProps) {
-  const color = seriesColors[seriesIndex];
+  const { colors } = useTheme();
+  const color = colors[seriesRoles[seriesIndex]];
   if (seriesIndex === 0) {
     return (
       <Circle cx={x} cy={y} r={MARKER_RADIUS} fill={color} stroke={color} />
@@ -41,7 +43,7 @@ export function SeriesMarker({ seriesIndex, x, y }: MarkerProps) {
       y={y - MARKER_RADIUS}
       width={2 * MARKER_RADIUS}
       height={2 * MARKER_RADIUS}
-      fill={colors.white}
+      fill={colors.surface}
       stroke={color}
       strokeWidth={1.5}
     />

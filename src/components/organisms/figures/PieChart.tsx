@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { BlockOfType } from '../../../content/types';
 import { useFontScale } from '../../../hooks/useLayout';
-import { colors, seriesColors } from '../../../theme';
+import { seriesRoles, useTheme } from '../../../theme';
 import { sumBy } from '../../../utils/collections';
 import { formatNumber } from '../../../utils/format';
 import { Column, Row } from '../../atoms/Flex';
@@ -34,6 +34,7 @@ function getSlicePath(startTurn: number, endTurn: number): string {
 }
 
 export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
+  const { colors } = useTheme();
   const fontScale = useFontScale();
   const sumSlices = (count: number) =>
     sumBy(block.slices.slice(0, count), slice => slice.value);
@@ -47,8 +48,8 @@ export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
             <G key={label}>
               <Path
                 d={getSlicePath(getTurn(index), getTurn(index + 1))}
-                fill={seriesColors[index]}
-                stroke={colors.white}
+                fill={colors[seriesRoles[index]]}
+                stroke={colors.surface}
               />
               <SvgLabel
                 {...getPoint(
@@ -56,7 +57,7 @@ export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
                   0.78 * RADIUS,
                 )}
                 text={LETTERS[index]}
-                color={colors.white}
+                color="onSeries"
                 isBold
               />
             </G>
@@ -79,17 +80,17 @@ export function PieChart({ block }: { block: BlockOfType<'pie'> }) {
                   cx={KEY_RADIUS}
                   cy={KEY_RADIUS}
                   r={KEY_RADIUS}
-                  fill={seriesColors[index]}
+                  fill={colors[seriesRoles[index]]}
                 />
                 <SvgLabel
                   x={KEY_RADIUS}
                   y={KEY_RADIUS}
                   text={LETTERS[index]}
-                  color={colors.white}
+                  color="onSeries"
                   isBold
                 />
               </Svg>
-              <Text color="ink" fill>
+              <Text color="text" fill>
                 {label}
               </Text>
               <Text variant="label">{`${formatNumber(value)}${block.unit ?? ''}`}</Text>

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { BlockOfType } from '../../../content/types';
 import {
-  colors,
+  createThemedStyles,
   MAX_FIXED_FONT_SCALE,
   radii,
-  seriesColors,
+  seriesRoles,
   spacing,
   typography,
+  useTheme,
 } from '../../../theme';
 import { Row } from '../../atoms/Flex';
 import { SvgLabel } from '../../atoms/SvgLabel';
@@ -18,18 +19,22 @@ import { VENN_LAYOUTS, VENN_WIDTH } from './vennLayouts';
 
 const DASH_PATTERNS = [undefined, [6, 3], [2, 2], undefined];
 
-function getSetStyle(index: number) {
-  const color = seriesColors[index];
-  return {
-    stroke: color,
-    strokeWidth: 2,
-    strokeDasharray: DASH_PATTERNS[index],
-    fill: color,
-    fillOpacity: 0.07,
-  };
+function SetShape({ path, index }: { path: string; index: number }) {
+  const color = useTheme().colors[seriesRoles[index]];
+  return (
+    <Path
+      d={path}
+      stroke={color}
+      strokeWidth={2}
+      strokeDasharray={DASH_PATTERNS[index]}
+      fill={color}
+      fillOpacity={0.07}
+    />
+  );
 }
 
 function SetNames({ sets, indexes }: { sets: string[]; indexes: number[] }) {
+  const styles = useStyles();
   return (
     <Row gap="md" style={styles.names}>
       {indexes.map(index => (
@@ -39,7 +44,7 @@ function SetNames({ sets, indexes }: { sets: string[]; indexes: number[] }) {
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           isCentred
           fill
-          style={{ color: seriesColors[index] }}
+          color={seriesRoles[index]}
         >
           {sets[index]}
         </Text>
@@ -50,12 +55,13 @@ function SetNames({ sets, indexes }: { sets: string[]; indexes: number[] }) {
 
 /** Two or three circles are named in place. Four shapes are named in a legend. */
 export function VennDiagram({ block }: { block: BlockOfType<'venn'> }) {
+  const styles = useStyles();
   const { sets } = block;
   const { height, paths, swatchPaths, labelPoints, outsidePoint } =
     VENN_LAYOUTS[sets.length];
   const legend = swatchPaths?.map((path, index) => ({
     label: sets[index],
-    swatch: <Path d={path} {...getSetStyle(index)} />,
+    swatch: <SetShape path={path} index={index} />,
   }));
   const labels = Object.entries(block.regions).map(([key, text]) => ({
     point: labelPoints[key],
@@ -74,7 +80,7 @@ export function VennDiagram({ block }: { block: BlockOfType<'venn'> }) {
         {!legend && <SetNames sets={sets} indexes={[0, 1]} />}
         <Svg testID="venn" width={VENN_WIDTH} height={height}>
           {paths.map((path, index) => (
-            <Path key={path} d={path} {...getSetStyle(index)} />
+            <SetShape key={path} path={path} index={index} />
           ))}
           {labels.map(({ point: [x, y], text }) => (
             <SvgLabel
@@ -83,7 +89,7 @@ export function VennDiagram({ block }: { block: BlockOfType<'venn'> }) {
               y={y}
               text={text}
               size={typography.stem.fontSize}
-              color={colors.ink}
+              color="text"
               isBold
             />
           ))}
@@ -94,7 +100,7 @@ export function VennDiagram({ block }: { block: BlockOfType<'venn'> }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     alignSelf: 'center',
     paddingVertical: spacing.xs,
@@ -107,4 +113,4 @@ const styles = StyleSheet.create({
     width: VENN_WIDTH,
     paddingHorizontal: spacing.sm,
   },
-});
+}));

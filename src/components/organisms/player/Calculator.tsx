@@ -1,5 +1,4 @@
 import { memo, useReducer } from 'react';
-import { StyleSheet } from 'react-native';
 import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import {
@@ -8,13 +7,14 @@ import {
   pressKey,
 } from '../../../modules/calculator/calculator';
 import {
-  colors,
+  createThemedStyles,
   MAX_FIXED_FONT_SCALE,
   radii,
   sizes,
   spacing,
   type Tone,
   tones,
+  useTheme,
 } from '../../../theme';
 import { Column, Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
@@ -46,9 +46,9 @@ const SPOKEN_LABELS: Partial<Record<CalculatorKey, string>> = {
 
 function getKeyTone(key: CalculatorKey): Tone {
   if (key === '=') {
-    return 'accent';
+    return 'submitKey';
   }
-  return /^[\d.]$/.test(key) ? 'quiet' : 'onDark';
+  return /^[\d.]$/.test(key) ? 'digitKey' : 'onHero';
 }
 
 const Keypad = memo(function KeypadView({
@@ -56,6 +56,8 @@ const Keypad = memo(function KeypadView({
 }: {
   onPress(key: CalculatorKey): void;
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return KEY_ROWS.map(keys => (
     <Row key={keys[0]} style={styles.keys}>
       {keys.map(key => {
@@ -86,6 +88,7 @@ const Keypad = memo(function KeypadView({
 
 /** Keeps its display and memory while closed. Remount it to clear them. */
 export function Calculator({ isOpen }: { isOpen: boolean }) {
+  const styles = useStyles();
   const [{ display, memory, phase }, dispatchKey] = useReducer(
     pressKey,
     INITIAL_CALCULATOR,
@@ -99,10 +102,10 @@ export function Calculator({ isOpen }: { isOpen: boolean }) {
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <Column style={[styles.keys, styles.content]}>
           <Row style={styles.display}>
-            <Text variant="captionBold" color="secondaryOnDark" fill>
+            <Text variant="captionBold" color="onHeroMuted" fill>
               {memory === 0 ? 'Calculator' : 'M · in memory'}
             </Text>
-            <Text testID="calculator-display" variant="digits" color="paleLime">
+            <Text testID="calculator-display" variant="digits" color="onHero">
               {display}
             </Text>
           </Row>
@@ -115,11 +118,11 @@ export function Calculator({ isOpen }: { isOpen: boolean }) {
 
 const KEY_GAP = 3;
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     alignItems: 'center',
     padding: spacing.xs,
-    backgroundColor: colors.navy,
+    backgroundColor: colors.hero,
   },
   content: { width: '100%', maxWidth: sizes.maxDialogWidth },
   display: { paddingHorizontal: spacing.sm },
@@ -133,4 +136,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   wideKey: { flexGrow: 2, flexBasis: KEY_GAP },
-});
+}));

@@ -6,7 +6,6 @@ import {
   getFinalWindowSeconds,
   getRemainingSeconds,
 } from '../../../modules/exam/selectors';
-import { colors } from '../../../theme';
 import { formatClock, formatCount } from '../../../utils/format';
 import { Text } from '../../atoms/Text';
 import { TimeBar } from '../../atoms/TimeBar';
@@ -35,7 +34,7 @@ export function Countdown() {
       role="timer"
       aria-label={describeRemainingTime(seconds)}
       variant="digits"
-      color={isUrgent ? 'danger' : 'navy'}
+      color={isUrgent ? 'danger' : 'heading'}
     >
       {formatClock(seconds)}
     </Text>
@@ -54,7 +53,7 @@ export function CountdownBar() {
   return (
     <TimeBar
       fraction={percent / 100}
-      color={isUrgent ? colors.danger : colors.lime}
+      color={isUrgent ? 'danger' : 'timer'}
       height={3}
       transitionMs={300}
     />

@@ -57,7 +57,7 @@ export function PlayerHeader({ children }: PropsWithChildren) {
           {isTimed ? (
             <Countdown />
           ) : (
-            <Text variant="cardTitle" color="navy" numberOfLines={1}>
+            <Text variant="cardTitle" color="heading" numberOfLines={1}>
               {title}
             </Text>
           )}

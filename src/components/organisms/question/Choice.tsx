@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CheckIcon, XIcon } from '../../../config/icons';
-import { colors, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
 
@@ -25,7 +25,7 @@ function getVerdict({ isKey, isSelected }: ChoiceProps) {
     return {
       icon: CheckIcon,
       color: 'good',
-      style: styles.correct,
+      styleName: 'correct',
       text: isSelected ? 'You were right' : 'Correct answer',
     } as const;
   }
@@ -33,7 +33,7 @@ function getVerdict({ isKey, isSelected }: ChoiceProps) {
     ? ({
         icon: XIcon,
         color: 'danger',
-        style: styles.wrong,
+        styleName: 'wrong',
         text: 'Your answer',
       } as const)
     : null;
@@ -41,6 +41,8 @@ function getVerdict({ isKey, isSelected }: ChoiceProps) {
 
 /** One value of one answer slot. */
 export const Choice = memo(function ChoiceView(props: ChoiceProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const {
     label,
     spokenLabel = label,
@@ -62,7 +64,7 @@ export const Choice = memo(function ChoiceView(props: ChoiceProps) {
         styles.choice,
         styles[layout],
         isSelected && styles.selected,
-        verdict?.style,
+        verdict && styles[verdict.styleName],
       ]}
     >
       {verdict ? (
@@ -72,7 +74,7 @@ export const Choice = memo(function ChoiceView(props: ChoiceProps) {
           style={[styles.indicator, isSelected && styles.selectedIndicator]}
         />
       )}
-      <Text color="ink" style={styles.label}>
+      <Text color="text" style={styles.label}>
         {label}
         {verdict && (
           <Text
@@ -87,7 +89,7 @@ export const Choice = memo(function ChoiceView(props: ChoiceProps) {
 
 const INDICATOR_SIZE = 18;
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   choice: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -97,14 +99,17 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     borderWidth: 1.5,
     borderColor: colors.border,
-    backgroundColor: colors.white,
+    backgroundColor: colors.surface,
   },
   row: { width: '100%' },
   half: { minWidth: '48.5%' },
   third: { minWidth: '31.4%', gap: spacing.xs, paddingRight: 0 },
   fitted: { gap: spacing.xs },
   flexible: { flexGrow: 1, gap: spacing.xs },
-  selected: { borderColor: colors.navy, backgroundColor: colors.faintLime },
+  selected: {
+    borderColor: colors.selected,
+    backgroundColor: colors.selectedFill,
+  },
   correct: { borderColor: colors.good, backgroundColor: colors.goodFill },
   wrong: { borderColor: colors.danger, backgroundColor: colors.dangerFill },
   indicator: {
@@ -114,6 +119,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.outline,
   },
-  selectedIndicator: { borderWidth: 6, borderColor: colors.navy },
+  selectedIndicator: { borderWidth: 6, borderColor: colors.selected },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
 import type { Question } from '../../../content/types';
 import { getKey } from '../../../modules/exam/marking';
 import type { Answer } from '../../../modules/exam/records';
-import { colors, spacing } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import { Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { splitStem } from './stem';
@@ -53,6 +52,7 @@ export function QuestionBody({
   isKeyRevealed,
   onSelect,
 }: Props) {
+  const styles = useStyles();
   const { kind, options } = question;
   const { leadIn, prompt } = splitStem(question.stem);
 
@@ -97,7 +97,7 @@ export function QuestionBody({
         style={styles.statement}
       >
         <Text
-          color="ink"
+          color="text"
           style={[styles.statementText, isKeyRevealed && styles.fullWidth]}
         >
           {option}
@@ -133,7 +133,7 @@ export function QuestionBody({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   statement: {
     paddingTop: spacing.sm,
     borderTopWidth: 1,
@@ -142,4 +142,4 @@ const styles = StyleSheet.create({
   statementText: { flexGrow: 1, flexBasis: '50%' },
   toggles: { alignItems: 'stretch', maxWidth: '100%' },
   fullWidth: { flexBasis: '100%' },
-});
+}));

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Question, Stimulus } from '../../../content/types';
 import { useLayout } from '../../../hooks/useLayout';
-import { colors, sizes } from '../../../theme';
+import { createThemedStyles, sizes } from '../../../theme';
 import { sumBy } from '../../../utils/collections';
 import { ScrollPane } from './ScrollPane';
 
@@ -38,6 +38,7 @@ export function QuestionPanes({
   isCompact,
   children,
 }: Props) {
+  const styles = useStyles();
   const { isTwoColumn } = useLayout();
 
   return (
@@ -65,7 +66,7 @@ export function QuestionPanes({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   // The background shows through the gap as the divider.
   panes: { flex: 1, gap: 1, backgroundColor: colors.outline },
   twoColumns: {
@@ -75,7 +76,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxTwoColumnWidth,
     backgroundColor: colors.border,
   },
-  stimulus: { flex: 1, minHeight: 130, backgroundColor: colors.white },
+  stimulus: { flex: 1, minHeight: 130, backgroundColor: colors.surface },
   question: { flexGrow: 0, backgroundColor: colors.page },
   column: { flexGrow: 1, flexBasis: 0 },
-});
+}));

@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Block, Stimulus } from '../../../content/types';
-import { colors } from '../../../theme';
+import { createThemedStyles } from '../../../theme';
 import { Column } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { BulletList } from '../../molecules/BulletList';
@@ -21,6 +20,7 @@ interface Props {
 }
 
 function Paragraph({ text, quotes }: { text: string } & Pick<Props, 'quotes'>) {
+  const styles = useStyles();
   if (!quotes) {
     return <Text variant="passage">{text}</Text>;
   }
@@ -93,9 +93,9 @@ export const StimulusView = memo(function StimulusBlocks({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   highlight: {
-    backgroundColor: colors.paleLime,
+    backgroundColor: colors.highlight,
     textDecorationLine: 'underline',
   },
-});
+}));

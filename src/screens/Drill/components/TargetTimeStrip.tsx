@@ -11,11 +11,12 @@ import {
   getTargetSeconds,
   isOverTarget,
 } from '../../../modules/exam/selectors';
-import { colors, MAX_FIXED_FONT_SCALE } from '../../../theme';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme';
 import { getDrillHint } from '../helpers';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 
 export function TargetTimeStrip() {
+  const styles = useStyles();
   const secondsSpent = useSessionState(state =>
     Math.floor(getCurrentResponse(state).secondsSpent),
   );
@@ -36,10 +37,14 @@ export function TargetTimeStrip() {
     >
       <Row>
         <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
-          <Text variant="captionBold" color={isOver ? 'warning' : 'body'} fill>
+          <Text
+            variant="captionBold"
+            color={isOver ? 'warning' : 'textBody'}
+            fill
+          >
             {`${secondsSpent} s of ${Math.round(targetSeconds)} s target`}
           </Text>
-          <Text variant="captionBold" color={isOver ? 'warning' : 'navy'}>
+          <Text variant="captionBold" color={isOver ? 'warning' : 'heading'}>
             {hint}
           </Text>
         </MaxFontScaleContext>
@@ -47,7 +52,7 @@ export function TargetTimeStrip() {
       <View style={styles.bar}>
         <TimeBar
           fraction={Math.min(1, secondsSpent / targetSeconds)}
-          color={isOver ? colors.warning : colors.lime}
+          color={isOver ? 'warning' : 'timer'}
           height={isPaceDrill ? 12 : 6}
           transitionMs={secondsSpent === 0 ? 0 : 1000}
         />

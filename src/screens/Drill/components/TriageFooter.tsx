@@ -30,7 +30,7 @@ export function TriageFooter() {
     <Footer>
       <TriageButton action="skip" label="Skip" tone="quiet" />
       <TriageButton action="flag" label="Flag" tone="quiet" icon={FlagIcon} />
-      <TriageButton action="answer" label="Answer" tone="accent" />
+      <TriageButton action="answer" label="Answer" />
     </Footer>
   );
 }

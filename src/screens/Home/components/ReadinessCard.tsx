@@ -35,7 +35,7 @@ import {
 } from '../../../modules/coaching/readiness';
 import { formatDate } from '../../../utils/format';
 import { describeTestDate, explainReadiness } from '../helpers';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 
 const BANDS: Record<Readiness['band'], { name: string; level: number }> = {
   notEnoughData: { name: 'Not enough data', level: 0 },
@@ -45,12 +45,13 @@ const BANDS: Record<Readiness['band'], { name: string; level: number }> = {
 };
 
 const TREND_CHIPS: Record<Trend, ChipProps> = {
-  up: { label: 'Rising', icon: TrendingUpIcon, tone: 'brand' },
-  flat: { label: 'Steady', icon: ArrowRightIcon, tone: 'onDark' },
+  up: { label: 'Rising', icon: TrendingUpIcon, tone: 'onHeroAccent' },
+  flat: { label: 'Steady', icon: ArrowRightIcon, tone: 'onHero' },
   down: { label: 'Falling', icon: TrendingDownIcon, tone: 'warning' },
 };
 
 export function ReadinessCard() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const summary = useProgress(progress => progress.summary);
   const questionLog = useProgress(progress => progress.questionLog);
@@ -69,10 +70,10 @@ export function ReadinessCard() {
   const lastMeasuredAt = summary.skills.pace.updatedAt;
 
   return (
-    <Card testID="readiness" isDark>
+    <Card testID="readiness" isHero>
       <Column gap="none">
         <Row gap="none" wrap style={styles.spread}>
-          <Text role="heading" variant="cardTitle" color="paleLime">
+          <Text role="heading" variant="cardTitle" color="onHeroAccent">
             Readiness
           </Text>
           <Touchable
@@ -82,13 +83,13 @@ export function ReadinessCard() {
             <Chip
               label={describeTestDate(testDate, today)}
               icon={CalendarIcon}
-              tone="onDark"
+              tone="onHero"
             />
           </Touchable>
         </Row>
         <Row gap="none">
           <Row wrap fill>
-            <Text variant="hero" color="white" style={styles.shrink}>
+            <Text variant="hero" color="onHero" style={styles.shrink}>
               {band.name}
             </Text>
             {readiness.band !== 'notEnoughData' && (
@@ -98,7 +99,7 @@ export function ReadinessCard() {
           <IconButton
             icon={CircleQuestionMarkIcon}
             label="How this is measured"
-            color="secondaryOnDark"
+            color="onHeroMuted"
             onPress={() =>
               navigation.navigate('Article', { articleId: 'measures' })
             }
@@ -116,7 +117,7 @@ export function ReadinessCard() {
           />
         ))}
       </Row>
-      <Text color="secondaryOnDark">
+      <Text color="onHeroMuted">
         {explainReadiness(readiness)}
         {!isFreeSprintRunning &&
           !canReachBand(readiness, access, questionLog) &&
@@ -131,7 +132,7 @@ export function ReadinessCard() {
         <Button
           label="Practice"
           icon={TargetIcon}
-          tone="brand"
+          tone="onHeroAccent"
           shape="inline"
           onPress={() =>
             navigation.navigate('Practice', { sectionId: SECTION_IDS[0] })
@@ -140,7 +141,7 @@ export function ReadinessCard() {
         <Button
           label="Progress"
           icon={ChartLineIcon}
-          tone="onDark"
+          tone="onHero"
           shape="inline"
           onPress={() => navigation.navigate('Progress')}
         />

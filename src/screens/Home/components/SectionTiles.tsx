@@ -12,10 +12,11 @@ import {
   getAccuracySkillKey,
   getDisplayFraction,
 } from '../../../modules/coaching/skills';
-import { sectionColors } from '../../../theme';
-import { styles } from '../styles';
+import { sectionRoles } from '../../../theme';
+import { useStyles } from '../styles';
 
 export function SectionTiles() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const skills = useProgress(progress => progress.summary.skills);
   const { isTextLarge } = useLayout();
@@ -31,7 +32,7 @@ export function SectionTiles() {
           >
             <Column>
               <SectionTile sectionId={id} />
-              <Text variant="label" color="navy">
+              <Text variant="label" color="heading">
                 {name}
               </Text>
             </Column>
@@ -39,7 +40,7 @@ export function SectionTiles() {
               <Text variant="caption">{describeSkill(skill)}</Text>
               <Meter
                 fraction={getDisplayFraction(skill)}
-                color={sectionColors[id].mark}
+                color={sectionRoles[id].mark}
               />
             </Column>
           </TouchableCard>

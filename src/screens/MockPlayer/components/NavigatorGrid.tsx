@@ -10,24 +10,26 @@ import {
   getResponseStatus,
   getSectionResponses,
 } from '../../../modules/exam/selectors';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { STATUS_CHIPS } from '../helpers';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 
-const FLAG_MARK = (
-  <FlagIcon size={14} color={colors.warning} fill={colors.warning} />
-);
+function FlagMark() {
+  const { colors } = useTheme();
+  return <FlagIcon size={14} color={colors.warning} fill={colors.warning} />;
+}
 
 export function NavigatorGrid({
   onOpenQuestion,
 }: {
   onOpenQuestion(index: number): void;
 }) {
+  const styles = useStyles();
   const responses = useSessionState(useShallow(getSectionResponses));
   const currentIndex = useSessionState(state => state.session.currentIndex);
   return (
     <ScrollingContent>
-      <Text role="heading" variant="title" color="navy">
+      <Text role="heading" variant="title" color="heading">
         Navigator
       </Text>
       <Row gap="compact" wrap>
@@ -38,7 +40,7 @@ export function NavigatorGrid({
           </Row>
         ))}
         <Row gap="xs">
-          {FLAG_MARK}
+          <FlagMark />
           <Text variant="caption">Flagged</Text>
         </Row>
       </Row>
@@ -65,12 +67,14 @@ export function NavigatorGrid({
             >
               <Text
                 variant="cardTitle"
-                color={status === 'answered' ? 'white' : 'ink'}
+                color={status === 'answered' ? 'onPrimary' : 'text'}
               >
                 {index + 1}
               </Text>
               {response.flagged && (
-                <View style={styles.flagBadge}>{FLAG_MARK}</View>
+                <View style={styles.flagBadge}>
+                  <FlagMark />
+                </View>
               )}
             </Touchable>
           );

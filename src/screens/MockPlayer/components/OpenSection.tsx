@@ -18,7 +18,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCalculatorToggle } from '../../../hooks/useCalculatorToggle';
 import { useSessionVisibility } from '../../../hooks/useSessionVisibility';
 import { useSessionState } from '../../../hooks/useStoreState';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 import { EndSectionButton } from './EndSectionButton';
 import { NavigatorGrid } from './NavigatorGrid';
 import { QuestionFooter } from './QuestionFooter';
@@ -46,6 +46,7 @@ function ExpiryNotice({ sectionIndex }: Props) {
 }
 
 export function OpenSection({ sectionIndex }: Props) {
+  const styles = useStyles();
   const { dispatchEvent } = useStores().session;
   const [panel, setPanel] = useState<'Navigator' | 'Section review' | null>(
     null,
@@ -83,7 +84,7 @@ export function OpenSection({ sectionIndex }: Props) {
               onPress={() => setPanel(panel ? null : 'Navigator')}
             />
             <Touchable onPress={openReview} style={styles.endButton}>
-              <Text variant="label" color="navy" isCentred>
+              <Text variant="label" color="action" isCentred>
                 End section
               </Text>
             </Touchable>

@@ -26,7 +26,7 @@ import {
   type ReviewFilter,
   STATUS_CHIPS,
 } from '../helpers';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 
 const FILTER_OPTIONS = REVIEW_FILTERS.map(filter => ({
   value: filter,
@@ -50,6 +50,7 @@ const ReviewRow = memo(function ReviewRowView({
   response,
   onOpenQuestion,
 }: RowProps) {
+  const styles = useStyles();
   return (
     <Touchable
       testID="review-row"
@@ -72,6 +73,7 @@ const ReviewRow = memo(function ReviewRowView({
 });
 
 export function SectionReview({ onOpenQuestion }: Props) {
+  const styles = useStyles();
   const [filter, setFilter] = useState<ReviewFilter>('All');
   const responses = useSessionState(useShallow(getSectionResponses));
   const questions = useSessionState(state => state.questions);
@@ -79,7 +81,7 @@ export function SectionReview({ onOpenQuestion }: Props) {
     <Column gap="none" fill style={contentStyles.column}>
       <Column testID="review-header" style={styles.reviewHeader}>
         <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
-          <Text role="heading" variant="title" color="navy">
+          <Text role="heading" variant="title" color="heading">
             Section review
           </Text>
           <PillGroup

@@ -6,9 +6,9 @@ import { ChevronRightIcon } from '../../../config/icons';
 import { PLAN_NAMES } from '../../../config/labels';
 import type { PlanId } from '../../../modules/access/entitlement';
 import type { Plan } from '../../../services/billing';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { describePlan } from '../helpers';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 
 interface Props {
   planId: PlanId;
@@ -26,6 +26,8 @@ export function PlanCard({
   isDisabled,
   onPress,
 }: Props) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const missingPriceText = isLoading
     ? 'Loading the price…'
     : 'No price from the store. Tap to try again.';
@@ -38,15 +40,15 @@ export function PlanCard({
     >
       <Row>
         <Row wrap fill>
-          <Text variant="header" color="navy" style={styles.planName}>
+          <Text variant="header" color="heading" style={styles.planName}>
             {PLAN_NAMES[planId]}
           </Text>
           {plan && <Text variant="header">{plan.price}</Text>}
         </Row>
         {isLoading ? (
-          <ActivityIndicator aria-hidden color={colors.navy} />
+          <ActivityIndicator aria-hidden color={colors.action} />
         ) : (
-          <ChevronRightIcon size={20} color={colors.navy} />
+          <ChevronRightIcon size={20} color={colors.action} />
         )}
       </Row>
       <Text>{plan ? describePlan(plan) : missingPriceText}</Text>

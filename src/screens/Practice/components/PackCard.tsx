@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/molecules/ListRow';
 import { ChevronRightIcon, LockIcon } from '../../../config/icons';
 import { describeQuestionCounts } from '../../../config/labels';
 import type { Pack } from '../../../content/types';
-import { colors, sectionColors } from '../../../theme';
+import { sectionRoles, useTheme } from '../../../theme';
 
 interface Props {
   pack: Pack;
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function PackCard({ pack, unseenCount, isLocked, onPress }: Props) {
+  const { colors } = useTheme();
   const questionCount = pack.questionIds.length;
   return (
     <TouchableCard onPress={onPress}>
@@ -29,7 +30,7 @@ export function PackCard({ pack, unseenCount, isLocked, onPress }: Props) {
         <Column fill>
           <Meter
             fraction={1 - unseenCount / questionCount}
-            color={sectionColors[pack.sectionId].mark}
+            color={sectionRoles[pack.sectionId].mark}
           />
         </Column>
         {pack.isTaster && <Chip label="Free" tone="brand" />}

@@ -10,7 +10,7 @@ import type { HistoryEntry } from '../../../modules/coaching/historyEntry';
 import { isMock } from '../../../modules/exam/selectors';
 import { formatDateTime, formatScore } from '../../../utils/format';
 import { getEntryTitle } from '../helpers';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
@@ -26,6 +26,7 @@ export const HistoryRow = memo(function HistoryRowView({
   onDelete,
   onSwipeChange,
 }: Props) {
+  const styles = useStyles();
   const title = getEntryTitle(entry);
   const date = formatDateTime(entry.endedAt);
   const isCompleted = entry.status === 'completed';
@@ -49,7 +50,7 @@ export const HistoryRow = memo(function HistoryRowView({
           <IconButton
             icon={TrashIcon}
             label={`Delete ${title}, ${date}`}
-            color="secondary"
+            color="textMuted"
             onPress={handleDelete}
           />
         </Row>

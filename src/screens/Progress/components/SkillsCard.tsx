@@ -10,7 +10,7 @@ import {
 } from '../../../modules/coaching/requests';
 import type { SkillKey } from '../../../modules/coaching/skills';
 import { useLauncher } from '../../../navigation/LauncherProvider';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 export function SkillsCard({
   title,
@@ -19,6 +19,7 @@ export function SkillsCard({
   title: string;
   skillKeys: readonly SkillKey[];
 }) {
+  const { colors } = useTheme();
   const { openRequest } = useLauncher();
   const context = usePracticeContext();
   return (

@@ -6,7 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Text } from '../../../components/atoms/Text';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 
 const START_DISTANCE = 10;
 const DELETE_DISTANCE = 80;
@@ -20,6 +20,7 @@ interface Props extends PropsWithChildren {
 
 /** A long enough swipe calls `onDelete`. The row always closes on release, so a recycled row is never open. */
 export function SwipeToDelete({ onDelete, onSwipeChange, children }: Props) {
+  const styles = useStyles();
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
   const rowStyle = useAnimatedStyle(
@@ -55,7 +56,7 @@ export function SwipeToDelete({ onDelete, onSwipeChange, children }: Props) {
   return (
     <View {...panHandlers}>
       <View aria-hidden style={styles.swipeAction}>
-        <Text variant="label" color="white">
+        <Text variant="label" color="onDestructive">
           Delete
         </Text>
       </View>

@@ -10,7 +10,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import type { GradedResponse } from '../../../modules/exam/grading';
 import { formatDuration } from '../../../utils/format';
 import { describeTriage, getResultChip } from '../helpers';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 
 interface Props {
   question: Question;
@@ -21,12 +21,13 @@ interface Props {
 }
 
 function Panel({ title, text }: { title: string; text: string }) {
+  const styles = useStyles();
   return (
     <Column gap="xs" style={styles.panel}>
-      <Text role="heading" variant="label" color="navy">
+      <Text role="heading" variant="label" color="heading">
         {title}
       </Text>
-      <Text color="ink">{text}</Text>
+      <Text color="text">{text}</Text>
     </Column>
   );
 }
@@ -37,6 +38,7 @@ export function ReviewedQuestion({
   number,
   isLossCauseVisible,
 }: Props) {
+  const styles = useStyles();
   const { isTwoColumn, paneContentWidth } = useLayout();
   const { response, lossCause, targetSeconds } = result;
   const chips = (
@@ -92,7 +94,7 @@ export function ReviewedQuestion({
       {answer}
       {isPassage && (
         <>
-          <Text role="heading" variant="label" color="navy">
+          <Text role="heading" variant="label" color="heading">
             The passage, with the deciding words marked
           </Text>
           {stimulus}

@@ -8,8 +8,8 @@ export function LockedCoaching() {
   const navigation = useNavigation();
   return (
     <>
-      <Card title="The rest of this report" isDark>
-        <Text color="white">
+      <Card title="The rest of this report" isHero>
+        <Text color="onHero">
           Premium shows why you lost each mark and what to practise next, for
           this mock and every later one.
         </Text>

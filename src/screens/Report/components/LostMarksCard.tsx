@@ -14,7 +14,7 @@ import { LOSS_CAUSE_NAMES } from '../../../config/labels';
 import type { Report } from '../../../modules/coaching/report';
 import { getMarksLost } from '../../../modules/coaching/score';
 import { LOSS_CAUSES, type LossCause } from '../../../modules/exam/grading';
-import { colors, type Tone, tones } from '../../../theme';
+import { type Tone, tones } from '../../../theme';
 import { formatMarkCount } from '../../../utils/format';
 
 const CAUSE_DETAILS: Record<
@@ -61,7 +61,7 @@ export function LostMarksCard({ report }: { report: Report }) {
             />
             <Meter
               fraction={totalLost > 0 ? marksLost / totalLost : 0}
-              color={colors[tones[tone].foreground]}
+              color={tones[tone].foreground}
             />
           </Column>
         );

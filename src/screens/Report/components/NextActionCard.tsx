@@ -24,8 +24,8 @@ export function NextActionCard({
     ? `${target.sectionId} ${request.mode === 'pack' ? 'accuracy' : request.mode}`
     : 'today’s';
   return (
-    <Card testID="next-action" title="Your next action" isDark>
-      <Text variant="passage" color="white">
+    <Card testID="next-action" title="Your next action" isHero>
+      <Text variant="passage" color="onHero">
         {text}
       </Text>
       <Button

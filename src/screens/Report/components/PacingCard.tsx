@@ -5,7 +5,7 @@ import { PillGroup } from '../../../components/molecules/PillGroup';
 import { LinePlot } from '../../../components/organisms/figures/LinePlot';
 import { useLayout } from '../../../hooks/useLayout';
 import type { Report } from '../../../modules/coaching/report';
-import { sectionColors } from '../../../theme';
+import { sectionRoles } from '../../../theme';
 import {
   describePacing,
   getScopedPacePoints,
@@ -63,7 +63,7 @@ export function PacingCard({ report }: { report: Report }) {
         ]}
         bands={spans.map(span => ({
           ...span,
-          color: sectionColors[span.sectionId].tint,
+          color: sectionRoles[span.sectionId].fill,
         }))}
         points="hidden"
       />

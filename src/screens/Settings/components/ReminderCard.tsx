@@ -1,16 +1,14 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { IconTile } from '../../../components/atoms/IconTile';
-import { Touchable } from '../../../components/atoms/Touchable';
 import { ListRow } from '../../../components/molecules/ListRow';
+import { SwitchRow } from '../../../components/molecules/SwitchRow';
 import { BellIcon, ClockIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useSettings } from '../../../hooks/useStoreState';
 import type { ReminderStatus } from '../../../store/reminderStore';
-import { styles } from '../styles';
 import { ReminderTimeDialog } from './ReminderTimeDialog';
 
 const STATUS_TEXTS: Record<ReminderStatus, string> = {
@@ -29,25 +27,13 @@ export function ReminderCard() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Card title="Reminder">
-      <Touchable
-        role="switch"
-        aria-checked={reminderOn}
-        onPress={() => reminder.setReminderOn(!reminderOn)}
-      >
-        <ListRow
-          leading={<IconTile icon={BellIcon} />}
-          title="Daily reminder"
-          subtitle={STATUS_TEXTS[status]}
-        >
-          <View
-            style={[styles.switchTrack, reminderOn && styles.switchTrackOn]}
-          >
-            <View
-              style={[styles.switchThumb, reminderOn && styles.switchThumbOn]}
-            />
-          </View>
-        </ListRow>
-      </Touchable>
+      <SwitchRow
+        leading={<IconTile icon={BellIcon} />}
+        title="Daily reminder"
+        subtitle={STATUS_TEXTS[status]}
+        value={reminderOn}
+        onChange={reminder.setReminderOn}
+      />
       {status === 'blocked' && (
         <Button
           label="Enable in system settings"

@@ -4,12 +4,14 @@ import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { Dialog } from '../../../components/molecules/Dialog';
 import { TrashIcon } from '../../../config/icons';
+import { MAX_FONT_SCALE } from '../../../theme';
 import { isResetConfirmed, RESET_WORD } from '../helpers';
-import { styles } from '../styles';
+import { useStyles } from '../styles';
 
 const FIELD_LABEL = `Type ${RESET_WORD} to confirm`;
 
 export function ResetDialog(props: { onConfirm(): void; onClose(): void }) {
+  const styles = useStyles();
   const [typedText, setTypedText] = useState('');
   return (
     <Dialog
@@ -30,6 +32,7 @@ export function ResetDialog(props: { onConfirm(): void; onClose(): void }) {
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="done"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.input}
         />
       </Column>
