@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@notifee',
+  '@quidone',
   '@shopify/flash-list',
   'lucide-react-native',
   'p-limit',

@@ -1,38 +1,40 @@
-import { Dimensions } from 'react-native';
-import { MAX_FIXED_FONT_SCALE } from '../../src/theme';
+import {
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextProps,
+} from 'react-native';
+import { mapProps } from './mapProps';
 
-/** The containers whose text has a `maxFontSizeMultiplier`, which a browser ignores. */
-const CAPPED_TEST_IDS = [
-  'header',
-  'footer',
-  'fixed-banner',
-  'calculator',
-  'target-time',
-  'review-header',
-  'calendar',
-];
+/** iOS's largest accessibility text size, which exceeds every `maxFontSizeMultiplier` in the app. */
+const LARGEST_FONT_SCALE = 3.571;
+const DEFAULT_FONT_SIZE = 14;
 
-/** Imitates the phone's text size setting, which a browser lacks. Call before the first render. */
-export function emulateFontScale(fontScale: number): void {
-  Dimensions.get('window').fontScale = fontScale;
+function scaleText({ maxFontSizeMultiplier, style }: TextProps) {
+  const scale = Math.min(LARGEST_FONT_SCALE, maxFontSizeMultiplier || Infinity);
+  const { fontSize = DEFAULT_FONT_SIZE, lineHeight } = StyleSheet.flatten([
+    style,
+  ]);
+  return {
+    style: [
+      style,
+      {
+        fontSize: fontSize * scale,
+        lineHeight: lineHeight && lineHeight * scale,
+      },
+    ],
+    // The screen inspection reads this as `data-font-scale`.
+    dataSet: { fontScale: scale },
+  };
+}
 
-  const rules = Array.from(document.styleSheets).flatMap(sheet =>
-    Array.from(sheet.cssRules),
-  );
-  for (const { style } of rules.filter(rule => rule instanceof CSSStyleRule)) {
-    for (const property of ['font-size', 'line-height']) {
-      const value = style.getPropertyValue(property);
-      if (value.endsWith('px')) {
-        style.setProperty(property, `calc(${value} * var(--font-scale, 1))`);
-      }
-    }
-  }
-
-  const cappedSelector = CAPPED_TEST_IDS.map(
-    testId => `[data-testid="${testId}"]`,
-  ).join();
-  const textContent = `body { --font-scale: ${fontScale} } ${cappedSelector} { --font-scale: ${Math.min(fontScale, MAX_FIXED_FONT_SCALE)} }`;
-  document.head.append(
-    Object.assign(document.createElement('style'), { textContent }),
-  );
+/**
+ * Imitates a phone's largest text size, which a browser lacks. Only a text's own
+ * `maxFontSizeMultiplier` limits it. Call before the first render.
+ */
+export function emulateLargestText(): void {
+  Dimensions.get('window').fontScale = LARGEST_FONT_SCALE;
+  mapProps(Text, scaleText);
+  mapProps(TextInput, scaleText);
 }

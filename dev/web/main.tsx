@@ -7,7 +7,7 @@ import { installScenario } from '../scenarios';
 import { loadDevServices } from '../services';
 import { DEV_DATABASE_NAME } from '../services/devStorage';
 import { DevPanel } from './DevPanel';
-import { emulateFontScale } from './fontScale';
+import { emulateLargestText } from './fontScale';
 import './polyfills';
 
 const INSTALLED_SCENARIO_KEY = 'installedScenario';
@@ -35,7 +35,7 @@ async function startPreview(): Promise<void> {
   }
 
   if (parameters.has('largeText')) {
-    emulateFontScale(2);
+    emulateLargestText();
   }
   createRoot(appElement).render(<App services={services} />);
 

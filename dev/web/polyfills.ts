@@ -8,6 +8,7 @@ import {
 import { mapProps } from './mapProps';
 
 const SWITCH_HEIGHT = 26;
+const TOUCH_SLOP = 10;
 
 AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
 
@@ -24,3 +25,17 @@ mapProps<SwitchProps>(Switch, ({ thumbColor, style }) => ({
   style: [{ height: SWITCH_HEIGHT }, style],
   onClick: (event: Event) => event.stopPropagation(),
 }));
+
+// On a phone a swipe cancels the press under it, but a browser ends a mouse drag with a click.
+let pointerDownX = 0;
+addEventListener('pointerdown', event => (pointerDownX = event.clientX), true);
+addEventListener(
+  'click',
+  event => {
+    const isPointerClick = event.detail > 0;
+    if (isPointerClick && Math.abs(event.clientX - pointerDownX) > TOUCH_SLOP) {
+      event.stopPropagation();
+    }
+  },
+  true,
+);

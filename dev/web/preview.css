@@ -37,6 +37,14 @@ body * {
   scrollbar-width: none;
 }
 
+/* react-native-web ignores `snapToOffsets`, which aligns the options of a wheel. */
+[role='slider'] div {
+  scroll-snap-type: y proximity;
+}
+[role='slider'] div:has(> [tabindex]) {
+  scroll-snap-align: center;
+}
+
 #dev-panel {
   display: none;
 }

@@ -8,7 +8,6 @@ import {
   reinstallApp,
   skipOnboarding,
   tapButton,
-  tapModalButton,
 } from './support/app';
 import { getQuestions } from './support/bank';
 import {
@@ -30,7 +29,7 @@ import {
   startMock,
 } from './support/mock';
 import { answerQuestion, getPosition, getStem } from './support/player';
-import { getHistoryRows, getSkillBar } from './support/progress';
+import { deleteSession, getHistoryRows, getSkillBar } from './support/progress';
 import { setBillingOutcome } from './support/services';
 
 test.describe('acceptance', { tag: '@acceptance' }, () => {
@@ -250,8 +249,7 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
     // The blank sprint gives 0.7 × 50 = 35, then the taster 0.7 × 35 + 0.3 × (0.6 × 100 + 0.4 × 35) = 46.7.
     await expect(getSkillBar(page, 'Pace')).toContainText('Skill 46');
 
-    await tapButton(page, /^Delete Verbal Reasoning taster/);
-    await tapModalButton(page, 'Delete');
+    await deleteSession(page, 'Verbal Reasoning taster');
 
     await expect(getHistoryRows(page)).toHaveText([/^Sprint mock 1/]);
     await expect(getSkillBar(page, 'Pace')).toContainText('Skill 35');

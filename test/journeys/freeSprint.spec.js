@@ -18,7 +18,12 @@ import {
   startMock,
 } from './support/mock';
 import { getPosition, leavePlayer } from './support/player';
-import { getHistoryRows, getSkillBar, resetProgress } from './support/progress';
+import {
+  deleteSession,
+  getHistoryRows,
+  getSkillBar,
+  resetProgress,
+} from './support/progress';
 
 async function abandonSprint(page) {
   await openPractice(page, 'QR');
@@ -97,8 +102,7 @@ test('deleting the free sprint does not give it back', async ({ page }) => {
   await tapButton(page, 'Home');
   await tapButton(page, 'Progress');
 
-  await tapButton(page, /^Delete Sprint mock 1/);
-  await tapModalButton(page, 'Delete');
+  await deleteSession(page, 'Sprint mock 1');
   await expect(getText(page, 'No sessions yet.')).toBeVisible();
   await restartApp(page);
 

@@ -1,4 +1,5 @@
 import {
+  getButton,
   getHeading,
   getModal,
   openApp,
@@ -88,4 +89,17 @@ test('a short swipe neither deletes nor opens the session', async ({
   await expectRowClosed(page, SWIPED_INDEX);
   await expect(getModal(page)).toBeHidden();
   await expect(getHeading(page, 'Progress')).toBeVisible();
+});
+
+test('rows have a delete button only between Edit and Done', async ({
+  page,
+}) => {
+  const deleteButton = getButton(getRow(page, 0), /^Delete/);
+  await expect(deleteButton).toBeHidden();
+
+  await tapButton(page, 'Edit');
+  await expect(deleteButton).toBeVisible();
+
+  await tapButton(page, 'Done');
+  await expect(deleteButton).toBeHidden();
 });

@@ -1,6 +1,6 @@
 import {
   getButton,
-  getRadio,
+  getHeading,
   openApp,
   tapButton,
   tapModalButton,
@@ -9,8 +9,15 @@ import { backgroundApp } from './support/clock';
 import { expect, test } from './support/fixtures';
 import { getReminderState, setNotificationsAllowed } from './support/services';
 
+const WHEEL_OPTION_HEIGHT = 48;
+
 const getReminderSwitch = page =>
   page.getByRole('switch', { name: 'Daily reminder' });
+
+async function turnWheel(page, name, optionCount) {
+  await page.getByRole('slider', { name }).hover();
+  await page.mouse.wheel(0, optionCount * WHEEL_OPTION_HEIGHT);
+}
 
 async function getScheduledDates(page) {
   const { scheduledTimesMs } = await getReminderState(page);
@@ -46,14 +53,30 @@ test('a reminder time that has passed today starts tomorrow', async ({
   await getReminderSwitch(page).check();
 
   await tapButton(page, /^Reminder time/);
-  await getRadio(page, '09').click();
-  await getRadio(page, ':30').click();
+  await turnWheel(page, 'Hour', -9);
+  await turnWheel(page, 'Minutes', 6);
+  await expect(getHeading(page, 'Remind me at 09:30')).toBeVisible();
   await tapModalButton(page, 'Save time');
 
   await expect(getButton(page, 'Reminder time 09:30')).toBeVisible();
   await expect
     .poll(() => getNextScheduledDate(page))
     .toEqual(new Date('2027-03-02T09:30:00Z'));
+});
+
+test('a tap on the hour above the current one selects it', async ({ page }) => {
+  await getReminderSwitch(page).check();
+  await tapButton(page, /^Reminder time/);
+
+  await page.getByRole('slider', { name: 'Hour' }).getByText('17').click();
+
+  await expect(getHeading(page, 'Remind me at 17:00')).toBeVisible();
+});
+
+test('a tap on the row’s label turns the reminder on', async ({ page }) => {
+  await page.getByText('Daily reminder').click();
+
+  await expect(getReminderSwitch(page)).toBeChecked();
 });
 
 test('turning the reminder off cancels the schedule', async ({ page }) => {

@@ -43,7 +43,6 @@ export function Banner({
   useAnnouncement(isAlert ? message : null);
   return (
     <Row
-      testID={isFixed ? 'fixed-banner' : undefined}
       style={[
         styles.banner,
         !isFixed && styles.rounded,

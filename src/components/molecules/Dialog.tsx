@@ -8,7 +8,15 @@ import {
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Icon } from '../../config/icons';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
+import {
+  createThemedStyles,
+  MAX_FIXED_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
 import { Button } from '../atoms/Button';
 import { Row } from '../atoms/Flex';
 import { IconTile } from '../atoms/IconTile';
@@ -22,6 +30,8 @@ interface Props extends PropsWithChildren {
   message?: string;
   icon?: Icon;
   isDestructive?: boolean;
+  /** Set to false if `children` scroll by themselves. */
+  isScrollable?: boolean;
   confirmLabel: string;
   isConfirmDisabled?: boolean;
   secondaryLabel?: string;
@@ -42,6 +52,7 @@ export function Dialog(props: Props) {
     message,
     icon,
     isDestructive,
+    isScrollable = true,
     confirmLabel,
     isConfirmDisabled,
     secondaryLabel = 'Cancel',
@@ -62,6 +73,23 @@ export function Dialog(props: Props) {
       props.onSecondary?.();
     }
   }
+
+  const content = (
+    <>
+      {icon && (
+        <IconTile
+          icon={icon}
+          tone={isDestructive ? 'danger' : 'brand'}
+          isDisc
+        />
+      )}
+      <Text role="heading" variant="header" isCentred>
+        {title}
+      </Text>
+      {message && <Text isCentred>{message}</Text>}
+      {children}
+    </>
+  );
 
   return (
     <Modal
@@ -97,40 +125,36 @@ export function Dialog(props: Props) {
             },
           ]}
         >
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {icon && (
-              <IconTile
-                icon={icon}
-                tone={isDestructive ? 'danger' : 'brand'}
-                isDisc
-              />
+          <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                <MaxFontScaleContext value={MAX_FONT_SCALE}>
+                  {content}
+                </MaxFontScaleContext>
+              </ScrollView>
+            ) : (
+              <View style={styles.content}>{content}</View>
             )}
-            <Text role="heading" variant="header" isCentred>
-              {title}
-            </Text>
-            {message && <Text isCentred>{message}</Text>}
-            {children}
-          </ScrollView>
-          <Row wrap style={styles.actions}>
-            <Button
-              label={secondaryLabel}
-              tone="quiet"
-              shape="inline"
-              onPress={() => makeChoice('secondary')}
-            />
-            <Button
-              label={confirmLabel}
-              tone={isDestructive ? 'destructive' : 'primary'}
-              shape="inline"
-              disabled={isConfirmDisabled}
-              onPress={() => makeChoice('confirm')}
-            />
-          </Row>
+            <Row wrap style={styles.actions}>
+              <Button
+                label={secondaryLabel}
+                tone="quiet"
+                shape="inline"
+                onPress={() => makeChoice('secondary')}
+              />
+              <Button
+                label={confirmLabel}
+                tone={isDestructive ? 'destructive' : 'primary'}
+                shape="inline"
+                disabled={isConfirmDisabled}
+                onPress={() => makeChoice('confirm')}
+              />
+            </Row>
+          </MaxFontScaleContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

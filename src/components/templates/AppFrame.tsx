@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -11,12 +12,14 @@ export function AppFrame({ children }: PropsWithChildren) {
   const { scheme } = useTheme();
   const styles = useStyles();
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
+    <GestureHandlerRootView style={styles.root}>
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      {children}
-    </SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {children}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 

@@ -61,7 +61,6 @@ export function ScrollingContent({
 }: PropsWithChildren<{ bottomInset?: number }>) {
   return (
     <ScrollView
-      tabIndex={0}
       // Taps in a dialog rendered below this view would otherwise only dismiss the keyboard.
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

@@ -9,9 +9,11 @@ import { Text } from '../../components/atoms/Text';
 import { TestDetails } from '../../components/organisms/TestDetails';
 import { ChevronLeftIcon } from '../../config/icons';
 import { getNonAffiliationNotice } from '../../config/labels';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useStores } from '../../context/StoresContext';
 import { useSettings } from '../../hooks/useStoreState';
 import type { ScreenProps } from '../../navigation/types';
+import { MAX_FIXED_FONT_SCALE } from '../../theme';
 import { Backdrop } from './components/Backdrop';
 import { type DrawingName, Illustration } from './components/Illustration';
 import { useStyles } from './styles';
@@ -72,16 +74,17 @@ export function OnboardingScreen({
             )}
           </View>
           {!isLastStep && (
-            <Link
-              label="Skip"
-              color="onHero"
-              onPress={() => openStep(LAST_STEP_INDEX)}
-            />
+            <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+              <Link
+                label="Skip"
+                color="onHero"
+                onPress={() => openStep(LAST_STEP_INDEX)}
+              />
+            </MaxFontScaleContext>
           )}
         </Row>
         <ScrollView
           key={stepIndex}
-          tabIndex={0}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
@@ -119,16 +122,18 @@ export function OnboardingScreen({
               />
             ))}
           </Row>
-          <Button
-            label={isLastStep ? 'Start practising' : 'Next'}
-            tone="accent"
-            shape="large"
-            onPress={() =>
-              isLastStep
-                ? updateSettings({ onboarded: true })
-                : openStep(stepIndex + 1)
-            }
-          />
+          <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+            <Button
+              label={isLastStep ? 'Start practising' : 'Next'}
+              tone="accent"
+              shape="large"
+              onPress={() =>
+                isLastStep
+                  ? updateSettings({ onboarded: true })
+                  : openStep(stepIndex + 1)
+              }
+            />
+          </MaxFontScaleContext>
         </Column>
       </SafeAreaView>
     </View>

@@ -1,8 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import {
+  type PropsWithChildren,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column } from '../../components/atoms/Flex';
+import { Column, Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
+import { Link } from '../../components/atoms/Link';
 import { Text } from '../../components/atoms/Text';
 import { Banner } from '../../components/molecules/Banner';
 import { Dialog } from '../../components/molecules/Dialog';
@@ -29,16 +36,26 @@ import { SkillsCard } from './components/SkillsCard';
 import { describeDeletion } from './helpers';
 import { useStyles } from './styles';
 
-function ListHeader() {
+const SUMMARY_CARDS = (
+  <>
+    <SkillsCard title="Sections" skillKeys={ACCURACY_SKILL_KEYS} />
+    <SkillsCard title="Behaviours" skillKeys={BEHAVIOUR_SKILL_KEYS} />
+    <LossTrendCard />
+  </>
+);
+
+/** `children` trail the History heading. */
+function ListHeader({ children }: PropsWithChildren) {
   const styles = useStyles();
   return (
     <Column gap="md" style={[contentStyles.column, styles.header]}>
-      <SkillsCard title="Sections" skillKeys={ACCURACY_SKILL_KEYS} />
-      <SkillsCard title="Behaviours" skillKeys={BEHAVIOUR_SKILL_KEYS} />
-      <LossTrendCard />
-      <Text role="heading" variant="title" color="heading">
-        History
-      </Text>
+      {SUMMARY_CARDS}
+      <Row>
+        <Text role="heading" variant="title" color="heading" fill>
+          History
+        </Text>
+        {children}
+      </Row>
     </Column>
   );
 }
@@ -59,7 +76,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
   const entries = useProgress(progress => progress.entries);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const [hasReadFailed, setHasReadFailed] = useState(false);
 
   // Home's notice of an ended session points here, so it has been acted on.
@@ -80,12 +97,12 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
     ({ item }: { item: HistoryEntry }) => (
       <HistoryRow
         entry={item}
+        isEditing={isEditing}
         onOpen={openEntry}
         onDelete={setEntryToDelete}
-        onSwipeChange={setIsSwiping}
       />
     ),
-    [openEntry],
+    [isEditing, openEntry],
   );
 
   return (
@@ -111,12 +128,20 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
       )}
       <FlashList
         testID="history-list"
-        scrollEnabled={!isSwiping}
         overrideProps={LIST_OVERRIDE_PROPS}
         data={newestFirst}
         keyExtractor={getEntryKey}
         renderItem={renderRow}
-        ListHeaderComponent={ListHeader}
+        ListHeaderComponent={
+          <ListHeader>
+            {entries.length > 0 && (
+              <Link
+                label={isEditing ? 'Done' : 'Edit'}
+                onPress={() => setIsEditing(!isEditing)}
+              />
+            )}
+          </ListHeader>
+        }
         ListEmptyComponent={EMPTY_LIST}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom }}

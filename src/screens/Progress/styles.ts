@@ -1,22 +1,23 @@
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
-  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   rowSlot: { paddingBottom: spacing.sm },
   row: {
-    paddingLeft: spacing.compact,
+    paddingHorizontal: spacing.compact,
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  editingRow: { paddingRight: spacing.xs },
   swipeAction: {
-    position: 'absolute',
-    inset: 1,
-    alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingRight: spacing.md,
+    // The margin keeps the colour from showing at the closed row's rounded corners.
+    margin: 1,
+    marginLeft: spacing.sm,
+    paddingHorizontal: spacing.xl,
     borderRadius: radii.lg,
     backgroundColor: colors.destructive,
   },

@@ -5,6 +5,7 @@ import { Text } from '../../components/atoms/Text';
 import { SectionPills } from '../../components/molecules/SectionPills';
 import { PendingRecordScreen } from '../../components/templates/PendingRecordScreen';
 import { contentStyles, Screen } from '../../components/templates/Screen';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useStores } from '../../context/StoresContext';
 import { useAccess } from '../../hooks/useAccess';
 import { useStoredRecord } from '../../hooks/useStoredRecord';
@@ -12,6 +13,7 @@ import { gradeSession } from '../../modules/exam/grading';
 import type { SessionState } from '../../modules/exam/records';
 import { getQuestionNumber, isMock } from '../../modules/exam/selectors';
 import type { RouteParams, ScreenProps } from '../../navigation/types';
+import { MAX_FIXED_FONT_SCALE } from '../../theme';
 import { ReviewedQuestion } from './components/ReviewedQuestion';
 import { useStyles } from './styles';
 
@@ -69,14 +71,16 @@ function QuestionPager({
     <Screen title={title} footer={footer} isScrollable={false}>
       {isMock(state.session) && !lossCause && (
         <View style={[contentStyles.column, styles.sections]}>
-          <SectionPills
-            value={result.sectionId}
-            onChange={sectionId =>
-              setIndex(
-                results.findIndex(other => other.sectionId === sectionId),
-              )
-            }
-          />
+          <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+            <SectionPills
+              value={result.sectionId}
+              onChange={sectionId =>
+                setIndex(
+                  results.findIndex(other => other.sectionId === sectionId),
+                )
+              }
+            />
+          </MaxFontScaleContext>
         </View>
       )}
       <ReviewedQuestion

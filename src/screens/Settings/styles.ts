@@ -18,4 +18,5 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: fonts.semiBold,
     fontSize: typography.stem.fontSize,
   },
+  wheels: { justifyContent: 'center' },
 }));

@@ -11,6 +11,13 @@ export function getHistoryRows(page) {
   return page.getByTestId('history-row');
 }
 
+/** Starts and ends on Progress. `title` is the start of the row's title. */
+export async function deleteSession(page, title) {
+  await tapButton(page, 'Edit');
+  await tapButton(page, new RegExp(`^Delete ${title}`));
+  await tapModalButton(page, 'Delete');
+}
+
 /** Starts and ends on Home. */
 export async function resetProgress(page, confirmationText = 'RESET') {
   await tapButton(page, 'Settings');

@@ -36,12 +36,7 @@ export function DataTable({ block, width }: Props) {
       {isScrollable && (
         <Text variant="caption">Scroll sideways for more columns.</Text>
       )}
-      <ScrollView
-        horizontal
-        scrollEnabled={isScrollable}
-        tabIndex={isScrollable ? 0 : -1}
-        persistentScrollbar
-      >
+      <ScrollView horizontal scrollEnabled={isScrollable} persistentScrollbar>
         <View role="table" aria-label={block.title} style={styles.table}>
           {rows.map((row, rowIndex) => (
             <View

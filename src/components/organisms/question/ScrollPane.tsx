@@ -13,8 +13,6 @@ import {
 } from 'react-native';
 import { spacing } from '../../../theme';
 
-const SCROLL_EVENT_INTERVAL_MS = 16;
-
 interface Props extends PropsWithChildren {
   /** The pane returns to its top when this changes, and keeps its offset otherwise. */
   contentId: string;
@@ -28,22 +26,13 @@ export const ScrollPane = memo(function ScrollPaneView({
   ...props
 }: Props) {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-  const hasScrolled = useRef(false);
   useLayoutEffect(() => {
-    if (hasScrolled.current) {
-      hasScrolled.current = false;
-      scrollView.current?.scrollTo({ y: 0, animated: false });
-    }
+    scrollView.current?.scrollTo({ y: 0, animated: false });
     scrollView.current?.flashScrollIndicators();
   }, [contentId]);
   return (
     <ScrollView
       ref={scrollView}
-      tabIndex={0}
-      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={({ nativeEvent }) => {
-        hasScrolled.current ||= nativeEvent.contentOffset.y !== 0;
-      }}
       persistentScrollbar
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}

@@ -79,7 +79,7 @@ export function SectionReview({ onOpenQuestion }: Props) {
   const questions = useSessionState(state => state.questions);
   return (
     <Column gap="none" fill style={contentStyles.column}>
-      <Column testID="review-header" style={styles.reviewHeader}>
+      <Column style={styles.reviewHeader}>
         <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
           <Text role="heading" variant="title" color="heading">
             Section review
@@ -95,7 +95,6 @@ export function SectionReview({ onOpenQuestion }: Props) {
       <View style={styles.reviewList}>
         <FlashList
           key={filter}
-          tabIndex={0}
           overrideProps={LIST_OVERRIDE_PROPS}
           data={responses.filter(response => matchesFilter(response, filter))}
           keyExtractor={response => response.questionId}

@@ -15,16 +15,17 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
   entry: HistoryEntry;
+  /** Shows a delete button, for those who cannot swipe. */
+  isEditing: boolean;
   onOpen(entry: HistoryEntry): void;
   onDelete(entry: HistoryEntry): void;
-  onSwipeChange(isSwiping: boolean): void;
 }
 
 export const HistoryRow = memo(function HistoryRowView({
   entry,
+  isEditing,
   onOpen,
   onDelete,
-  onSwipeChange,
 }: Props) {
   const styles = useStyles();
   const title = getEntryTitle(entry);
@@ -33,13 +34,19 @@ export const HistoryRow = memo(function HistoryRowView({
   const handleDelete = useCallback(() => onDelete(entry), [entry, onDelete]);
   return (
     <View style={[contentStyles.column, styles.rowSlot]}>
-      <SwipeToDelete onDelete={handleDelete} onSwipeChange={onSwipeChange}>
-        <Row testID="history-row" gap="none" style={styles.row}>
+      <SwipeToDelete onDelete={handleDelete}>
+        <Row
+          testID="history-row"
+          gap="xs"
+          style={[styles.row, isEditing && styles.editingRow]}
+        >
           <Column fill>
             <ListRow
               title={title}
               subtitle={date}
-              onPress={isCompleted ? () => onOpen(entry) : undefined}
+              onPress={
+                isCompleted && !isEditing ? () => onOpen(entry) : undefined
+              }
             >
               <Chip
                 label={isCompleted ? formatScore(entry) : 'Abandoned'}
@@ -47,12 +54,14 @@ export const HistoryRow = memo(function HistoryRowView({
               />
             </ListRow>
           </Column>
-          <IconButton
-            icon={TrashIcon}
-            label={`Delete ${title}, ${date}`}
-            color="textMuted"
-            onPress={handleDelete}
-          />
+          {isEditing && (
+            <IconButton
+              icon={TrashIcon}
+              label={`Delete ${title}, ${date}`}
+              color="danger"
+              onPress={handleDelete}
+            />
+          )}
         </Row>
       </SwipeToDelete>
     </View>

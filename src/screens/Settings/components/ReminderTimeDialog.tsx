@@ -1,18 +1,18 @@
 import { useState } from 'react';
-import { Column } from '../../../components/atoms/Flex';
+import { Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { Dialog } from '../../../components/molecules/Dialog';
-import { PillGroup } from '../../../components/molecules/PillGroup';
-import { createRange, splitIntoChunks } from '../../../utils/collections';
+import { Wheel } from '../../../components/molecules/Wheel';
+import { useStyles } from '../styles';
 
-const HOURS_PER_ROW = 4;
-const HOUR_OPTIONS = createRange(0, 24)
-  .map(hour => String(hour).padStart(2, '0'))
-  .map(value => ({ value, label: value }));
-const MINUTE_OPTIONS = ['00', '15', '30', '45'].map(value => ({
-  value,
-  label: `:${value}`,
-}));
+function createOptions(count: number, step: number) {
+  return Array.from({ length: count }, (_, index) => ({
+    value: String(index * step).padStart(2, '0'),
+  }));
+}
+
+const HOUR_OPTIONS = createOptions(24, 1);
+const MINUTE_OPTIONS = createOptions(12, 5);
 
 interface Props {
   /** HH:mm */
@@ -22,33 +22,35 @@ interface Props {
 }
 
 export function ReminderTimeDialog({ time, onChange, onClose }: Props) {
-  const [[hour, minute], setTimeParts] = useState(time.split(':'));
+  const styles = useStyles();
+  const [initialHour, initialMinute] = time.split(':');
+  const [hour, setHour] = useState(initialHour);
+  const [minute, setMinute] = useState(initialMinute);
   return (
     <Dialog
       title={`Remind me at ${hour}:${minute}`}
       confirmLabel="Save time"
+      isScrollable={false}
       onConfirm={() => onChange(`${hour}:${minute}`)}
       onClose={onClose}
     >
-      <Text variant="label">Hour</Text>
-      <Column gap="xs">
-        {splitIntoChunks(HOUR_OPTIONS, HOURS_PER_ROW).map(options => (
-          <PillGroup
-            key={options[0].value}
-            label={`Hours from ${options[0].value}`}
-            options={options}
-            value={hour}
-            onChange={value => setTimeParts([value, minute])}
-          />
-        ))}
-      </Column>
-      <Text variant="label">Minutes</Text>
-      <PillGroup
-        label="Minutes"
-        options={MINUTE_OPTIONS}
-        value={minute}
-        onChange={value => setTimeParts([hour, value])}
-      />
+      <Row style={styles.wheels}>
+        <Wheel
+          label="Hour"
+          options={HOUR_OPTIONS}
+          value={hour}
+          onChange={setHour}
+        />
+        <Text aria-hidden variant="digits">
+          :
+        </Text>
+        <Wheel
+          label="Minutes"
+          options={MINUTE_OPTIONS}
+          value={minute}
+          onChange={setMinute}
+        />
+      </Row>
     </Dialog>
   );
 }

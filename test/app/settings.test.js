@@ -1,0 +1,51 @@
+import { advanceSeconds, pressButton, renderHome } from './renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Appearance, StatusBar } from 'react-native';
+
+beforeEach(async () => {
+  await renderHome();
+  await pressButton('Settings');
+});
+
+describe('appearance', () => {
+  const chooseAppearance = name =>
+    fireEvent.press(screen.getByRole('radio', { name }));
+
+  test('each choice is passed to the native views', () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    ['Dark', 'Light', 'System'].forEach(chooseAppearance);
+
+    expect(setColorScheme.mock.calls).toEqual([
+      ['dark'],
+      ['light'],
+      ['unspecified'],
+    ]);
+  });
+
+  test.each([
+    ['Light', 'dark-content'],
+    ['Dark', 'light-content'],
+  ])('%s sets the status bar to %s', (name, expectedStyle) => {
+    chooseAppearance(name);
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
+      expectedStyle,
+    );
+  });
+});
+
+test('a screen reader can set the reminder time', async () => {
+  const adjustWheel = (label, actionName) =>
+    fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+  fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', true);
+  await pressButton(/Reminder time/);
+
+  adjustWheel('Hour', 'decrement');
+  adjustWheel('Minutes', 'increment');
+  await advanceSeconds(1);
+
+  expect(screen.getByText('Remind me at 17:05')).toBeOnTheScreen();
+});
