@@ -1,0 +1,28 @@
+import { tapButton } from '../../journeys/support/app';
+import { finishMock, startMock } from '../../journeys/support/mock';
+import { failWrites } from '../../journeys/support/storage';
+import { defineFlow } from '../defineFlow';
+
+defineFlow('errors', 'premium', async (page, inspect) => {
+  await startMock(page, 'sprint');
+  await failWrites(page);
+  await tapButton(page, 'Next');
+  await inspect('write', 'Couldn’t save');
+  await finishMock(page);
+
+  const failAppReads = () => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (this.transaction.db.name === 'pacemark') {
+        throw new DOMException('Injected read failure', 'UnknownError');
+      }
+      return get.call(this, key);
+    };
+  };
+  await page.evaluate(failAppReads);
+  await tapButton(page, 'Review questions');
+  await inspect('session', 'couldn’t be opened');
+  await page.addInitScript(failAppReads);
+  await page.reload();
+  await inspect('launch', 'couldn’t be read');
+});

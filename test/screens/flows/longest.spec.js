@@ -1,0 +1,27 @@
+import { maxBy } from '../../../src/utils/collections';
+import { tapButton } from '../../journeys/support/app';
+import { getQuestions } from '../../journeys/support/bank';
+import {
+  goToQuestion,
+  SECTION_IDS,
+  skipToSection,
+  startMock,
+} from '../../journeys/support/mock';
+import { defineFlow } from '../defineFlow';
+
+defineFlow('longest', 'premium', async (page, inspect) => {
+  await startMock(page, 'full');
+  for (const sectionId of SECTION_IDS) {
+    const questions = getQuestions(`full-1-${sectionId.toLowerCase()}`);
+    const longest = maxBy(
+      questions,
+      ({ stem, options }) => [stem, ...options].join('').length,
+    );
+    const number = questions.indexOf(longest) + 1;
+    await skipToSection(page, sectionId);
+    await goToQuestion(page, number);
+    await inspect(sectionId, `${sectionId} · ${number} of`, 2);
+  }
+  await tapButton(page, 'Navigator');
+  await inspect('navigator', 'Unseen');
+});

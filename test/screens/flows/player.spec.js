@@ -1,0 +1,36 @@
+import { tapButton, tapModalButton } from '../../journeys/support/app';
+import { backgroundApp, skipSeconds } from '../../journeys/support/clock';
+import { getSectionReview } from '../../journeys/support/mock';
+import { defineFlow } from '../defineFlow';
+
+defineFlow('player', 'free', async (page, inspect) => {
+  await tapButton(page, 'Start sprint mock');
+  await inspect('intro', 'Before you start', 3);
+  await tapButton(page, 'Start');
+  await tapButton(page, 'Flag');
+  await inspect('passage', 'VR · 1 of');
+  await page.getByRole('radio').first().click();
+  await tapButton(page, 'Next');
+  await tapButton(page, 'Navigator');
+  await inspect('navigator', 'Unseen');
+  await tapButton(page, 'End section');
+  await inspect('review', 'Question 1');
+  await tapButton(getSectionReview(page), 'End section');
+  await inspect('end', 'cannot come back');
+  await tapModalButton(page, 'Keep working');
+  await tapButton(page, 'Leave');
+  await inspect('leave', 'keeps running');
+  await tapModalButton(page, 'Leave mock');
+  await page.getByTestId('resume').scrollIntoViewIfNeeded();
+  await inspect('resume', 'clock is running');
+  await tapButton(page, 'Start today’s drill');
+  await inspect('conflict', 'in progress');
+  await tapModalButton(page, 'Resume it');
+  await backgroundApp(page, 400);
+  await inspect('away', 'while you were away');
+  await skipSeconds(page, 600);
+  await page.getByText('Time’s up').waitFor();
+  // The read-only review continues by itself only in the foreground.
+  await page.evaluate(() => window.pacemarkDev.clock.setForeground(false));
+  await inspect('expired', 'Time’s up');
+});
