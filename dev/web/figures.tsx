@@ -1,55 +1,104 @@
-// Every figure in the bank, as the player renders it: /figures.html?screenWidth=320
+// The bank's figures, as the player renders them: /figures.html?screenWidth=320&sets=dm-venn,qr-rates
 /// <reference lib="dom.iterable" />
 import { createRoot } from 'react-dom/client';
+import { LETTERS } from '../../src/components/organisms/figures/describeFigure';
+import { QuestionBody } from '../../src/components/organisms/question/QuestionBody';
 import { StimulusView } from '../../src/components/organisms/question/StimulusView';
-import type { Block, QuestionSet } from '../../src/content/types';
+import type { Question, QuestionSet } from '../../src/content/types';
 import { fonts, spacing } from '../../src/theme';
 import { splitIntoChunks } from '../../src/utils/collections';
+import {
+  type GalleryEntry,
+  type GalleryFigure,
+  listSampleEntries,
+  listSetEntries,
+  SAMPLE_SET_ID,
+} from './galleryFigures';
 
-const FIGURE_TYPES: Block['type'][] = ['table', 'bar', 'line', 'pie', 'venn'];
+const FIGURE_TYPES: GalleryFigure['type'][] = [
+  'table',
+  'bar',
+  'line',
+  'pie',
+  'venn',
+  'options',
+];
 const FIGURES_PER_SHEET = 12;
 const DEFAULT_SCREEN_WIDTH = 360;
 
+const parameters = new URLSearchParams(location.search);
 const screenWidth =
-  Number(new URLSearchParams(location.search).get('screenWidth')) ||
-  DEFAULT_SCREEN_WIDTH;
+  Number(parameters.get('screenWidth')) || DEFAULT_SCREEN_WIDTH;
 const contentWidth = screenWidth - 2 * spacing.md;
+const requestedSetIds = parameters.get('sets')?.match(/[^,]+/g);
 
-const sets = import.meta.glob<QuestionSet>('../../src/content/bank/*.json', {
-  eager: true,
-  import: 'default',
-});
-const entries = Object.values(sets)
-  .flatMap(set => set.stimuli)
-  .flatMap(({ id, blocks }) =>
-    blocks.map((block, index) => ({ id: `${id}-block-${index}`, block })),
-  );
-const sheets = FIGURE_TYPES.flatMap(type =>
-  splitIntoChunks(
-    entries.filter(({ block }) => block.type === type),
-    FIGURES_PER_SHEET,
-  ).map((figures, index) => ({ id: `${type}-${index + 1}`, figures })),
+const setLoaders = import.meta.glob<QuestionSet>(
+  '../../src/content/bank/*.json',
+  { import: 'default' },
 );
 
-/** `npm run figures` saves each section as a contact sheet, and checks each figure against its `data-block`. */
-function Gallery() {
-  return sheets.map(sheet => (
-    <section key={sheet.id} id={sheet.id}>
-      {sheet.figures.map(({ id, block }) => (
-        <figure
-          key={id}
-          id={id}
-          data-block={JSON.stringify(block)}
-          style={{ width: contentWidth }}
-        >
-          <StimulusView
-            stimulus={{ id, blocks: [block] }}
-            width={contentWidth}
-          />
-        </figure>
+async function loadEntries(): Promise<GalleryEntry[]> {
+  const isRequested = (setId: string) =>
+    requestedSetIds?.includes(setId) ?? true;
+  const sets = await Promise.all(
+    Object.entries(setLoaders)
+      .filter(([filePath]) =>
+        isRequested(filePath.replace(/^.*\/|\.json$/g, '')),
+      )
+      .map(([, loadSet]) => loadSet()),
+  );
+  return [
+    ...sets.flatMap(listSetEntries),
+    ...(isRequested(SAMPLE_SET_ID) ? listSampleEntries() : []),
+  ];
+}
+
+function FigureView({ id, figure }: GalleryEntry) {
+  if (figure.type !== 'options') {
+    return (
+      <StimulusView stimulus={{ id, blocks: [figure] }} width={contentWidth} />
+    );
+  }
+  const { optionFigures } = figure;
+  const options = optionFigures.diagrams.map(
+    (_, index) => `Diagram ${LETTERS[index]}`,
+  );
+  return (
+    <QuestionBody
+      question={
+        { kind: 'single', stem: '', options, optionFigures } as Question
+      }
+      answer={null}
+    />
+  );
+}
+
+/** `npm run figures` saves each section as a contact sheet, and checks each figure against its `data-figure`. */
+function Gallery({ entries }: { entries: GalleryEntry[] }) {
+  const sheets = FIGURE_TYPES.flatMap(type =>
+    splitIntoChunks(
+      entries.filter(({ figure }) => figure.type === type),
+      FIGURES_PER_SHEET,
+    ).map((chunk, index) => ({ id: `${type}-${index + 1}`, entries: chunk })),
+  );
+  return (
+    <div id="sheets">
+      {sheets.map(sheet => (
+        <section key={sheet.id} id={sheet.id}>
+          {sheet.entries.map(entry => (
+            <figure
+              key={entry.id}
+              id={entry.id}
+              data-figure={JSON.stringify(entry.figure)}
+              style={{ width: contentWidth }}
+            >
+              <FigureView {...entry} />
+            </figure>
+          ))}
+        </section>
       ))}
-    </section>
-  ));
+    </div>
+  );
 }
 
 async function loadFont(family: string): Promise<void> {
@@ -58,8 +107,10 @@ async function loadFont(family: string): Promise<void> {
 }
 
 // The fonts load first, so that no figure is measured in a fallback font.
-Promise.all(Object.values(fonts).map(loadFont)).then(() =>
-  createRoot(document.getElementById('gallery') as HTMLElement).render(
-    <Gallery />,
-  ),
-);
+Promise.all(Object.values(fonts).map(loadFont))
+  .then(loadEntries)
+  .then(entries =>
+    createRoot(document.getElementById('gallery') as HTMLElement).render(
+      <Gallery entries={entries} />,
+    ),
+  );

@@ -1,131 +1,130 @@
-// Usage:
-//   npm run content:blind -- export <outputDirectory> [<setId>...]   write unsolved questions, without keys
-//   npm run content:blind -- record <answerFile>...                  log a solver's answers, print disputes
-//   npm run content:blind -- summary                                 print first-pass agreement
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+// Usage: npm run content:blind -- <command>
+//   export <outputDirectory> [--all] [<setId or questionId>...]   write unsolved questions for a solver
+//   record <answerFile>...                                        log the answers, and print disputes
+//   types [--adopt] [<setId or questionId>...]                    list or adopt differing type labels
+//   targets [<setId>...]                                          write targets from the estimates
+//   summary [<setId>...]                                          print first-pass agreement
+import { parseArgs } from 'node:util';
 import { SECTION_IDS } from '../../src/content/sections';
-import type { QuestionRecord, QuestionSet } from '../../src/content/types';
 import {
+  BANK_DIRECTORY,
   BLIND_SOLVE_DIRECTORY,
   listSetIds,
-  readJsonFile,
-  readQuestionRecords,
-  readSet,
+  readSets,
+  selectQuestions,
 } from './bank';
 import {
-  type BlindSolveLog,
-  formatKey,
-  hashQuestion,
-  OPTION_LETTERS,
+  describeDispute,
+  listTypeMismatches,
+  measureFirstPass,
 } from './checks/blindSolves';
-import { writeFormattedFile } from './generatedFiles';
-
-/** `dispute` names a second defensible answer or a defect in the question. */
-type SolverAnswers = Record<string, { answer: string; dispute?: string }>;
-
-const readLog = (setIds: string[]): BlindSolveLog =>
-  readQuestionRecords(BLIND_SOLVE_DIRECTORY, setIds);
-
-function isSolved(
-  set: QuestionSet,
-  question: QuestionRecord,
-  log: BlindSolveLog,
-): boolean {
-  return (log[question.id] ?? []).some(
-    solve => solve.hash === hashQuestion(set, question),
-  );
-}
-
-function formatQuestion({ id, kind, stem, options }: QuestionRecord): string {
-  const optionLines = options.map(
-    (option, index) => `  ${OPTION_LETTERS[index]}. ${option}`,
-  );
-  return [`${id} (${kind}): ${stem}`, ...optionLines].join('\n');
-}
-
-function exportQuestions([outputDirectory, ...setIds]: string[]): void {
-  mkdirSync(outputDirectory, { recursive: true });
-  for (const set of (setIds.length > 0 ? setIds : listSetIds()).map(readSet)) {
-    const log = readLog([set.id]);
-    const parts = set.stimuli.flatMap(stimulus => {
-      const questions = set.questions.filter(
-        question =>
-          question.stimulusId === stimulus.id && !isSolved(set, question, log),
-      );
-      const blocks = stimulus.blocks.map(block =>
-        block.type === 'paragraph' ? block.text : JSON.stringify(block),
-      );
-      return questions.length > 0
-        ? ['-----', ...blocks, ...questions.map(formatQuestion)]
-        : [];
-    });
-    if (parts.length > 0) {
-      writeFileSync(
-        path.join(outputDirectory, `${set.id}.txt`),
-        parts.join('\n\n'),
-      );
-    }
-  }
-}
+import { getEstimates } from './checks/timing';
+import { reportErrors, runSubcommand } from './commandLine';
+import { writeSetFile } from './generatedFiles';
+import { BLIND_METHOD, readBlindSolveLog } from './solving/methods';
+import { exportQuestions, readAnswerFiles } from './solving/solverFiles';
+import { fitTargets } from './solving/targets';
 
 async function recordAnswers(answerFiles: string[]): Promise<void> {
-  const answers: SolverAnswers = Object.assign(
-    {},
-    ...answerFiles.map(readJsonFile),
-  );
-  for (const set of listSetIds().map(readSet)) {
-    const log = readLog([set.id]);
-    const questions = set.questions.filter(
-      question => answers[question.id] && !isSolved(set, question, log),
-    );
-    for (const question of questions) {
-      const { answer, dispute } = answers[question.id];
-      const agreed = answer === formatKey(question) && !dispute;
-      log[question.id] = [
-        ...(log[question.id] ?? []),
-        { hash: hashQuestion(set, question), answer, agreed },
-      ];
-      if (!agreed) {
+  const { results, errors } = readAnswerFiles(BLIND_METHOD, answerFiles);
+  for (const { set, solves } of results) {
+    const log = readBlindSolveLog([set]);
+    for (const [question, solve] of solves) {
+      log[question.id] ??= [];
+      // Recording a file twice adds nothing.
+      if (JSON.stringify(log[question.id].at(-1)) !== JSON.stringify(solve)) {
+        log[question.id].push(solve);
+      }
+      if (!solve.agreed) {
         console.log(
-          `${question.id}: key ${formatKey(question)}, solver ${answer}. ${dispute ?? ''}`,
+          `DISPUTE ${question.id}: ${describeDispute(question, solve)}`,
         );
       }
     }
-    if (questions.length > 0) {
-      await writeFormattedFile(
-        path.join(BLIND_SOLVE_DIRECTORY, `${set.id}.json`),
-        JSON.stringify(log),
+    await writeSetFile(BLIND_SOLVE_DIRECTORY, set.id, log);
+    console.log(
+      `${set.id}: recorded ${solves.size} solves; ${listTypeMismatches(set, log).length} type labels differ`,
+    );
+  }
+  reportErrors(errors);
+}
+
+async function compareTypes(args: string[]): Promise<void> {
+  const { values, positionals: ids } = parseArgs({
+    args,
+    options: { adopt: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  for (const { set, questions } of selectQuestions(
+    ids.length > 0 ? ids : listSetIds(),
+  )) {
+    const mismatches = listTypeMismatches(set, readBlindSolveLog([set])).filter(
+      ({ question }) => questions.includes(question),
+    );
+    for (const { question, label } of mismatches) {
+      console.log(`${question.id}: ${question.type}, solver ${label}`);
+    }
+    if (values.adopt && mismatches.length > 0) {
+      for (const { question, label } of mismatches) {
+        question.type = label;
+      }
+      await writeSetFile(BANK_DIRECTORY, set.id, set);
+      console.log(`${set.id}: adopted ${mismatches.length} labels`);
+    }
+  }
+}
+
+async function writeTargets(setIds: string[]): Promise<void> {
+  const errors: string[] = [];
+  for (const set of readSets(setIds)) {
+    const estimates = getEstimates(set, readBlindSolveLog([set]));
+    const fit = estimates
+      ? fitTargets(set, estimates)
+      : { error: 'some questions have no estimate' };
+    if ('error' in fit) {
+      errors.push(`${set.id}: unchanged, ${fit.error}`);
+      continue;
+    }
+    const changes: string[] = [];
+    for (const [index, question] of set.questions.entries()) {
+      if (question.targetSeconds !== fit.targets[index]) {
+        changes.push(
+          `${question.id.replace(set.id, '')} ${question.targetSeconds}→${fit.targets[index]}`,
+        );
+        question.targetSeconds = fit.targets[index];
+      }
+    }
+    if (changes.length > 0) {
+      await writeSetFile(BANK_DIRECTORY, set.id, set);
+    }
+    console.log(
+      `${set.id}: scale ${fit.scale}; changed ${changes.join(', ') || 'nothing'}`,
+    );
+  }
+  reportErrors(errors);
+}
+
+function printSummary(setIds: string[]): void {
+  const sets = readSets(setIds);
+  const log = readBlindSolveLog(sets);
+  for (const sectionId of SECTION_IDS) {
+    const { solvedCount, agreedCount } = measureFirstPass(
+      sets.filter(set => set.sectionId === sectionId),
+      log,
+    );
+    if (solvedCount > 0) {
+      const percent = ((100 * agreedCount) / solvedCount).toFixed(1);
+      console.log(
+        `${sectionId}: ${agreedCount} of ${solvedCount} agreed on the first pass (${percent}%)`,
       );
     }
   }
 }
 
-function printSummary(): void {
-  const sets = listSetIds().map(readSet);
-  for (const sectionId of SECTION_IDS) {
-    const solveLists = Object.values(
-      readLog(
-        sets.filter(set => set.sectionId === sectionId).map(set => set.id),
-      ),
-    );
-    const agreedCount = solveLists.filter(solves => solves[0].agreed).length;
-    const percent = ((100 * agreedCount) / solveLists.length).toFixed(1);
-    console.log(
-      `${sectionId}: ${agreedCount} of ${solveLists.length} agreed on the first pass (${percent}%)`,
-    );
-  }
-}
-
-const commands: Record<string, (parameters: string[]) => unknown> = {
-  export: exportQuestions,
+runSubcommand({
+  export: args => exportQuestions(BLIND_METHOD, args),
   record: recordAnswers,
+  types: compareTypes,
+  targets: writeTargets,
   summary: printSummary,
-};
-const [commandName, ...commandParameters] = process.argv.slice(2);
-if (!commands[commandName]) {
-  throw new Error(
-    `Unknown command "${commandName}", expected one of: ${Object.keys(commands).join(', ')}`,
-  );
-}
-commands[commandName](commandParameters);
+});

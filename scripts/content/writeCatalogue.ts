@@ -1,8 +1,18 @@
-import { listSetIds, readSet } from './bank';
+import {
+  listSetIds,
+  readRetiredSet,
+  readSets,
+  RETIRED_DIRECTORY,
+} from './bank';
+import { runCommand } from './commandLine';
 import { getGeneratedFiles, writeFormattedFile } from './generatedFiles';
 
-for (const { filePath, source } of getGeneratedFiles(
-  listSetIds().map(readSet),
-)) {
-  writeFormattedFile(filePath, source);
-}
+runCommand(async () => {
+  const retiredSets = listSetIds(RETIRED_DIRECTORY).map(readRetiredSet);
+  for (const { filePath, source } of getGeneratedFiles(
+    readSets(),
+    retiredSets,
+  )) {
+    await writeFormattedFile(filePath, source);
+  }
+});

@@ -1,3 +1,4 @@
+import type { VennLabels } from '../../src/components/organisms/figures/vennRegions';
 import type { BlockOfType } from '../../src/content/types';
 import { sumBy } from '../../src/utils/collections';
 import type { Box, VennLabel, Word } from './measure';
@@ -71,13 +72,14 @@ export function checkTableWidth(
 }
 
 export function checkVennLabels(
-  { regions, outside }: BlockOfType<'venn'>,
+  { regions, outside }: VennLabels,
   labels: VennLabel[],
 ): string[] {
   const expectedLabels = outside ? { ...regions, '': outside } : regions;
   return Object.entries(expectedLabels)
     .filter(
       ([key, expectedText]) =>
+        expectedText !== '' &&
         !labels.some(
           ({ text, regionKeys }) =>
             text === expectedText && regionKeys.join() === key,

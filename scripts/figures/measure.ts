@@ -76,7 +76,7 @@ export function measureVennLabels(diagram: Element): VennLabel[] {
     for (let x = box.x; x <= box.x + box.width; x++) {
       for (let y = box.y; y <= box.y + box.height; y++) {
         const letters = shapes.map((shape, index) =>
-          shape.isPointInFill(new DOMPoint(x, y)) ? 'ABCD'[index] : '',
+          shape.isPointInFill(new DOMPoint(x, y)) ? 'ABCDEF'[index] : '',
         );
         regionKeys.add(letters.join(''));
       }

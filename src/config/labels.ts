@@ -36,6 +36,7 @@ export const SECTION_ICONS: Record<SectionId, Icon> = {
 
 const MOCK_NAMES: Record<MockKind, string> = {
   sprint: 'Sprint mock',
+  section: 'Section paper',
   full: 'Full mock',
 };
 

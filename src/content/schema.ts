@@ -12,6 +12,8 @@ const limitArray = <Item extends v.GenericSchema>(
   maxLength: number,
 ) => v.pipe(v.array(item), v.minLength(minLength), v.maxLength(maxLength));
 
+export const MIN_TARGET_SECONDS = 10;
+
 export const sectionIdSchema = v.picklist(['VR', 'DM', 'QR', 'SJ']);
 export const questionTypeSchema = v.picklist(QUESTION_TYPES);
 
@@ -19,6 +21,18 @@ const seriesSchema = v.strictObject({
   name: limitText(28),
   values: v.array(v.pipe(v.number(), v.minValue(0), v.maxValue(99999))),
 });
+
+/**
+ * A Venn diagram's labels, which may be empty. `regions` is keyed by set membership: "A" is the
+ * first set only, and "AC" the first and third only.
+ */
+const vennLabelFields = {
+  regions: v.record(
+    v.pipe(text, v.regex(/^A?B?C?D?E?F?$/)),
+    v.pipe(v.string(), v.maxLength(3)),
+  ),
+  outside: v.optional(limitText(3)),
+};
 
 export const blockSchema = v.variant('type', [
   v.strictObject({ type: v.literal('paragraph'), text }),
@@ -61,10 +75,22 @@ export const blockSchema = v.variant('type', [
   v.strictObject({
     type: v.literal('venn'),
     title: text,
-    sets: limitArray(limitText(28), 2, 4),
-    /** Keyed by set membership: "A" is the first set only, "AC" the first and third only. */
-    regions: v.record(v.pipe(v.string(), v.regex(/^A?B?C?D?$/)), limitText(3)),
-    outside: v.optional(limitText(3)),
+    /** A mixed-shape layout. Without one, two to four sets overlap in every combination. */
+    layout: v.optional(
+      v.picklist([
+        'three-chain',
+        'three-cluster',
+        'four-nested',
+        'four-cluster',
+        'five-nested',
+        'five-hub',
+        'five-cluster',
+        'six-chain',
+        'six-cluster',
+      ]),
+    ),
+    sets: limitArray(limitText(28), 2, 6),
+    ...vennLabelFields,
   }),
 ]);
 
@@ -78,7 +104,11 @@ const questionFields = {
   stimulusId: text,
   type: questionTypeSchema,
   stem: text,
-  targetSeconds: v.pipe(v.number(), v.integer(), v.minValue(10)),
+  targetSeconds: v.pipe(
+    v.number(),
+    v.integer(),
+    v.minValue(MIN_TARGET_SECONDS),
+  ),
   explanation: text,
   /** VR only: the deciding words, verbatim from the passage. */
   quotes: v.optional(limitArray(text, 1, 4)),
@@ -89,6 +119,13 @@ export const questionSchema = v.variant('kind', [
     ...questionFields,
     kind: v.literal('single'),
     options: limitArray(text, 3, 5),
+    /** One Venn diagram of `sets` per option. Its region keys determine how the sets are arranged. */
+    optionFigures: v.optional(
+      v.strictObject({
+        sets: limitArray(limitText(28), 2, 3),
+        diagrams: limitArray(v.strictObject(vennLabelFields), 4, 4),
+      }),
+    ),
     /** The option index. */
     correct: limitArray(v.picklist([0, 1, 2, 3, 4]), 1, 1),
   }),
@@ -117,7 +154,7 @@ export const questionSchema = v.variant('kind', [
   }),
 ]);
 
-/** One file of the bank: a pack, or one section of a paper. */
+/** One file of the bank: a pack, one section of a paper, or the questions retired from either. */
 export const questionSetSchema = v.strictObject({
   id: text,
   sectionId: sectionIdSchema,

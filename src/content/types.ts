@@ -1,4 +1,5 @@
 import type { InferOutput } from 'valibot';
+import type { QuestionType } from './questionTypes';
 import type {
   blockSchema,
   questionSchema,
@@ -43,13 +44,19 @@ export interface Pack {
   title: string;
   isTaster: boolean;
   questionIds: string[];
+  /** Parallel to `questionIds`. */
+  questionTypes: QuestionType[];
+  /** The number of consecutive questions on each stimulus. */
+  setSizes: number[];
 }
 
-export type MockKind = 'sprint' | 'full';
+export type MockKind = 'sprint' | 'section' | 'full';
 
 export interface MockSection {
   sectionId: SectionId;
   questionIds: string[];
+  /** The number of consecutive questions on each stimulus. */
+  setSizes: number[];
   minutes: number;
 }
 

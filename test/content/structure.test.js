@@ -7,6 +7,7 @@ import {
   createQuestionSet,
   createStimulus,
 } from '../support/questionFixtures';
+import { createSizedSet } from './fixtures';
 
 const THREE_OPTIONS = ['True', 'False', "Can't tell"];
 const FIVE_OPTIONS = ['10', '20', '30', '40', '50'];
@@ -84,9 +85,17 @@ describe('ids and references', () => {
       stimuli: [createStimulus('other-s1')],
       questions: [createQuestionRecord({ stimulusId: 'other-s1' })],
     });
-    expect(checkStructure([createQuestionSet(), otherSet])).toContain(
-      'sample-1: id is used twice',
-    );
+    expect(checkStructure([createQuestionSet(), otherSet])).toEqual([
+      'sample-1: question id must be "other-<number>"',
+    ]);
+  });
+
+  test('reports a stimulus whose questions are not consecutive', () => {
+    const set = createSizedSet('sample', 'DM', [2, 1]);
+    const [first, second, third] = set.questions;
+    expect(
+      checkStructure([{ ...set, questions: [first, third, second] }]),
+    ).toEqual(['sample-s1: its questions are not consecutive']);
   });
 
   test.each([

@@ -1,6 +1,7 @@
 import { SECTION_IDS } from '../../../src/content/sections';
 import type { QuestionRecord, QuestionSet } from '../../../src/content/types';
 import { isNumericOption, parseOptionNumbers } from './keys';
+import { pickSurroundedOption } from './surroundedOption';
 
 const MAX_POINTS_OVER_CHANCE = 8;
 
@@ -106,7 +107,10 @@ export function measureAnswerPatterns(sets: QuestionSet[]): PatternStatistic[] {
     const strategies: Record<string, Strategy> = {
       'the longest option': createLengthStrategy(Math.max),
       'the shortest option': createLengthStrategy(Math.min),
-      ...(sectionId === 'QR' && { 'the middle number': pickMiddleNumber }),
+      ...(sectionId === 'QR' && {
+        'the middle number': pickMiddleNumber,
+        'the surrounded option': pickSurroundedOption,
+      }),
     };
     for (const index of [0, 1, 2, 3, 4]) {
       strategies[`always position ${index + 1}`] = options =>

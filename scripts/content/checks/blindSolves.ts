@@ -1,69 +1,115 @@
-import { createHash } from 'node:crypto';
+import type { QuestionType } from '../../../src/content/questionTypes';
 import type { QuestionRecord, QuestionSet } from '../../../src/content/types';
-import { findStimulus } from '../bank';
+import { isFirstOnStimulus } from '../bank';
+import { hashWording } from '../hashes';
+import { formatKey } from '../solving/notation';
 
-/** One model's attempt at one wording of a question, made without its key or explanation. */
+/** A solver's time estimate and type label. */
+export interface Assessment {
+  seconds: number;
+  /** True if `seconds` includes reading the stimulus. */
+  hasReading: boolean;
+  type: QuestionType;
+}
+
+/** One model's attempt at one wording of a question, made without its key, explanation, target or type. */
 export interface BlindSolve {
   /** Hash of the stimulus, stem and options that the solver saw. */
   hash: string;
   answer: string;
-  /** True if `answer` was the key and the solver found no second defensible answer. */
+  /** True if `answer` was the key and the solver raised no dispute. */
   agreed: boolean;
+  dispute?: string;
+  assessment?: Assessment;
 }
 
 /** Each question's solves, oldest first. */
 export type BlindSolveLog = Record<string, BlindSolve[]>;
 
-export const OPTION_LETTERS = 'ABCDE';
-
-export function hashQuestion(
-  set: QuestionSet,
-  question: QuestionRecord,
-): string {
-  const visibleParts = [
-    findStimulus(set, question)?.blocks,
-    question.stem,
-    question.options,
-  ];
-  return createHash('sha256')
-    .update(JSON.stringify(visibleParts))
-    .digest('hex')
-    .slice(0, 10);
-}
-
-/** The key in a solver's notation: "C", "YNNYY", or "AC" for most then least. */
-export function formatKey(question: QuestionRecord): string {
-  if (question.kind === 'rating') {
-    return OPTION_LETTERS[question.options.indexOf(question.correct)];
-  }
-  const letters = question.kind === 'yesno' ? 'NY' : OPTION_LETTERS;
-  return question.correct.map(value => letters[value]).join('');
-}
-
-export function hasAgreedSolve(
+function listCurrentSolves(
   set: QuestionSet,
   question: QuestionRecord,
   log: BlindSolveLog,
-): boolean {
-  const hash = hashQuestion(set, question);
-  const solves = (log[question.id] ?? []).filter(solve => solve.hash === hash);
-  return (
-    solves.length > 0 &&
-    solves.every(solve => solve.agreed && solve.answer === formatKey(question))
-  );
+): BlindSolve[] {
+  const hash = hashWording(set, question);
+  return (log[question.id] ?? []).filter(solve => solve.hash === hash);
 }
 
-/** Checks that each question's current wording was solved blind and never disputed. */
+/**
+ * Returns the latest assessment of the current wording. An assessment lapses if the question
+ * becomes, or ceases to be, the first on its stimulus.
+ */
+export function findAssessment(
+  set: QuestionSet,
+  question: QuestionRecord,
+  log: BlindSolveLog,
+): Assessment | undefined {
+  return listCurrentSolves(set, question, log)
+    .flatMap(solve => solve.assessment ?? [])
+    .filter(({ hasReading }) => hasReading === isFirstOnStimulus(set, question))
+    .at(-1);
+}
+
+/** Returns the questions whose type differs from the solver's latest label. */
+export function listTypeMismatches(
+  set: QuestionSet,
+  log: BlindSolveLog,
+): { question: QuestionRecord; label: QuestionType }[] {
+  return set.questions.flatMap(question => {
+    const label = findAssessment(set, question, log)?.type;
+    return label && label !== question.type ? [{ question, label }] : [];
+  });
+}
+
+export function describeDispute(
+  question: QuestionRecord,
+  { answer, dispute }: BlindSolve,
+): string {
+  return `key ${formatKey(question)}, solver ${answer}. ${dispute ?? ''}`.trim();
+}
+
+function checkAgreement(
+  set: QuestionSet,
+  question: QuestionRecord,
+  log: BlindSolveLog,
+): string[] {
+  const disputedSolve = listCurrentSolves(set, question, log).find(
+    solve => !solve.agreed || solve.answer !== formatKey(question),
+  );
+  if (disputedSolve) {
+    return [
+      `${question.id}: current wording is disputed: ${describeDispute(question, disputedSolve)}`,
+    ];
+  }
+  return findAssessment(set, question, log)
+    ? []
+    : [`${question.id}: current wording has no blind solve with an estimate`];
+}
+
+/** Checks that each current wording was solved blind, was never disputed, and has the solver's type. */
 export function checkBlindSolves(
   sets: QuestionSet[],
   log: BlindSolveLog,
 ): string[] {
-  return sets.flatMap(set =>
-    set.questions
-      .filter(question => !hasAgreedSolve(set, question, log))
-      .map(
-        question =>
-          `${question.id}: current wording has no undisputed blind solve`,
-      ),
-  );
+  return sets.flatMap(set => [
+    ...set.questions.flatMap(question => checkAgreement(set, question, log)),
+    ...listTypeMismatches(set, log).map(
+      ({ question, label }) =>
+        `${question.id}: type is "${question.type}", but the solver's label is "${label}"`,
+    ),
+  ]);
+}
+
+/** Counts the served questions that have been solved, and those whose first solve agreed. */
+export function measureFirstPass(
+  sets: QuestionSet[],
+  log: BlindSolveLog,
+): { solvedCount: number; agreedCount: number } {
+  const firstSolves = sets
+    .flatMap(set => set.questions)
+    .flatMap(question => log[question.id]?.[0] ?? []);
+  return {
+    solvedCount: firstSolves.length,
+    agreedCount: firstSolves.filter(solve => solve.agreed).length,
+  };
 }

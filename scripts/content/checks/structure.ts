@@ -1,13 +1,18 @@
 import * as v from 'valibot';
 import { questionSetSchema } from '../../../src/content/schema';
 import type {
-  Block,
   QuestionRecord,
   QuestionSet,
   SectionId,
   Stimulus,
 } from '../../../src/content/types';
-import { findDuplicates, findStimulus } from '../bank';
+import {
+  countPassageWords,
+  findDuplicates,
+  findStimulus,
+  getParagraphs,
+} from '../bank';
+import { checkBlock, checkOptionFigures } from './figures';
 
 const MIN_PASSAGE_WORDS = 200;
 const MAX_PASSAGE_WORDS = 400;
@@ -32,65 +37,9 @@ export function checkSchema(setId: string, set: unknown): string[] {
     : [`${setId}: id "${result.output.id}" differs from the file name`];
 }
 
-function checkBlock(block: Block): string[] {
-  switch (block.type) {
-    case 'table':
-      return block.rows
-        .filter(row => row.length !== block.columns.length)
-        .map(
-          row =>
-            `table row "${row[0]}" has ${row.length} cells, expected ${block.columns.length}`,
-        );
-    case 'bar':
-    case 'line':
-      return block.series
-        .filter(series => series.values.length !== block.categories.length)
-        .map(
-          series =>
-            `series "${series.name}" has ${series.values.length} values, expected ${block.categories.length}`,
-        );
-    case 'pie': {
-      const total = block.slices.reduce((sum, slice) => sum + slice.value, 0);
-      const expectedTotal = block.unit
-        ? { '%': 100, '°': 360 }[block.unit]
-        : total;
-      return Math.abs(total - expectedTotal) < 1e-6
-        ? []
-        : [`pie slices total ${total}, expected ${expectedTotal}`];
-    }
-    case 'venn': {
-      const keyPattern = new RegExp(
-        `^[${'ABCD'.slice(0, block.sets.length)}]+$`,
-      );
-      const keys = Object.keys(block.regions);
-      const expectedCount = 2 ** block.sets.length - 1;
-      return keys.length === expectedCount &&
-        keys.every(key => keyPattern.test(key))
-        ? []
-        : [
-            `Venn regions are ${keys.join(', ')}, expected all ${expectedCount} regions of ${block.sets.length} sets`,
-          ];
-    }
-    default:
-      return [];
-  }
-}
-
-function getParagraphs(stimulus: Stimulus): string[] {
-  return stimulus.blocks.flatMap(block =>
-    block.type === 'paragraph' ? [block.text] : [],
-  );
-}
-
 function checkStimulus(set: QuestionSet, stimulus: Stimulus): string[] {
   const errors = stimulus.blocks.flatMap(checkBlock);
-  if (!stimulus.id.startsWith(`${set.id}-s`)) {
-    errors.push(`stimulus id must start with "${set.id}-s"`);
-  }
-  if (!set.questions.some(question => question.stimulusId === stimulus.id)) {
-    errors.push('no question refers to this stimulus');
-  }
-  const wordCount = getParagraphs(stimulus).join(' ').split(/\s+/).length;
+  const wordCount = countPassageWords(stimulus);
   if (
     set.sectionId === 'VR' &&
     (wordCount < MIN_PASSAGE_WORDS || wordCount > MAX_PASSAGE_WORDS)
@@ -98,6 +47,16 @@ function checkStimulus(set: QuestionSet, stimulus: Stimulus): string[] {
     errors.push(
       `passage has ${wordCount} words, expected ${MIN_PASSAGE_WORDS} to ${MAX_PASSAGE_WORDS}`,
     );
+  }
+  const stimulusIds = set.questions.map(question => question.stimulusId);
+  const isInterrupted = stimulusIds
+    .slice(
+      stimulusIds.indexOf(stimulus.id),
+      stimulusIds.lastIndexOf(stimulus.id),
+    )
+    .some(id => id !== stimulus.id);
+  if (isInterrupted) {
+    errors.push('its questions are not consecutive');
   }
   return errors.map(error => `${stimulus.id}: ${error}`);
 }
@@ -133,9 +92,6 @@ function checkQuestion(set: QuestionSet, question: QuestionRecord): string[] {
   const errors = findDuplicates(
     question.options.map(option => option.trim().toLowerCase()),
   ).map(option => `option "${option}" appears twice`);
-  if (!new RegExp(`^${set.id}-\\d+$`).test(question.id)) {
-    errors.push(`question id must be "${set.id}-<number>"`);
-  }
   const form = `${question.kind}:${question.options.length}`;
   if (!SECTION_FORMS[set.sectionId].includes(form)) {
     errors.push(`form ${form} is not used in ${set.sectionId}`);
@@ -146,24 +102,43 @@ function checkQuestion(set: QuestionSet, question: QuestionRecord): string[] {
     );
   }
   const stimulus = findStimulus(set, question);
-  if (!stimulus) {
-    errors.push(`stimulus "${question.stimulusId}" does not exist`);
-  } else if (set.sectionId === 'VR') {
+  if (stimulus && set.sectionId === 'VR') {
     errors.push(...checkQuotes(question, stimulus));
   }
+  errors.push(...checkOptionFigures(question));
   return errors.map(error => `${question.id}: ${error}`);
+}
+
+/** Checks a served or retired set's ids, and the references between its questions and stimuli. */
+export function checkReferences(set: QuestionSet): string[] {
+  const ids = [...set.stimuli, ...set.questions].map(item => item.id);
+  const errors = findDuplicates(ids).map(id => `${id}: id is used twice`);
+  for (const { id } of set.stimuli) {
+    if (!id.startsWith(`${set.id}-s`)) {
+      errors.push(`${id}: stimulus id must start with "${set.id}-s"`);
+    }
+    if (!set.questions.some(question => question.stimulusId === id)) {
+      errors.push(`${id}: no question refers to this stimulus`);
+    }
+  }
+  for (const question of set.questions) {
+    if (!new RegExp(`^${set.id}-\\d+$`).test(question.id)) {
+      errors.push(`${question.id}: question id must be "${set.id}-<number>"`);
+    }
+    if (!findStimulus(set, question)) {
+      errors.push(
+        `${question.id}: stimulus "${question.stimulusId}" does not exist`,
+      );
+    }
+  }
+  return errors;
 }
 
 /** Checks ids, references, keys, options, figures, passage lengths and quotations. */
 export function checkStructure(sets: QuestionSet[]): string[] {
-  const ids = sets.flatMap(set =>
-    [...set.stimuli, ...set.questions].map(item => item.id),
-  );
-  return [
-    ...findDuplicates(ids).map(id => `${id}: id is used twice`),
-    ...sets.flatMap(set => [
-      ...set.stimuli.flatMap(stimulus => checkStimulus(set, stimulus)),
-      ...set.questions.flatMap(question => checkQuestion(set, question)),
-    ]),
-  ];
+  return sets.flatMap(set => [
+    ...checkReferences(set),
+    ...set.stimuli.flatMap(stimulus => checkStimulus(set, stimulus)),
+    ...set.questions.flatMap(question => checkQuestion(set, question)),
+  ]);
 }

@@ -27,7 +27,7 @@ export function planMock(
     mock => startedPaperIds.indexOf(mock.id),
   );
   return {
-    type: kind,
+    type: kind as SessionPlan['type'],
     templateOrPackId: template.id,
     drillMode: null,
     dailyDrillDate: null,

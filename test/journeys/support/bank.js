@@ -62,5 +62,8 @@ export function getChoiceNames(question, result = 'correct') {
       `Question "${question.id}" has no answer with result "${result}"`,
     );
   }
-  return names;
+  // A diagram's accessible name continues with its text alternative.
+  return question.optionFigures
+    ? names.map(name => new RegExp(`^${name}\\.`))
+    : names;
 }

@@ -7,7 +7,6 @@ import {
   radii,
   seriesRoles,
   spacing,
-  typography,
   useTheme,
 } from '../../../theme';
 import { Row } from '../../atoms/Flex';
@@ -15,21 +14,68 @@ import { SvgLabel } from '../../atoms/SvgLabel';
 import { Text } from '../../atoms/Text';
 import { describeVennDiagram } from './describeFigure';
 import { Figure } from './Figure';
-import { VENN_LAYOUTS, VENN_WIDTH } from './vennLayouts';
+import { STIMULUS_VENN_SIZES } from './mixedVennLayouts';
+import { findVennLayout } from './vennLayouts';
+import type { VennLabels, VennLayout } from './vennRegions';
 
 const DASH_PATTERNS = [undefined, [6, 3], [2, 2], undefined];
 
-function SetShape({ path, index }: { path: string; index: number }) {
+interface SetShapeProps {
+  path: string;
+  index: number;
+  isSolid?: boolean;
+}
+
+export function SetShape({ path, index, isSolid }: SetShapeProps) {
   const color = useTheme().colors[seriesRoles[index]];
   return (
     <Path
       d={path}
       stroke={color}
       strokeWidth={2}
-      strokeDasharray={DASH_PATTERNS[index]}
+      strokeDasharray={isSolid ? undefined : DASH_PATTERNS[index]}
       fill={color}
       fillOpacity={0.07}
     />
+  );
+}
+
+export function VennSvg({
+  layout,
+  labels: { regions, outside },
+}: {
+  layout: VennLayout;
+  labels: VennLabels;
+}) {
+  const labels = [
+    ...Object.entries(regions).map(([key, text]) => ({
+      point: layout.labelPoints[key],
+      text,
+    })),
+    { point: layout.outsidePoint, text: outside ?? '' },
+  ].filter(({ text }) => text !== '');
+  return (
+    <Svg testID="venn" width={layout.width} height={layout.height}>
+      {layout.paths.map((path, index) => (
+        <SetShape
+          key={path}
+          path={path}
+          index={index}
+          isSolid={layout.hasSolidOutlines}
+        />
+      ))}
+      {labels.map(({ point: [x, y], text }) => (
+        <SvgLabel
+          key={`${x},${y}`}
+          x={x}
+          y={y}
+          text={text}
+          size={layout.fontSize}
+          color="text"
+          isBold
+        />
+      ))}
+    </Svg>
   );
 }
 
@@ -53,23 +99,21 @@ function SetNames({ sets, indexes }: { sets: string[]; indexes: number[] }) {
   );
 }
 
-/** Two or three circles are named in place. Four shapes are named in a legend. */
+/** Two or three circles are named in place. Mixed shapes are named in a legend. */
 export function VennDiagram({ block }: { block: BlockOfType<'venn'> }) {
   const styles = useStyles();
   const { sets } = block;
-  const { height, paths, swatchPaths, labelPoints, outsidePoint } =
-    VENN_LAYOUTS[sets.length];
-  const legend = swatchPaths?.map((path, index) => ({
+  const layout = findVennLayout(block) as VennLayout;
+  const legend = layout.legendShapes?.map(({ swatchPath }, index) => ({
     label: sets[index],
-    swatch: <SetShape path={path} index={index} />,
+    swatch: (
+      <SetShape
+        path={swatchPath}
+        index={index}
+        isSolid={layout.hasSolidOutlines}
+      />
+    ),
   }));
-  const labels = Object.entries(block.regions).map(([key, text]) => ({
-    point: labelPoints[key],
-    text,
-  }));
-  if (block.outside) {
-    labels.push({ point: outsidePoint, text: block.outside });
-  }
   return (
     <Figure
       title={block.title}
@@ -78,23 +122,8 @@ export function VennDiagram({ block }: { block: BlockOfType<'venn'> }) {
     >
       <View style={styles.frame}>
         {!legend && <SetNames sets={sets} indexes={[0, 1]} />}
-        <Svg testID="venn" width={VENN_WIDTH} height={height}>
-          {paths.map((path, index) => (
-            <SetShape key={path} path={path} index={index} />
-          ))}
-          {labels.map(({ point: [x, y], text }) => (
-            <SvgLabel
-              key={`${x},${y}`}
-              x={x}
-              y={y}
-              text={text}
-              size={typography.stem.fontSize}
-              color="text"
-              isBold
-            />
-          ))}
-        </Svg>
-        {sets.length === 3 && <SetNames sets={sets} indexes={[2]} />}
+        <VennSvg layout={layout} labels={block} />
+        {!legend && sets.length === 3 && <SetNames sets={sets} indexes={[2]} />}
       </View>
     </Figure>
   );
@@ -110,7 +139,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   names: {
     alignItems: 'flex-end',
-    width: VENN_WIDTH,
+    width: STIMULUS_VENN_SIZES.width,
     paddingHorizontal: spacing.sm,
   },
 }));

@@ -1,4 +1,5 @@
 import {
+  describeOptionDiagram,
   describePieChart,
   describeSeriesChart,
   describeVennDiagram,
@@ -45,5 +46,26 @@ test('describeVennDiagram names the sets of every region', () => {
     }),
   ).toBe(
     'Venn diagram: Clubs. Chess only: 4. Choir only: 6. Chess and Choir only: x. Outside every set: 0.',
+  );
+});
+
+test('describeVennDiagram names the shapes of a mixed-shape diagram', () => {
+  expect(
+    describeVennDiagram({
+      title: 'Clubs',
+      layout: 'three-chain',
+      sets: ['Chess', 'Choir', 'Drama'],
+      regions: { A: '4', B: '6', C: '1', AB: '2', BC: '3' },
+    }),
+  ).toContain(
+    'The pentagon is Chess. The oval is Choir. The diamond is Drama. It has these regions and no others. Chess only: 4.',
+  );
+});
+
+test('describeOptionDiagram lists the regions of a diagram without numbers', () => {
+  expect(
+    describeOptionDiagram(['Chess', 'Choir'], { regions: { AB: '', A: '' } }),
+  ).toBe(
+    'It has these regions and no others. Chess only. Chess and Choir only.',
   );
 });

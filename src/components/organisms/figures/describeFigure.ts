@@ -1,7 +1,11 @@
 import type { BlockOfType } from '../../../content/types';
 import { formatList, formatNumber } from '../../../utils/format';
+import { findVennLayout } from './vennLayouts';
+import { listRegionKeys, type VennLabels } from './vennRegions';
 
 export const LETTERS = 'ABCDEF';
+
+const REGIONS_INTRODUCTION = 'It has these regions and no others.';
 
 export function describeSeriesChart({
   type,
@@ -30,19 +34,34 @@ export function describePieChart({
   return `Pie chart: ${title}. ${slices.map(({ label, value }) => `${label}, ${formatNumber(value)}${unit ?? ''}`).join('; ')}.`;
 }
 
-export function describeVennDiagram({
-  title,
-  sets,
-  regions,
-  outside,
-}: BlockOfType<'venn'>): string {
-  const sentences = Object.entries(regions).map(
-    ([key, value]) =>
-      `${formatList(sets.filter((_, index) => key.includes(LETTERS[index])))} only: ${value}.`,
+function describeRegions(
+  sets: string[],
+  { regions, outside }: VennLabels,
+): string[] {
+  const sentences = listRegionKeys(regions).map(key => {
+    const names = formatList(
+      sets.filter((_, index) => key.includes(LETTERS[index])),
+    );
+    return regions[key] ? `${names} only: ${regions[key]}.` : `${names} only.`;
+  });
+  return outside ? [...sentences, `Outside every set: ${outside}.`] : sentences;
+}
+
+export function describeVennDiagram(block: BlockOfType<'venn'>): string {
+  const shapeSentences = (findVennLayout(block)?.legendShapes ?? []).map(
+    ({ name }, index) => `The ${name} is ${block.sets[index]}.`,
   );
   return [
-    `Venn diagram: ${title}.`,
-    ...sentences,
-    ...(outside ? [`Outside every set: ${outside}.`] : []),
+    `Venn diagram: ${block.title}.`,
+    ...shapeSentences,
+    ...(block.layout ? [REGIONS_INTRODUCTION] : []),
+    ...describeRegions(block.sets, block),
   ].join(' ');
+}
+
+export function describeOptionDiagram(
+  sets: string[],
+  diagram: VennLabels,
+): string {
+  return [REGIONS_INTRODUCTION, ...describeRegions(sets, diagram)].join(' ');
 }

@@ -1,35 +1,26 @@
-export const VENN_WIDTH = 280;
+import type { BlockOfType } from '../../../content/types';
+import { MIXED_VENN_LAYOUTS, STIMULUS_VENN_SIZES } from './mixedVennLayouts';
+import type { VennLayout } from './vennRegions';
+import { createEllipsePath } from './vennShapes';
 
-type Point = [x: number, y: number];
+const SIZES = { ...STIMULUS_VENN_SIZES, maxLabelLength: 3 };
 
-interface VennLayout {
-  height: number;
-  /** One SVG path per set. */
-  paths: string[];
-  /** The same shapes at the size of a legend swatch. */
-  swatchPaths?: string[];
-  labelPoints: Record<string, Point>;
-  outsidePoint: Point;
-}
-
-function createCirclePath(x: number, y: number, radius: number): string {
-  return `M${x - radius} ${y} a${radius} ${radius} 0 1 0 ${2 * radius} 0 a${radius} ${radius} 0 1 0 ${-2 * radius} 0 Z`;
-}
-
-/** Keyed by the number of sets. */
+/** Layouts with a region for every combination of sets, keyed by the number of sets. */
 export const VENN_LAYOUTS: Record<number, VennLayout> = {
   2: {
+    ...SIZES,
     height: 146,
-    paths: [createCirclePath(100, 72, 68), createCirclePath(180, 72, 68)],
+    paths: [createEllipsePath(100, 72, 68), createEllipsePath(180, 72, 68)],
     labelPoints: { A: [72, 72], AB: [140, 72], B: [208, 72] },
     outsidePoint: [256, 132],
   },
   3: {
+    ...SIZES,
     height: 206,
     paths: [
-      createCirclePath(106, 72, 68),
-      createCirclePath(174, 72, 68),
-      createCirclePath(140, 134, 68),
+      createEllipsePath(106, 72, 68),
+      createEllipsePath(174, 72, 68),
+      createEllipsePath(140, 134, 68),
     ],
     labelPoints: {
       A: [76, 56],
@@ -45,6 +36,7 @@ export const VENN_LAYOUTS: Record<number, VennLayout> = {
   // Circles cannot form all 15 regions of four sets. Two upright shapes cross two horizontal ones.
   // A ends inside D, and C inside B, so that no region is split into a second, unlabelled part.
   4: {
+    ...SIZES,
     height: 224,
     paths: [
       'M78 4 H174 V176 H78 Z',
@@ -52,11 +44,14 @@ export const VENN_LAYOUTS: Record<number, VennLayout> = {
       'M21 56 H216 L230 96 L216 136 H21 L7 96 Z',
       'M36 96 H246 L260 218 H22 Z',
     ],
-    swatchPaths: [
-      'M6 2 H18 V18 H6 Z',
-      'M6 8 a6 6 0 0 1 12 0 V12 a6 6 0 0 1 -12 0 Z',
-      'M6 4 H18 L23 10 L18 16 H6 L1 10 Z',
-      'M6 4 H18 L22 16 H2 Z',
+    legendShapes: [
+      { name: 'rectangle', swatchPath: 'M6 2 H18 V18 H6 Z' },
+      {
+        name: 'rounded rectangle',
+        swatchPath: 'M6 8 a6 6 0 0 1 12 0 V12 a6 6 0 0 1 -12 0 Z',
+      },
+      { name: 'hexagon', swatchPath: 'M6 4 H18 L23 10 L18 16 H6 L1 10 Z' },
+      { name: 'trapezium', swatchPath: 'M6 4 H18 L22 16 H2 Z' },
     ],
     // prettier-ignore
     labelPoints: {
@@ -68,3 +63,11 @@ export const VENN_LAYOUTS: Record<number, VennLayout> = {
     outsidePoint: [38, 24],
   },
 };
+
+/** Returns undefined for five or six sets without a named layout, which the content check rejects. */
+export function findVennLayout({
+  layout,
+  sets,
+}: BlockOfType<'venn'>): VennLayout | undefined {
+  return layout ? MIXED_VENN_LAYOUTS[layout] : VENN_LAYOUTS[sets.length];
+}

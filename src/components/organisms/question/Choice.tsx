@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CheckIcon, XIcon } from '../../../config/icons';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
@@ -11,13 +11,15 @@ export interface ChoiceProps {
   label: string;
   spokenLabel?: string;
   /** The share of the row's width. "fitted" fits the label, and "flexible" also divides what is left. */
-  layout: 'row' | 'half' | 'third' | 'flexible' | 'fitted';
+  layout: 'row' | 'half' | 'third' | 'flexible' | 'fitted' | 'figure';
   slot: number;
   value: number;
   isSelected: boolean;
   /** Undefined until the key is revealed. */
   isKey?: boolean;
   onSelect?: SelectHandler;
+  /** Drawn below the label. `spokenLabel` must describe it. */
+  figure?: ReactNode;
 }
 
 function getVerdict({ isKey, isSelected }: ChoiceProps) {
@@ -51,6 +53,7 @@ export const Choice = memo(function ChoiceView(props: ChoiceProps) {
     value,
     isSelected,
     onSelect,
+    figure,
   } = props;
   const verdict = getVerdict(props);
   return (
@@ -83,6 +86,7 @@ export const Choice = memo(function ChoiceView(props: ChoiceProps) {
           >{`\n${verdict.text}`}</Text>
         )}
       </Text>
+      {figure}
     </Touchable>
   );
 });
@@ -103,6 +107,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   row: { width: '100%' },
   half: { minWidth: '48.5%' },
+  figure: {
+    width: '48.5%',
+    flexWrap: 'wrap',
+    alignSelf: 'stretch',
+    alignContent: 'space-between',
+  },
   third: { minWidth: '31.4%', gap: spacing.xs, paddingRight: 0 },
   fitted: { gap: spacing.xs },
   flexible: { flexGrow: 1, gap: spacing.xs },

@@ -4,6 +4,8 @@ import type { Answer } from '../../../modules/exam/records';
 import { createThemedStyles, spacing } from '../../../theme';
 import { Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
+import { describeOptionDiagram } from '../figures/describeFigure';
+import { OptionDiagram, OptionLegend } from '../figures/VennOptions';
 import { splitStem } from './stem';
 import { Choice, type ChoiceProps, type SelectHandler } from './Choice';
 
@@ -59,7 +61,7 @@ export function QuestionBody({
   function renderChoice(
     choice: Pick<
       ChoiceProps,
-      'label' | 'spokenLabel' | 'layout' | 'slot' | 'value'
+      'label' | 'spokenLabel' | 'layout' | 'slot' | 'value' | 'figure'
     >,
     index: number,
   ) {
@@ -78,6 +80,31 @@ export function QuestionBody({
   }
 
   function renderOptions() {
+    if (kind === 'single' && question.optionFigures) {
+      const { sets, diagrams } = question.optionFigures;
+      return (
+        <>
+          <OptionLegend sets={sets} />
+          <Row role="radiogroup" aria-label="Answer options" wrap>
+            {diagrams.map((diagram, index) =>
+              renderChoice(
+                {
+                  label: options[index],
+                  spokenLabel: `${options[index]}. ${describeOptionDiagram(sets, diagram)}`,
+                  layout: 'figure',
+                  slot: 0,
+                  value: index,
+                  figure: (
+                    <OptionDiagram setCount={sets.length} diagram={diagram} />
+                  ),
+                },
+                index,
+              ),
+            )}
+          </Row>
+        </>
+      );
+    }
     if (kind === 'single' || kind === 'rating') {
       const layout = getOptionLayout(options);
       return (
@@ -118,6 +145,14 @@ export function QuestionBody({
             ),
           )}
         </Row>
+        {isKeyRevealed && kind === 'yesno' && question.verdicts && (
+          <Text style={styles.fullWidth}>
+            <Text variant="label">
+              {question.correct[optionIndex] ? 'Yes. ' : 'No. '}
+            </Text>
+            {question.verdicts[optionIndex]}
+          </Text>
+        )}
       </Row>
     ));
   }

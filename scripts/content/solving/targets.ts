@@ -1,0 +1,74 @@
+import { MIN_TARGET_SECONDS } from '../../../src/content/schema';
+import type { QuestionSet } from '../../../src/content/types';
+import { createRange, sortBy, sumBy } from '../../../src/utils/collections';
+import { parsePaperSetId } from '../bank';
+import { getPaperLimits, getTargetTolerance } from '../checks/timing';
+
+const MIN_SCALE = 0.95;
+const MAX_SCALE = 1.2;
+const SCALE_STEPS_PER_UNIT = 1000;
+
+/** Nearest to 1 first, so that targets stay as close to the estimates as the paper allows. */
+const SCALES = sortBy(
+  createRange(
+    MIN_SCALE * SCALE_STEPS_PER_UNIT,
+    MAX_SCALE * SCALE_STEPS_PER_UNIT + 1,
+  ).map(step => step / SCALE_STEPS_PER_UNIT),
+  scale => Math.abs(scale - 1),
+);
+
+export type TargetFit =
+  { scale: number; targets: number[] } | { error: string };
+
+const sumSeconds = (values: number[]) => sumBy(values, seconds => seconds);
+
+/** Rounding never takes a target outside its tolerance. */
+function scaleEstimates(estimates: number[], scale: number): number[] {
+  return estimates.map(estimate =>
+    Math.max(
+      MIN_TARGET_SECONDS,
+      Math.min(
+        Math.round(estimate * scale),
+        estimate + getTargetTolerance(estimate),
+      ),
+    ),
+  );
+}
+
+/** Derives a set's targets from its estimates with one scale factor, which is 1 for a pack. */
+export function fitTargets(set: QuestionSet, estimates: number[]): TargetFit {
+  if (!parsePaperSetId(set.id)) {
+    return { scale: 1, targets: scaleEstimates(estimates, 1) };
+  }
+  const { minTargetTotal, maxTargetTotal, maxEstimateTotal } =
+    getPaperLimits(set);
+  const getTargetTotal = (scale: number) =>
+    sumSeconds(scaleEstimates(estimates, scale));
+  const estimateTotal = sumSeconds(estimates);
+  const excess = Math.max(
+    estimateTotal - maxEstimateTotal,
+    Math.ceil((getTargetTotal(MIN_SCALE) - maxTargetTotal) / MIN_SCALE),
+  );
+  if (excess > 0) {
+    return {
+      error: `too heavy: estimates total ${estimateTotal} s; remove at least ${excess} s of work`,
+    };
+  }
+  const shortfall = Math.ceil(
+    (minTargetTotal - getTargetTotal(MAX_SCALE)) / MAX_SCALE,
+  );
+  if (shortfall > 0) {
+    return {
+      error: `too light: estimates total ${estimateTotal} s; add at least ${shortfall} s of work`,
+    };
+  }
+  const scale = SCALES.find(candidate => {
+    const total = getTargetTotal(candidate);
+    return total >= minTargetTotal && total <= maxTargetTotal;
+  });
+  return scale
+    ? { scale, targets: scaleEstimates(estimates, scale) }
+    : {
+        error: `no scale factor gives rounded targets that total ${minTargetTotal} to ${maxTargetTotal} s`,
+      };
+}

@@ -1,0 +1,40 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { QuestionBody } from '../../src/components/organisms/question/QuestionBody';
+import { createQuestion } from '../support/questionFixtures';
+import { DIAGRAM_FIELDS } from './fixtures';
+
+describe('verdicts', () => {
+  const question = createQuestion({
+    kind: 'yesno',
+    correct: [1, 0, 1, 1, 0],
+    verdicts: [1, 2, 3, 4, 5].map(number => `Reason ${number}`),
+  });
+
+  test("are shown with each statement's key once it is revealed", () => {
+    render(<QuestionBody question={question} answer={null} isKeyRevealed />);
+    expect(screen.getByLabelText('First')).toHaveTextContent(/Yes\. Reason 1$/);
+    expect(screen.getByLabelText('Fifth')).toHaveTextContent(/No\. Reason 5$/);
+  });
+
+  test('are hidden while the question is being answered', () => {
+    render(<QuestionBody question={question} answer={null} />);
+    expect(screen.queryByText(/Reason/)).toBeNull();
+  });
+});
+
+test('an option diagram is a radio button named by its text alternative', () => {
+  const onSelect = jest.fn();
+  render(
+    <QuestionBody
+      question={createQuestion(DIAGRAM_FIELDS)}
+      answer={null}
+      onSelect={onSelect}
+    />,
+  );
+  fireEvent.press(
+    screen.getByRole('radio', {
+      name: 'Diagram C. It has these regions and no others. Chess only: 4. Chess and Choir only: 2.',
+    }),
+  );
+  expect(onSelect).toHaveBeenCalledWith(0, 2);
+});
