@@ -118,7 +118,7 @@ ${formatBullets(disputes)}`;
 export function getHiddenInstructions({ id, sectionId }: QuestionSet): string {
   return `HIDDEN-STIMULUS SOLVE: UCAT ${getSection(sectionId).name}
 
-The passages and data are withheld. Questions between two rules share one stimulus.
+The passages and data are withheld. Questions under the same ----- line share one stimulus.
 Answer as a test-wise candidate who wants the highest score: use general knowledge, plausibility, wording, the relations between the options and hints in other questions. Never abstain: if nothing helps, guess.
 ${describeAnswerFile(id)}
 

@@ -18,6 +18,7 @@ import {
 export interface SolveMethod<Solve> {
   isApplicable(set: QuestionSet): boolean;
   listUnsolved(set: QuestionSet): QuestionRecord[];
+  /** Identifies everything that the export shows of a question. */
   hashQuestion(set: QuestionSet, question: QuestionRecord): string;
   formatExport(selection: Selection): string;
   /** Parses the fields that follow the id in an answer line. Throws if they are invalid. */
@@ -104,12 +105,16 @@ export function readAnswerFiles<Solve>(
   if (filePaths.length === 0) {
     throw new Error('Expected at least one answer file');
   }
+  const bankSetIds = listSetIds();
   const resultsBySetId: Record<string, SetSolves<Solve>> = {};
   const errors: string[] = [];
 
   function readLine(line: string, exportDirectory: string): void {
     const [id, ...fields] = line.split(/\s+/);
     const setId = getSetId(id);
+    if (!bankSetIds.includes(setId)) {
+      throw new Error(`line starts with "${id}", expected a question id`);
+    }
     resultsBySetId[setId] ??= { set: readSet(setId), solves: new Map() };
     const { set, solves } = resultsBySetId[setId];
     const question = set.questions.find(candidate => candidate.id === id);
