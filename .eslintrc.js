@@ -10,7 +10,8 @@ const LAYERS = [
   ['config', 'theme'],
   ['context', 'hooks'],
   ['components'],
-  ['screens', 'navigation'],
+  ['screens'],
+  ['navigation'],
 ];
 
 const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
@@ -28,11 +29,21 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/'],
   settings: {
+    'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
     'import/resolver': {
       node: { extensions: ['.js', '.ts', '.tsx', '.json'] },
     },
   },
-  rules: { 'react/react-in-jsx-scope': 'off' },
+  rules: {
+    'react/react-in-jsx-scope': 'off',
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', 'parent', ['sibling', 'index']],
+        alphabetize: { order: 'asc', caseInsensitive: true },
+      },
+    ],
+  },
   overrides: [
     {
       files: ['*.ts', '*.tsx', '*.mts'],
@@ -45,6 +56,7 @@ module.exports = {
       rules: {
         'react-native/no-color-literals': 'error',
         'react-native/no-raw-text': 'error',
+        'import/no-cycle': ['error', { ignoreExternal: true }],
         'import/no-restricted-paths': [
           'error',
           {

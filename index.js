@@ -4,6 +4,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { deviceClock } from './src/services/device/clock';
 import { deviceHaptics } from './src/services/device/haptics';
+import { deviceLogger } from './src/services/device/logger';
 import { deviceReminders } from './src/services/device/reminders';
 import { deviceWakeLock } from './src/services/device/wakeLock';
 
@@ -14,6 +15,7 @@ const services = {
   reminders: deviceReminders,
   haptics: deviceHaptics,
   wakeLock: deviceWakeLock,
+  logger: deviceLogger,
   clock: deviceClock,
 };
 

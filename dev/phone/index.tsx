@@ -7,6 +7,7 @@ import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { deviceClock } from '../../src/services/device/clock';
 import { deviceHaptics } from '../../src/services/device/haptics';
+import { deviceLogger } from '../../src/services/device/logger';
 import { deviceReminders } from '../../src/services/device/reminders';
 import { deviceWakeLock } from '../../src/services/device/wakeLock';
 import type { Services } from '../../src/services/types';
@@ -34,6 +35,7 @@ async function loadServices(): Promise<Services> {
     reminders: deviceReminders,
     haptics: deviceHaptics,
     wakeLock: deviceWakeLock,
+    logger: deviceLogger,
   };
 }
 

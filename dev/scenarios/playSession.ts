@@ -1,13 +1,12 @@
-import { isTriageActionAllowed } from '../../src/modules/exam/drillFlow';
+import { isDrillActionAllowed } from '../../src/modules/exam/drillFlow';
 import { getKey } from '../../src/modules/exam/marking';
 import type { SessionState } from '../../src/modules/exam/records';
 import {
   getCurrentQuestion,
   getCurrentResponse,
   getSectionResponses,
-  isMock,
-  isSectionOpen,
 } from '../../src/modules/exam/selectors';
+import { getRules } from '../../src/modules/exam/sessionKinds';
 import type { Stores } from '../../src/store';
 
 /** An invented candidate. The three rates are probabilities per question. */
@@ -29,9 +28,9 @@ function playQuestion(
 ): void {
   const { getRandom, spendSeconds } = candidate;
   const question = getCurrentQuestion(state);
-  const isDrill = !isMock(state.session);
+  const isDrill = getRules(state.session).player === 'drill';
   const canDefer = isDrill
-    ? isTriageActionAllowed(state, 'flag')
+    ? isDrillActionAllowed(state, 'flag')
     : !getCurrentResponse(state).flagged;
 
   if (canDefer && getRandom() < candidate.deferRate) {
@@ -67,9 +66,7 @@ function advanceMock({ session }: Stores, state: SessionState): void {
     response => response.answer === null,
   );
   const next = blanks.find(response => !response.wasDisplayed) ?? blanks.at(0);
-  if (!isSectionOpen(state.session)) {
-    session.dispatchEvent({ type: 'openNextSection' });
-  } else if (next) {
+  if (next) {
     session.dispatchEvent({ type: 'goTo', index: next.orderInSession });
   } else {
     session.dispatchEvent({
@@ -84,8 +81,10 @@ export function playSession(stores: Stores, candidate: Candidate): void {
   const getState = () => stores.session.getState().current as SessionState;
   stores.session.setScreenVisibility('question');
   while (getState().session.status === 'inProgress') {
+    stores.session.dispatchEvent({ type: 'endClosingReview' });
+    stores.session.dispatchEvent({ type: 'endInstructions' });
     playQuestion(stores, getState(), candidate);
-    if (isMock(getState().session)) {
+    if (getRules(getState().session).player === 'mock') {
       advanceMock(stores, getState());
     }
   }

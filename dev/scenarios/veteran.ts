@@ -1,16 +1,15 @@
 import dayjs from 'dayjs';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
-import { createDailyDrillRequest } from '../../src/modules/coaching/dailyDrill';
-import type { SessionRequest } from '../../src/modules/coaching/requests';
-import type { MockKind } from '../../src/content/types';
+import { createDailyDrillRequest } from '../../src/modules/planning/dailyDrill';
+import type { SessionRequest } from '../../src/modules/planning/requests';
 import { toLocalDate } from '../../src/utils/time';
 import type { Simulation } from './generateRecords';
 import { type Candidate, playSession } from './playSession';
 
 export const VETERAN_DAY_COUNT = 21;
 const SEED = 7;
-const MOCKS_BY_DAY: Record<number, MockKind> = {
+const MOCKS_BY_DAY: Record<number, 'sprint' | 'full'> = {
   0: 'sprint',
   5: 'full',
   10: 'sprint',
@@ -40,11 +39,11 @@ export async function simulateVeteran({
       spendSeconds: seconds => (time.nowMs += Math.round(seconds * 1000)),
     };
     time.nowMs = firstEvening.add(dayIndex, 'day').valueOf();
-    stores.dailyDrill.refreshDailyDrill();
+    stores.today.refreshToday();
     const requests: SessionRequest[] = [
       createDailyDrillRequest(
         stores.dailyDrill.getState(),
-        stores.launcher.getPracticeContext(),
+        stores.practice.getState(),
       ),
     ];
     if (MOCKS_BY_DAY[dayIndex]) {

@@ -3,6 +3,7 @@ import type { Clock } from '../../src/services/types';
 import { createDevClock } from './devClock';
 import { createLocalBilling } from './localBilling';
 import { createLocalHaptics } from './localHaptics';
+import { createLocalLogger } from './localLogger';
 import { createLocalReminders } from './localReminders';
 import { createLocalWakeLock } from './localWakeLock';
 
@@ -24,5 +25,6 @@ export async function loadDevServices(storage: AsyncStorage, baseClock: Clock) {
     reminders,
     haptics: createLocalHaptics(),
     wakeLock: createLocalWakeLock(),
+    logger: createLocalLogger(),
   };
 }

@@ -1,12 +1,12 @@
 // The bank's figures, as the player renders them: /figures.html?screenWidth=320&sets=dm-venn,qr-rates
 /// <reference lib="dom.iterable" />
+import { chunk } from 'es-toolkit';
 import { createRoot } from 'react-dom/client';
 import { LETTERS } from '../../src/components/organisms/figures/describeFigure';
 import { QuestionBody } from '../../src/components/organisms/question/QuestionBody';
 import { StimulusView } from '../../src/components/organisms/question/StimulusView';
 import type { Question, QuestionSet } from '../../src/content/types';
 import { fonts, spacing } from '../../src/theme';
-import { splitIntoChunks } from '../../src/utils/collections';
 import {
   type GalleryEntry,
   type GalleryFigure,
@@ -76,7 +76,7 @@ function FigureView({ id, figure }: GalleryEntry) {
 /** `npm run figures` saves each section as a contact sheet, and checks each figure against its `data-figure`. */
 function Gallery({ entries }: { entries: GalleryEntry[] }) {
   const sheets = FIGURE_TYPES.flatMap(type =>
-    splitIntoChunks(
+    chunk(
       entries.filter(({ figure }) => figure.type === type),
       FIGURES_PER_SHEET,
     ).map((chunk, index) => ({ id: `${type}-${index + 1}`, entries: chunk })),

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { LETTERS } from '../../src/components/organisms/figures/describeFigure';
 import {
   MIXED_VENN_LAYOUTS,
@@ -9,7 +10,6 @@ import type {
   VennLayout,
 } from '../../src/components/organisms/figures/vennRegions';
 import type { Block, QuestionSet } from '../../src/content/types';
-import { splitIntoChunks } from '../../src/utils/collections';
 
 /** Selects the samples of every Venn layout, in place of a set id. */
 export const SAMPLE_SET_ID = 'venn-layouts';
@@ -73,7 +73,7 @@ export function listSampleEntries(): GalleryEntry[] {
     const layouts = OPTION_VENN_LAYOUTS.filter(
       ({ paths }) => paths.length === setCount,
     );
-    return splitIntoChunks(layouts.map(createSampleLabels), 4).map(
+    return chunk(layouts.map(createSampleLabels), 4).map(
       (diagrams, index): GalleryEntry => ({
         id: `options-of-${setCount}-sets-${index + 1}`,
         figure: {

@@ -1,6 +1,6 @@
+import { meanBy, sumBy } from 'es-toolkit';
 import { getMeanTargetSeconds, getSection } from '../../src/content/sections';
 import type { QuestionSet } from '../../src/content/types';
-import { meanBy, sumBy } from '../../src/utils/collections';
 import { formatPercent } from '../../src/utils/format';
 import { countPassageWords, groupByStimulus } from './bank';
 import type { BlindSolveLog } from './checks/blindSolves';

@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import type { VennLabels } from '../../src/components/organisms/figures/vennRegions';
 import type { BlockOfType } from '../../src/content/types';
-import { sumBy } from '../../src/utils/collections';
 import type { Box, VennLabel, Word } from './measure';
 
 const MIN_FONT_SIZE = 12;

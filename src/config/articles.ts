@@ -1,9 +1,6 @@
 import { GRACE_DAYS } from '../modules/access/entitlement';
-import {
-  CLOSE_THRESHOLD,
-  READY_THRESHOLD,
-} from '../modules/coaching/readiness';
-import { RATED_EVIDENCE_COUNT } from '../modules/coaching/skills';
+import { CLOSE_THRESHOLD, READY_THRESHOLD } from '../modules/skills/readiness';
+import { RATED_EVIDENCE_COUNT } from '../modules/skills/skills';
 
 export type ArticleId = 'measures' | 'questions' | 'terms' | 'privacy';
 

@@ -1,4 +1,4 @@
-import type { BehaviourMode } from '../modules/coaching/requests';
+import type { BehaviourMode } from '../modules/planning/requests';
 import {
   BatteryMediumIcon,
   DicesIcon,

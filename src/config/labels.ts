@@ -1,9 +1,14 @@
 import { CATALOGUE } from '../content';
+import type { QuestionType } from '../content/questionTypes';
 import { getSection } from '../content/sections';
 import type { MockKind, SectionId } from '../content/types';
 import type { PlanId } from '../modules/access/entitlement';
-import { BEHAVIOUR_MODES } from '../modules/coaching/requests';
-import type { Report } from '../modules/coaching/report';
+import type { LossCause } from '../modules/exam/grading';
+import type { TimeMultiplier } from '../modules/exam/records';
+import type { SessionFormat } from '../modules/exam/sessionKinds';
+import { BEHAVIOUR_MODES } from '../modules/planning/requests';
+import type { Report } from '../modules/reports/report';
+import type { Region } from '../modules/settings/settings';
 import {
   getDisplayValue,
   getSkillSectionId,
@@ -12,12 +17,9 @@ import {
   RATED_EVIDENCE_COUNT,
   type SkillKey,
   type SkillScore,
-} from '../modules/coaching/skills';
-import type { LossCause } from '../modules/exam/grading';
-import type { Session, TimeMultiplier } from '../modules/exam/records';
+} from '../modules/skills/skills';
 import type { PurchaseFailure } from '../store/entitlementStore';
-import type { Region } from '../store/settingsStore';
-import { formatCount } from '../utils/format';
+import { formatCount, formatDuration } from '../utils/format';
 import { BEHAVIOUR_DRILLS } from './behaviourDrills';
 import {
   BookOpenIcon,
@@ -26,6 +28,7 @@ import {
   type Icon,
   PuzzleIcon,
 } from './icons';
+import { QUESTION_TYPE_NAMES } from './questionTypeNames';
 
 export const SECTION_ICONS: Record<SectionId, Icon> = {
   VR: BookOpenIcon,
@@ -36,8 +39,8 @@ export const SECTION_ICONS: Record<SectionId, Icon> = {
 
 const MOCK_NAMES: Record<MockKind, string> = {
   sprint: 'Sprint mock',
-  section: 'Section paper',
   full: 'Full mock',
+  section: 'section paper',
 };
 
 export const LOSS_CAUSE_NAMES: Record<LossCause, string> = {
@@ -87,24 +90,39 @@ export function getSkillName(skillKey: SkillKey): string {
     : BEHAVIOUR_DRILLS[BEHAVIOUR_MODES[skillKey]].skillName;
 }
 
-export function getSessionTitle({
-  type,
-  drillMode,
-  templateOrPackId,
-}: Pick<Session, 'type' | 'drillMode' | 'templateOrPackId'>): string {
-  if (type !== 'drill') {
-    const papers = CATALOGUE.mocks.filter(mock => mock.kind === type);
-    return `${MOCK_NAMES[type]} ${papers.findIndex(mock => mock.id === templateOrPackId) + 1}`;
+/** A paper's id is `<kind>-<number>`, followed by the section for a section paper. */
+function getPaperTitle(kind: MockKind, paperId: string): string {
+  const [, number, section = ''] = paperId.split('-');
+  return `${section.toUpperCase()} ${MOCK_NAMES[kind]} ${number}`.trim();
+}
+
+export function getSessionTitle(
+  session: SessionFormat & { templateOrPackId: string },
+): string {
+  const { templateOrPackId } = session;
+  if (session.type !== 'drill') {
+    return getPaperTitle(session.type, templateOrPackId);
   }
-  if (drillMode === 'pack' || drillMode === null) {
-    return (
-      CATALOGUE.packs.find(pack => pack.id === templateOrPackId)?.title ??
-      'Drill'
-    );
+  switch (session.drillMode) {
+    case 'pack':
+      return (
+        CATALOGUE.packs.find(pack => pack.id === templateOrPackId)?.title ??
+        'Drill'
+      );
+    case 'type':
+      return QUESTION_TYPE_NAMES[templateOrPackId as QuestionType];
+    case 'review':
+      return 'Your wrong answers';
+    default:
+      return BEHAVIOUR_DRILLS[session.drillMode].title;
   }
-  return drillMode === 'review'
-    ? 'Your wrong answers'
-    : BEHAVIOUR_DRILLS[drillMode].title;
+}
+
+export function describePlanSize(size: {
+  questionCount: number;
+  durationSeconds: number;
+}): string {
+  return `${formatCount(size.questionCount, 'question')} · ${formatDuration(size.durationSeconds)}`;
 }
 
 export function describeQuestionCounts(
@@ -120,14 +138,11 @@ export function describeSkill(skill: SkillScore): string {
     : `Unrated · ${skill.evidenceCount} of ${RATED_EVIDENCE_COUNT}`;
 }
 
-export function describeGuesses({
-  guessCount,
-  plannedGuessCount,
-  blankCount,
-}: Report): string {
+export function describeGuesses({ guessCounts, blankCount }: Report): string {
+  const guessCount = guessCounts.planned + guessCounts.unplanned;
   const guessText =
     guessCount === 0
       ? 'No guesses'
-      : `${plannedGuessCount} of ${formatCount(guessCount, 'guess', 'guesses')} planned`;
+      : `${guessCounts.planned} of ${formatCount(guessCount, 'guess', 'guesses')} planned`;
   return `${guessText}, and ${formatCount(blankCount, 'question')} left blank.`;
 }

@@ -24,8 +24,12 @@ export type QuestionRecord = InferOutput<typeof questionSchema>;
 export type Question = QuestionRecord & {
   sectionId: SectionId;
   stimulus: Stimulus;
-  /** The time to read the stimulus, if the target of an earlier question includes it and this one does not. */
-  readingSeconds?: number;
+  /** The time to read a stimulus that several questions share. 0 for a stand-alone question. */
+  readingSeconds: number;
+  /** `targetSeconds` without any reading time. */
+  workSeconds: number;
+  /** "missing" marks the placeholder for a question that the bank no longer holds. */
+  availability: 'served' | 'retired' | 'missing';
 };
 
 export interface Section {
@@ -36,6 +40,10 @@ export interface Section {
   questionCount: number;
   sprintQuestionCount: number;
   calculator: boolean;
+  /** The length of the timed instructions that precede the section. */
+  instructionSeconds: number;
+  /** False for a section that is reported apart from the headline total. */
+  isInTotal: boolean;
 }
 
 export interface Pack {

@@ -1,9 +1,8 @@
 import { useStore } from 'zustand';
 import { useStores } from '../context/StoresContext';
 import type { SessionState } from '../modules/exam/records';
-import type { Progress } from '../services/storage/progressRecords';
-import { getActiveSession } from '../store/sessionStore';
-import type { Settings } from '../store/settingsStore';
+import type { Settings } from '../modules/settings/settings';
+import type { Progress } from '../store/progressStore';
 
 export function useSettings<Value>(
   selector: (settings: Settings) => Value,
@@ -24,16 +23,9 @@ export function useIsPremium(): boolean {
   );
 }
 
-export function useIsFreeSprintRunning(): boolean {
-  return useStore(
-    useStores().session,
-    state => getActiveSession(state)?.isFreeSprint ?? false,
-  );
-}
-
-/** The local date, refreshed when Home is focused and when the app returns to the foreground. */
+/** The local date, which turns over at midnight. */
 export function useToday(): string {
-  return useStore(useStores().dailyDrill, dailyDrill => dailyDrill.date);
+  return useStore(useStores().today);
 }
 
 /** The session state changes at every clock tick, so `selector` must return a stable value. */

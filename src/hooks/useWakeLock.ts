@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { getRemainingMs } from '../modules/exam/selectors';
+import { getRemainingMs } from '../modules/exam/timing';
 import type { WakeLock } from '../services/types';
 import type { SessionStore, SessionStoreState } from '../store/sessionStore';
 

@@ -1,21 +1,17 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import {
-  createContext,
-  type PropsWithChildren,
-  useContext,
-  useMemo,
-  useState,
-} from 'react';
+import { type PropsWithChildren, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { Dialog } from '../components/molecules/Dialog';
 import { TimerIcon } from '../config/icons';
 import { FREE_SPRINT_NOTE, getSessionTitle } from '../config/labels';
+import { PLAYER_ROUTES, type RouteParams } from '../config/routes';
+import { LauncherContext } from '../context/LauncherContext';
 import { useStores } from '../context/StoresContext';
-import type { SessionRequest } from '../modules/coaching/requests';
 import type { Session } from '../modules/exam/records';
+import { getRules } from '../modules/exam/sessionKinds';
+import type { SessionRequest } from '../modules/planning/requests';
 import type { Stores } from '../store';
 import { getActiveSession } from '../store/sessionStore';
-import type { RouteParams } from './types';
 
 type Navigation = NavigationContainerRef<RouteParams>;
 
@@ -31,11 +27,11 @@ function createLaunchActions(
   showError: (error: unknown) => void,
 ) {
   const getPlayerName = () =>
-    session.getState().current?.session.type === 'drill'
-      ? 'Drill'
-      : 'MockPlayer';
+    PLAYER_ROUTES[getRules(session.getState().current!.session).player];
   const isPlayerOpen = () =>
-    navigation.getCurrentRoute()?.name === getPlayerName();
+    Object.values<string | undefined>(PLAYER_ROUTES).includes(
+      navigation.getCurrentRoute()?.name,
+    );
 
   /** Only Home stays under a player, so leaving it always leads to "Resume". */
   function openPlayer(): void {
@@ -56,7 +52,6 @@ function createLaunchActions(
     }
   }
 
-  /** Starts at once, unless the request is locked or another session is in progress. */
   function startRequest(request: SessionRequest): void {
     if (isPlayerOpen()) {
       // The second tap of a double tap.
@@ -71,12 +66,11 @@ function createLaunchActions(
     }
   }
 
-  /** Shows the request's intro screen if it has one, and otherwise starts it. */
   function openRequest(request: SessionRequest): void {
     const isNew = launcher.getLaunchDecision(request) === 'start';
     if (isNew && request.type === 'mock') {
-      navigation.navigate('MockIntro', { kind: request.kind });
-    } else if (isNew && 'sectionId' in request) {
+      navigation.navigate('MockIntro', { request });
+    } else if (isNew && request.type === 'drill' && 'sectionId' in request) {
       navigation.navigate('DrillIntro', { request });
     } else {
       startRequest(request);
@@ -84,18 +78,6 @@ function createLaunchActions(
   }
 
   return { openPlayer, launchAndOpen, startRequest, openRequest };
-}
-
-const LauncherContext = createContext<ReturnType<
-  typeof createLaunchActions
-> | null>(null);
-
-export function useLauncher() {
-  const actions = useContext(LauncherContext);
-  if (!actions) {
-    throw new Error('useLauncher was called outside LauncherProvider');
-  }
-  return actions;
 }
 
 /** Every screen starts sessions through this, so access and conflicts are handled once. */

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { RouteParams } from '../config/routes';
 import { useSettings } from '../hooks/useStoreState';
 import { ArticleScreen } from '../screens/Article';
 import { DrillScreen } from '../screens/Drill';
@@ -20,7 +21,6 @@ import { QuestionReviewScreen } from '../screens/QuestionReview';
 import { ReportScreen } from '../screens/Report';
 import { SettingsScreen } from '../screens/Settings';
 import { LauncherProvider } from './LauncherProvider';
-import type { RouteParams } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RouteParams>();

@@ -29,6 +29,11 @@ export interface Reminders {
   openSystemSettings(): Promise<void>;
 }
 
+/** Writes to a log that stays on the device. */
+export interface Logger {
+  logError(message: string, cause: unknown): void;
+}
+
 /** What an entry point passes to `App`. */
 export interface Services {
   /** Null if the build has no store adapter. Nothing can then be unlocked. */
@@ -37,4 +42,5 @@ export interface Services {
   haptics: Haptics;
   wakeLock: WakeLock;
   clock: Clock;
+  logger: Logger;
 }

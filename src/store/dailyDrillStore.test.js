@@ -14,7 +14,7 @@ import {
   restartAtEachKillPoint,
   suspendApp,
 } from '../../test/support/testApp';
-import { createDailyDrillRequest } from '../modules/coaching/dailyDrill';
+import { createDailyDrillRequest } from '../modules/planning/dailyDrill';
 
 let app;
 

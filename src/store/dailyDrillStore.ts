@@ -1,58 +1,53 @@
 import { createStore } from 'zustand/vanilla';
+import { RETAINED_DATE_COUNT } from '../modules/history/progressSummary';
 import {
   chooseDailyDrill,
-  type DailyDrill,
-  dailyDrillSchema,
-} from '../modules/coaching/dailyDrill';
-import type { PracticeContext } from '../modules/coaching/requests';
-import type { Session } from '../modules/exam/records';
+  isDailyDrillOutdated,
+} from '../modules/planning/dailyDrill';
 import type { Database } from '../services/storage/database';
-import { DAILY_DRILL_KEY } from '../services/storage/keys';
-import type { Clock } from '../services/types';
-import { toLocalDate } from '../utils/time';
+import type { PracticeStore } from './practiceStore';
+import type { ProgressStore } from './progressStore';
+import { createRecordStore } from './recordStore';
 
-/** Holds today's drill, which is fixed for the local day. */
+/** Holds today's drill. The latest days' drills are stored, because a date can come round twice. */
 export function createDailyDrillStore(
   database: Database,
-  clock: Clock,
-  getPracticeContext: () => PracticeContext,
+  practice: PracticeStore,
+  progress: ProgressStore,
 ) {
-  const getToday = () => toLocalDate(clock.getEpochMs());
-  const chooseDrill = () => chooseDailyDrill(getToday(), getPracticeContext());
-  const store = createStore<DailyDrill>(chooseDrill);
+  const savedDrills = createRecordStore(database, 'dailyDrills', []);
+  const store = createStore(() => chooseDailyDrill(practice.getState()));
+  let isLoaded = false;
 
-  function saveDailyDrill(dailyDrill: DailyDrill): void {
-    store.setState(dailyDrill);
-    database.writeRecord(DAILY_DRILL_KEY, dailyDrill);
-  }
-
-  function resetDailyDrill(): void {
-    saveDailyDrill(chooseDrill());
-  }
-
-  /** Keeps `dailyDrill` if it is today's, and otherwise chooses a new one. */
-  function restoreDailyDrill(dailyDrill: DailyDrill | null): void {
-    if (dailyDrill?.date === getToday()) {
-      store.setState(dailyDrill);
-    } else {
-      resetDailyDrill();
+  function refreshDailyDrill(): void {
+    const context = practice.getState();
+    // The choice waits for the evidence of a session that has ended but is not yet recorded.
+    const isHistoryBehind =
+      progress.getState().activeSessionId !== null && !context.activeSession;
+    if (!isLoaded || isHistoryBehind) {
+      return;
     }
-  }
-
-  function recordEndedSession({ status, dailyDrillDate }: Session): void {
-    if (status === 'completed' && dailyDrillDate === store.getState().date) {
-      saveDailyDrill({ ...store.getState(), isDone: true });
+    const drills = savedDrills.getState();
+    let drill = drills.find(({ date }) => date === context.today);
+    if (!drill || isDailyDrillOutdated(drill, context)) {
+      drill = chooseDailyDrill(context);
+      savedDrills.saveRecord(
+        [...drills.filter(({ date }) => date !== context.today), drill].slice(
+          -RETAINED_DATE_COUNT,
+        ),
+      );
     }
+    store.setState(drill, true);
   }
 
-  return {
-    ...store,
-    loadDailyDrill: async () =>
-      restoreDailyDrill(
-        await database.readRecord(DAILY_DRILL_KEY, dailyDrillSchema),
-      ),
-    refreshDailyDrill: () => restoreDailyDrill(store.getState()),
-    resetDailyDrill,
-    recordEndedSession,
-  };
+  /** Call once the practice context is complete. */
+  async function loadDailyDrill(): Promise<void> {
+    await savedDrills.loadRecord();
+    isLoaded = true;
+    refreshDailyDrill();
+  }
+
+  practice.subscribe(refreshDailyDrill);
+  progress.subscribe(refreshDailyDrill);
+  return { ...store, loadDailyDrill };
 }

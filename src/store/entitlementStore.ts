@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import {
   type Entitlement,
   type EntitlementCache,
-  entitlementCacheSchema,
   isPremiumAt,
   type PlanId,
 } from '../modules/access/entitlement';
@@ -13,7 +12,6 @@ import {
   type BillingFailure,
 } from '../services/billing';
 import type { Database } from '../services/storage/database';
-import { ENTITLEMENT_KEY } from '../services/storage/keys';
 import type { Services } from '../services/types';
 import { toTimestamp } from '../utils/time';
 
@@ -35,7 +33,7 @@ export type EntitlementStore = ReturnType<typeof createEntitlementStore>;
 
 export function createEntitlementStore(
   database: Database,
-  { billing, clock }: Services,
+  { billing, clock, logger }: Services,
 ) {
   const store = createStore<EntitlementState>(() => ({
     cache: null,
@@ -68,7 +66,7 @@ export function createEntitlementStore(
       checkedAt: toTimestamp(clock.getEpochMs()),
     };
     setCache(cache);
-    database.writeRecord(ENTITLEMENT_KEY, cache);
+    database.writeRecord('entitlement', cache);
   }
 
   async function callBilling<Value>(
@@ -84,6 +82,7 @@ export function createEntitlementStore(
       });
       return { value, failure: null };
     } catch (error) {
+      logger.logError('A billing call failed', error);
       return {
         value: null,
         failure: error instanceof BillingError ? error.reason : 'unavailable',
@@ -122,9 +121,7 @@ export function createEntitlementStore(
     ...store,
     refreshEntitlement,
     loadEntitlement: async () =>
-      setCache(
-        await database.readRecord(ENTITLEMENT_KEY, entitlementCacheSchema),
-      ),
+      setCache(await database.readRecord('entitlement')),
     fetchPlans: () => callBilling(adapter => adapter.getPlans()),
     purchasePlan: (planId: PlanId) =>
       runTransaction(adapter => adapter.purchase(planId), 'pending'),

@@ -1,15 +1,21 @@
 import type { Content } from '../content';
 import { createDatabase } from '../services/storage/database';
+import { migrateDatabase } from '../services/storage/migrations';
 import type { KeyValueStorage } from '../services/storage/writeQueue';
 import type { Services } from '../services/types';
 import { createDailyDrillStore } from './dailyDrillStore';
 import { createEntitlementStore } from './entitlementStore';
 import { createLauncher } from './launcher';
+import { createPracticeStore } from './practiceStore';
 import { createProgressStore } from './progressStore';
 import { createReminderStore } from './reminderStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createStatusStore } from './statusStore';
+import { createTodayStore } from './todayStore';
+
+/** The migration's share of the upgrade's progress bar. The replay that follows it takes the rest. */
+const MIGRATION_SHARE = 0.7;
 
 export type Stores = ReturnType<typeof createStores>;
 
@@ -19,55 +25,80 @@ export function createStores(
   storage: KeyValueStorage,
   content: Content,
 ) {
-  const { clock } = services;
+  const { clock, logger } = services;
   const status = createStatusStore();
-  const database = createDatabase(storage, clock, {
+  const database = createDatabase(storage, services, {
     onWriteResult: isWriteFailing => status.setState({ isWriteFailing }),
-    onDamagedRecord: () => status.setState({ hasDamagedRecord: true }),
+    onDamagedOriginal: () => status.setState({ hasDamagedRecord: true }),
   });
+  const today = createTodayStore(clock);
   const settings = createSettingsStore(database);
   const entitlement = createEntitlementStore(database, services);
   const reminder = createReminderStore(settings, services);
-  const progress = createProgressStore(database, content);
-  const session = createSessionStore(database, status, services, state => {
-    progress.recordEndedSession(state);
-    dailyDrill.recordEndedSession(state.session);
-  });
-  const launcher = createLauncher({
-    content,
-    clock,
+  const progress = createProgressStore(database, content, logger);
+  const session = createSessionStore(database, status, services, state =>
+    progress
+      .recordEndedSession(state)
+      .catch(error => logger.logError('Recording a session failed', error)),
+  );
+  const practice = createPracticeStore(content.catalogue, {
+    today,
     settings,
     entitlement,
     progress,
     session,
   });
-  const dailyDrill = createDailyDrillStore(
-    database,
+  const dailyDrill = createDailyDrillStore(database, practice, progress);
+  const launcher = createLauncher({
+    content,
     clock,
-    launcher.getPracticeContext,
-  );
+    settings,
+    practice,
+    progress,
+    session,
+  });
 
-  /** Reads what the first screen needs. Rejects if storage cannot be read. */
+  const showUpgradeProgress = (upgradeFraction: number) =>
+    status.setState({ upgradeFraction });
+
+  /** Loads the stores whose records a reset removes, other than the progress store. */
+  async function loadResettableStores(): Promise<void> {
+    await dailyDrill.loadDailyDrill();
+  }
+
+  /** Reads what the first screen needs. Rejects if storage cannot be read, or holds a newer format. */
   async function loadStores(): Promise<void> {
-    const [latestState] = await Promise.all([
-      progress.loadProgress(),
+    today.refreshToday();
+    await migrateDatabase({
+      database,
+      nowMs: clock.getEpochMs(),
+      onProgress: fraction => showUpgradeProgress(MIGRATION_SHARE * fraction),
+    });
+    const replayStart = status.getState().upgradeFraction ?? 0;
+    const [activeState] = await Promise.all([
+      progress.loadProgress(fraction =>
+        showUpgradeProgress(replayStart + (1 - replayStart) * fraction),
+      ),
       settings.loadSettings(),
       entitlement.loadEntitlement(),
     ]);
-    // Follows `loadProgress`, which may finish an interrupted reset.
-    await dailyDrill.loadDailyDrill();
-    if (latestState?.session.status === 'inProgress') {
-      session.runSession(latestState);
-    } else if (latestState) {
-      dailyDrill.recordEndedSession(latestState.session);
+    if (activeState) {
+      // The session may end at once, and then counts towards the choice of the daily drill.
+      session.runSession(activeState);
+      await progress.waitForActions();
     }
     launcher.syncFreeSprintUsed();
+    await loadResettableStores();
+    if (!dailyDrill.getState().pick) {
+      // The first screen offers the review of wrong answers.
+      await progress.loadQuestionLog();
+    }
   }
 
   function refreshStores(): void {
+    today.startRefreshing();
     entitlement.refreshEntitlement();
     reminder.syncReminders();
-    dailyDrill.refreshDailyDrill();
   }
 
   function handleForegroundChange(isForeground: boolean): void {
@@ -75,6 +106,8 @@ export function createStores(
     session.syncVisibility();
     if (isForeground) {
       refreshStores();
+    } else {
+      today.stopRefreshing();
     }
   }
 
@@ -85,19 +118,28 @@ export function createStores(
     );
     const unsubscribeFromSettings = settings.subscribe(reminder.syncReminders);
     refreshStores();
+    progress
+      .loadQuestionLog()
+      .catch(error =>
+        logger.logError('Reading the question log failed', error),
+      );
     return () => {
       unsubscribeFromForeground();
       unsubscribeFromSettings();
+      today.stopRefreshing();
       session.stopTicking();
     };
   }
 
-  /** Keeps the settings, the entitlement and the use of the free sprint. */
-  async function resetAllProgress(): Promise<void> {
+  /** Keeps the settings, the entitlement, the use of the free sprint and, for the same user, the seen questions. */
+  async function resetAllProgress(isForNewUser: boolean): Promise<void> {
     session.dispatchEvent({ type: 'abandon' });
     session.dismissNotices();
-    await progress.resetProgress();
-    dailyDrill.resetDailyDrill();
+    try {
+      await progress.resetProgress(isForNewUser);
+    } finally {
+      await loadResettableStores();
+    }
   }
 
   /** Resolves once the writes of every action called so far have completed. */
@@ -107,17 +149,21 @@ export function createStores(
   }
 
   return {
+    logger,
     status,
+    today,
     settings,
     entitlement,
     reminder,
     progress,
     session,
+    practice,
     dailyDrill,
     launcher,
     loadStores,
     startSync,
-    resetAllProgress: () => launcher.runBetweenLaunches(resetAllProgress),
+    resetAllProgress: ({ isForNewUser = false } = {}) =>
+      launcher.runBetweenLaunches(() => resetAllProgress(isForNewUser)),
     waitForWrites,
   };
 }

@@ -1,28 +1,28 @@
 import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
 import type { Content } from '../content';
-import { getAccess } from '../modules/access/access';
-import { decideLaunch, type LaunchDecision } from '../modules/access/launch';
-import { getSourcePacks, planDrill } from '../modules/coaching/drillPlan';
-import { listSeenPaperIds, planMock } from '../modules/coaching/mockPlan';
-import type {
-  PracticeContext,
-  SessionRequest,
-} from '../modules/coaching/requests';
 import { startSession } from '../modules/exam/lifecycle';
 import type { SessionState } from '../modules/exam/records';
 import { getQuestionIds } from '../modules/exam/selectors';
+import { listCandidateIds, planDrill } from '../modules/planning/drillPlan';
+import { decideLaunch } from '../modules/planning/launch';
+import { planMock } from '../modules/planning/mockPlan';
+import type {
+  DrillRequest,
+  MockRequest,
+  SessionRequest,
+} from '../modules/planning/requests';
 import type { Clock } from '../services/types';
-import type { EntitlementStore } from './entitlementStore';
+import type { PracticeStore } from './practiceStore';
 import type { ProgressStore } from './progressStore';
-import { getActiveSession, type SessionStore } from './sessionStore';
+import type { SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
 
 interface LauncherDependencies {
   content: Content;
   clock: Clock;
   settings: SettingsStore;
-  entitlement: EntitlementStore;
+  practice: PracticeStore;
   progress: ProgressStore;
   session: SessionStore;
 }
@@ -32,77 +32,47 @@ export function createLauncher({
   content,
   clock,
   settings,
-  entitlement,
+  practice,
   progress,
   session,
 }: LauncherDependencies) {
   const runInOrder = pLimit(1);
   let pendingLaunch: Promise<void> | null = null;
 
-  const getCurrentAccess = () =>
-    getAccess(
-      content.catalogue,
-      entitlement.getState().isPremium,
-      settings.getState().freeSprintUsed,
-    );
+  const getLaunchDecision = (request: SessionRequest) =>
+    decideLaunch(request, practice.getState());
 
-  const getSeenPaperIds = () =>
-    listSeenPaperIds(content.catalogue.mocks, progress.getState().questionLog);
-
-  function getPracticeContext(): PracticeContext {
-    const { questionLog, summary } = progress.getState();
-    return {
-      unlockedPacks: getCurrentAccess().unlockedPacks,
-      questionLog,
-      skills: summary.skills,
-    };
-  }
-
-  function getLaunchDecision(request: SessionRequest): LaunchDecision {
-    return decideLaunch(request, {
-      access: getCurrentAccess(),
-      activeSession: getActiveSession(session.getState()),
-      abandonedFreeSprintId: progress.getState().summary.abandonedFreeSprintId,
-    });
-  }
-
-  async function planSession(request: SessionRequest) {
-    const { timeMultiplier } = settings.getState();
+  /** Resolves to the plan and the questions that `request` would start with now. */
+  async function planSession(request: DrillRequest | MockRequest) {
+    const context = practice.getState();
     if (request.type === 'mock') {
-      const plan = planMock(
-        request.kind,
-        getCurrentAccess().unlockedMocks,
-        getSeenPaperIds(),
-        timeMultiplier,
-      );
-      return {
-        plan,
-        questions: await content.loadQuestions(getQuestionIds(plan)),
-      };
+      const plan = planMock(request, context);
+      const questions = await content.loadQuestions(getQuestionIds(plan));
+      return { plan, questions };
     }
-    const context = getPracticeContext();
     const candidates = await content.loadQuestions(
-      getSourcePacks(request, context).flatMap(pack => pack.questionIds),
+      listCandidateIds(request, context),
     );
-    return planDrill(request, context, candidates, timeMultiplier);
+    return planDrill(request, context, candidates);
   }
 
   async function createSessionState(
-    request: SessionRequest,
+    request: DrillRequest | MockRequest,
     sequenceNumber: number,
   ): Promise<SessionState> {
-    const { isPremium } = entitlement.getState();
+    const { access, seenIds } = practice.getState();
     const { plan, questions } = await planSession(request);
-    const isFreeSprint = plan.type === 'sprint' && !isPremium;
-    const { seenIds } = progress.getState().questionLog;
+    const isFreeSprint = plan.type === 'sprint' && !access.isPremium;
     return startSession(
       { id: uuid.v4(), sequenceNumber, isFreeSprint, plan, questions, seenIds },
       clock.getEpochMs(),
     );
   }
 
-  async function startNewSession(request: SessionRequest): Promise<void> {
-    // Planning runs inside activation, which waits until an abandoned session's questions are logged as seen.
+  async function startNewSession(
+    request: DrillRequest | MockRequest,
+  ): Promise<void> {
+    // Planning runs inside activation, which waits until the previous session is recorded.
     const state = await progress.activateSession(sequenceNumber =>
       createSessionState(request, sequenceNumber),
     );
@@ -123,12 +93,13 @@ export function createLauncher({
     if (settings.getState().freeSprintUsed) {
       return;
     }
-    const seenPaperIds = getSeenPaperIds();
+    const { catalogue, seenLog, activeSession } = practice.getState();
     const hasStartedSprint =
-      session.getState().current?.session.type === 'sprint' ||
-      content.catalogue.mocks.some(
-        mock => mock.kind === 'sprint' && seenPaperIds.includes(mock.id),
-      );
+      activeSession?.type === 'sprint' ||
+      catalogue.mocks
+        .filter(mock => mock.kind === 'sprint')
+        .flatMap(getQuestionIds)
+        .some(id => seenLog.has(id));
     if (hasStartedSprint) {
       settings.updateSettings({ freeSprintUsed: true });
     }
@@ -142,14 +113,14 @@ export function createLauncher({
       throw new Error(`Request ${JSON.stringify(request)} needs premium`);
     }
     if (decision !== 'resume') {
-      session.dispatchEvent({ type: 'abandon' });
-      await (decision === 'reopen'
+      session.dispatchEvent({ type: 'endNow' });
+      await (decision === 'reopen' || request.type === 'freeSprint'
         ? reopenFreeSprint()
         : startNewSession(request));
     }
   }
 
-  /** Abandons any other session in progress. A call made during a launch joins that launch. */
+  /** Ends any other session in progress. A call made during a launch joins that launch. */
   function launchSession(request: SessionRequest): Promise<void> {
     pendingLaunch ??= runInOrder(runLaunch, request).finally(() => {
       pendingLaunch = null;
@@ -158,8 +129,8 @@ export function createLauncher({
   }
 
   return {
-    getPracticeContext,
     getLaunchDecision,
+    planSession,
     launchSession,
     syncFreeSprintUsed,
     runBetweenLaunches: (action: () => Promise<void>) => runInOrder(action),

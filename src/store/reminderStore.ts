@@ -11,7 +11,7 @@ export type ReminderStatus =
 
 export function createReminderStore(
   settings: SettingsStore,
-  { reminders, clock }: Services,
+  { reminders, clock, logger }: Services,
 ) {
   const store = createStore<{ status: ReminderStatus }>(() => ({
     status: 'off',
@@ -36,7 +36,10 @@ export function createReminderStore(
     return times.length > 0 ? 'scheduled' : 'finished';
   }
 
-  const reportFailure = () => store.setState({ status: 'failed' });
+  function reportFailure(error: unknown): void {
+    logger.logError('Scheduling reminders failed', error);
+    store.setState({ status: 'failed' });
+  }
 
   /** Makes the pending notifications match the settings, the permission and the local time zone. */
   function syncReminders(): Promise<void> {

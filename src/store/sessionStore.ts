@@ -1,14 +1,17 @@
 import { createStore } from 'zustand/vanilla';
-import { compensateClockRollback } from '../modules/exam/clock';
+import { compensateClockChange } from '../modules/exam/clock';
 import { applyEvent, type SessionEvent } from '../modules/exam/engine';
 import type {
   Session,
   SessionState,
   Visibility,
 } from '../modules/exam/records';
-import { getRemainingMs } from '../modules/exam/selectors';
+import { getRemainingMs } from '../modules/exam/timing';
 import type { Database } from '../services/storage/database';
-import { writeSessionState } from '../services/storage/sessionRecords';
+import {
+  archiveSession,
+  writeActiveSession,
+} from '../services/storage/sessionRecords';
 import type { Services } from '../services/types';
 import type { StatusStore } from './statusStore';
 
@@ -16,12 +19,12 @@ const TICK_INTERVAL_MS = 1000;
 /** Bounds the question time that a crash can lose. */
 const CHECKPOINT_INTERVAL_MS = 5000;
 /** A smaller difference between the wall clock and the monotonic clock is jitter. */
-const MIN_ROLLBACK_MS = 1000;
+const MIN_CLOCK_CHANGE_MS = 1000;
 
 export interface SessionStoreState {
   /** The session in progress, or the one that ended last. */
   current: SessionState | null;
-  /** True from the user's return after a section expired unseen, until dismissed or the question changes. */
+  /** True from the user's return after a section expired unseen, until dismissed or the user moves on. */
   hasExpiryNotice: boolean;
   /** True after the clock ended the session without its results being shown, until dismissed. */
   hasEndNotice: boolean;
@@ -45,6 +48,12 @@ function getTickDelayMs(state: SessionState): number {
     : TICK_INTERVAL_MS;
 }
 
+function hasJustExpiredOnScreen(session: Session, previous: Session): boolean {
+  return (
+    session.sectionEndings[previous.sectionEndings.length]?.reason === 'expired'
+  );
+}
+
 /** Runs one session: feeds events and clock ticks to the engine, and writes each result through. */
 export function createSessionStore(
   database: Database,
@@ -58,14 +67,14 @@ export function createSessionStore(
   }));
   let savedState: SessionState | null = null;
   let screenVisibility: Visibility = 'hidden';
-  let clockOffsetMs = 0;
+  let epochLessUptimeMs = 0;
   let tickTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Returns how far the wall clock has fallen behind the monotonic clock since the last call. */
-  function measureClockRollback(): number {
-    const previousOffsetMs = clockOffsetMs;
-    clockOffsetMs = clock.getEpochMs() - clock.getUptimeMs();
-    return Math.round(previousOffsetMs - clockOffsetMs);
+  /** Returns how far the wall clock has moved against the monotonic clock since the last call. */
+  function measureClockChange(epochMs: number): number {
+    const previousDifferenceMs = epochLessUptimeMs;
+    epochLessUptimeMs = epochMs - clock.getUptimeMs();
+    return Math.round(epochLessUptimeMs - previousDifferenceMs);
   }
 
   function stopTicking(): void {
@@ -85,16 +94,14 @@ export function createSessionStore(
     }
   }
 
-  function saveState(state: SessionState): void {
-    writeSessionState(database, state, savedState);
-    savedState = state;
-  }
-
   function isCheckpointDue({ session }: SessionState): boolean {
-    const unsavedMs = Math.abs(
-      session.lastTickMs - (savedState?.session.lastTickMs ?? 0),
+    const saved = savedState!.session;
+    return (
+      session.phase !== saved.phase ||
+      session.clockOffsetMs !== saved.clockOffsetMs ||
+      (session.lastTickMs - saved.lastTickMs >= CHECKPOINT_INTERVAL_MS &&
+        database.isIdle())
     );
-    return unsavedMs >= CHECKPOINT_INTERVAL_MS && database.isIdle();
   }
 
   function dispatchEvent(event: SessionEvent): void {
@@ -102,44 +109,41 @@ export function createSessionStore(
     if (previous?.session.status !== 'inProgress') {
       return;
     }
-    const rollbackMs = measureClockRollback();
-    const isRollback = rollbackMs >= MIN_ROLLBACK_MS;
+    const epochMs = clock.getEpochMs();
+    const clockChangeMs = measureClockChange(epochMs);
     const next = applyEvent(
-      isRollback ? compensateClockRollback(previous, rollbackMs) : previous,
+      Math.abs(clockChangeMs) >= MIN_CLOCK_CHANGE_MS
+        ? compensateClockChange(previous, clockChangeMs)
+        : previous,
       event,
-      clock.getEpochMs(),
+      epochMs,
     );
-    const hasEnded = next.session.status !== 'inProgress';
-    const hasSectionStatusChanged =
-      next.session.sectionStatus !== previous.session.sectionStatus;
-    const hasQuestionChanged =
-      next.session.currentIndex !== previous.session.currentIndex;
+    const { session } = next;
+    const hasEnded = session.status !== 'inProgress';
 
     scheduleTick(next);
-    if (
-      event.type !== 'tick' ||
-      hasEnded ||
-      hasSectionStatusChanged ||
-      isRollback ||
-      isCheckpointDue(next)
-    ) {
-      saveState(next);
-    }
     if (hasEnded) {
+      archiveSession(database, next);
       onSessionEnd(next);
+    } else if (event.type !== 'tick' || isCheckpointDue(next)) {
+      writeActiveSession(database, next, savedState);
+      savedState = next;
     }
     // Subscribers run after the save, so that an event which they dispatch is stored after this one.
     store.setState({
       current: next,
-      hasExpiryNotice: hasQuestionChanged
-        ? event.type === 'setVisibility'
-        : hasExpiryNotice,
+      hasExpiryNotice:
+        session.currentSectionIndex === previous.session.currentSectionIndex
+          ? hasExpiryNotice &&
+            session.currentIndex === previous.session.currentIndex &&
+            session.phase === previous.session.phase
+          : session.sectionEndings.at(-1)?.reason === 'expiredWhileAway',
       hasEndNotice:
-        next.session.status === 'abandoned'
-          ? event.type !== 'abandon'
-          : hasEnded && screenVisibility === 'hidden',
+        hasEnded &&
+        screenVisibility === 'hidden' &&
+        (event.type === 'tick' || event.type === 'setVisibility'),
     });
-    if (hasSectionStatusChanged && next.session.sectionStatus === 'expired') {
+    if (hasJustExpiredOnScreen(session, previous.session)) {
       haptics.playWarning();
     } else if (event.type === 'triage' || event.type === 'toggleFlag') {
       haptics.playTap();
@@ -149,7 +153,7 @@ export function createSessionStore(
   /** `state` must already be stored. */
   function runSession(state: SessionState): void {
     savedState = state;
-    measureClockRollback();
+    measureClockChange(clock.getEpochMs());
     store.setState({ current: state, ...NO_NOTICES });
     syncVisibility();
   }

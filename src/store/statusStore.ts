@@ -5,6 +5,8 @@ export interface Status {
   /** True from a failed write until its retry succeeds. */
   isWriteFailing: boolean;
   hasDamagedRecord: boolean;
+  /** The finished share, from 0 to 1, of a long migration or replay at launch. */
+  upgradeFraction: number | null;
 }
 
 export type StatusStore = ReturnType<typeof createStatusStore>;
@@ -14,6 +16,7 @@ export function createStatusStore() {
     isForeground: true,
     isWriteFailing: false,
     hasDamagedRecord: false,
+    upgradeFraction: null,
   }));
   return {
     ...store,

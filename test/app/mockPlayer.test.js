@@ -1,4 +1,3 @@
-import { advanceSeconds, pressButton, renderSprint } from './renderApp';
 import {
   activateKeepAwake,
   deactivateKeepAwake,
@@ -8,6 +7,7 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { ScreenStackItem } from 'react-native-screens';
 import * as questionBodyModule from '../../src/components/organisms/question/QuestionBody';
+import { advanceSeconds, pressButton, renderSprint } from './renderApp';
 
 const SPRINT_VR_SECONDS = 6 * 60;
 

@@ -1,5 +1,5 @@
-import { advanceSeconds, pressButton, renderSprint } from './renderApp';
 import { screen } from '@testing-library/react-native';
+import { advanceSeconds, pressButton, renderSprint } from './renderApp';
 
 const SECTION_COUNT = 4;
 const LONGEST_SPRINT_SECTION_SECONDS = 10 * 60;

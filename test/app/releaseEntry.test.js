@@ -1,11 +1,11 @@
+import { screen } from '@testing-library/react-native';
+import BootSplash from 'react-native-bootsplash';
 import {
   pressButton,
   registeredName,
   renderHome,
   renderReleaseApp,
 } from './renderApp';
-import { screen } from '@testing-library/react-native';
-import BootSplash from 'react-native-bootsplash';
 
 test('registers the component that the native projects start', () => {
   expect(registeredName).toBe('Pacemark');

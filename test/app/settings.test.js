@@ -1,6 +1,6 @@
-import { advanceSeconds, pressButton, renderHome } from './renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Appearance, StatusBar } from 'react-native';
+import { advanceSeconds, pressButton, renderHome } from './renderApp';
 
 beforeEach(async () => {
   await renderHome();

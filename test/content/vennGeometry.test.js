@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { MIXED_VENN_LAYOUTS } from '../../src/components/organisms/figures/mixedVennLayouts';
 import {
@@ -6,7 +7,6 @@ import {
 } from '../../src/components/organisms/figures/optionVennLayouts';
 import { estimateMaxWidth } from '../../src/components/organisms/figures/textWidth';
 import { VENN_LAYOUTS } from '../../src/components/organisms/figures/vennLayouts';
-import { createRange } from '../../src/utils/collections';
 
 const OUTLINE = 'outline';
 const OUTLINE_WIDTH = 2;
@@ -79,8 +79,8 @@ async function listMisplacedLabels(layout) {
   const halfWidth = Math.round(estimateMaxWidth(['88'], fontSize) / 2);
   return Object.entries({ ...labelPoints, '': outsidePoint })
     .filter(([key, [x, y]]) =>
-      createRange(y - fontSize / 2, y + fontSize / 2).some(row =>
-        createRange(x - halfWidth, x + halfWidth).some(
+      range(y - fontSize / 2, y + fontSize / 2).some(row =>
+        range(x - halfWidth, x + halfWidth).some(
           column => pixels[row * width + column] !== key,
         ),
       ),

@@ -1,5 +1,5 @@
-import { formatHex } from 'culori';
 import { readdirSync } from 'node:fs';
+import { formatHex } from 'culori';
 import { themes } from '../../src/theme/themes';
 import { readProjectFile, resolveProjectPath } from './projectFiles';
 

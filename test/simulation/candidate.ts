@@ -1,7 +1,7 @@
+import { range, meanBy } from 'es-toolkit';
 import { getMeanTargetSeconds, getSection } from '../../src/content/sections';
 import type { Question, SectionId } from '../../src/content/types';
 import { getCredit, getKey } from '../../src/modules/exam/marking';
-import { createRange, meanBy } from '../../src/utils/collections';
 import {
   type RandomGenerator,
   sampleBoolean,
@@ -51,7 +51,7 @@ export interface Attempt {
 }
 
 function listPossibleAnswers({ kind, options }: Question): number[][] {
-  const indexes = createRange(0, options.length);
+  const indexes = range(0, options.length);
   switch (kind) {
     case 'yesno':
       return indexes.reduce<number[][]>(

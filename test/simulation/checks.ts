@@ -1,4 +1,4 @@
-import { getAccuracySkillKey } from '../../src/modules/coaching/skills';
+import { getAccuracySkillKey } from '../../src/modules/skills/skills';
 import type { KindId } from './candidateKinds';
 import type { GroundTruth, Outcome } from './simulation';
 

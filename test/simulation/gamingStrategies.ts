@@ -1,10 +1,10 @@
 import type { Pack } from '../../src/content/types';
-import type { HistoryEntry } from '../../src/modules/coaching/historyEntry';
-import { countUnseen } from '../../src/modules/coaching/questionLog';
-import type { SessionRequest } from '../../src/modules/coaching/requests';
-import { ACCURACY_SKILL_KEYS } from '../../src/modules/coaching/skills';
 import { applyEvent } from '../../src/modules/exam/engine';
 import type { SessionState } from '../../src/modules/exam/records';
+import type { HistoryEntry } from '../../src/modules/history/historyEntry';
+import { countUnseen } from '../../src/modules/history/seenLog';
+import type { SessionRequest } from '../../src/modules/planning/requests';
+import { ACCURACY_SKILL_KEYS } from '../../src/modules/skills/skills';
 import type { Candidate } from './candidate';
 import {
   createPackDrillRequest,

@@ -1,8 +1,8 @@
+import { sortBy } from 'es-toolkit';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
-import { sortBy } from '../../src/utils/collections';
 
 export type { RandomGenerator };
 export type Interval = readonly [min: number, max: number];

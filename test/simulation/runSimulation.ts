@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
+import { meanBy } from 'es-toolkit';
 import { format } from 'prettier';
-import { meanBy } from '../../src/utils/collections';
 import { CANDIDATE_KINDS } from './candidateKinds';
 import { type Check, CHECKS, evaluateCheck } from './checks';
 import { DAY_COUNT } from './schedule';

@@ -1,12 +1,12 @@
 import { SECTION_IDS } from '../../src/content/sections';
 import type { MockKind } from '../../src/content/types';
-import type { HistoryEntry } from '../../src/modules/coaching/historyEntry';
+import type { HistoryEntry } from '../../src/modules/history/historyEntry';
 import {
   createDrillRequest,
   type DrillRequest,
   type SessionRequest,
-} from '../../src/modules/coaching/requests';
-import { getAccuracySkillKey } from '../../src/modules/coaching/skills';
+} from '../../src/modules/planning/requests';
+import { getAccuracySkillKey } from '../../src/modules/skills/skills';
 import type { Candidate } from './candidate';
 import { SessionPlayer } from './sessionPlayer';
 import type { SimulatedApp } from './simulatedApp';

@@ -1,4 +1,5 @@
-import { isDecisionForced } from '../../src/modules/exam/drillFlow';
+import { range, meanBy } from 'es-toolkit';
+import { isStimulusHidden } from '../../src/modules/exam/drillFlow';
 import { applyEvent, type SessionEvent } from '../../src/modules/exam/engine';
 import type {
   SessionState,
@@ -7,14 +8,12 @@ import type {
 import {
   getCurrentQuestion,
   getCurrentResponse,
-  getRemainingMs,
   getSectionRange,
   getSectionResponses,
-  hasTimeLimit,
   isMock,
   isSectionOpen,
 } from '../../src/modules/exam/selectors';
-import { createRange, meanBy } from '../../src/utils/collections';
+import { getRemainingMs, hasTimeLimit } from '../../src/modules/exam/timing';
 import {
   type Attempt,
   type Candidate,
@@ -109,7 +108,7 @@ export class SessionPlayer {
   private playMockSection(): void {
     const sectionIndex = this.state.session.currentSectionIndex;
     const { start, end } = getSectionRange(this.state.session);
-    const indexes = createRange(start, end);
+    const indexes = range(start, end);
     const deferredIndexes = indexes.filter(
       index => this.attempts[index].shouldDefer,
     );
@@ -146,7 +145,7 @@ export class SessionPlayer {
     ) {
       this.workUntil(1);
       this.dispatchEvent({ type: 'tick' });
-      if (isDecisionForced(this.state)) {
+      if (isStimulusHidden(this.state)) {
         return 'flag';
       }
     }

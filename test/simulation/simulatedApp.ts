@@ -1,43 +1,37 @@
 import { getAccess } from '../../src/modules/access/access';
-import {
-  chooseDailyDrill,
-  createDailyDrillRequest,
-} from '../../src/modules/coaching/dailyDrill';
-import {
-  getSourcePacks,
-  planDrill,
-} from '../../src/modules/coaching/drillPlan';
+import { getSourcePacks } from '../../src/modules/coaching/drillPlan';
+import { listSeenPaperIds } from '../../src/modules/coaching/mockPlan';
+import { logSessionQuestions } from '../../src/modules/coaching/questionLog';
+import { startSession } from '../../src/modules/exam/lifecycle';
+import type { SessionState } from '../../src/modules/exam/records';
+import { getQuestionIds, isMock } from '../../src/modules/exam/selectors';
 import {
   buildHistoryEntry,
   type HistoryEntry,
-} from '../../src/modules/coaching/historyEntry';
-import {
-  listSeenPaperIds,
-  planMock,
-} from '../../src/modules/coaching/mockPlan';
+} from '../../src/modules/history/historyEntry';
 import {
   applyHistoryEntry,
   EMPTY_SUMMARY,
   type ProgressSummary,
   summariseHistory,
-} from '../../src/modules/coaching/progressSummary';
+} from '../../src/modules/history/progressSummary';
+import { EMPTY_QUESTION_LOG } from '../../src/modules/history/questionLog';
 import {
-  EMPTY_QUESTION_LOG,
-  logSessionQuestions,
-} from '../../src/modules/coaching/questionLog';
+  chooseDailyDrill,
+  createDailyDrillRequest,
+} from '../../src/modules/planning/dailyDrill';
+import { planDrill } from '../../src/modules/planning/drillPlan';
+import { planMock } from '../../src/modules/planning/mockPlan';
+import type { PracticeContext } from '../../src/modules/planning/practiceContext';
+import type {
+  DrillRequest,
+  SessionRequest,
+} from '../../src/modules/planning/requests';
+import { buildReport, type Report } from '../../src/modules/reports/report';
 import {
   getReadiness,
   type Readiness,
-} from '../../src/modules/coaching/readiness';
-import { buildReport, type Report } from '../../src/modules/coaching/report';
-import type {
-  DrillRequest,
-  PracticeContext,
-  SessionRequest,
-} from '../../src/modules/coaching/requests';
-import { startSession } from '../../src/modules/exam/lifecycle';
-import type { SessionState } from '../../src/modules/exam/records';
-import { getQuestionIds, isMock } from '../../src/modules/exam/selectors';
+} from '../../src/modules/skills/readiness';
 import { DAY_MS, toLocalDate } from '../../src/utils/time';
 import type { Bank } from './syntheticBank';
 

@@ -1,9 +1,9 @@
+import { range, minBy, sumBy } from 'es-toolkit';
 import { SECTION_IDS } from '../../src/content/sections';
 import type { SectionId } from '../../src/content/types';
-import type { Readiness } from '../../src/modules/coaching/readiness';
-import type { Score } from '../../src/modules/coaching/score';
-import type { SkillKey } from '../../src/modules/coaching/skills';
-import { createRange, minBy, sumBy } from '../../src/utils/collections';
+import type { Score } from '../../src/modules/reports/score';
+import type { Readiness } from '../../src/modules/skills/readiness';
+import type { SkillKey } from '../../src/modules/skills/skills';
 import type { Candidate } from './candidate';
 import { type CandidateKind, createCandidate } from './candidateKinds';
 import { createGeneratorFactory } from './random';
@@ -85,7 +85,7 @@ export function simulateKind(
   const createGenerator = createGeneratorFactory(seed);
   const practiceBank = createPracticeBank(createGenerator());
   const holdoutBank = createHoldoutBank(createGenerator(), HOLDOUT_PAPER_COUNT);
-  return createRange(0, candidateCount).map(index => {
+  return range(0, candidateCount).map(index => {
     const candidate = createCandidate(kind, createGenerator());
     const app = new SimulatedApp(practiceBank);
     for (let day = 1; day <= DAY_COUNT; day++) {

@@ -1,3 +1,4 @@
+import { range, meanBy } from 'es-toolkit';
 import { buildCatalogue } from '../../scripts/content/catalogue';
 import { getMeanTargetSeconds, SECTIONS } from '../../src/content/sections';
 import type {
@@ -7,7 +8,6 @@ import type {
   Section,
   SectionId,
 } from '../../src/content/types';
-import { createRange, meanBy } from '../../src/utils/collections';
 import { type RandomGenerator, sampleItem, shuffleItems } from './random';
 
 export interface Bank {
@@ -102,7 +102,7 @@ function createTargets(
   rng: RandomGenerator,
   { section, questionCount }: SetSpec,
 ): number[] {
-  const factors = createRange(0, questionCount).map(index => {
+  const factors = range(0, questionCount).map(index => {
     const quantile = (index + 0.5) / questionCount;
     if (quantile < 0.25) {
       return 0.65;
@@ -122,11 +122,11 @@ function createSet(rng: RandomGenerator, spec: SetSpec) {
   );
   const formats = shuffleItems(
     rng,
-    createRange(0, questionCount).map(index =>
+    range(0, questionCount).map(index =>
       index < secondaryCount ? mix.secondaryFormat : mix.primaryFormat,
     ),
   );
-  const stimuli = createRange(
+  const stimuli = range(
     0,
     Math.ceil(questionCount / mix.questionsPerStimulus),
   ).map(index => ({ id: `${id}-s${index + 1}`, blocks: [] }));
@@ -199,8 +199,5 @@ export function createHoldoutBank(
   rng: RandomGenerator,
   paperCount: number,
 ): Bank {
-  return createBank(
-    rng,
-    listPaperSpecs('full', createRange(101, 101 + paperCount)),
-  );
+  return createBank(rng, listPaperSpecs('full', range(101, 101 + paperCount)));
 }

@@ -1,4 +1,4 @@
-import { sumBy } from '../../src/utils/collections';
+import { sumBy } from 'es-toolkit';
 import {
   fillHistory,
   FULL_MOCK,

@@ -1,7 +1,7 @@
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
 import { playSession } from '../../dev/scenarios/playSession';
-import { getRemainingMs } from '../../src/modules/exam/selectors';
+import { getRemainingMs } from '../../src/modules/exam/timing';
 
 export const SPRINT = { type: 'mock', kind: 'sprint' };
 export const FULL_MOCK = { type: 'mock', kind: 'full' };

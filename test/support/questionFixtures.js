@@ -1,4 +1,4 @@
-import { createRange } from '../../src/utils/collections';
+import { range } from 'es-toolkit';
 
 const FIELDS_BY_KIND = {
   single: { options: ['North', 'South', 'East', 'West'], correct: [1] },
@@ -73,7 +73,7 @@ export function createQuestions(
   count,
   { questionsPerStimulus = 1, ...overrides } = {},
 ) {
-  return createRange(0, count).map(index =>
+  return range(0, count).map(index =>
     createQuestion({
       id: `${setId}-${index + 1}`,
       stimulusId: `${setId}-s${Math.floor(index / questionsPerStimulus) + 1}`,
@@ -88,7 +88,7 @@ export function getIds(items) {
 
 /** Returns the ids from `<setId>-<first>` to `<setId>-<last>`, inclusive. */
 export function listQuestionIds(setId, first, last) {
-  return createRange(first, last + 1).map(number => `${setId}-${number}`);
+  return range(first, last + 1).map(number => `${setId}-${number}`);
 }
 
 /** Builds a catalogue entry from an id such as `qr-rates` (20 questions) or `qr-taster` (12). */

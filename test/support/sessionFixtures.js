@@ -1,8 +1,8 @@
-import { INITIAL_SKILLS } from '../../src/modules/coaching/skills';
+import { sumBy } from 'es-toolkit';
 import { applyEvent } from '../../src/modules/exam/engine';
 import { startSession } from '../../src/modules/exam/lifecycle';
 import { getCurrentQuestion } from '../../src/modules/exam/selectors';
-import { sumBy } from '../../src/utils/collections';
+import { INITIAL_SKILLS } from '../../src/modules/skills/skills';
 import { ANSWERS_BY_KIND, createQuestion, getIds } from './questionFixtures';
 
 export const START_MS = Date.parse('2027-03-01T09:00:00.000Z');

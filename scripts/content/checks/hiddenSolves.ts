@@ -1,10 +1,10 @@
+import { meanBy } from 'es-toolkit';
 import type {
   QuestionRecord,
   QuestionSet,
   SectionId,
 } from '../../../src/content/types';
-import { getCredit } from '../../../src/modules/exam/marking';
-import { meanBy } from '../../../src/utils/collections';
+import { getCredit, getKey } from '../../../src/modules/exam/marking';
 import { hashStemAndOptions } from '../hashes';
 import { parseAnswer } from '../solving/notation';
 
@@ -49,7 +49,11 @@ export function getSolveCredit(
   question: QuestionRecord,
   { answer }: HiddenSolve,
 ): number {
-  return getCredit(question, parseAnswer(question, answer));
+  return getCredit(
+    question.kind,
+    getKey(question),
+    parseAnswer(question, answer),
+  );
 }
 
 function getChance({ kind, options }: QuestionRecord): number {

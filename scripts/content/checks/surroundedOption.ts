@@ -1,11 +1,11 @@
-import { createRange, meanBy } from '../../../src/utils/collections';
+import { range, meanBy } from 'es-toolkit';
 import { isNumericOption, parseOptionNumbers } from './keys';
 
 const MIN_NUMERIC_OPTION_COUNT = 3;
 /** The factors that one slip introduces: a fraction of integers up to 10, or a unit conversion. */
 const SIMPLE_RATIOS = [
-  ...createRange(2, 11).flatMap(numerator =>
-    createRange(1, numerator).map(denominator => numerator / denominator),
+  ...range(2, 11).flatMap(numerator =>
+    range(1, numerator).map(denominator => numerator / denominator),
   ),
   12,
   60,

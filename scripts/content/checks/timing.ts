@@ -1,3 +1,4 @@
+import { meanBy, sumBy } from 'es-toolkit';
 import { QUESTION_TYPES } from '../../../src/content/questionTypes';
 import {
   getMeanTargetSeconds,
@@ -5,7 +6,6 @@ import {
   getSectionMinutes,
 } from '../../../src/content/sections';
 import type { QuestionSet } from '../../../src/content/types';
-import { meanBy, sumBy } from '../../../src/utils/collections';
 import { parsePaperSetId } from '../bank';
 import { type BlindSolveLog, findAssessment } from './blindSolves';
 

@@ -1,4 +1,4 @@
-import { createRange } from '../../../src/utils/collections';
+import { range } from 'es-toolkit';
 import { PASSAGE_LENGTH_BANDS } from '../checks/coverage';
 import {
   CHOICE_OPTION_COUNT,
@@ -20,10 +20,10 @@ function drawBalancedIndexes(
   limit: number,
   getRandomInteger: GetRandomInteger,
 ): number[] {
-  const pool = createRange(0, Math.ceil(count / limit) * limit).map(
+  const pool = range(0, Math.ceil(count / limit) * limit).map(
     index => index % limit,
   );
-  return createRange(0, count).flatMap(() =>
+  return range(0, count).flatMap(() =>
     pool.splice(getRandomInteger(pool.length), 1),
   );
 }

@@ -1,6 +1,6 @@
+import { range, sumBy } from 'es-toolkit';
 import { MIN_TARGET_SECONDS } from '../../../src/content/schema';
 import type { QuestionSet } from '../../../src/content/types';
-import { createRange, sortBy, sumBy } from '../../../src/utils/collections';
 import { parsePaperSetId } from '../bank';
 import { getPaperLimits, getTargetTolerance } from '../checks/timing';
 
@@ -9,13 +9,12 @@ const MAX_SCALE = 1.2;
 const SCALE_STEPS_PER_UNIT = 1000;
 
 /** Nearest to 1 first, so that targets stay as close to the estimates as the paper allows. */
-const SCALES = sortBy(
-  createRange(
-    MIN_SCALE * SCALE_STEPS_PER_UNIT,
-    MAX_SCALE * SCALE_STEPS_PER_UNIT + 1,
-  ).map(step => step / SCALE_STEPS_PER_UNIT),
-  scale => Math.abs(scale - 1),
-);
+const SCALES = range(
+  MIN_SCALE * SCALE_STEPS_PER_UNIT,
+  MAX_SCALE * SCALE_STEPS_PER_UNIT + 1,
+)
+  .map(step => step / SCALE_STEPS_PER_UNIT)
+  .sort((a, b) => Math.abs(a - 1) - Math.abs(b - 1));
 
 export type TargetFit =
   { scale: number; targets: number[] } | { error: string };

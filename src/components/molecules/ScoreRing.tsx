@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import type { Score } from '../../modules/coaching/score';
+import type { Score } from '../../modules/reports/score';
 import { typography, useTheme } from '../../theme';
 import { formatMarks, formatScore } from '../../utils/format';
 import { SvgLabel } from '../atoms/SvgLabel';

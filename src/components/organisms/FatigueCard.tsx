@@ -1,5 +1,5 @@
 import { useLayout } from '../../hooks/useLayout';
-import type { Report } from '../../modules/coaching/report';
+import type { Report } from '../../modules/reports/report';
 import { formatList, formatPercent } from '../../utils/format';
 import { Card } from '../atoms/Card';
 import { Text } from '../atoms/Text';
@@ -16,7 +16,10 @@ export function FatigueCard({
 }) {
   const { cardContentWidth } = useLayout();
   const { fatigueQuarters, quarterSectionIds } = report;
-  const hasSeveralSections = report.sectionScores.length > 1;
+  const hasSeveralSections = report.pacing.length > 1;
+  if (fatigueQuarters.length === 0) {
+    return null;
+  }
   const descriptions = fatigueQuarters.map(
     (accuracy, index) =>
       `${QUARTER_NAMES[index]} quarter, ${formatList(quarterSectionIds[index])}: ${formatPercent(accuracy)}`,

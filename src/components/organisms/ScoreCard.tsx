@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { getSessionTitle } from '../../config/labels';
 import { useLayout } from '../../hooks/useLayout';
-import type { Report } from '../../modules/coaching/report';
+import type { HistoryEntry } from '../../modules/history/historyEntry';
+import { getHeadlineScore } from '../../modules/reports/score';
 import { formatDateTime } from '../../utils/format';
 import { Card } from '../atoms/Card';
 import { Column, Row } from '../atoms/Flex';
@@ -10,21 +11,21 @@ import { ScoreRing } from '../molecules/ScoreRing';
 
 /** `children` sit beside the ring, or below it when the text is large. */
 export function ScoreCard({
-  report,
+  entry,
   children,
-}: PropsWithChildren<{ report: Report }>) {
+}: PropsWithChildren<{ entry: HistoryEntry }>) {
   const { isTextLarge } = useLayout();
   const Layout = isTextLarge ? Column : Row;
   return (
     <Card testID="score">
       <Column gap="none">
         <Text role="heading" variant="title" color="heading">
-          {getSessionTitle(report)}
+          {getSessionTitle(entry)}
         </Text>
-        <Text variant="caption">{formatDateTime(report.endedAt)}</Text>
+        <Text variant="caption">{formatDateTime(entry.endedAt)}</Text>
       </Column>
       <Layout gap="md">
-        <ScoreRing score={report} />
+        <ScoreRing score={getHeadlineScore(entry)} />
         <Column fill={!isTextLarge}>{children}</Column>
       </Layout>
     </Card>

@@ -4,7 +4,7 @@ import {
   isAccuracySkillKey,
   getDisplayFraction,
   type SkillScore,
-} from '../../modules/coaching/skills';
+} from '../../modules/skills/skills';
 import { sectionRoles } from '../../theme';
 import { LabelledMeter } from '../molecules/LabelledMeter';
 

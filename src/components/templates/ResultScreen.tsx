@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStores } from '../../context/StoresContext';
 import { useStoredRecord } from '../../hooks/useStoredRecord';
-import type { Report } from '../../modules/coaching/report';
+import type { SessionOutcome } from '../../modules/history/sessionOutcome';
 import { Button } from '../atoms/Button';
 import { PendingRecordScreen } from './PendingRecordScreen';
 import { Screen } from './Screen';
@@ -10,13 +10,13 @@ import { Screen } from './Screen';
 interface Props {
   title: string;
   sessionId: string;
-  children(report: Report): ReactNode;
+  children(outcome: SessionOutcome): ReactNode;
 }
 
-/** Loads a completed session's report, for the mock report and the drill summary. */
+/** Loads an ended session's outcome, for the mock report and the drill summary. */
 export function ResultScreen({ title, sessionId, children }: Props) {
   const navigation = useNavigation();
-  const result = useStoredRecord(useStores().progress.loadReport, sessionId);
+  const result = useStoredRecord(useStores().progress.loadOutcome, sessionId);
   if (result.status !== 'loaded') {
     return <PendingRecordScreen title={title} status={result.status} />;
   }

@@ -3,7 +3,8 @@ import {
   TASTER_PACKS,
   THEMED_PACKS,
 } from '../../../test/support/questionFixtures';
-import { canStart, getAccess } from './access';
+import { canStart } from '../planning/launch';
+import { getAccess } from './access';
 
 const catalogue = {
   packs: [...THEMED_PACKS, ...TASTER_PACKS],

@@ -11,7 +11,7 @@ import {
   startMock,
   waitSeconds,
 } from '../../../test/support/sessionFixtures';
-import { getRemainingSeconds } from './selectors';
+import { getRemainingSeconds } from './timing';
 
 const SELECT_EVENT = { type: 'select', slot: 0, value: 1 };
 

@@ -1,72 +1,136 @@
-import { DAY_MS, toTimestamp } from '../../utils/time';
-import { closeSection, endSession } from './lifecycle';
+import { toTimestamp } from '../../utils/time';
+import {
+  beginQuestions,
+  closeSection,
+  interruptSession,
+  leaveClosedSection,
+  restartClosingReview,
+} from './lifecycle';
 import type { SessionState } from './records';
-import { getCurrentResponse, getDeadlineMs, isSectionOpen } from './selectors';
+import { getCurrentResponse, isLastSection, isSectionOpen } from './selectors';
+import {
+  getAbandonMs,
+  getDeadlineMs,
+  getElapsedSeconds,
+  hasTimeLimit,
+  roundToMilliseconds,
+} from './timing';
 import { updateCurrentResponse, updateSession } from './updates';
 
-export function setDeadline(
+/**
+ * Keeps a change of the device clock out of the session's clock. Off screen, a forward change is
+ * indistinguishable from time spent asleep, so it counts as time away.
+ */
+export function compensateClockChange(
   state: SessionState,
-  deadlineMs: number,
+  changeMs: number,
 ): SessionState {
-  const { sectionDeadlines, currentSectionIndex } = state.session;
-  return updateSession(state, {
-    sectionDeadlines: [
-      ...sectionDeadlines.slice(0, currentSectionIndex),
-      toTimestamp(deadlineMs),
-    ],
+  return changeMs < 0 || state.visibility !== 'hidden'
+    ? updateSession(state, {
+        clockOffsetMs: state.session.clockOffsetMs + changeMs,
+      })
+    : state;
+}
+
+function addViewingTime(state: SessionState, seconds: number): SessionState {
+  const viewed = updateCurrentResponse(state, {
+    secondsSpent: roundToMilliseconds(
+      getCurrentResponse(state).secondsSpent + seconds,
+    ),
+  });
+  return updateSession(viewed, {
+    lastViewedSeconds: getElapsedSeconds(viewed),
   });
 }
 
-/** Moves the deadline back with a device clock that was set back, so that no time is gained. */
-export function compensateClockRollback(
-  state: SessionState,
-  rollbackMs: number,
-): SessionState {
-  const deadlineMs = getDeadlineMs(state.session);
-  const shifted = updateSession(state, {
-    lastTickMs: state.session.lastTickMs - rollbackMs,
-  });
-  return Number.isFinite(deadlineMs)
-    ? setDeadline(shifted, deadlineMs - rollbackMs)
-    : shifted;
+/** Time away postpones the instructions or the closing review, and is charged to a drill's budget. */
+function addTimeAway(state: SessionState, seconds: number): SessionState {
+  const { session } = state;
+  if (session.phaseDeadline !== null) {
+    return updateSession(state, {
+      phaseDeadline: toTimestamp(
+        Date.parse(session.phaseDeadline) + Math.round(seconds * 1000),
+      ),
+    });
+  }
+  const { secondsAway, targetSeconds } = getCurrentResponse(state);
+  return hasTimeLimit(session) || secondsAway >= targetSeconds
+    ? state
+    : updateCurrentResponse(state, {
+        secondsAway: Math.min(
+          targetSeconds,
+          roundToMilliseconds(secondsAway + seconds),
+        ),
+      });
 }
 
-function addVisibleTime(state: SessionState, untilMs: number): SessionState {
-  if (state.visibility !== 'question' || !isSectionOpen(state.session)) {
+/** Moves the session's clock forward to `untilMs`, and accounts for the time that passes. */
+function spendTime(state: SessionState, untilMs: number): SessionState {
+  const seconds = (untilMs - state.session.lastTickMs) / 1000;
+  if (seconds <= 0 || state.session.status !== 'inProgress') {
     return state;
   }
-  const spentMs =
-    getCurrentResponse(state).secondsSpent * 1000 +
-    (untilMs - state.session.lastTickMs);
-  return updateCurrentResponse(state, {
-    secondsSpent: Math.round(spentMs) / 1000,
-  });
+  const ticked = updateSession(state, { lastTickMs: untilMs });
+  if (state.visibility === 'hidden') {
+    return addTimeAway(ticked, seconds);
+  }
+  return state.visibility === 'question' && isSectionOpen(state.session)
+    ? addViewingTime(ticked, seconds)
+    : ticked;
 }
 
-/** Brings a session up to `nowMs`: question time, section expiry, then the 24-hour limit. */
-export function advanceClock(
+/** Each new phase starts at `nowMs`, so a late tick takes nothing from it. */
+function advanceOnScreen(state: SessionState, nowMs: number): SessionState {
+  const deadlineMs = getDeadlineMs(state.session);
+  if (nowMs < deadlineMs) {
+    return spendTime(state, nowMs);
+  }
+  if (state.session.phase === 'instructions') {
+    return beginQuestions(spendTime(state, nowMs));
+  }
+  if (state.session.phase === 'closingReview') {
+    return leaveClosedSection(spendTime(state, nowMs));
+  }
+  const closed = closeSection(spendTime(state, deadlineMs), 'expired');
+  return closed.session.phase === 'closingReview'
+    ? restartClosingReview(spendTime(closed, nowMs))
+    : closed;
+}
+
+function advanceOffScreen(
   initialState: SessionState,
   nowMs: number,
 ): SessionState {
-  const { lastTickMs, startedAt, reopenedAt } = initialState.session;
-  let state =
-    nowMs < lastTickMs
-      ? compensateClockRollback(initialState, lastTickMs - nowMs)
-      : initialState;
-  const deadlineMs = getDeadlineMs(state.session);
-  const abandonMs = Date.parse(reopenedAt ?? startedAt) + DAY_MS;
+  const { session } = initialState;
+  if (session.phase === 'closingReview' && isLastSection(session)) {
+    return leaveClosedSection(initialState);
+  }
+  const deadlineMs = getDeadlineMs(session);
+  const abandonMs = getAbandonMs(session);
+  const untilMs = Math.min(nowMs, abandonMs);
+  let state = initialState;
+  if (isSectionOpen(session) && deadlineMs <= untilMs) {
+    state = closeSection(spendTime(state, deadlineMs), 'expiredWhileAway');
+  }
+  state = spendTime(state, untilMs);
+  return state.session.status === 'inProgress' && nowMs > abandonMs
+    ? interruptSession(state, 'abandoned')
+    : state;
+}
 
-  state = addVisibleTime(state, Math.min(nowMs, deadlineMs));
-  state = updateSession(state, { lastTickMs: nowMs });
-  if (deadlineMs <= Math.min(nowMs, abandonMs)) {
-    state = closeSection(
-      state,
-      state.visibility === 'hidden' ? 'expiredWhileAway' : 'expired',
-      deadlineMs,
-    );
-  }
-  if (state.session.status === 'inProgress' && nowMs > abandonMs) {
-    state = endSession(state, 'abandoned', abandonMs);
-  }
-  return state;
+/** Brings a session up to the device time `epochMs`: question time, phases, then the 24-hour limit. */
+export function advanceClock(
+  initialState: SessionState,
+  epochMs: number,
+): SessionState {
+  const { lastTickMs, clockOffsetMs } = initialState.session;
+  const elapsedMs = epochMs - clockOffsetMs - lastTickMs;
+  const state =
+    elapsedMs < 0
+      ? compensateClockChange(initialState, elapsedMs)
+      : initialState;
+  const nowMs = epochMs - state.session.clockOffsetMs;
+  return state.visibility === 'hidden'
+    ? advanceOffScreen(state, nowMs)
+    : advanceOnScreen(state, nowMs);
 }

@@ -8,9 +8,9 @@ import {
   startDrill,
   waitSeconds,
 } from '../../../test/support/sessionFixtures';
-import { isDecisionForced, isTriageActionAllowed } from './drillFlow';
+import { isStimulusHidden, isDrillActionAllowed } from './drillFlow';
 import { gradeSession } from './grading';
-import { getRemainingSeconds } from './selectors';
+import { getRemainingSeconds } from './timing';
 
 const submitAnswer = state =>
   applySteps(state, [selectAnswer('correct'), sendTriage('answer')]);
@@ -93,7 +93,7 @@ describe('triage actions', () => {
 
   test('flag is refused in the second pass', () => {
     const secondPass = playDrill('pack', Array(4).fill(skipQuestion));
-    expect(isTriageActionAllowed(secondPass, 'flag')).toBe(false);
+    expect(isDrillActionAllowed(secondPass, 'flag')).toBe(false);
     expect(applySteps(secondPass, [flagQuestion])).toEqual(secondPass);
   });
 
@@ -162,7 +162,7 @@ describe('forced decisions', () => {
   ])(
     'in the %s drill after %d s of a 60 s target: %s',
     (mode, seconds, expected) => {
-      expect(isDecisionForced(playDrill(mode, [waitSeconds(seconds)]))).toBe(
+      expect(isStimulusHidden(playDrill(mode, [waitSeconds(seconds)]))).toBe(
         expected,
       );
     },
@@ -173,7 +173,7 @@ describe('forced decisions', () => {
       waitSeconds(60),
       ...Array(4).fill(skipQuestion),
     ]);
-    expect(isDecisionForced(state)).toBe(false);
+    expect(isStimulusHidden(state)).toBe(false);
   });
 });
 

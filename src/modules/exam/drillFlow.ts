@@ -1,92 +1,146 @@
-import { setDeadline } from './clock';
+import { takeWhile } from 'es-toolkit';
 import { closeSection } from './lifecycle';
-import { isAnswerComplete } from './marking';
-import { recordFlag, recordSkip } from './recorder';
-import type { SessionState, TriageAction } from './records';
+import { getKey, isAnswerComplete } from './marking';
 import {
-  getCurrentResponse,
-  getCurrentSection,
-  getDeadlineMs,
-  getFinalWindowSeconds,
-  isOverTarget,
-} from './selectors';
-import { displayQuestion, updateSession } from './updates';
+  recordDeparture,
+  recordDisplay,
+  recordFlag,
+  recordSelection,
+  recordSkip,
+} from './recorder';
+import type { SessionState, TriageAction } from './records';
+import { getCurrentQuestion, getCurrentResponse } from './selectors';
+import { getRules } from './sessionKinds';
+import { isOverTarget } from './timing';
+import { updateSession } from './updates';
 
-export function isTriageActionAllowed(
+/** The fraction of the target time at which the triage drill asks for a decision. */
+export const PROMPT_THRESHOLD = 0.7;
+
+/** The values that a blind guess tries, in order. It always takes the same one, as tutors advise. */
+const GUESS_VALUES = [1, 0];
+
+/** "parkSet" flags the current question and those after it on the same stimulus. */
+export type DrillAction = TriageAction | 'parkSet';
+
+/** Counts the current question and those that directly follow it on the same stimulus. */
+export function countRemainingInSet(state: SessionState): number {
+  const { stimulusId } = getCurrentResponse(state);
+  return takeWhile(
+    state.responses.slice(state.session.currentIndex),
+    response => response.stimulusId === stimulusId,
+  ).length;
+}
+
+export function isDrillActionAllowed(
   state: SessionState,
-  action: TriageAction,
+  action: DrillAction,
 ): boolean {
-  const { isSecondPass, drillMode } = state.session;
+  const { isSecondPass } = state.session;
+  const { isFlagAGuess, canParkSet } = getRules(state.session);
+  const isComplete = isAnswerComplete(getCurrentResponse(state).answer);
   switch (action) {
     case 'answer':
-      return isAnswerComplete(getCurrentResponse(state).answer);
+      return isComplete;
     case 'flag':
-      return !isSecondPass;
+      return !isSecondPass || (isFlagAGuess && !isComplete);
     case 'skip':
-      return !(isSecondPass && drillMode === 'guess');
+      return true;
+    case 'parkSet':
+      return canParkSet && !isSecondPass && countRemainingInSet(state) > 1;
   }
 }
 
 /** In the guess drill's first pass, work on a question stops at its target time. */
-export function isDecisionForced(state: SessionState): boolean {
+export function isStimulusHidden(state: SessionState): boolean {
   return (
-    state.session.drillMode === 'guess' &&
+    getRules(state.session).targetCue === 'hideStimulus' &&
     !state.session.isSecondPass &&
     isOverTarget(state)
   );
 }
 
-function startSecondPass(state: SessionState): SessionState {
-  const { session, responses } = state;
-  if (session.drillMode !== 'guess') {
-    return updateSession(state, { isSecondPass: true });
-  }
-  const finalWindowEndMs =
-    session.lastTickMs +
-    getFinalWindowSeconds(getCurrentSection(session)) * 1000;
-  return updateSession(
-    setDeadline(state, Math.min(getDeadlineMs(session), finalWindowEndMs)),
-    {
-      isSecondPass: true,
-      deferredIndexes: session.deferredIndexes.filter(
-        index => !isAnswerComplete(responses[index].answer),
-      ),
-    },
+export function isDecisionPrompted(state: SessionState): boolean {
+  const { secondsSpent, targetSeconds } = getCurrentResponse(state);
+  return (
+    getRules(state.session).targetCue === 'prompt' &&
+    !state.session.isSecondPass &&
+    secondsSpent >= PROMPT_THRESHOLD * targetSeconds
   );
 }
 
-function displayNextDrillQuestion(state: SessionState): SessionState {
+/** Keeps the slots that the user has filled. */
+function guessBlankSlots(initialState: SessionState): SessionState {
+  const question = getCurrentQuestion(initialState);
+  return getKey(question).reduce((state, _, slot) => {
+    const answer = getCurrentResponse(state).answer ?? [];
+    const value =
+      answer[slot] ??
+      GUESS_VALUES.find(
+        guess => question.kind !== 'multi' || !answer.includes(guess),
+      )!;
+    return recordSelection(state, slot, value);
+  }, initialState);
+}
+
+function flagQuestion(state: SessionState): SessionState {
+  const flagged = recordFlag(state, true);
+  return getRules(state.session).isFlagAGuess
+    ? guessBlankSlots(flagged)
+    : flagged;
+}
+
+function displayNextQuestion(previousState: SessionState): SessionState {
+  const state = recordDeparture(previousState);
   const { currentIndex, isSecondPass } = state.session;
   if (!isSecondPass && currentIndex < state.questions.length - 1) {
-    return displayQuestion(state, currentIndex + 1);
+    return recordDisplay(state, currentIndex + 1);
   }
-  const secondPass = isSecondPass ? state : startSecondPass(state);
-  const [nextIndex, ...deferredIndexes] = secondPass.session.deferredIndexes;
+  const [nextIndex, ...deferredIndexes] = state.session.deferredIndexes;
   return nextIndex === undefined
     ? closeSection(state, 'ended')
-    : displayQuestion(
-        updateSession(secondPass, { deferredIndexes }),
+    : recordDisplay(
+        updateSession(state, { isSecondPass: true, deferredIndexes }),
         nextIndex,
       );
 }
 
-/** Records the action and moves on. A question flagged or skipped in the first pass returns once. */
-export function applyTriageAction(
+/** A question deferred in the first pass returns once. */
+function deferQuestion(state: SessionState): SessionState {
+  const { deferredIndexes, currentIndex, isSecondPass } = state.session;
+  return displayNextQuestion(
+    isSecondPass
+      ? state
+      : updateSession(state, {
+          deferredIndexes: [...deferredIndexes, currentIndex],
+        }),
+  );
+}
+
+function parkSet(initialState: SessionState): SessionState {
+  let state = initialState;
+  for (let count = countRemainingInSet(state); count > 0; count--) {
+    state = deferQuestion(flagQuestion(state));
+  }
+  return state;
+}
+
+/** Records the action and moves on. */
+export function applyDrillAction(
   state: SessionState,
-  action: TriageAction,
+  action: DrillAction,
 ): SessionState {
-  if (!isTriageActionAllowed(state, action)) {
+  if (!isDrillActionAllowed(state, action)) {
     return state;
   }
-  if (action === 'answer' || state.session.isSecondPass) {
-    return displayNextDrillQuestion(state);
+  switch (action) {
+    case 'answer':
+      return displayNextQuestion(state);
+    case 'flag':
+      return deferQuestion(flagQuestion(state));
+    case 'skip':
+      return deferQuestion(recordSkip(state));
+    case 'parkSet':
+      return parkSet(state);
   }
-  const { deferredIndexes, currentIndex } = state.session;
-  const recorded =
-    action === 'flag' ? recordFlag(state, true) : recordSkip(state);
-  return displayNextDrillQuestion(
-    updateSession(recorded, {
-      deferredIndexes: [...deferredIndexes, currentIndex],
-    }),
-  );
 }

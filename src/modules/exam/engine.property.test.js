@@ -1,22 +1,22 @@
+import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { createQuestion } from '../../../test/support/questionFixtures';
 import { startDrill, startMock } from '../../../test/support/sessionFixtures';
-import { sumBy } from '../../utils/collections';
 import { DAY_MS } from '../../utils/time';
-import { buildReport, reportSchema } from '../coaching/report';
-import { INITIAL_SKILLS } from '../coaching/skills';
+import { buildReport, reportSchema } from '../reports/report';
+import { INITIAL_SKILLS } from '../skills/skills';
 import { applyEvent } from './engine';
 import { reopenSession } from './lifecycle';
 import { getKey } from './marking';
 import { responseSchema, sessionSchema } from './records';
 import {
   getCurrentQuestion,
-  getRemainingMs,
   getSectionRange,
   getSectionResponses,
   isSectionOpen,
 } from './selectors';
+import { getRemainingMs } from './timing';
 
 const RUN_OPTIONS = { seed: 20270301, numRuns: 200 };
 

@@ -1,45 +1,36 @@
 import { advanceClock } from './clock';
-import { applyTriageAction } from './drillFlow';
-import { closeSection, endSession, openNextSection } from './lifecycle';
-import { recordFlag, recordSelection, recordSkip } from './recorder';
-import type { SessionState, TriageAction, Visibility } from './records';
+import { applyDrillAction, type DrillAction } from './drillFlow';
 import {
-  getCurrentResponse,
-  getSectionRange,
-  isMock,
-  isSectionOpen,
-} from './selectors';
-import { displayQuestion } from './updates';
+  beginQuestions,
+  interruptSession,
+  leaveClosedSection,
+} from './lifecycle';
+import { applyMockEvent, type MockEvent } from './mockFlow';
+import { recordSelection } from './recorder';
+import type { SessionState, Visibility } from './records';
+import { isSectionOpen } from './selectors';
+import { getRules } from './sessionKinds';
 
 /** Events that only an open section accepts. */
 type SectionEvent =
+  | MockEvent
   | { type: 'select'; slot: number; value: number }
-  | { type: 'toggleFlag' }
-  | { type: 'next' }
-  | { type: 'previous' }
-  | { type: 'goTo'; index: number }
-  /** `sectionIndex` makes a repeated event harmless. */
-  | { type: 'endSection'; sectionIndex: number }
-  /** Drills only. */
-  | { type: 'triage'; action: TriageAction };
+  | { type: 'triage'; action: DrillAction };
 
 export type SessionEvent =
   | SectionEvent
   | { type: 'tick' }
   | { type: 'setVisibility'; visibility: Visibility }
-  | { type: 'openNextSection' }
+  | { type: 'endInstructions' }
+  | { type: 'endClosingReview' }
+  /** Marks what was seen, and counts it. The free sprint is abandoned instead, so that it can be resumed. */
+  | { type: 'endNow' }
   | { type: 'abandon' };
-
-function goToQuestion(state: SessionState, index: number): SessionState {
-  const { start, end } = getSectionRange(state.session);
-  return index >= start && index < end ? displayQuestion(state, index) : state;
-}
 
 function applySectionEvent(
   state: SessionState,
   event: SectionEvent,
 ): SessionState {
-  const { currentIndex, currentSectionIndex } = state.session;
   if (
     state.visibility === 'overview' &&
     (event.type === 'select' || event.type === 'toggleFlag')
@@ -47,64 +38,60 @@ function applySectionEvent(
     // A hardware keyboard can still reach the controls that the navigator covers.
     return state;
   }
+  const { player } = getRules(state.session);
   switch (event.type) {
     case 'select':
       return recordSelection(state, event.slot, event.value);
-    case 'toggleFlag':
-      return recordFlag(state, !getCurrentResponse(state).flagged);
-    case 'next':
-      return goToQuestion(recordSkip(state), currentIndex + 1);
-    case 'previous':
-      return goToQuestion(state, currentIndex - 1);
-    case 'goTo':
-      return goToQuestion(state, event.index);
-    case 'endSection':
-      return event.sectionIndex === currentSectionIndex
-        ? openNextSection(closeSection(state, 'ended'))
-        : state;
     case 'triage':
-      return isMock(state.session)
-        ? state
-        : applyTriageAction(state, event.action);
+      return player === 'drill' ? applyDrillAction(state, event.action) : state;
+    default:
+      return player === 'mock' ? applyMockEvent(state, event) : state;
   }
 }
 
-/** After a section expired while hidden, the next one opens as soon as the session is visible. */
+/** After a section expired while hidden, the next one begins as soon as the session is visible. */
 function setVisibility(
   state: SessionState,
   visibility: Visibility,
+  epochMs: number,
 ): SessionState {
   const updated = { ...state, visibility };
-  return visibility !== 'hidden' &&
-    state.session.sectionStatus === 'expiredWhileAway'
-    ? openNextSection(updated)
-    : updated;
+  return visibility !== 'hidden' && state.session.phase === 'closed'
+    ? leaveClosedSection(updated)
+    : advanceClock(updated, epochMs);
 }
 
 /** The engine's one entry point. The clock advances first, so an event after the deadline is refused. */
 export function applyEvent(
   previousState: SessionState,
   event: SessionEvent,
-  nowMs: number,
+  epochMs: number,
 ): SessionState {
   if (previousState.session.status !== 'inProgress') {
     return previousState;
   }
-  const state = advanceClock(previousState, nowMs);
-  if (state.session.status !== 'inProgress') {
+  const state = advanceClock(previousState, epochMs);
+  const { status, phase, isFreeSprint } = state.session;
+  if (status !== 'inProgress') {
     return state;
   }
   switch (event.type) {
     case 'tick':
       return state;
     case 'setVisibility':
-      return setVisibility(state, event.visibility);
-    case 'openNextSection':
-      return openNextSection(state);
+      return setVisibility(state, event.visibility, epochMs);
+    case 'endInstructions':
+      return phase === 'instructions' ? beginQuestions(state) : state;
+    case 'endClosingReview':
+      return phase === 'closingReview' ? leaveClosedSection(state) : state;
+    case 'endNow':
+      return interruptSession(state, isFreeSprint ? 'abandoned' : 'completed');
     case 'abandon':
-      return endSession(state, 'abandoned', nowMs);
+      return interruptSession(state, 'abandoned');
     default:
-      return isSectionOpen(state.session)
+      // A section that the clock has only just opened was not on screen when the event was sent.
+      return isSectionOpen(previousState.session) &&
+        isSectionOpen(state.session)
         ? applySectionEvent(state, event)
         : state;
   }

@@ -12,7 +12,8 @@ import {
 } from '../../../test/support/sessionFixtures';
 import { applyEvent } from './engine';
 import { reopenSession } from './lifecycle';
-import { getRemainingSeconds, getSeenQuestionIds } from './selectors';
+import { getSeenQuestionIds } from './selectors';
+import { getRemainingSeconds } from './timing';
 
 const DAY_SECONDS = 24 * 60 * 60;
 

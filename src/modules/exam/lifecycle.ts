@@ -1,20 +1,30 @@
+import { getSection } from '../../content/sections';
 import type { Question } from '../../content/types';
-import { toTimestamp } from '../../utils/time';
-import { createBlankResponse } from './recorder';
-import type { Session, SessionState } from './records';
-import { getSectionRange, hasTimeLimit, isMock } from './selectors';
-import { displayQuestion, updateSession } from './updates';
+import { toLocalDate, toTimestamp } from '../../utils/time';
+import {
+  createBlankResponse,
+  recordDeparture,
+  recordDisplay,
+} from './recorder';
+import type { SectionEnding, Session, SessionState } from './records';
+import {
+  getCurrentSection,
+  getSectionRange,
+  isLastSection,
+  isSectionOpen,
+} from './selectors';
+import { getRules, type SessionFormat } from './sessionKinds';
+import { getElapsedSeconds, hasTimeLimit } from './timing';
+import { updateSession } from './updates';
+
+const CLOSING_REVIEW_SECONDS = 5;
 
 /** The fields of a session that describe its content. */
-export type SessionPlan = Pick<
-  Session,
-  | 'type'
-  | 'templateOrPackId'
-  | 'drillMode'
-  | 'dailyDrillDate'
-  | 'timeMultiplier'
-  | 'sections'
->;
+export type SessionPlan = SessionFormat &
+  Pick<
+    Session,
+    'templateOrPackId' | 'isDailyDrill' | 'timeMultiplier' | 'sections'
+  >;
 
 export interface StartOptions extends Pick<
   Session,
@@ -34,91 +44,149 @@ export function startSession(
     ...identity,
     ...plan,
     status: 'inProgress',
+    wasEndedEarly: false,
     startedAt: toTimestamp(nowMs),
     reopenedAt: null,
     endedAt: null,
+    endedOn: null,
     currentSectionIndex: 0,
-    sectionStatus: 'open',
+    phase: 'closed',
+    phaseDeadline: null,
     sectionDeadlines: [],
+    sectionEndings: [],
     lastTickMs: nowMs,
+    clockOffsetMs: 0,
     currentIndex: 0,
-    seenCount: 0,
+    wasAnsweredOnVisit: false,
+    lastViewedSeconds: 0,
     deferredIndexes: [],
     isSecondPass: false,
   };
-  const responses = questions.map((question, index) =>
-    createBlankResponse(session.id, question, index, !seenIds.has(question.id)),
+  const responses = questions.map((_, index) =>
+    createBlankResponse(session, questions, index, seenIds),
   );
-  return openSection(
+  return beginSection(
     { session, responses, questions, visibility: 'hidden' },
     0,
   );
 }
 
-export function openSection(
-  state: SessionState,
-  sectionIndex: number,
-): SessionState {
+function createDeadline({ lastTickMs }: Session, seconds: number): string {
+  return toTimestamp(lastTickMs + seconds * 1000);
+}
+
+function beginSection(state: SessionState, sectionIndex: number): SessionState {
+  const begun = updateSession(state, {
+    currentSectionIndex: sectionIndex,
+    currentIndex: getSectionRange(state.session, sectionIndex).start,
+  });
+  const { session } = begun;
+  if (!getRules(session).hasInstructions) {
+    return beginQuestions(begun);
+  }
+  const section = getSection(getCurrentSection(session).sectionId);
+  return updateSession(begun, {
+    phase: 'instructions',
+    phaseDeadline: createDeadline(session, section.instructionSeconds),
+  });
+}
+
+export function beginQuestions(state: SessionState): SessionState {
   const { session } = state;
-  const { start, end } = getSectionRange(session, sectionIndex);
-  const deadline = toTimestamp(
-    session.lastTickMs + session.sections[sectionIndex].durationSeconds * 1000,
+  const deadline = createDeadline(
+    session,
+    getCurrentSection(session).durationSeconds,
   );
   const opened = updateSession(state, {
-    currentSectionIndex: sectionIndex,
-    sectionStatus: 'open',
+    phase: 'questions',
+    phaseDeadline: null,
     sectionDeadlines: hasTimeLimit(session)
       ? [...session.sectionDeadlines, deadline]
       : [],
-    // Every question of a mock section counts as seen once the section opens.
-    seenCount: isMock(session) ? end : start,
   });
-  return displayQuestion(opened, start);
+  return recordDisplay(opened, session.currentIndex);
 }
 
 export function endSession(
   state: SessionState,
   status: 'completed' | 'abandoned',
-  endedMs: number,
 ): SessionState {
-  const endedAt = toTimestamp(
-    Math.max(endedMs, Date.parse(state.session.startedAt)),
+  const { lastTickMs } = state.session;
+  return updateSession(
+    isSectionOpen(state.session) ? recordDeparture(state) : state,
+    {
+      status,
+      endedAt: toTimestamp(lastTickMs),
+      endedOn: toLocalDate(lastTickMs),
+    },
   );
-  return updateSession(state, { status, endedAt });
 }
 
-/** Closes the current section. Closing the last one completes the session. */
+/** Ends the session before its natural end. One whose sections have all closed just completes. */
+export function interruptSession(
+  state: SessionState,
+  status: 'completed' | 'abandoned',
+): SessionState {
+  const { sections, sectionEndings } = state.session;
+  if (sectionEndings.length === sections.length) {
+    return endSession(state, 'completed');
+  }
+  return endSession(
+    updateSession(state, { wasEndedEarly: status === 'completed' }),
+    status,
+  );
+}
+
+/** Moves on from a closed section: to the next one, or after the last to the end. */
+export function leaveClosedSection(state: SessionState): SessionState {
+  return isLastSection(state.session)
+    ? endSession(state, 'completed')
+    : beginSection(state, state.session.currentSectionIndex + 1);
+}
+
+/** Closes the open section at the session's latest clock reading. */
 export function closeSection(
   state: SessionState,
-  sectionStatus: Exclude<Session['sectionStatus'], 'open'>,
-  closedMs = state.session.lastTickMs,
+  reason: SectionEnding['reason'],
 ): SessionState {
-  const closed = updateSession(state, { sectionStatus });
-  const isLastSection =
-    state.session.currentSectionIndex === state.session.sections.length - 1;
-  return isLastSection ? endSession(closed, 'completed', closedMs) : closed;
+  const { session } = state;
+  const closed = updateSession(recordDeparture(state), {
+    phase: 'closed',
+    sectionEndings: [
+      ...session.sectionEndings,
+      { reason, elapsedSeconds: getElapsedSeconds(state) },
+    ],
+  });
+  if (reason === 'expired' && getRules(session).player === 'mock') {
+    return restartClosingReview(closed);
+  }
+  return reason === 'expiredWhileAway' && !isLastSection(session)
+    ? closed
+    : leaveClosedSection(closed);
 }
 
-/** Has no effect unless the session is between two sections. */
-export function openNextSection(state: SessionState): SessionState {
-  const { status, sectionStatus, currentSectionIndex } = state.session;
-  return status === 'inProgress' && sectionStatus !== 'open'
-    ? openSection(state, currentSectionIndex + 1)
-    : state;
+/** Gives the closing review its full length from the session's latest clock reading. */
+export function restartClosingReview(state: SessionState): SessionState {
+  return updateSession(state, {
+    phase: 'closingReview',
+    phaseDeadline: createDeadline(state.session, CLOSING_REVIEW_SECONDS),
+  });
 }
 
-/** Puts an abandoned session back in progress. Its deadlines are unchanged. */
+/** Puts an abandoned session back in progress. Its section deadlines are unchanged. */
 export function reopenSession(
   state: SessionState,
   sequenceNumber: number,
   nowMs: number,
 ): SessionState {
+  const { lastTickMs, clockOffsetMs } = state.session;
   // Hidden, so that the period since it was abandoned is not added to the current question.
   const hidden: SessionState = { ...state, visibility: 'hidden' };
   return updateSession(hidden, {
     status: 'inProgress',
     sequenceNumber,
-    reopenedAt: toTimestamp(nowMs),
+    reopenedAt: toTimestamp(Math.max(lastTickMs, nowMs - clockOffsetMs)),
     endedAt: null,
+    endedOn: null,
   });
 }

@@ -1,5 +1,5 @@
 import type { QuestionRecord } from '../../content/types';
-import type { Answer } from './records';
+import type { Answer, Credit } from './records';
 
 /**
  * Returns the correct value of each answer slot: an option index (single, rating), 1 or 0 for each
@@ -11,23 +11,26 @@ export function getKey(question: QuestionRecord): readonly number[] {
     : question.correct;
 }
 
-export function getMarksAvailable(question: QuestionRecord): number {
-  return question.kind === 'yesno' ? 2 : 1;
+export function getMarksAvailable(kind: QuestionRecord['kind']): number {
+  return kind === 'yesno' ? 2 : 1;
 }
 
-/** Returns the fraction of the question's marks that `answer` earns: 0, 0.5 or 1. */
-export function getCredit(question: QuestionRecord, answer: Answer): number {
+/** Returns the fraction of a question's marks that `answer` earns against `key`. */
+export function getCredit(
+  kind: QuestionRecord['kind'],
+  key: readonly number[],
+  answer: Answer,
+): Credit {
   if (answer === null) {
     return 0;
   }
-  const key = getKey(question);
   const wrongSlotCount = key.filter(
     (value, slot) => answer[slot] !== value,
   ).length;
   if (wrongSlotCount === 0) {
     return 1;
   }
-  switch (question.kind) {
+  switch (kind) {
     case 'single':
       return 0;
     case 'rating':
@@ -40,4 +43,22 @@ export function getCredit(question: QuestionRecord, answer: Answer): number {
 
 export function isAnswerComplete(answer: Answer): boolean {
   return answer !== null && !answer.includes(null);
+}
+
+/** Returns `answer` with `value` in `slot`. One action cannot be both the most and the least appropriate. */
+export function fillSlot(
+  question: QuestionRecord,
+  answer: Answer,
+  slot: number,
+  value: number,
+): NonNullable<Answer> {
+  return getKey(question).map((_, index) => {
+    const previousValue = answer?.[index] ?? null;
+    if (index === slot) {
+      return value;
+    }
+    return question.kind === 'multi' && previousValue === value
+      ? null
+      : previousValue;
+  });
 }

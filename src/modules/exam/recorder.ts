@@ -1,36 +1,48 @@
 import type { Question } from '../../content/types';
-import { getCredit, getKey } from './marking';
-import type { Response, SessionState, TriageAction } from './records';
-import {
-  getCurrentQuestion,
-  getCurrentResponse,
-  getRemainingSeconds,
-  wasDeferredFirst,
-} from './selectors';
-import { updateCurrentResponse } from './updates';
+import { fillSlot, getCredit, getKey, getMarksAvailable } from './marking';
+import { getInitialReadingSeconds, moveReadingTime } from './readingTime';
+import type { Response, Session, SessionState, TriageAction } from './records';
+import { getCurrentQuestion, getCurrentResponse } from './selectors';
+import { getElapsedSeconds, getRemainingSeconds } from './timing';
+import { updateCurrentResponse, updateSession } from './updates';
 
 export function createBlankResponse(
-  sessionId: string,
-  question: Question,
+  session: Session,
+  questions: readonly Question[],
   orderInSession: number,
-  isFirstSight: boolean,
+  seenIds: Pick<ReadonlySet<string>, 'has'>,
 ): Response {
+  const question = questions[orderInSession];
+  const readingSeconds =
+    getInitialReadingSeconds(questions, orderInSession) *
+    session.timeMultiplier;
   return {
-    sessionId,
+    sessionId: session.id,
     questionId: question.id,
     sectionId: question.sectionId,
     orderInSession,
+    questionType: question.type,
+    stimulusId: question.stimulusId,
+    marksAvailable: getMarksAvailable(question.kind),
+    targetSeconds:
+      question.workSeconds * session.timeMultiplier + readingSeconds,
+    readingSeconds,
+    key: null,
     answer: null,
     isCorrect: null,
+    credit: 0,
     secondsSpent: 0,
+    secondsAway: 0,
     firstAction: null,
     firstActionSeconds: null,
+    firstVisit: null,
     flagged: false,
     changedCount: 0,
     answeredAtRemainingSec: null,
+    wasDeferred: false,
     wasDeferredBeforeAnswer: false,
     wasDisplayed: false,
-    isFirstSight,
+    isFirstSight: !seenIds.has(question.id),
   };
 }
 
@@ -50,46 +62,81 @@ export function recordSelection(
 ): SessionState {
   const question = getCurrentQuestion(state);
   const response = getCurrentResponse(state);
-  const previousAnswer = response.answer ?? getKey(question).map(() => null);
-  if (previousAnswer[slot] === value) {
+  if (response.answer?.[slot] === value) {
     return state;
   }
-  // One action cannot be both the most and the least appropriate.
-  const answer = previousAnswer.map(other =>
-    question.kind === 'multi' && other === value ? null : other,
-  );
-  answer[slot] = value;
-  const isChange = previousAnswer.some(
+  const answer = fillSlot(question, response.answer, slot, value);
+  const key = [...getKey(question)];
+  const credit = getCredit(question.kind, key, answer);
+  const isChange = response.answer?.some(
     (previous, index) => previous !== null && previous !== answer[index],
   );
-  return updateCurrentResponse(state, {
-    ...getFirstActionFields(response, 'answer'),
-    answer,
-    isCorrect: getCredit(question, answer) === 1,
-    changedCount: response.changedCount + (isChange ? 1 : 0),
-    answeredAtRemainingSec: getRemainingSeconds(state),
-    wasDeferredBeforeAnswer:
-      response.wasDeferredBeforeAnswer ||
-      state.session.isSecondPass ||
-      response.flagged ||
-      wasDeferredFirst(response),
-  });
+  return updateCurrentResponse(
+    updateSession(state, { wasAnsweredOnVisit: true }),
+    {
+      ...getFirstActionFields(response, 'answer'),
+      answer,
+      key,
+      credit,
+      isCorrect: credit === 1,
+      changedCount: response.changedCount + (isChange ? 1 : 0),
+      answeredAtRemainingSec: getRemainingSeconds(state),
+      wasDeferredBeforeAnswer: response.wasDeferred || response.flagged,
+    },
+  );
 }
 
+/** A flag on the same visit as an answer counts as coming before it. */
 export function recordFlag(
   state: SessionState,
   flagged: boolean,
 ): SessionState {
+  const response = getCurrentResponse(state);
   return updateCurrentResponse(state, {
-    ...getFirstActionFields(getCurrentResponse(state), 'flag'),
+    ...getFirstActionFields(response, 'flag'),
     flagged,
+    wasDeferredBeforeAnswer: state.session.wasAnsweredOnVisit
+      ? response.wasDeferred || flagged
+      : response.wasDeferredBeforeAnswer,
   });
 }
 
-/** Has no effect on a question that was already answered or flagged. */
+/** Has no effect on a question that has an answer. */
 export function recordSkip(state: SessionState): SessionState {
+  const response = getCurrentResponse(state);
+  return response.answer === null
+    ? updateCurrentResponse(state, {
+        ...getFirstActionFields(response, 'skip'),
+        wasDeferred: true,
+      })
+    : state;
+}
+
+/** Ends the visit to the current question. */
+export function recordDeparture(state: SessionState): SessionState {
+  const { firstVisit, secondsSpent, credit, wasDeferred, flagged } =
+    getCurrentResponse(state);
   return updateCurrentResponse(
-    state,
-    getFirstActionFields(getCurrentResponse(state), 'skip'),
+    updateSession(state, { wasAnsweredOnVisit: false }),
+    {
+      wasDeferred: wasDeferred || flagged,
+      firstVisit: firstVisit ?? {
+        secondsSpent,
+        credit,
+        sectionElapsedSeconds: state.session.lastViewedSeconds,
+      },
+    },
   );
+}
+
+/** Begins a visit to the question at `index`. The section must be open. */
+export function recordDisplay(
+  state: SessionState,
+  index: number,
+): SessionState {
+  const moved = updateSession(state, {
+    currentIndex: index,
+    lastViewedSeconds: getElapsedSeconds(state),
+  });
+  return moveReadingTime(updateCurrentResponse(moved, { wasDisplayed: true }));
 }

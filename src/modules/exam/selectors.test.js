@@ -15,13 +15,11 @@ import {
 } from '../../../test/support/sessionFixtures';
 import {
   getQuestionNumber,
-  getRemainingSeconds,
   getResponseStatus,
-  getSecondsAhead,
   getSectionResponses,
   getTargetSeconds,
-  isOverTarget,
 } from './selectors';
+import { getRemainingSeconds, getSecondsAhead, isOverTarget } from './timing';
 
 /** The drill has three questions with 60 s targets. */
 function playPaceDrill(steps, options) {

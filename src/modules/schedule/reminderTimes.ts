@@ -1,4 +1,4 @@
-import { createRange } from '../../utils/collections';
+import { range } from 'es-toolkit';
 import { toLocalDate } from '../../utils/time';
 
 /** Below the limits on pending notifications: 64 on iOS and 50 in notifee on Android. */
@@ -15,7 +15,7 @@ export function getReminderTimes(
 ): number[] {
   const [hour, minute] = time.split(':').map(Number);
   const now = new Date(nowMs);
-  return createRange(0, SCHEDULED_DAY_COUNT)
+  return range(0, SCHEDULED_DAY_COUNT)
     .map(dayOffset =>
       new Date(
         now.getFullYear(),

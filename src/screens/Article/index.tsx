@@ -2,7 +2,7 @@ import { Card } from '../../components/atoms/Card';
 import { Text } from '../../components/atoms/Text';
 import { Screen } from '../../components/templates/Screen';
 import { ARTICLES } from '../../config/articles';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../config/routes';
 
 export function ArticleScreen({ route }: ScreenProps<'Article'>) {
   const { title, parts } = ARTICLES[route.params.articleId];

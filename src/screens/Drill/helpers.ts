@@ -1,11 +1,12 @@
+import { isDecisionPrompted } from '../../modules/exam/drillFlow';
 import type { SessionState } from '../../modules/exam/records';
+import { getCurrentResponse } from '../../modules/exam/selectors';
+import { getRules } from '../../modules/exam/sessionKinds';
 import {
-  getCurrentResponse,
   getRemainingSeconds,
   getSecondsAhead,
   hasTimeLimit,
-  isOverTarget,
-} from '../../modules/exam/selectors';
+} from '../../modules/exam/timing';
 import { formatDuration } from '../../utils/format';
 
 export function describePace(secondsAhead: number): string {
@@ -17,15 +18,15 @@ export function describePace(secondsAhead: number): string {
 
 /** Returns the most useful hint for this moment of a drill, or an empty string. */
 export function getDrillHint(state: SessionState): string {
-  const { drillMode, isSecondPass, deferredIndexes } = state.session;
-  if (drillMode === 'pace') {
+  const { isSecondPass, deferredIndexes } = state.session;
+  if (getRules(state.session).targetCue === 'paceWindow') {
     return describePace(getSecondsAhead(state));
   }
   if (isSecondPass) {
-    return `${drillMode === 'guess' ? 'Guess now' : 'Parked'}: ${deferredIndexes.length + 1} left`;
+    return `Parked: ${deferredIndexes.length + 1} left`;
   }
-  if (drillMode === 'triage' && isOverTarget(state)) {
-    return 'Solve, flag or skip?';
+  if (isDecisionPrompted(state)) {
+    return 'Solve, or guess and flag?';
   }
   if (!hasTimeLimit(state.session) && getRemainingSeconds(state) <= 0) {
     return 'Over the drill’s time';

@@ -5,10 +5,10 @@ import { LeaveGuard } from '../../components/organisms/player/LeaveGuard';
 import { LiveQuestion } from '../../components/organisms/player/LiveQuestion';
 import { PlayerHeader } from '../../components/organisms/player/PlayerHeader';
 import { CalculatorIcon } from '../../config/icons';
+import type { ScreenProps } from '../../config/routes';
 import { useCalculatorToggle } from '../../hooks/useCalculatorToggle';
 import { useSessionVisibility } from '../../hooks/useSessionVisibility';
 import { useSessionState } from '../../hooks/useStoreState';
-import type { ScreenProps } from '../../navigation/types';
 import { TargetTimeStrip } from './components/TargetTimeStrip';
 import { TriageFooter } from './components/TriageFooter';
 

@@ -9,11 +9,11 @@ import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { Screen } from '../../components/templates/Screen';
 import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
 import { describeQuestionCounts } from '../../config/labels';
+import type { ScreenProps } from '../../config/routes';
 import { getSection } from '../../content/sections';
-import { usePracticeContext } from '../../hooks/useAccess';
-import { countDrillQuestions } from '../../modules/coaching/drillPlan';
-import { useLauncher } from '../../navigation/LauncherProvider';
-import type { ScreenProps } from '../../navigation/types';
+import { useLauncher } from '../../context/LauncherContext';
+import { usePracticeContext } from '../../hooks/usePractice';
+import { countDrillQuestions } from '../../modules/planning/drillPlan';
 
 export function DrillIntroScreen({
   navigation,
@@ -44,7 +44,7 @@ export function DrillIntroScreen({
         </Text>
       </Card>
       <Card title="Section">
-        {!request.dailyDrillDate && (
+        {!request.isDailyDrill && (
           <SectionPills
             value={request.sectionId}
             onChange={sectionId =>

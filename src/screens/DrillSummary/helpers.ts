@@ -1,12 +1,20 @@
 import { describeGuesses } from '../../config/labels';
-import type { Report } from '../../modules/coaching/report';
-import { getDisplayValue, isRated } from '../../modules/coaching/skills';
+import { getSessionKind } from '../../modules/exam/sessionKinds';
+import type {
+  SessionOutcome,
+  SkillChange,
+} from '../../modules/history/sessionOutcome';
+import { getDisplayValue, isRated } from '../../modules/skills/skills';
 import { formatDuration, formatPercent } from '../../utils/format';
 
 /** Returns one sentence on how the drill's own behaviour went. */
-export function describeDrillOutcome(report: Report): string {
-  const { drillMode, questionCount, fatigueQuarters, pacePoints } = report;
-  switch (drillMode) {
+export function describeDrillOutcome({
+  report,
+  entry,
+}: SessionOutcome): string {
+  const { questionCount } = entry;
+  const { fatigueQuarters } = report;
+  switch (getSessionKind(entry)) {
     case 'pace':
       return `You answered ${report.onPaceCount} of ${questionCount} questions inside the window, neither rushed nor over time.`;
     case 'triage':
@@ -25,8 +33,8 @@ export function describeDrillOutcome(report: Report): string {
         : `Your accuracy did not fall, and ended at ${formatPercent(fatigueQuarters[3])}.`;
     }
     default: {
-      const { cumSeconds, idealSeconds } = pacePoints[pacePoints.length - 1];
-      return `You took ${formatDuration(cumSeconds)} against a target of ${formatDuration(idealSeconds)}.`;
+      const [{ usedSeconds, durationSeconds }] = report.pacing;
+      return `You took ${formatDuration(usedSeconds)} against a target of ${formatDuration(durationSeconds)}.`;
     }
   }
 }
@@ -35,7 +43,7 @@ export function describeDrillOutcome(report: Report): string {
 export function describeSkillChange({
   before,
   after,
-}: Report['skillChanges'][number]): string | null {
+}: SkillChange): string | null {
   if (!isRated(before)) {
     return isRated(after) ? 'now rated' : null;
   }

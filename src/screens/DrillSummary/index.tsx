@@ -6,17 +6,23 @@ import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { ScoreCard } from '../../components/organisms/ScoreCard';
 import { SkillMeter } from '../../components/organisms/SkillMeter';
 import { ResultScreen } from '../../components/templates/ResultScreen';
-import type { Report } from '../../modules/coaching/report';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../config/routes';
+import { getRules } from '../../modules/exam/sessionKinds';
+import {
+  listSkillChanges,
+  type SessionOutcome,
+} from '../../modules/history/sessionOutcome';
 import { formatCount } from '../../utils/format';
 import { describeDrillOutcome, describeSkillChange } from './helpers';
 
-function DrillSummary({ report }: { report: Report }) {
-  const unreachedCount = report.questionCount - report.seenCount;
+function DrillSummary({ outcome }: { outcome: SessionOutcome }) {
+  const { report, entry } = outcome;
+  const skillChanges = listSkillChanges(outcome);
+  const unreachedCount = entry.questionCount - report.seenCount;
   return (
     <>
-      <ScoreCard report={report}>
-        <Text color="text">{describeDrillOutcome(report)}</Text>
+      <ScoreCard entry={entry}>
+        <Text color="text">{describeDrillOutcome(outcome)}</Text>
       </ScoreCard>
       {unreachedCount > 0 && (
         <Banner
@@ -30,11 +36,11 @@ function DrillSummary({ report }: { report: Report }) {
       )}
       <RepeatNotice
         repeatCount={report.repeatCount}
-        questionCount={report.questionCount}
+        questionCount={entry.questionCount}
       />
-      {report.skillChanges.length > 0 && (
+      {skillChanges.length > 0 && (
         <Card testID="skill-changes" title="Skill changes">
-          {report.skillChanges.map(change => (
+          {skillChanges.map(change => (
             <SkillMeter
               key={change.after.skillKey}
               skill={change.after}
@@ -43,7 +49,7 @@ function DrillSummary({ report }: { report: Report }) {
           ))}
         </Card>
       )}
-      {report.drillMode === 'stamina' && (
+      {getRules(entry).measures === 'allSkills' && (
         <FatigueCard title="Accuracy by quarter" report={report} />
       )}
     </>
@@ -53,7 +59,7 @@ function DrillSummary({ report }: { report: Report }) {
 export function DrillSummaryScreen({ route }: ScreenProps<'DrillSummary'>) {
   return (
     <ResultScreen title="Drill summary" sessionId={route.params.sessionId}>
-      {report => <DrillSummary report={report} />}
+      {outcome => <DrillSummary outcome={outcome} />}
     </ResultScreen>
   );
 }

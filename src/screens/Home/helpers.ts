@@ -1,15 +1,15 @@
 import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
 import { getSkillName } from '../../config/labels';
 import { getSection } from '../../content/sections';
-import type { DailyDrill } from '../../modules/coaching/dailyDrill';
+import type { DailyDrill } from '../../modules/planning/dailyDrill';
+import type { DrillRequest } from '../../modules/planning/requests';
+import { countDaysUntil } from '../../modules/schedule/testDate';
 import {
   CLOSE_THRESHOLD,
   type Readiness,
   READY_THRESHOLD,
-} from '../../modules/coaching/readiness';
-import type { DrillRequest } from '../../modules/coaching/requests';
-import { getDisplayValue } from '../../modules/coaching/skills';
-import { countDaysUntil } from '../../modules/schedule/testDate';
+} from '../../modules/skills/readiness';
+import { getDisplayValue } from '../../modules/skills/skills';
 import { formatCount, formatList } from '../../utils/format';
 
 export function describeTestDate(
@@ -51,26 +51,27 @@ export function explainReadiness(readiness: Readiness): string {
 }
 
 export function describeDailyDrill(
-  { target, reason }: DailyDrill,
+  { pick }: DailyDrill,
   request: DrillRequest,
 ) {
-  if (request.mode === 'review') {
+  if (pick === null) {
     return {
-      title: 'Review your wrong answers',
-      reason: 'You have seen every taster question.',
+      title:
+        request.mode === 'review'
+          ? 'Review your wrong answers'
+          : BEHAVIOUR_DRILLS.guess.title,
+      reason: 'You have seen every question in your packs.',
     };
   }
+  const { target, reason } = pick;
   const sectionName = getSection(target.sectionId).name;
   return {
-    title:
-      request.mode === 'pack'
-        ? sectionName
-        : `${BEHAVIOUR_DRILLS[request.mode].title}: ${sectionName}`,
+    title: !('sectionId' in request)
+      ? sectionName
+      : `${BEHAVIOUR_DRILLS[request.mode].title}: ${sectionName}`,
     reason: {
       unrated: 'Picked because this section had too few answers to be rated.',
       lowest: `Picked because ${getSkillName(target.skillKey)} was your lowest skill at the start of today.`,
-      unseen:
-        'Picked because it was your weakest section with taster questions left.',
     }[reason],
   };
 }

@@ -3,11 +3,11 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { Banner } from '../../components/molecules/Banner';
 import { Screen } from '../../components/templates/Screen';
 import { SettingsIcon, TargetIcon } from '../../config/icons';
+import type { ScreenProps } from '../../config/routes';
 import { useStores } from '../../context/StoresContext';
-import { useAccess } from '../../hooks/useAccess';
+import { usePracticeContext } from '../../hooks/usePractice';
 import { useProgress } from '../../hooks/useStoreState';
-import { canStart } from '../../modules/access/access';
-import type { ScreenProps } from '../../navigation/types';
+import { canStart } from '../../modules/planning/launch';
 import { DailyDrillCard } from './components/DailyDrillCard';
 import { LatestReportCard } from './components/LatestReportCard';
 import { MocksCard } from './components/MocksCard';
@@ -20,8 +20,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const hasPractised = useProgress(
     progress => progress.summary.completedSessionCount > 0,
   );
-  const hasSprint = canStart({ type: 'mock', kind: 'sprint' }, useAccess());
-  useFocusEffect(useStores().dailyDrill.refreshDailyDrill);
+  const hasSprint = canStart(
+    { type: 'mock', kind: 'sprint' },
+    usePracticeContext(),
+  );
+  useFocusEffect(useStores().today.refreshToday);
   return (
     <Screen
       title="Pacemark"

@@ -3,18 +3,22 @@ import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Flex';
 import { SectionTile } from '../../components/atoms/IconTile';
 import { Text } from '../../components/atoms/Text';
+import { Banner } from '../../components/molecules/Banner';
 import { BulletList } from '../../components/molecules/BulletList';
 import { ListRow } from '../../components/molecules/ListRow';
 import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { Screen } from '../../components/templates/Screen';
-import { EXTRA_TIME_NAMES, getSessionTitle } from '../../config/labels';
+import {
+  describePlanSize,
+  EXTRA_TIME_NAMES,
+  getSessionTitle,
+} from '../../config/labels';
+import type { ScreenProps } from '../../config/routes';
 import { getSection } from '../../content/sections';
-import { useMockPlan } from '../../hooks/useMockPlan';
-import { useIsPremium } from '../../hooks/useStoreState';
-import { useLauncher } from '../../navigation/LauncherProvider';
-import type { ScreenProps } from '../../navigation/types';
+import { useLauncher } from '../../context/LauncherContext';
+import { usePracticeContext } from '../../hooks/usePractice';
+import { measurePlan, planMock } from '../../modules/planning/mockPlan';
 import { formatCount, formatDuration } from '../../utils/format';
-import { Banner } from '../../components/molecules/Banner';
 
 const RULES = [
   'Each section has its own clock, which keeps running if you leave the app.',
@@ -23,10 +27,11 @@ const RULES = [
 ];
 
 export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
-  const { kind } = route.params;
+  const { request } = route.params;
   const { startRequest } = useLauncher();
-  const { plan, questionCount, repeatCount, sizeText } = useMockPlan(kind);
-  const isPremium = useIsPremium();
+  const context = usePracticeContext();
+  const plan = planMock(request, context);
+  const size = measurePlan(plan, context);
   return (
     <Screen
       title={getSessionTitle(plan)}
@@ -34,14 +39,14 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
         <Button
           label="Start"
           shape="footer"
-          onPress={() => startRequest({ type: 'mock', kind })}
+          onPress={() => startRequest(request)}
         />
       }
     >
       <Card>
         <Column gap="none">
           <Text variant="title" color="heading">
-            {sizeText}
+            {describePlanSize(size)}
           </Text>
           {plan.timeMultiplier !== 1 && (
             <Text>{`Includes ${EXTRA_TIME_NAMES[plan.timeMultiplier]} extra time`}</Text>
@@ -61,10 +66,13 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
           );
         })}
       </Card>
-      {!isPremium && kind === 'sprint' && (
+      {!context.access.isPremium && request.kind === 'sprint' && (
         <Banner message="This is your one free sprint. You can resume it but not restart it, so pick a quiet moment." />
       )}
-      <RepeatNotice repeatCount={repeatCount} questionCount={questionCount} />
+      <RepeatNotice
+        repeatCount={size.questionCount - size.unseenCount}
+        questionCount={size.questionCount}
+      />
       <Card title="Before you start">
         <BulletList items={RULES} />
       </Card>

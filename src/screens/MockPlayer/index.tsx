@@ -1,46 +1,38 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Column } from '../../components/atoms/Flex';
-import { useStores } from '../../context/StoresContext';
+import type { ScreenProps } from '../../config/routes';
 import { useSessionState } from '../../hooks/useStoreState';
-import type { ScreenProps } from '../../navigation/types';
-import { ExpiredSection } from './components/ExpiredSection';
+import { ClosingReview } from './components/ClosingReview';
+import { Instructions } from './components/Instructions';
 import { OpenSection } from './components/OpenSection';
 
 export function MockPlayerScreen({ navigation }: ScreenProps<'MockPlayer'>) {
-  const { dispatchEvent } = useStores().session;
   const sessionId = useSessionState(state => state.session.id);
   const status = useSessionState(state => state.session.status);
-  const sectionStatus = useSessionState(state => state.session.sectionStatus);
+  const phase = useSessionState(state => state.session.phase);
   const sectionIndex = useSessionState(
     state => state.session.currentSectionIndex,
   );
-  const hasExpiredWhileAway = sectionStatus === 'expiredWhileAway';
+  const endingReason = useSessionState(
+    state => state.session.sectionEndings[sectionIndex]?.reason,
+  );
 
-  const continueMock = useCallback(() => {
-    if (status === 'inProgress') {
-      dispatchEvent({ type: 'openNextSection' });
-    } else if (status === 'completed') {
-      navigation.replace('Report', { sessionId, hasExpiredWhileAway });
-    } else {
+  useEffect(() => {
+    if (status === 'completed') {
+      navigation.replace('Report', {
+        sessionId,
+        hasExpiredWhileAway: endingReason === 'expiredWhileAway',
+      });
+    } else if (status === 'abandoned') {
       navigation.popToTop();
     }
-  }, [dispatchEvent, hasExpiredWhileAway, navigation, sessionId, status]);
-
-  // A last section that expired on screen still gets its read-only review.
-  const shouldExit =
-    status === 'abandoned' ||
-    (status === 'completed' && sectionStatus !== 'expired');
-  useEffect(() => {
-    if (shouldExit) {
-      continueMock();
-    }
-  }, [shouldExit, continueMock]);
+  }, [endingReason, navigation, sessionId, status]);
 
   return (
     <Column gap="none" fill>
-      {sectionStatus === 'expired' || hasExpiredWhileAway ? (
-        <ExpiredSection onContinue={continueMock} />
-      ) : (
+      {phase === 'instructions' && <Instructions />}
+      {phase === 'closingReview' && <ClosingReview />}
+      {(phase === 'questions' || phase === 'closed') && (
         <OpenSection key={sectionIndex} sectionIndex={sectionIndex} />
       )}
     </Column>

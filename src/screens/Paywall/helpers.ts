@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { CATALOGUE } from '../../content';
 import type { MockKind } from '../../content/types';
 import {
@@ -6,7 +7,6 @@ import {
   listUnlockedSets,
 } from '../../modules/access/access';
 import type { Plan } from '../../services/billing';
-import { sumBy } from '../../utils/collections';
 import { formatCount, formatNumber } from '../../utils/format';
 
 export function describePlan({ id, price, trialDays }: Plan): string {
@@ -23,7 +23,7 @@ export function describePlan({ id, price, trialDays }: Plan): string {
 }
 
 function listAllowances(access: Access): Record<string, string> {
-  const { unlockedPacks, unlockedMocks, hasFullReport } = access;
+  const { unlockedPacks, unlockedMocks, isPremium } = access;
   const countMocks = (kind: MockKind) =>
     String(unlockedMocks.filter(mock => mock.kind === kind).length);
   return {
@@ -33,7 +33,7 @@ function listAllowances(access: Access): Record<string, string> {
     'Packs, with tasters': String(unlockedPacks.length),
     'Sprint papers': countMocks('sprint'),
     'Full papers': countMocks('full'),
-    'Coaching report': hasFullReport ? 'Full' : 'Basic',
+    'Coaching report': isPremium ? 'Full' : 'Basic',
   };
 }
 

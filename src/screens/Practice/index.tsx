@@ -5,25 +5,21 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { SectionPills } from '../../components/molecules/SectionPills';
 import { Screen } from '../../components/templates/Screen';
 import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
+import type { ScreenProps } from '../../config/routes';
 import { CATALOGUE } from '../../content';
 import { getSection } from '../../content/sections';
-import { useAccess } from '../../hooks/useAccess';
-import { useProgress } from '../../hooks/useStoreState';
-import { canStart } from '../../modules/access/access';
-import { countUnseen } from '../../modules/coaching/questionLog';
-import {
-  BEHAVIOUR_MODES,
-  getSectionPacks,
-} from '../../modules/coaching/requests';
-import { useLauncher } from '../../navigation/LauncherProvider';
-import type { ScreenProps } from '../../navigation/types';
+import { useLauncher } from '../../context/LauncherContext';
+import { usePracticeContext } from '../../hooks/usePractice';
+import { countUnseen } from '../../modules/history/seenLog';
+import { canStart } from '../../modules/planning/launch';
+import { getSectionPacks } from '../../modules/planning/practiceContext';
+import { BEHAVIOUR_MODES } from '../../modules/planning/requests';
 import { PackCard } from './components/PackCard';
 
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
   const { sectionId } = route.params;
   const { openRequest } = useLauncher();
-  const access = useAccess();
-  const questionLog = useProgress(progress => progress.questionLog);
+  const context = usePracticeContext();
   return (
     <Screen title="Practice">
       <SectionPills
@@ -43,8 +39,8 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
           <PackCard
             key={pack.id}
             pack={pack}
-            unseenCount={countUnseen([pack], questionLog)}
-            isLocked={!canStart(request, access)}
+            unseenCount={countUnseen([pack], context.seenIds)}
+            isLocked={!canStart(request, context)}
             onPress={() => openRequest(request)}
           />
         );

@@ -1,19 +1,16 @@
+import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
 import { getSessionTitle } from '../../config/labels';
-import type { HistoryEntry } from '../../modules/coaching/historyEntry';
-import { getMarksLost } from '../../modules/coaching/score';
 import type { LossCause } from '../../modules/exam/grading';
-import { isMock } from '../../modules/exam/selectors';
+import { getRules, getSessionKind } from '../../modules/exam/sessionKinds';
+import type { HistoryEntry } from '../../modules/history/historyEntry';
+import { getMarksLost, sumScores } from '../../modules/reports/score';
 import { formatDateTime } from '../../utils/format';
 
 const MAX_CHARTED_MOCK_COUNT = 10;
 
 /** A behaviour drill's title gains its section, which a pack's title already implies. */
 export function getEntryTitle(entry: HistoryEntry): string {
-  const isBehaviourDrill =
-    !isMock(entry) &&
-    entry.drillMode !== 'pack' &&
-    entry.drillMode !== 'review';
-  return isBehaviourDrill
+  return getSessionKind(entry) in BEHAVIOUR_DRILLS
     ? `${getSessionTitle(entry)}: ${entry.sectionId}`
     : getSessionTitle(entry);
 }
@@ -29,7 +26,12 @@ export function getRecentMocks(
   entries: readonly HistoryEntry[],
 ): HistoryEntry[] {
   return entries
-    .filter(entry => isMock(entry) && entry.status === 'completed')
+    .filter(
+      entry =>
+        getRules(entry).isReadinessMock &&
+        !entry.wasEndedEarly &&
+        entry.status === 'completed',
+    )
     .slice(-MAX_CHARTED_MOCK_COUNT);
 }
 
@@ -37,7 +39,9 @@ export function getLossPercentages(
   mocks: readonly HistoryEntry[],
   cause: LossCause,
 ): number[] {
-  return mocks.map(mock =>
-    Math.round((100 * getMarksLost(mock, cause)) / mock.marksAvailable),
-  );
+  return mocks
+    .map(mock => sumScores(mock.sectionScores))
+    .map(score =>
+      Math.round((100 * getMarksLost(score, cause)) / score.marksAvailable),
+    );
 }

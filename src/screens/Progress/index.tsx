@@ -21,15 +21,15 @@ import {
   TrashIcon,
 } from '../../config/icons';
 import { LIST_OVERRIDE_PROPS } from '../../config/lists';
+import { RESULT_ROUTES, type ScreenProps } from '../../config/routes';
 import { useStores } from '../../context/StoresContext';
 import { useProgress } from '../../hooks/useStoreState';
-import type { HistoryEntry } from '../../modules/coaching/historyEntry';
+import { getRules } from '../../modules/exam/sessionKinds';
+import type { HistoryEntry } from '../../modules/history/historyEntry';
 import {
   ACCURACY_SKILL_KEYS,
   BEHAVIOUR_SKILL_KEYS,
-} from '../../modules/coaching/skills';
-import { isMock } from '../../modules/exam/selectors';
-import type { ScreenProps } from '../../navigation/types';
+} from '../../modules/skills/skills';
 import { HistoryRow } from './components/HistoryRow';
 import { LossTrendCard } from './components/LossTrendCard';
 import { SkillsCard } from './components/SkillsCard';
@@ -88,7 +88,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
 
   const openEntry = useCallback(
     (entry: HistoryEntry) =>
-      navigation.navigate(isMock(entry) ? 'Report' : 'DrillSummary', {
+      navigation.navigate(RESULT_ROUTES[getRules(entry).player], {
         sessionId: entry.sessionId,
       }),
     [navigation],

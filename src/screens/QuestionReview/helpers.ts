@@ -11,11 +11,11 @@ const FIRST_ACTION_TEXTS = {
 
 export function getResultChip({
   credit,
-  isBlank,
-}: Pick<GradedResponse, 'credit' | 'isBlank'>): ChipProps {
+  outcome,
+}: Pick<GradedResponse, 'credit' | 'outcome'>): ChipProps {
   if (credit === 0) {
     return {
-      label: isBlank ? 'Left blank' : 'Wrong',
+      label: outcome === 'blank' ? 'Left blank' : 'Wrong',
       tone: 'danger',
       icon: XIcon,
     };

@@ -1,44 +1,46 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Text } from '../../components/atoms/Text';
 import { SectionPills } from '../../components/molecules/SectionPills';
 import { PendingRecordScreen } from '../../components/templates/PendingRecordScreen';
 import { contentStyles, Screen } from '../../components/templates/Screen';
+import type { RouteParams, ScreenProps } from '../../config/routes';
+import { SECTION_IDS } from '../../content/sections';
+import type { Question } from '../../content/types';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useStores } from '../../context/StoresContext';
-import { useAccess } from '../../hooks/useAccess';
+import { useAccess } from '../../hooks/usePractice';
 import { useStoredRecord } from '../../hooks/useStoredRecord';
-import { gradeSession } from '../../modules/exam/grading';
-import type { SessionState } from '../../modules/exam/records';
-import { getQuestionNumber, isMock } from '../../modules/exam/selectors';
-import type { RouteParams, ScreenProps } from '../../navigation/types';
+import { getRules } from '../../modules/exam/sessionKinds';
+import type { SessionOutcome } from '../../modules/history/sessionOutcome';
 import { MAX_FIXED_FONT_SCALE } from '../../theme';
 import { ReviewedQuestion } from './components/ReviewedQuestion';
 import { useStyles } from './styles';
 
 type PagerProps = RouteParams['QuestionReview'] & {
   title: string;
-  state: SessionState;
+  outcome: SessionOutcome;
+  /** Indexed by `orderInSession`. */
+  questions: Question[];
 };
 
 function QuestionPager({
   title,
-  state,
+  outcome,
+  questions,
   lossCause,
   startIndex = 0,
 }: PagerProps) {
   const styles = useStyles();
-  const { hasFullReport } = useAccess();
+  const { isPremium } = useAccess();
   // Questions that a drill never showed stay hidden, so that they are still unseen next time.
-  const seenResults = useMemo(
-    () => gradeSession(state).slice(0, state.session.seenCount),
-    [state],
+  const results = outcome.results.filter(
+    result => result.isSeen && (!lossCause || result.lossCause === lossCause),
   );
-  const results = seenResults.filter(
-    result => !lossCause || result.lossCause === lossCause,
+  const [index, setIndex] = useState(() =>
+    results.findIndex(result => result.response.orderInSession >= startIndex),
   );
-  const [index, setIndex] = useState(startIndex);
   const result = results[index];
   if (!result) {
     // The responses behind this cause were damaged after the report was stored.
@@ -69,7 +71,7 @@ function QuestionPager({
   );
   return (
     <Screen title={title} footer={footer} isScrollable={false}>
-      {isMock(state.session) && !lossCause && (
+      {outcome.report.pacing.length === SECTION_IDS.length && !lossCause && (
         <View style={[contentStyles.column, styles.sections]}>
           <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
             <SectionPills
@@ -84,13 +86,12 @@ function QuestionPager({
         </View>
       )}
       <ReviewedQuestion
-        question={state.questions[result.response.orderInSession]}
+        question={questions[result.response.orderInSession]}
         result={result}
-        number={getQuestionNumber(
-          state.session,
-          result.response.orderInSession,
-        )}
-        isLossCauseVisible={hasFullReport || !isMock(state.session)}
+        number={result.number}
+        isLossCauseVisible={
+          isPremium || getRules(outcome.session).player === 'drill'
+        }
       />
     </Screen>
   );
@@ -102,12 +103,22 @@ export function QuestionReviewScreen({
   const title = params.lossCause
     ? `Lost to ${params.lossCause}`
     : 'Question review';
-  const result = useStoredRecord(
-    useStores().progress.loadSessionState,
-    params.sessionId,
+  const { progress } = useStores();
+  const loadReview = useCallback(
+    async (sessionId: string) => {
+      const outcome = await progress.loadOutcome(sessionId);
+      return (
+        outcome && {
+          outcome,
+          questions: await progress.loadQuestions(outcome.session),
+        }
+      );
+    },
+    [progress],
   );
+  const result = useStoredRecord(loadReview, params.sessionId);
   return result.status === 'loaded' ? (
-    <QuestionPager {...params} title={title} state={result.value} />
+    <QuestionPager {...params} title={title} {...result.value} />
   ) : (
     <PendingRecordScreen title={title} status={result.status} />
   );

@@ -1,51 +1,30 @@
-import type { SectionId } from '../../content/types';
-import type { PacePoint } from '../../modules/coaching/report';
-import { maxBy } from '../../utils/collections';
-import { formatDuration } from '../../utils/format';
+import { getSection } from '../../content/sections';
+import type { NextAction } from '../../modules/reports/nextAction';
+import {
+  findWorstPoint,
+  type SectionPacing,
+} from '../../modules/reports/pacing';
+import { formatDuration, formatMarkCount } from '../../utils/format';
 
-export type PacingScope = SectionId | 'All';
-
-/** Returns one section's points with its times starting from zero, or every point. */
-export function getScopedPacePoints(
-  points: readonly PacePoint[],
-  scope: PacingScope,
-): PacePoint[] {
-  const scopedPoints = points.filter(
-    point => scope === 'All' || point.sectionId === scope,
-  );
-  const origin = points[scopedPoints[0].index - 1] ?? {
-    cumSeconds: 0,
-    idealSeconds: 0,
-  };
-  return scopedPoints.map((point, index) => ({
-    index,
-    sectionId: point.sectionId,
-    cumSeconds: point.cumSeconds - origin.cumSeconds,
-    idealSeconds: point.idealSeconds - origin.idealSeconds,
-  }));
+export function describePacing(pacing: SectionPacing): string {
+  const worstPoint = findWorstPoint(pacing);
+  if (pacing.ranOutOfTime) {
+    return `${getSection(pacing.sectionId).name} ran out of time.`;
+  }
+  return worstPoint && worstPoint.secondsBehind >= 1
+    ? `You were furthest behind at ${pacing.sectionId} question ${worstPoint.number}, by ${formatDuration(worstPoint.secondsBehind)}.`
+    : 'You never fell behind the ideal line.';
 }
 
-export function getSectionSpans(points: readonly PacePoint[]) {
-  const sectionIds = points.map(point => point.sectionId);
-  return [...new Set(sectionIds)].map(sectionId => ({
-    sectionId,
-    firstIndex: sectionIds.indexOf(sectionId),
-    lastIndex: sectionIds.lastIndexOf(sectionId),
-  }));
-}
-
-/** Lag is measured within each section, because unused time does not carry over to the next. */
-export function describePacing(points: readonly PacePoint[]): string {
-  const getLagSeconds = (point: PacePoint) =>
-    point.cumSeconds - point.idealSeconds;
-  const sectionPoints = getSectionSpans(points).flatMap(({ sectionId }) =>
-    getScopedPacePoints(points, sectionId),
-  );
-  const worstPoint = maxBy(sectionPoints, getLagSeconds);
-  const { cumSeconds, idealSeconds } = points[points.length - 1];
-  const lagText =
-    getLagSeconds(worstPoint) < 1
-      ? 'You never fell behind the ideal line.'
-      : `You were furthest behind at ${worstPoint.sectionId} question ${worstPoint.index + 1}, by ${formatDuration(getLagSeconds(worstPoint))}.`;
-  return `You spent ${formatDuration(cumSeconds)} of ${formatDuration(idealSeconds)} on questions. ${lagText}`;
+export function describeNextAction(action: NextAction | null): string {
+  if (action === null) {
+    return 'You lost no marks. Keep your rhythm with today’s drill.';
+  }
+  const loss = `${formatMarkCount(action.sectionMarksLost)} in ${getSection(action.sectionId).name}`;
+  return {
+    time: `Blanks and last-minute answers cost you ${loss}. Practise parking slow questions so that you reach the quick ones.`,
+    rushing: `Rushing cost you ${loss}. Practise giving each question the time that it needs.`,
+    accuracy: `You lost ${loss} without rushing or running out of time. Work on the method, not the speed.`,
+    parked: `You lost ${loss} on questions that you parked. A faster method would let you return to them.`,
+  }[action.cause];
 }

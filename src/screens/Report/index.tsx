@@ -4,8 +4,8 @@ import { FatigueCard } from '../../components/organisms/FatigueCard';
 import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { ScoreCard } from '../../components/organisms/ScoreCard';
 import { ResultScreen } from '../../components/templates/ResultScreen';
-import { useAccess } from '../../hooks/useAccess';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../config/routes';
+import { useAccess } from '../../hooks/usePractice';
 import { sectionRoles } from '../../theme';
 import { formatScore } from '../../utils/format';
 import { GuessCard } from './components/GuessCard';
@@ -17,10 +17,10 @@ import { TimeOverrunsCard } from './components/TimeOverrunsCard';
 
 export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const { sessionId, hasExpiredWhileAway } = route.params;
-  const { hasFullReport } = useAccess();
+  const { isPremium } = useAccess();
   return (
     <ResultScreen title="Report" sessionId={sessionId}>
-      {report => (
+      {({ report, entry, results }) => (
         <>
           {hasExpiredWhileAway && (
             <Banner
@@ -28,8 +28,8 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
               message="The last section ran out of time while you were away."
             />
           )}
-          <ScoreCard report={report}>
-            {report.sectionScores.map(score => (
+          <ScoreCard entry={entry}>
+            {entry.sectionScores.map(score => (
               <LabelledMeter
                 key={score.sectionId}
                 label={score.sectionId}
@@ -39,18 +39,18 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
               />
             ))}
           </ScoreCard>
-          {!report.isCounted && (
+          {!entry.isCounted && (
             <Banner message="This sprint was abandoned and then resumed, so it does not count towards your skills or readiness." />
           )}
           <RepeatNotice
             repeatCount={report.repeatCount}
-            questionCount={report.questionCount}
+            questionCount={entry.questionCount}
           />
-          {hasFullReport && <LostMarksCard report={report} />}
+          {isPremium && <LostMarksCard report={report} />}
           <PacingCard report={report} />
-          {hasFullReport ? (
+          {isPremium ? (
             <>
-              <TimeOverrunsCard report={report} />
+              <TimeOverrunsCard results={results} />
               <FatigueCard title="Fatigue" report={report} />
               <GuessCard report={report} />
               <NextActionCard nextAction={report.nextAction} />

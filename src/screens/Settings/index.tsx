@@ -18,10 +18,10 @@ import {
   TrashIcon,
 } from '../../config/icons';
 import { EXTRA_TIME_NAMES, getNonAffiliationNotice } from '../../config/labels';
+import type { ScreenProps } from '../../config/routes';
 import { useStores } from '../../context/StoresContext';
 import { useSettings } from '../../hooks/useStoreState';
 import { timeMultiplierSchema } from '../../modules/exam/records';
-import type { ScreenProps } from '../../navigation/types';
 import { AppearanceCard } from './components/AppearanceCard';
 import { CurrentPlanCard } from './components/CurrentPlanCard';
 import { ReminderCard } from './components/ReminderCard';

@@ -1,81 +1,61 @@
-import * as v from 'valibot';
-import type { Clock } from '../types';
-import { getDamagedKey } from './keys';
+import type { Services } from '../types';
+import { formatDamagedKey, parseKey } from './keys';
+import {
+  createRecordAccess,
+  type DamageHandler,
+  type RecordDefinition,
+  type RecordTable,
+} from './recordAccess';
+import { RECORDS } from './records';
 import { createWriteQueue, type KeyValueStorage } from './writeQueue';
-
-export const FORMAT_VERSION = 1;
 
 interface DatabaseListeners {
   onWriteResult(hasFailed: boolean): void;
-  onDamagedRecord(): void;
+  onDamagedOriginal(): void;
 }
 
 export type Database = ReturnType<typeof createDatabase>;
 
-/** Stores versioned JSON records, and validates them when they are read. */
+const toRemovals = (keys: readonly string[]) =>
+  Object.fromEntries(keys.map(key => [key, null]));
+
+/** Returns undefined for a key that only an earlier format has. */
+export function findDefinition(name: string): RecordDefinition | undefined {
+  return (RECORDS as RecordTable)[name];
+}
+
+/** Stores the versioned JSON records of `RECORDS`. */
 export function createDatabase(
   storage: KeyValueStorage,
-  clock: Clock,
+  { clock, logger }: Services,
   listeners: DatabaseListeners,
 ) {
-  const { getValues, setValues, ...queue } = createWriteQueue(
-    storage,
-    listeners.onWriteResult,
-  );
+  const queue = createWriteQueue(storage, logger, listeners.onWriteResult);
 
-  function moveDamagedRecord(key: string, rawValue: string): void {
-    setValues({ [getDamagedKey(key, clock.getEpochMs())]: rawValue });
-    queue.removeKeys([key]);
-    listeners.onDamagedRecord();
-  }
+  const handleDamage: DamageHandler = (key, rawValue, { role }, cause) => {
+    logger.logError(`Record "${key}" failed validation`, cause);
+    if (role === 'original') {
+      queue.enqueueChanges({
+        [formatDamagedKey(key, clock.getEpochMs())]: rawValue,
+      });
+      listeners.onDamagedOriginal();
+    }
+  };
 
-  /** A missing record is null. So is an invalid one, which is moved to a `damaged:` key. */
-  async function readRecords<Data>(
-    keys: readonly string[],
-    schema: v.GenericSchema<unknown, Data>,
-  ): Promise<(Data | null)[]> {
-    const storedSchema = v.pipe(
-      v.string(),
-      v.parseJson(),
-      v.object({ version: v.literal(FORMAT_VERSION), data: schema }),
-    );
-    return (await getValues(keys)).map((rawValue, index) => {
-      if (rawValue === null) {
-        return null;
-      }
-      const result = v.safeParse(storedSchema, rawValue);
-      if (!result.success) {
-        moveDamagedRecord(keys[index], rawValue);
-        return null;
-      }
-      return result.output.data;
-    });
-  }
+  const openTable = <Table extends RecordTable>(table: Table) =>
+    createRecordAccess(table, queue, handleDamage);
 
-  async function readRecord<Data>(
-    key: string,
-    schema: v.GenericSchema<unknown, Data>,
-  ): Promise<Data | null> {
-    const [record] = await readRecords([key], schema);
-    return record;
-  }
-
-  function writeRecords(
-    entries: readonly [key: string, data: unknown][],
-  ): void {
-    setValues(
-      Object.fromEntries(
-        entries.map(([key, data]) => [
-          key,
-          JSON.stringify({ version: FORMAT_VERSION, data }),
-        ]),
-      ),
-    );
-  }
-
-  function writeRecord(key: string, data: unknown): void {
-    writeRecords([[key, data]]);
-  }
-
-  return { ...queue, readRecord, readRecords, writeRecord, writeRecords };
+  return {
+    ...openTable(RECORDS),
+    /** Gives a migration access to the records of an earlier format. */
+    openTable,
+    listKeys: async () => (await queue.listKeys()).map(parseKey),
+    removeKeys: (keys: readonly string[]) =>
+      queue.enqueueChanges(toRemovals(keys)),
+    /** Removes ahead of the queue, so that it can free a full device. Rejects if that fails. */
+    removeKeysNow: (keys: readonly string[]) =>
+      queue.applyChangesNow(toRemovals(keys)),
+    isIdle: queue.isIdle,
+    waitForWrites: queue.waitForWrites,
+  };
 }

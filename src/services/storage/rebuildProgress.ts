@@ -1,174 +1,93 @@
-import type { Content } from '../../content';
+import { sortBy } from 'es-toolkit';
 import {
   buildHistoryEntry,
   type HistoryEntry,
-} from '../../modules/coaching/historyEntry';
-import { summariseHistory } from '../../modules/coaching/progressSummary';
+} from '../../modules/history/historyEntry';
+import { paginateHistory } from '../../modules/history/historyPages';
+import { EMPTY_SUMMARY } from '../../modules/history/progressSummary';
 import {
   EMPTY_QUESTION_LOG,
-  logSessionQuestions,
-  type QuestionLog,
-} from '../../modules/coaching/questionLog';
-import { buildReport, type Report } from '../../modules/coaching/report';
-import type { Session, SessionState } from '../../modules/exam/records';
-import { createRange, sortBy } from '../../utils/collections';
-import type { Database } from './database';
+  logAttempts,
+} from '../../modules/history/questionLog';
 import {
-  getHistoryPageKey,
-  getReportKey,
-  OVERVIEW_KEY,
-  parseKey,
-} from './keys';
+  EMPTY_SEEN_LOG,
+  logSeenQuestions,
+} from '../../modules/history/seenLog';
+import { processSessionBatches, type ProgressListener } from './batches';
+import { type Database, findDefinition } from './database';
+import { listIds, type ParsedKey } from './keys';
 import {
-  getPageIndex,
-  type Progress,
-  readHistoryPages,
-  readQuestionLog,
-  writeHistoryPage,
-  writeOverview,
+  readSeenLog,
+  writeLastHistoryPages,
   writeQuestionLog,
+  writeSeenLog,
 } from './progressRecords';
-import { finishPendingReset } from './resetRecords';
-import { readSessions, readSessionState } from './sessionRecords';
+import { readActiveSession, readEndedSessions } from './sessionRecords';
 
-const hasEnded = (session: Session) => session.status !== 'inProgress';
-const getSequenceNumber = (item: Session | HistoryEntry) => item.sequenceNumber;
-
-/** Builds and stores a completed session's report. `entries` must include every earlier session. */
-export function rebuildReport(
-  database: Database,
-  state: SessionState,
-  entries: readonly HistoryEntry[],
-): Report {
-  const earlierEntries = entries.filter(
-    entry => entry.sequenceNumber < state.session.sequenceNumber,
-  );
-  const report = buildReport(state, summariseHistory(earlierEntries).skills);
-  database.writeRecord(getReportKey(report.sessionId), report);
-  return report;
-}
-
-/** Reads every session and history entry, and removes what an interrupted start or deletion left. */
-async function scanDatabase(database: Database, content: Content) {
-  const keys = (await database.listKeys()).map(parseKey);
-  const findKeys = (...kinds: string[]) =>
-    keys.filter(key => kinds.includes(key.kind) && !key.isDamagedCopy);
-  // A session whose own record was damaged keeps its responses, report and history entry.
-  const sessionIds = new Set(
-    keys.filter(key => key.kind === 'session').map(key => key.id),
-  );
-  const orphanedKeys = findKeys('sections', 'response', 'report').filter(
-    ({ id }) => !sessionIds.has(id),
-  );
-  database.removeKeys(orphanedKeys.map(({ key }) => key));
-
-  const sessions = await readSessions(
-    database,
-    content,
-    findKeys('session').map(({ id }) => id),
-  );
-  const pageIndexes = findKeys('history').map(({ id }) => Number(id));
-  const { entries } = await readHistoryPages(database, pageIndexes);
-  return {
-    sessions: sortBy(
-      sessions.filter(session => session !== null),
-      getSequenceNumber,
-    ),
-    storedEntries: sortBy(
-      entries.filter(entry => sessionIds.has(entry.sessionId)),
-      getSequenceNumber,
-    ),
-    reportedIds: new Set(findKeys('report').map(({ id }) => id)),
-    pageIndexes,
-  };
-}
-
-/** A stored log can lack only the latest session. Logging an older one again would undo later results. */
-async function rebuildQuestionLog(
-  database: Database,
-  content: Content,
-  sessions: readonly Session[],
-  recordedIds: ReadonlySet<string>,
-): Promise<QuestionLog> {
-  const storedLog = await readQuestionLog(database);
-  const unloggedSessions = storedLog
-    ? sessions.slice(-1).filter(({ id }) => !recordedIds.has(id))
-    : sessions;
-  let log = storedLog ?? EMPTY_QUESTION_LOG;
-  for (const session of unloggedSessions.filter(hasEnded)) {
-    log = logSessionQuestions(
-      log,
-      await readSessionState(database, content, session, log.seenIds),
-    );
-  }
-  writeQuestionLog(database, log);
-  return log;
-}
-
-/**
- * Returns the page count. Pages after the last entry are removed: launch loads only the last page,
- * so the next entry must not belong to an earlier one.
- */
-function replaceHistoryPages(
-  database: Database,
-  entries: readonly HistoryEntry[],
-  storedPageIndexes: readonly number[],
-): number {
-  const pageCount = Math.max(-1, ...entries.map(getPageIndex)) + 1;
-  for (const pageIndex of createRange(0, pageCount)) {
-    writeHistoryPage(database, entries, pageIndex);
-  }
+/** Removes the derived records, and the parts of a session whose start or end was interrupted. */
+function removeStaleRecords(database: Database, keys: readonly ParsedKey[]) {
+  // A session whose header was set aside keeps its other parts.
+  const headerIds = keys
+    .filter(key => key.name === 'activeSession')
+    .map(key => key.id);
+  const isOrphaned = ({ name, id }: ParsedKey) =>
+    (name === 'activeSections' || name === 'activeResponse') &&
+    !headerIds.includes(id);
   database.removeKeys(
-    storedPageIndexes
-      .filter(pageIndex => pageIndex >= pageCount)
-      .map(getHistoryPageKey),
+    keys
+      .filter(key => !key.isDamagedCopy)
+      .filter(
+        key => findDefinition(key.name)?.role === 'derived' || isOrphaned(key),
+      )
+      .map(({ key }) => key),
   );
-  return pageCount;
 }
 
-/** Derives the question log, missing reports, history and skills from the stored sessions. Idempotent. */
+async function replaySessions(
+  database: Database,
+  sessionIds: readonly string[],
+  onProgress?: ProgressListener,
+) {
+  let seenLog = (await readSeenLog(database)) ?? EMPTY_SEEN_LOG;
+  let questionLog = EMPTY_QUESTION_LOG;
+  const entries: HistoryEntry[] = [];
+  await processSessionBatches(sessionIds, onProgress, async batchIds => {
+    const records = await readEndedSessions(database, batchIds);
+    seenLog = logSeenQuestions(seenLog, records);
+    questionLog = logAttempts(questionLog, records);
+    entries.push(...records.map(buildHistoryEntry));
+  });
+  return { seenLog, questionLog, entries: sortBy(entries, ['sequenceNumber']) };
+}
+
+/** Replaces every derived record by replaying the stored sessions. A report is rebuilt when it is opened. Idempotent. */
 export async function rebuildProgress(
   database: Database,
-  content: Content,
-): Promise<Progress> {
-  database.removeKeys([OVERVIEW_KEY]);
-  await finishPendingReset(database);
-  const { sessions, storedEntries, reportedIds, pageIndexes } =
-    await scanDatabase(database, content);
-  const recordedIds = new Set(storedEntries.map(entry => entry.sessionId));
-  const questionLog = await rebuildQuestionLog(
+  onProgress?: ProgressListener,
+) {
+  const keys = await database.listKeys();
+  const [activeId] = listIds(keys, 'activeSession');
+  const activeSession = activeId
+    ? await readActiveSession(database, activeId)
+    : null;
+  const { seenLog, questionLog, entries } = await replaySessions(
     database,
-    content,
-    sessions,
-    recordedIds,
+    listIds(keys, 'endedSession').filter(id => id !== activeSession?.id),
+    onProgress,
   );
+  const { pages, summary } = paginateHistory(entries, 0, EMPTY_SUMMARY);
 
-  let entries = storedEntries;
-  const unrecordedSessions = sessions.filter(({ id }) => !recordedIds.has(id));
-  for (const session of unrecordedSessions.filter(hasEnded)) {
-    const state = await readSessionState(
-      database,
-      content,
-      session,
-      questionLog.seenIds,
-    );
-    if (session.status === 'completed' && !reportedIds.has(session.id)) {
-      rebuildReport(database, state, entries);
-    }
-    entries = sortBy([...entries, buildHistoryEntry(state)], getSequenceNumber);
-  }
-  const historyPageCount = replaceHistoryPages(database, entries, pageIndexes);
-
-  const progress: Progress = {
-    activeSessionId: sessions.find(session => !hasEnded(session))?.id ?? null,
+  database.removeKeys([database.getKey('overview')]);
+  removeStaleRecords(database, keys);
+  writeSeenLog(database, seenLog);
+  writeQuestionLog(database, questionLog, null);
+  const overview = {
+    activeSessionId: activeSession?.id ?? null,
     nextSequenceNumber:
-      Math.max(-1, ...[...sessions, ...entries].map(getSequenceNumber)) + 1,
-    historyPageCount,
-    summary: summariseHistory(entries),
-    questionLog,
-    entries,
-    firstLoadedPageIndex: 0,
+      ((activeSession ?? entries.at(-1))?.sequenceNumber ?? -1) + 1,
+    historyPageCount: writeLastHistoryPages(database, pages, 0, 0),
+    summary,
   };
-  writeOverview(database, progress);
-  return progress;
+  database.writeRecord('overview', overview);
+  return { ...overview, seenLog, questionLog, entries };
 }

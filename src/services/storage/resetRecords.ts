@@ -1,29 +1,47 @@
-import * as v from 'valibot';
-import type { Database } from './database';
-import {
-  ENTITLEMENT_KEY,
-  OVERVIEW_KEY,
-  parseKey,
-  PENDING_RESET_KEY,
-  SETTINGS_KEY,
-} from './keys';
+import { partition } from 'es-toolkit';
+import type { Logger } from '../types';
+import { type Database, findDefinition } from './database';
+import type { ParsedKey } from './keys';
 
-const RETAINED_KINDS = [SETTINGS_KEY, ENTITLEMENT_KEY, PENDING_RESET_KEY];
+async function listProgressKeys(database: Database, isForNewUser: boolean) {
+  return (await database.listKeys()).filter(({ name }) => {
+    const keptOnReset = findDefinition(name)?.keptOnReset;
+    return !keptOnReset || (keptOnReset === 'forSameUser' && isForNewUser);
+  });
+}
 
-/** Removes everything but the settings and the entitlement. A marker is stored until that is finished. */
-export async function removeProgressRecords(database: Database): Promise<void> {
-  const keys = (await database.listKeys()).filter(
-    key => !RETAINED_KINDS.includes(parseKey(key).kind),
+const toKeys = (parsedKeys: ParsedKey[]) => parsedKeys.map(({ key }) => key);
+
+/**
+ * Removes every record that a reset does not keep, ahead of the write queue. Rejects if storage
+ * refuses. A marker lets the next launch finish a reset that a kill interrupted.
+ */
+export async function removeProgressRecords(
+  database: Database,
+  logger: Logger,
+  isForNewUser: boolean,
+): Promise<void> {
+  const [derivedKeys, otherKeys] = partition(
+    await listProgressKeys(database, isForNewUser),
+    ({ name }) => findDefinition(name)?.role === 'derived',
   );
-  // Launch looks for the marker only when it rebuilds, which a missing overview triggers.
-  database.removeKeys([OVERVIEW_KEY]);
-  database.writeRecord(PENDING_RESET_KEY, true);
-  database.removeKeys(keys);
-  database.removeKeys([PENDING_RESET_KEY]);
+  await database.removeKeysNow([database.getKey('overview')]);
+  // On a full device, this makes room for the marker.
+  await database.removeKeysNow(toKeys(derivedKeys));
+  await database
+    .writeRecordNow('pendingReset', isForNewUser)
+    .catch(error => logger.logError('Resetting without a marker', error));
+  try {
+    await database.removeKeysNow(toKeys(otherKeys));
+  } finally {
+    database.removeKeys([database.getKey('pendingReset')]);
+  }
 }
 
 export async function finishPendingReset(database: Database): Promise<void> {
-  if (await database.readRecord(PENDING_RESET_KEY, v.literal(true))) {
-    await removeProgressRecords(database);
+  const isForNewUser = await database.readRecord('pendingReset');
+  if (isForNewUser !== null) {
+    database.removeKeys(toKeys(await listProgressKeys(database, isForNewUser)));
+    database.removeKeys([database.getKey('pendingReset')]);
   }
 }

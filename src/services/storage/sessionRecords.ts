@@ -1,136 +1,195 @@
-import * as v from 'valibot';
-import type { Content } from '../../content';
-import { addReadingTime } from '../../modules/exam/readingTime';
-import { createBlankResponse } from '../../modules/exam/recorder';
-import {
-  type Response,
-  responseSchema,
-  type Session,
-  sessionSchema,
-  type SessionState,
+import { range } from 'es-toolkit';
+import type {
+  Response,
+  Session,
+  SessionRecord,
 } from '../../modules/exam/records';
-import { getQuestionIds } from '../../modules/exam/selectors';
-import { createRange } from '../../utils/collections';
+import { getQuestionIds, getSeenResponses } from '../../modules/exam/selectors';
 import type { Database } from './database';
-import {
-  getReportKey,
-  getResponseKey,
-  getSectionsKey,
-  getSessionKey,
-} from './keys';
 
-function getResponseKeys(sessionId: string, questionCount: number): string[] {
-  return createRange(0, questionCount).map(index =>
-    getResponseKey(sessionId, index),
+interface SessionOutline {
+  id: string;
+  sections: { questionIds: string[] }[];
+}
+
+type ResponseOutline = Pick<
+  Response,
+  'sessionId' | 'orderInSession' | 'questionId'
+>;
+
+const getResponseId = (sessionId: string, orderInSession: number) =>
+  `${sessionId}:${orderInSession}`;
+
+export function listResponseIds(session: SessionOutline): string[] {
+  return range(getQuestionIds(session).length).map(index =>
+    getResponseId(session.id, index),
   );
 }
 
-function writeResponses(
+/** Creates the `readRecords` check that rejects a response which does not belong under its key. */
+export function createResponseCheck(session: SessionOutline) {
+  const questionIds = getQuestionIds(session);
+  return <Data extends ResponseOutline>(response: Data, index: number) =>
+    response.sessionId === session.id &&
+    response.orderInSession === index &&
+    response.questionId === questionIds[index]
+      ? response
+      : null;
+}
+
+function isSessionConsistent(session: Session, sessionId: string): boolean {
+  const questionCount = getQuestionIds(session).length;
+  return (
+    session.id === sessionId &&
+    session.currentSectionIndex < session.sections.length &&
+    [session.currentIndex, ...session.deferredIndexes].every(
+      index => index < questionCount,
+    )
+  );
+}
+
+function hasEnded({ status, endedAt, endedOn }: Session): boolean {
+  return status !== 'inProgress' && endedAt !== null && endedOn !== null;
+}
+
+export function writeActiveResponses(
   database: Database,
   responses: readonly Response[],
 ): void {
   database.writeRecords(
+    'activeResponse',
     responses.map(response => [
-      getResponseKey(response.sessionId, response.orderInSession),
+      getResponseId(response.sessionId, response.orderInSession),
       response,
     ]),
   );
 }
 
-/** Writes what differs from `savedState`. The session record goes last, so it is never ahead of the others. */
-export function writeSessionState(
+/** Writes what differs from `savedRecord`. The header goes last, so it is never ahead of the others. */
+export function writeActiveSession(
   database: Database,
-  state: SessionState,
-  savedState: SessionState | null,
+  { session, responses }: SessionRecord,
+  savedRecord: SessionRecord | null,
 ): void {
-  // The sections list every question and never change, so they are written once, under their own key.
-  const { sections, ...sessionFields } = state.session;
-  if (!savedState) {
-    database.writeRecord(getSectionsKey(sessionFields.id), sections);
+  const { sections, ...header } = session;
+  if (!savedRecord) {
+    database.writeRecord('activeSections', sections, session.id);
   }
-  writeResponses(
+  writeActiveResponses(
     database,
-    state.responses.filter(
-      (response, index) => response !== savedState?.responses[index],
+    responses.filter(
+      (response, index) => response !== savedRecord?.responses[index],
     ),
   );
-  database.writeRecord(getSessionKey(sessionFields.id), sessionFields);
+  database.writeRecord('activeSession', header, session.id);
 }
 
-/** A session counts as damaged if its sections are unreadable or name a question missing from the bank. */
-export async function readSessions(
+export function writeEndedSessions(
   database: Database,
-  { catalogue }: Content,
-  sessionIds: readonly string[],
-): Promise<(Session | null)[]> {
-  const bankQuestionIds = new Set(
-    [
-      ...catalogue.packs,
-      ...catalogue.mocks.flatMap(mock => mock.sections),
-    ].flatMap(group => group.questionIds),
-  );
-  const sectionLists = await database.readRecords(
-    sessionIds.map(getSectionsKey),
-    sessionSchema.entries.sections,
-  );
-  return database.readRecords(
-    sessionIds.map(getSessionKey),
-    v.pipe(
-      v.looseObject({ id: v.string() }),
-      v.transform((fields): unknown => ({
-        ...fields,
-        sections: sectionLists[sessionIds.indexOf(fields.id)],
-      })),
-      sessionSchema,
-      v.check(session =>
-        getQuestionIds(session).every(id => bankQuestionIds.has(id)),
-      ),
-    ),
+  records: readonly SessionRecord[],
+): void {
+  database.writeRecords(
+    'endedSession',
+    records.map(({ session: { sections, ...header }, responses }) => [
+      header.id,
+      { header, sections, responses: [...responses] },
+    ]),
   );
 }
 
-/** Loads a session's questions and responses. An unreadable response is replaced with a blank one. */
-export async function readSessionState(
-  database: Database,
-  content: Content,
-  session: Session,
-  seenIds: ReadonlySet<string>,
-): Promise<SessionState> {
-  const questionIds = getQuestionIds(session);
-  const [questions, storedResponses] = await Promise.all([
-    content.loadQuestions(questionIds).then(addReadingTime),
-    database.readRecords(
-      getResponseKeys(session.id, questionIds.length),
-      responseSchema,
+/** A session that ended during its first instructions has nothing to keep. */
+export function isWorthKeeping(record: SessionRecord): boolean {
+  return getSeenResponses(record).length > 0;
+}
+
+/** Replaces a session's active records with its ended one. Until its header is removed, it is still in progress. */
+export function archiveSession(database: Database, record: SessionRecord) {
+  const { session } = record;
+  writeEndedSessions(database, [record].filter(isWorthKeeping));
+  database.removeKeys([database.getKey('activeSession', session.id)]);
+  database.removeKeys([
+    database.getKey('activeSections', session.id),
+    ...listResponseIds(session).map(id =>
+      database.getKey('activeResponse', id),
     ),
   ]);
-  const responses = questions.map(
-    (question, index) =>
-      storedResponses[index] ??
-      createBlankResponse(
-        session.id,
-        question,
-        index,
-        !seenIds.has(question.id),
-      ),
-  );
-  writeResponses(
-    database,
-    responses.filter((_, index) => storedResponses[index] === null),
-  );
-  return { session, responses, questions, visibility: 'hidden' };
 }
 
-/** The session record goes first: what a kill leaves behind is then recognisable as orphaned. */
-export function removeSessionRecords(
+/** A header counts as damaged if its sections are unreadable. */
+export async function readActiveSession(
   database: Database,
   sessionId: string,
-  questionCount: number,
-): void {
-  database.removeKeys([getSessionKey(sessionId)]);
-  database.removeKeys([
-    getSectionsKey(sessionId),
-    getReportKey(sessionId),
-    ...getResponseKeys(sessionId, questionCount),
+): Promise<Session | null> {
+  const sections = await database.readRecord('activeSections', sessionId);
+  const [header] = await database.readRecords(
+    'activeSession',
+    [sessionId],
+    data =>
+      sections &&
+      data.status === 'inProgress' &&
+      isSessionConsistent({ ...data, sections }, sessionId)
+        ? data
+        : null,
+  );
+  return header && sections && { ...header, sections };
+}
+
+/** Omits a response that is missing or damaged. */
+export async function readActiveResponses(
+  database: Database,
+  session: Session,
+): Promise<Response[]> {
+  const responses = await database.readRecords(
+    'activeResponse',
+    listResponseIds(session),
+    createResponseCheck(session),
+  );
+  return responses.filter(response => response !== null);
+}
+
+/** Omits a session that is missing or damaged, and a damaged response within a session. */
+export async function readEndedSessions(
+  database: Database,
+  sessionIds: readonly string[],
+): Promise<SessionRecord[]> {
+  const storedSessions = await database.readRecords(
+    'endedSession',
+    sessionIds,
+    (data, index) => {
+      const session = { ...data.header, sections: data.sections };
+      if (
+        !hasEnded(session) ||
+        !isSessionConsistent(session, sessionIds[index])
+      ) {
+        return null;
+      }
+      const questionIds = getQuestionIds(session);
+      const responses = data.responses.filter(
+        response =>
+          response &&
+          response.questionId === questionIds[response.orderInSession],
+      );
+      return responses.length === data.responses.length
+        ? data
+        : { ...data, responses };
+    },
+  );
+  return storedSessions
+    .filter(stored => stored !== null)
+    .map(({ header, sections, responses }) => ({
+      session: { ...header, sections },
+      responses: responses.filter(response => response !== null),
+    }));
+}
+
+/** Removes a session ahead of the write queue. Its header is still stored if its end is waiting in that queue. */
+export async function removeSessionNow(
+  database: Database,
+  sessionId: string,
+): Promise<void> {
+  await database.removeKeysNow([database.getKey('activeSession', sessionId)]);
+  await database.removeKeysNow([
+    database.getKey('endedSession', sessionId),
+    database.getKey('report', sessionId),
   ]);
 }

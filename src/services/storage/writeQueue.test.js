@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import {
   advanceSeconds,
   installFakeTimers,
@@ -8,7 +9,6 @@ import {
   delayCall,
   failCall,
 } from '../../../test/support/testStorage';
-import { createRange } from '../../utils/collections';
 import { createWriteQueue } from './writeQueue';
 
 let storage;
@@ -65,7 +65,7 @@ test('no call exceeds the 999 bound variables of SQLite', async () => {
   const keyCounts = [];
   storage.beforeRead = keys => keyCounts.push(keys.length);
   storage.beforeWrite = batch => keyCounts.push(batch.length);
-  const keys = createRange(0, 2500).map(index => `key-${index}`);
+  const keys = range(0, 2500).map(index => `key-${index}`);
   queue.setValues(Object.fromEntries(keys.map(key => [key, key])));
   await queue.waitForWrites();
   expect(await queue.getValues(keys)).toEqual(keys);

@@ -1,6 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import { chunk } from 'es-toolkit';
 import pLimit from 'p-limit';
-import { splitIntoChunks } from '../../utils/collections';
+import type { Logger } from '../types';
 
 const RETRY_DELAY_MS = 2000;
 /** Below the limit of 999 bound variables in the SQLite of older Android versions. */
@@ -11,68 +12,94 @@ export type KeyValueStorage = Pick<
   'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
 >;
 
+/** Either values to store, or null for every key, to remove them. */
+type Changes = Record<string, string | null>;
+
+export type WriteQueue = ReturnType<typeof createWriteQueue>;
+
+function splitIntoBatches(changes: Changes): Changes[] {
+  return chunk(Object.entries(changes), MAX_BATCH_SIZE).map(entries =>
+    Object.fromEntries(entries),
+  );
+}
+
 /**
  * Applies writes in order, one call at a time, and retries each until it succeeds. Reads include the
  * writes that are still queued. The keys of one call may be stored in any order, or only in part.
  */
 export function createWriteQueue(
   storage: KeyValueStorage,
+  logger: Logger,
   onWriteResult: (hasFailed: boolean) => void,
 ) {
   const runInOrder = pLimit(1);
-  /** Oldest first. A null value is a removal. */
-  const pendingBatches: Record<string, string | null>[] = [];
+  const runExclusively = pLimit(1);
+  /** Oldest first. */
+  const pendingBatches: Changes[] = [];
+  let endRetryDelay = () => {};
 
-  async function writeUntilSuccess(write: () => Promise<void>): Promise<void> {
-    for (;;) {
+  async function applyBatch(batch: Changes): Promise<void> {
+    const keys = Object.keys(batch);
+    if (keys.length > 0) {
+      await (batch[keys[0]] === null
+        ? storage.removeMany(keys)
+        : storage.setMany({ ...batch } as Record<string, string>));
+    }
+  }
+
+  async function applyUntilSuccess(batch: Changes): Promise<void> {
+    for (let attemptIndex = 0; ; attemptIndex++) {
       try {
-        return await write();
-      } catch {
+        return await runExclusively(applyBatch, batch);
+      } catch (error) {
+        if (attemptIndex === 0) {
+          logger.logError(`Writing "${Object.keys(batch)[0]}" failed`, error);
+        }
         onWriteResult(true);
-        await new Promise<void>(resolve => setTimeout(resolve, RETRY_DELAY_MS));
+        await new Promise<void>(resolve => {
+          endRetryDelay = resolve;
+          setTimeout(resolve, RETRY_DELAY_MS);
+        });
       }
     }
   }
 
-  function enqueueBatch(
-    batch: Record<string, string | null>,
-    write: () => Promise<void>,
-  ): void {
-    pendingBatches.push(batch);
-    runInOrder(async () => {
-      await writeUntilSuccess(write);
-      pendingBatches.shift();
-      onWriteResult(false);
-    });
+  /** The queued changes to the same keys are older, so they are dropped. */
+  async function applyAheadOfQueue(batch: Changes): Promise<void> {
+    await applyBatch(batch);
+    for (const pendingBatch of pendingBatches) {
+      Object.keys(pendingBatch)
+        .filter(key => key in batch)
+        .forEach(key => delete pendingBatch[key]);
+    }
   }
 
-  const getPendingValues = (): Record<string, string | null> =>
-    Object.assign({}, ...pendingBatches);
+  const getPendingValues = (): Changes => Object.assign({}, ...pendingBatches);
 
   return {
-    setValues(values: Record<string, string>): void {
-      for (const entries of splitIntoChunks(
-        Object.entries(values),
-        MAX_BATCH_SIZE,
-      )) {
-        const batch = Object.fromEntries(entries);
-        enqueueBatch(batch, () => storage.setMany(batch));
+    enqueueChanges(changes: Changes): void {
+      for (const batch of splitIntoBatches(changes)) {
+        pendingBatches.push(batch);
+        runInOrder(async () => {
+          await applyUntilSuccess(batch);
+          pendingBatches.shift();
+          onWriteResult(false);
+        });
       }
     },
 
-    removeKeys(keys: readonly string[]): void {
-      for (const batchKeys of splitIntoChunks(keys, MAX_BATCH_SIZE)) {
-        enqueueBatch(
-          Object.fromEntries(batchKeys.map(key => [key, null])),
-          () => storage.removeMany(batchKeys),
-        );
+    /** Applies `changes` without waiting for a failing write, which is then tried again at once. */
+    async applyChangesNow(changes: Changes): Promise<void> {
+      for (const batch of splitIntoBatches(changes)) {
+        await runExclusively(applyAheadOfQueue, batch);
       }
+      endRetryDelay();
     },
 
     async getValues(keys: readonly string[]): Promise<(string | null)[]> {
       const pendingValues = getPendingValues();
       const batches = await Promise.all(
-        splitIntoChunks(keys, MAX_BATCH_SIZE).map(batchKeys =>
+        chunk(keys, MAX_BATCH_SIZE).map(batchKeys =>
           storage.getMany(batchKeys),
         ),
       );

@@ -1,4 +1,4 @@
-import { maxBy } from '../../../src/utils/collections';
+import { maxBy } from 'es-toolkit';
 import { tapButton } from '../../journeys/support/app';
 import { getQuestions } from '../../journeys/support/bank';
 import {

@@ -1,4 +1,4 @@
-import { createRange } from '../../../src/utils/collections';
+import { range } from 'es-toolkit';
 import { createQuestions, getIds } from '../../support/questionFixtures';
 
 export const SECTION_IDS = ['VR', 'DM', 'QR', 'SJ'];
@@ -32,6 +32,6 @@ function createPaper(index) {
 
 /** Papers short enough for a random sequence to finish several. */
 export const SHORT_PAPER_CONTENT = {
-  catalogue: { packs: [], mocks: createRange(0, PAPER_COUNT).map(createPaper) },
+  catalogue: { packs: [], mocks: range(0, PAPER_COUNT).map(createPaper) },
   loadQuestions: async ids => ids.map(id => questionsById.get(id)),
 };

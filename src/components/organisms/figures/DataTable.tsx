@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import { ScrollView, View } from 'react-native';
 import type { BlockOfType } from '../../../content/types';
 import { useFontScale } from '../../../hooks/useLayout';
 import { createThemedStyles, radii, spacing } from '../../../theme';
-import { sumBy } from '../../../utils/collections';
 import { Column } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import {

@@ -1,9 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { BlockOfType } from '../../../content/types';
 import { useFontScale } from '../../../hooks/useLayout';
 import { seriesRoles, useTheme } from '../../../theme';
-import { sumBy } from '../../../utils/collections';
 import { formatNumber } from '../../../utils/format';
 import { Column, Row } from '../../atoms/Flex';
 import { SvgLabel } from '../../atoms/SvgLabel';

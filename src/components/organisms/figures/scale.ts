@@ -1,4 +1,4 @@
-import { createRange } from '../../../utils/collections';
+import { range } from 'es-toolkit';
 
 const MAX_INTERVAL_COUNT = 4;
 
@@ -10,7 +10,7 @@ export function getAxisTicks(maxValue: number): number[] {
     magnitude *
     ([1, 2, 2.5, 5].find(factor => factor * magnitude >= minStep) ?? 10);
   const intervalCount = Math.max(1, Math.ceil(maxValue / step));
-  return createRange(0, intervalCount + 1).map(index =>
+  return range(0, intervalCount + 1).map(index =>
     Number((index * step).toPrecision(6)),
   );
 }

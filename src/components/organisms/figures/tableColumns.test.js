@@ -1,4 +1,4 @@
-import { sumBy } from '../../../utils/collections';
+import { sumBy } from 'es-toolkit';
 import {
   CELL_PADDING,
   getColumnAlignments,

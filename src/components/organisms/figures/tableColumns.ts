@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import type { BlockOfType } from '../../../content/types';
 import { typography } from '../../../theme';
-import { sumBy } from '../../../utils/collections';
 import { estimateMaxWidth, splitIntoWords } from './textWidth';
 
 export const CELL_PADDING = 6;

@@ -1,4 +1,4 @@
-import { sumBy } from '../../../utils/collections';
+import { sumBy } from 'es-toolkit';
 
 /** The widest advance of each character class in the app's bold font, in em. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [

@@ -1,11 +1,11 @@
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useSessionState } from '../../../hooks/useStoreState';
 import type { SessionState } from '../../../modules/exam/records';
+import { getCurrentSection } from '../../../modules/exam/selectors';
 import {
-  getCurrentSection,
   getFinalWindowSeconds,
   getRemainingSeconds,
-} from '../../../modules/exam/selectors';
+} from '../../../modules/exam/timing';
 import { formatClock, formatCount } from '../../../utils/format';
 import { Text } from '../../atoms/Text';
 import { TimeBar } from '../../atoms/TimeBar';

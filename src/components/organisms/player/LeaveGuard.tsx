@@ -2,7 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { LogOutIcon } from '../../../config/icons';
 import { useSessionState } from '../../../hooks/useStoreState';
-import { hasTimeLimit, isMock } from '../../../modules/exam/selectors';
+import { getRules } from '../../../modules/exam/sessionKinds';
+import { hasTimeLimit } from '../../../modules/exam/timing';
 import { Dialog } from '../../molecules/Dialog';
 
 /**
@@ -12,9 +13,7 @@ import { Dialog } from '../../molecules/Dialog';
 export function LeaveGuard() {
   const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
-  const noun = useSessionState(state =>
-    isMock(state.session) ? 'mock' : 'drill',
-  );
+  const noun = useSessionState(state => getRules(state.session).player);
   const isTimed = useSessionState(state => hasTimeLimit(state.session));
 
   useEffect(

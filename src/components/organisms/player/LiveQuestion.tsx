@@ -4,7 +4,7 @@ import type { Question } from '../../../content/types';
 import { useStores } from '../../../context/StoresContext';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSessionState } from '../../../hooks/useStoreState';
-import { isDecisionForced } from '../../../modules/exam/drillFlow';
+import { isStimulusHidden } from '../../../modules/exam/drillFlow';
 import {
   getCurrentQuestion,
   getCurrentResponse,
@@ -36,12 +36,12 @@ export function LiveQuestion({
   isCalculatorOpen: boolean;
 }) {
   const question = useSessionState(getCurrentQuestion);
-  const isStimulusHidden = useSessionState(isDecisionForced);
+  const isHidden = useSessionState(isStimulusHidden);
   const { paneContentWidth } = useLayout();
   // Memoised, so that the stimulus pane does not render between questions that share it.
   const stimulusView = useMemo(
     () =>
-      isStimulusHidden ? (
+      isHidden ? (
         <Message
           icon={HourglassIcon}
           title="Time to commit"
@@ -50,7 +50,7 @@ export function LiveQuestion({
       ) : (
         <StimulusView stimulus={question.stimulus} width={paneContentWidth} />
       ),
-    [isStimulusHidden, paneContentWidth, question.stimulus],
+    [isHidden, paneContentWidth, question.stimulus],
   );
   return (
     <>

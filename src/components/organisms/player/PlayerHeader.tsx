@@ -9,8 +9,8 @@ import type { SessionState } from '../../../modules/exam/records';
 import {
   getCurrentQuestion,
   getSectionRange,
-  hasTimeLimit,
 } from '../../../modules/exam/selectors';
+import { hasTimeLimit } from '../../../modules/exam/timing';
 import { Column } from '../../atoms/Flex';
 import { IconButton } from '../../atoms/IconButton';
 import { Text } from '../../atoms/Text';

@@ -6,8 +6,8 @@ import { Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { describeOptionDiagram } from '../figures/describeFigure';
 import { OptionDiagram, OptionLegend } from '../figures/VennOptions';
-import { splitStem } from './stem';
 import { Choice, type ChoiceProps, type SelectHandler } from './Choice';
+import { splitStem } from './stem';
 
 const MAX_THIRD_WIDTH_LENGTH = 10;
 const MAX_HALF_WIDTH_LENGTH = 14;

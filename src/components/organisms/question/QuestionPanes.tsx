@@ -1,9 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Question, Stimulus } from '../../../content/types';
 import { useLayout } from '../../../hooks/useLayout';
 import { createThemedStyles, sizes } from '../../../theme';
-import { sumBy } from '../../../utils/collections';
 import { ScrollPane } from './ScrollPane';
 
 const MAX_SHORT_STIMULUS_LENGTH = 420;

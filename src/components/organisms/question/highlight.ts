@@ -1,4 +1,4 @@
-import { sortBy } from '../../../utils/collections';
+import { uniq } from 'es-toolkit';
 
 export interface TextSegment {
   text: string;
@@ -16,16 +16,11 @@ export function splitByQuotes(
       start: text.indexOf(quote),
       end: text.indexOf(quote) + quote.length,
     }));
-  const boundaries = sortBy(
-    [
-      ...new Set([
-        0,
-        text.length,
-        ...ranges.flatMap(({ start, end }) => [start, end]),
-      ]),
-    ],
-    offset => offset,
-  );
+  const boundaries = uniq([
+    0,
+    text.length,
+    ...ranges.flatMap(({ start, end }) => [start, end]),
+  ]).sort((a, b) => a - b);
   return boundaries.slice(0, -1).map((offset, index) => ({
     text: text.slice(offset, boundaries[index + 1]),
     isHighlighted: ranges.some(

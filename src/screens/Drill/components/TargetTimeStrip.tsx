@@ -5,12 +5,9 @@ import { TimeBar } from '../../../components/atoms/TimeBar';
 import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useSessionState } from '../../../hooks/useStoreState';
-import {
-  getCurrentQuestion,
-  getCurrentResponse,
-  getTargetSeconds,
-  isOverTarget,
-} from '../../../modules/exam/selectors';
+import { getCurrentResponse } from '../../../modules/exam/selectors';
+import { getRules } from '../../../modules/exam/sessionKinds';
+import { isOverTarget } from '../../../modules/exam/timing';
 import { MAX_FIXED_FONT_SCALE } from '../../../theme';
 import { getDrillHint } from '../helpers';
 import { useStyles } from '../styles';
@@ -20,11 +17,11 @@ export function TargetTimeStrip() {
   const secondsSpent = useSessionState(state =>
     Math.floor(getCurrentResponse(state).secondsSpent),
   );
-  const targetSeconds = useSessionState(state =>
-    getTargetSeconds(state.session, getCurrentQuestion(state)),
+  const targetSeconds = useSessionState(
+    state => getCurrentResponse(state).targetSeconds,
   );
   const isPaceDrill = useSessionState(
-    state => state.session.drillMode === 'pace',
+    state => getRules(state.session).targetCue === 'paceWindow',
   );
   const isOver = useSessionState(isOverTarget);
   const hint = useSessionState(getDrillHint);

@@ -4,7 +4,7 @@ import { Footer } from '../../../components/molecules/Footer';
 import { FlagIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
-import { isTriageActionAllowed } from '../../../modules/exam/drillFlow';
+import { isDrillActionAllowed } from '../../../modules/exam/drillFlow';
 import type { TriageAction } from '../../../modules/exam/records';
 
 function TriageButton({
@@ -13,7 +13,7 @@ function TriageButton({
 }: { action: TriageAction } & ComponentProps<typeof Button>) {
   const { dispatchEvent } = useStores().session;
   const isAllowed = useSessionState(state =>
-    isTriageActionAllowed(state, action),
+    isDrillActionAllowed(state, action),
   );
   return (
     <Button

@@ -6,11 +6,14 @@ import { Text } from '../../../components/atoms/Text';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { CheckIcon, RotateCcwIcon } from '../../../config/icons';
 import { describeQuestionCounts } from '../../../config/labels';
+import { useLauncher } from '../../../context/LauncherContext';
 import { useStores } from '../../../context/StoresContext';
-import { usePracticeContext } from '../../../hooks/useAccess';
-import { createDailyDrillRequest } from '../../../modules/coaching/dailyDrill';
-import { countDrillQuestions } from '../../../modules/coaching/drillPlan';
-import { useLauncher } from '../../../navigation/LauncherProvider';
+import { usePracticeContext } from '../../../hooks/usePractice';
+import {
+  createDailyDrillRequest,
+  isDailyDrillDone,
+} from '../../../modules/planning/dailyDrill';
+import { countDrillQuestions } from '../../../modules/planning/drillPlan';
 import { describeDailyDrill } from '../helpers';
 
 function DailyDrillContent() {
@@ -21,7 +24,7 @@ function DailyDrillContent() {
   const { questionCount, unseenCount } = countDrillQuestions(request, context);
   const { title, reason } = describeDailyDrill(dailyDrill, request);
 
-  if (dailyDrill.isDone) {
+  if (isDailyDrillDone(context)) {
     return (
       <ListRow
         leading={<IconTile icon={CheckIcon} tone="good" />}
@@ -34,10 +37,10 @@ function DailyDrillContent() {
     <>
       <ListRow
         leading={
-          request.mode === 'review' ? (
+          dailyDrill.pick === null ? (
             <IconTile icon={RotateCcwIcon} />
           ) : (
-            <SectionTile sectionId={dailyDrill.target.sectionId} />
+            <SectionTile sectionId={dailyDrill.pick.target.sectionId} />
           )
         }
         title={title}

@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/molecules/ListRow';
 import { FileTextIcon } from '../../../config/icons';
 import { getSessionTitle } from '../../../config/labels';
 import { useProgress } from '../../../hooks/useStoreState';
+import { getHeadlineScore } from '../../../modules/reports/score';
 import { formatDateTime, formatScore } from '../../../utils/format';
 
 export function LatestReportCard() {
@@ -15,7 +16,7 @@ export function LatestReportCard() {
       <Card testID="latest-report" title="Latest report">
         <ListRow
           leading={<IconTile icon={FileTextIcon} />}
-          title={`${getSessionTitle(entry)}: ${formatScore(entry)} marks`}
+          title={`${getSessionTitle(entry)}: ${formatScore(getHeadlineScore(entry))} marks`}
           subtitle={formatDateTime(entry.endedAt)}
           onPress={() =>
             navigation.navigate('Report', { sessionId: entry.sessionId })

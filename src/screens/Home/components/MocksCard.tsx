@@ -3,35 +3,20 @@ import { Card } from '../../../components/atoms/Card';
 import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { ClipboardListIcon, LockIcon, ZapIcon } from '../../../config/icons';
-import type { MockKind } from '../../../content/types';
-import { useAccess } from '../../../hooks/useAccess';
-import { useMockPlan } from '../../../hooks/useMockPlan';
-import {
-  useIsFreeSprintRunning,
-  useIsPremium,
-  useProgress,
-} from '../../../hooks/useStoreState';
-import { decideLaunch } from '../../../modules/access/launch';
-import { useLauncher } from '../../../navigation/LauncherProvider';
+import { describePlanSize } from '../../../config/labels';
+import { useLauncher } from '../../../context/LauncherContext';
+import { usePracticeContext } from '../../../hooks/usePractice';
+import { decideLaunch } from '../../../modules/planning/launch';
+import { measurePlan, planMock } from '../../../modules/planning/mockPlan';
 
-function MockButton({ kind }: { kind: MockKind }) {
+function MockButton({ kind }: { kind: 'sprint' | 'full' }) {
   const { openRequest } = useLauncher();
-  const access = useAccess();
-  const isPremium = useIsPremium();
-  const isFreeSprintRunning = useIsFreeSprintRunning();
-  const abandonedFreeSprintId = useProgress(
-    progress => progress.summary.abandonedFreeSprintId,
-  );
-  const { sizeText } = useMockPlan(kind);
-
+  const context = usePracticeContext();
   const request = { type: 'mock', kind } as const;
-  const decision = decideLaunch(request, {
-    access,
-    abandonedFreeSprintId,
-    activeSession: isFreeSprintRunning
-      ? { isFreeSprint: true, dailyDrillDate: null }
-      : null,
-  });
+  const sizeText = describePlanSize(
+    measurePlan(planMock(request, context), context),
+  );
+  const decision = decideLaunch(request, context);
   const isLocked = decision === 'locked';
   const label =
     decision === 'resume' || decision === 'reopen'
@@ -48,7 +33,7 @@ function MockButton({ kind }: { kind: MockKind }) {
         onPress={() => openRequest(request)}
       />
       <Text variant="caption" isCentred>
-        {isPremium
+        {context.access.isPremium
           ? sizeText
           : `${sizeText} · ${isLocked ? 'Premium' : 'Free'}`}
       </Text>

@@ -19,20 +19,21 @@ import {
   TrendingUpIcon,
 } from '../../../config/icons';
 import { SECTION_IDS } from '../../../content/sections';
-import { useAccess } from '../../../hooks/useAccess';
+import { usePracticeContext } from '../../../hooks/usePractice';
 import {
-  useIsFreeSprintRunning,
   useProgress,
   useSettings,
   useToday,
 } from '../../../hooks/useStoreState';
-import { canReachBand, listUnlockedSets } from '../../../modules/access/access';
-import { countUnseen } from '../../../modules/coaching/questionLog';
+import {
+  canReachBand,
+  getStaleMeasurement,
+} from '../../../modules/planning/readinessOutlook';
 import {
   getReadiness,
   type Readiness,
   type Trend,
-} from '../../../modules/coaching/readiness';
+} from '../../../modules/skills/readiness';
 import { formatDate } from '../../../utils/format';
 import { describeTestDate, explainReadiness } from '../helpers';
 import { useStyles } from '../styles';
@@ -54,18 +55,14 @@ export function ReadinessCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const summary = useProgress(progress => progress.summary);
-  const questionLog = useProgress(progress => progress.questionLog);
   const testDate = useSettings(settings => settings.testDate);
   const today = useToday();
-  const access = useAccess();
-  const isFreeSprintRunning = useIsFreeSprintRunning();
+  const context = usePracticeContext();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const readiness = getReadiness(summary);
   const band = BANDS[readiness.band];
-  const hasUnseen =
-    isFreeSprintRunning ||
-    countUnseen(listUnlockedSets(access), questionLog) > 0;
+  const hasUnseen = getStaleMeasurement(context)?.reason !== 'noUnseenQuestion';
   // Every counted session updates pace.
   const lastMeasuredAt = summary.skills.pace.updatedAt;
 
@@ -119,9 +116,8 @@ export function ReadinessCard() {
       </Row>
       <Text color="onHeroMuted">
         {explainReadiness(readiness)}
-        {!isFreeSprintRunning &&
-          !canReachBand(readiness, access, questionLog) &&
-          (access.hasFullReport
+        {!canReachBand(readiness, context) &&
+          (context.access.isPremium
             ? ' Too few unseen questions are left for that.'
             : ' What is left of your free practice is not enough for that, so it needs Premium.')}
         {!hasUnseen &&

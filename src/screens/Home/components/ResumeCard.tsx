@@ -8,14 +8,14 @@ import { Countdown } from '../../../components/organisms/player/Countdown';
 import { PlayIcon, TimerIcon } from '../../../config/icons';
 import { getSessionTitle } from '../../../config/labels';
 import { getSection } from '../../../content/sections';
+import { useLauncher } from '../../../context/LauncherContext';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
 import {
   getCurrentQuestion,
-  hasTimeLimit,
   isSectionOpen,
 } from '../../../modules/exam/selectors';
-import { useLauncher } from '../../../navigation/LauncherProvider';
+import { hasTimeLimit } from '../../../modules/exam/timing';
 import { getActiveSession } from '../../../store/sessionStore';
 
 function ActiveSessionCard() {

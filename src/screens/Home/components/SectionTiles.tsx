@@ -11,7 +11,7 @@ import { useProgress } from '../../../hooks/useStoreState';
 import {
   getAccuracySkillKey,
   getDisplayFraction,
-} from '../../../modules/coaching/skills';
+} from '../../../modules/skills/skills';
 import { sectionRoles } from '../../../theme';
 import { useStyles } from '../styles';
 

@@ -1,48 +1,28 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Column } from '../../../components/atoms/Flex';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { Banner } from '../../../components/molecules/Banner';
 import { Footer } from '../../../components/molecules/Footer';
 import { LeaveGuard } from '../../../components/organisms/player/LeaveGuard';
 import { LiveQuestion } from '../../../components/organisms/player/LiveQuestion';
 import { PlayerHeader } from '../../../components/organisms/player/PlayerHeader';
 import { CalculatorIcon, LayoutGridIcon } from '../../../config/icons';
-import { getSection } from '../../../content/sections';
 import { useStores } from '../../../context/StoresContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCalculatorToggle } from '../../../hooks/useCalculatorToggle';
 import { useSessionVisibility } from '../../../hooks/useSessionVisibility';
-import { useSessionState } from '../../../hooks/useStoreState';
 import { useStyles } from '../styles';
 import { EndSectionButton } from './EndSectionButton';
+import { ExpiryNotice } from './ExpiryNotice';
 import { NavigatorGrid } from './NavigatorGrid';
 import { QuestionFooter } from './QuestionFooter';
 import { SectionReview } from './SectionReview';
 
 interface Props {
   sectionIndex: number;
-}
-
-function ExpiryNotice({ sectionIndex }: Props) {
-  const { session } = useStores();
-  const isVisible = useStore(session, state => state.hasExpiryNotice);
-  const sections = useSessionState(state => state.session.sections);
-  const getName = (index: number) => getSection(sections[index].sectionId).name;
-  return (
-    isVisible && (
-      <Banner
-        isFixed
-        tone="warning"
-        message={`${getName(sectionIndex - 1)} ran out of time while you were away. ${getName(sectionIndex)} has just begun.`}
-        onDismiss={session.dismissNotices}
-      />
-    )
-  );
 }
 
 export function OpenSection({ sectionIndex }: Props) {
@@ -91,7 +71,7 @@ export function OpenSection({ sectionIndex }: Props) {
           </>
         )}
       </PlayerHeader>
-      <ExpiryNotice sectionIndex={sectionIndex} />
+      <ExpiryNotice />
       <Column fill>
         {/* The question stays mounted under a panel, so that a passage keeps its scroll offset. */}
         <Column aria-hidden={panel !== null} gap="none" fill>

@@ -6,8 +6,9 @@ import { IconButton } from '../../../components/atoms/IconButton';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { contentStyles } from '../../../components/templates/Screen';
 import { TrashIcon } from '../../../config/icons';
-import type { HistoryEntry } from '../../../modules/coaching/historyEntry';
-import { isMock } from '../../../modules/exam/selectors';
+import { getRules } from '../../../modules/exam/sessionKinds';
+import type { HistoryEntry } from '../../../modules/history/historyEntry';
+import { getHeadlineScore } from '../../../modules/reports/score';
 import { formatDateTime, formatScore } from '../../../utils/format';
 import { getEntryTitle } from '../helpers';
 import { useStyles } from '../styles';
@@ -49,8 +50,16 @@ export const HistoryRow = memo(function HistoryRowView({
               }
             >
               <Chip
-                label={isCompleted ? formatScore(entry) : 'Abandoned'}
-                tone={isCompleted && isMock(entry) ? 'brand' : 'neutral'}
+                label={
+                  isCompleted
+                    ? formatScore(getHeadlineScore(entry))
+                    : 'Abandoned'
+                }
+                tone={
+                  isCompleted && getRules(entry).player === 'mock'
+                    ? 'brand'
+                    : 'neutral'
+                }
               />
             </ListRow>
           </Column>

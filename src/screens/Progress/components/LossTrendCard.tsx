@@ -4,8 +4,8 @@ import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
 import { LockedPanel } from '../../../components/molecules/LockedPanel';
 import { LinePlot } from '../../../components/organisms/figures/LinePlot';
-import { useAccess } from '../../../hooks/useAccess';
 import { useLayout } from '../../../hooks/useLayout';
+import { useAccess } from '../../../hooks/usePractice';
 import { useProgress } from '../../../hooks/useStoreState';
 import { getLossPercentages, getRecentMocks } from '../helpers';
 
@@ -14,9 +14,9 @@ const TITLE = 'Marks lost to time and rushing';
 export function LossTrendCard() {
   const navigation = useNavigation();
   const { cardContentWidth } = useLayout();
-  const { hasFullReport } = useAccess();
+  const { isPremium } = useAccess();
   const mocks = getRecentMocks(useProgress(progress => progress.entries));
-  if (!hasFullReport) {
+  if (!isPremium) {
     return (
       <LockedPanel
         title={TITLE}

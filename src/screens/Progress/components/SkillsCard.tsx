@@ -3,13 +3,13 @@ import { Column, Row } from '../../../components/atoms/Flex';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { SkillMeter } from '../../../components/organisms/SkillMeter';
 import { ChevronRightIcon } from '../../../config/icons';
-import { usePracticeContext } from '../../../hooks/useAccess';
+import { useLauncher } from '../../../context/LauncherContext';
+import { usePracticeContext } from '../../../hooks/usePractice';
 import {
   createDrillRequest,
   getSkillTarget,
-} from '../../../modules/coaching/requests';
-import type { SkillKey } from '../../../modules/coaching/skills';
-import { useLauncher } from '../../../navigation/LauncherProvider';
+} from '../../../modules/planning/requests';
+import type { SkillKey } from '../../../modules/skills/skills';
 import { useTheme } from '../../../theme';
 
 export function SkillsCard({
@@ -37,7 +37,7 @@ export function SkillsCard({
         >
           <Row>
             <Column fill>
-              <SkillMeter skill={context.skills[skillKey]} />
+              <SkillMeter skill={context.summary.skills[skillKey]} />
             </Column>
             <ChevronRightIcon size={18} color={colors.outline} />
           </Row>

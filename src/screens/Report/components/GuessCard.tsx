@@ -2,7 +2,7 @@ import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
 import { LabelledMeter } from '../../../components/molecules/LabelledMeter';
 import { describeGuesses } from '../../../config/labels';
-import type { Report } from '../../../modules/coaching/report';
+import type { Report } from '../../../modules/reports/report';
 import { formatPercent } from '../../../utils/format';
 
 export function GuessCard({ report }: { report: Report }) {

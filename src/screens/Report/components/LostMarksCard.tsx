@@ -11,9 +11,9 @@ import {
   ZapIcon,
 } from '../../../config/icons';
 import { LOSS_CAUSE_NAMES } from '../../../config/labels';
-import type { Report } from '../../../modules/coaching/report';
-import { getMarksLost } from '../../../modules/coaching/score';
 import { LOSS_CAUSES, type LossCause } from '../../../modules/exam/grading';
+import type { Report } from '../../../modules/reports/report';
+import { getMarksLost } from '../../../modules/reports/score';
 import { type Tone, tones } from '../../../theme';
 import { formatMarkCount } from '../../../utils/format';
 

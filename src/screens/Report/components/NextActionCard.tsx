@@ -1,18 +1,19 @@
+import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
+import { useLauncher } from '../../../context/LauncherContext';
 import { useStores } from '../../../context/StoresContext';
-import { usePracticeContext } from '../../../hooks/useAccess';
-import { createDailyDrillRequest } from '../../../modules/coaching/dailyDrill';
-import type { NextAction } from '../../../modules/coaching/nextAction';
-import { createDrillRequest } from '../../../modules/coaching/requests';
-import { useLauncher } from '../../../navigation/LauncherProvider';
-import { useStore } from 'zustand';
+import { usePracticeContext } from '../../../hooks/usePractice';
+import { createDailyDrillRequest } from '../../../modules/planning/dailyDrill';
+import { createDrillRequest } from '../../../modules/planning/requests';
+import type { NextAction } from '../../../modules/reports/nextAction';
+import { describeNextAction } from '../helpers';
 
 export function NextActionCard({
-  nextAction: { target, text },
+  nextAction: target,
 }: {
-  nextAction: NextAction;
+  nextAction: NextAction | null;
 }) {
   const { openRequest } = useLauncher();
   const context = usePracticeContext();
@@ -26,7 +27,7 @@ export function NextActionCard({
   return (
     <Card testID="next-action" title="Your next action" isHero>
       <Text variant="passage" color="onHero">
-        {text}
+        {describeNextAction(target)}
       </Text>
       <Button
         label={`Start ${drillName} drill`}

@@ -3,7 +3,8 @@ import { Card } from '../../../components/atoms/Card';
 import { SectionTile } from '../../../components/atoms/IconTile';
 import { Text } from '../../../components/atoms/Text';
 import { ListRow } from '../../../components/molecules/ListRow';
-import type { Report } from '../../../modules/coaching/report';
+import type { GradedResponse } from '../../../modules/exam/grading';
+import { listTimeSinks } from '../../../modules/reports/timeSinks';
 import { formatDuration } from '../../../utils/format';
 
 const CREDIT_TEXTS: Record<number, string> = {
@@ -12,24 +13,25 @@ const CREDIT_TEXTS: Record<number, string> = {
   1: 'full marks',
 };
 
-export function TimeOverrunsCard({ report }: { report: Report }) {
+export function TimeOverrunsCard({ results }: { results: GradedResponse[] }) {
+  const timeSinks = listTimeSinks(results).slice(0, 3);
   const navigation = useNavigation();
   return (
     <Card testID="time-overruns" title="Biggest time sinks">
-      {report.timeOverruns.length === 0 && (
-        <Text>No question took longer than its target time.</Text>
+      {timeSinks.length === 0 && (
+        <Text>No question took much longer than its target time.</Text>
       )}
-      {report.timeOverruns.map(
-        ({ index, sectionId, number, secondsSpent, targetSeconds, credit }) => (
+      {timeSinks.map(
+        ({ response, sectionId, number, targetSeconds, credit }) => (
           <ListRow
-            key={index}
+            key={response.orderInSession}
             leading={<SectionTile sectionId={sectionId} />}
             title={`${sectionId} question ${number}`}
-            subtitle={`${formatDuration(secondsSpent)} against a target of ${formatDuration(targetSeconds)}, for ${CREDIT_TEXTS[credit]}`}
+            subtitle={`${formatDuration(response.secondsSpent)} against a target of ${formatDuration(targetSeconds)}, for ${CREDIT_TEXTS[credit]}`}
             onPress={() =>
               navigation.navigate('QuestionReview', {
-                sessionId: report.sessionId,
-                startIndex: index,
+                sessionId: response.sessionId,
+                startIndex: response.orderInSession,
               })
             }
           />

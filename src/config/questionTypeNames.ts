@@ -1,0 +1,25 @@
+import type { QuestionType } from '../content/questionTypes';
+
+export const QUESTION_TYPE_NAMES: Record<QuestionType, string> = {
+  'true-false': 'True, False, Can’t tell',
+  detail: 'Finding a detail',
+  inference: 'Inference',
+  author: 'The author’s view',
+  except: 'EXCEPT questions',
+  syllogism: 'Syllogisms',
+  interpreting: 'Interpreting information',
+  puzzle: 'Logic puzzles',
+  argument: 'Strongest argument',
+  venn: 'Venn diagrams',
+  probability: 'Probability',
+  percentage: 'Percentages',
+  ratio: 'Ratios',
+  rate: 'Rates and speed',
+  tariff: 'Tariffs and tax bands',
+  units: 'Units and conversions',
+  geometry: 'Geometry',
+  average: 'Averages',
+  appropriateness: 'Appropriateness',
+  importance: 'Importance',
+  'most-least': 'Most and least appropriate',
+};

@@ -1,0 +1,21 @@
+import { createContext, useContext } from 'react';
+import type { SessionRequest } from '../modules/planning/requests';
+
+export interface LaunchActions {
+  /** Opens the player of the session in progress. */
+  openPlayer(): void;
+  /** Starts at once, unless the request is locked or another session is in progress. */
+  startRequest(request: SessionRequest): void;
+  /** Shows the request's intro screen if it has one, and otherwise starts it. */
+  openRequest(request: SessionRequest): void;
+}
+
+export const LauncherContext = createContext<LaunchActions | null>(null);
+
+export function useLauncher(): LaunchActions {
+  const actions = useContext(LauncherContext);
+  if (!actions) {
+    throw new Error('useLauncher was called outside LauncherContext');
+  }
+  return actions;
+}

@@ -1,0 +1,25 @@
+import { groupBy, maxBy } from 'es-toolkit';
+import type { Response } from './records';
+
+/** The share of a section that can count as parked. */
+export const PARKING_ALLOWANCE = 1 / 4;
+
+function isParkable(response: Response): boolean {
+  return response.wasDeferredBeforeAnswer && response.answer !== null;
+}
+
+/**
+ * Returns the parked questions of one section: those flagged or skipped, and answered in the end.
+ * At most the first quarter of the section counts, or one whole passage or data set if that is more.
+ */
+export function findParkedResponses(
+  sectionResponses: readonly Response[],
+): Response[] {
+  const allowed = sectionResponses
+    .filter(isParkable)
+    .slice(0, Math.ceil(sectionResponses.length * PARKING_ALLOWANCE));
+  const wholeSets = Object.values(
+    groupBy(sectionResponses, response => response.stimulusId),
+  ).filter(set => set.every(isParkable));
+  return maxBy([allowed, ...wholeSets], responses => responses.length);
+}

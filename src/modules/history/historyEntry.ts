@@ -1,0 +1,68 @@
+import { sumBy } from 'es-toolkit';
+import * as v from 'valibot';
+import { sectionIdSchema } from '../../content/schema';
+import { countSchema } from '../../utils/schemas';
+import { localDateSchema, timestampSchema } from '../../utils/time';
+import { gradeSession } from '../exam/grading';
+import { sessionIdentityFields, type SessionRecord } from '../exam/records';
+import { extendFormatSchema, getSessionFormat } from '../exam/sessionKinds';
+import { computeSectionScores, sectionScoreSchema } from '../reports/score';
+import {
+  gradeCountedResponses,
+  isSessionCounted,
+  measureEvidence,
+} from '../skills/evidence';
+import { measureSectionHalves, sectionHalvesSchema } from '../skills/fade';
+import { evidenceSchema } from '../skills/skills';
+
+/** Everything that the history list and the progress summary need from an ended session. */
+export const historyEntrySchema = extendFormatSchema({
+  sessionId: v.string(),
+  ...sessionIdentityFields,
+  /** A drill's section, or a mock's first section. */
+  sectionId: sectionIdSchema,
+  endedAt: timestampSchema,
+  endedOn: localDateSchema,
+  /** The number of marked questions. */
+  questionCount: countSchema,
+  secondsSpent: countSchema,
+  isCounted: v.boolean(),
+  /** True for a daily drill of which at least half was answered. */
+  completesDailyDrill: v.boolean(),
+  sectionScores: v.array(sectionScoreSchema),
+  evidence: v.array(evidenceSchema),
+  sectionHalves: v.array(sectionHalvesSchema),
+});
+
+export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;
+
+/** `record` must have ended. */
+export function buildHistoryEntry(record: SessionRecord): HistoryEntry {
+  const { session, responses } = record;
+  const results = gradeSession(record);
+  const answeredResponses = responses.filter(({ answer }) => answer !== null);
+  return {
+    ...getSessionFormat(session),
+    sessionId: session.id,
+    templateOrPackId: session.templateOrPackId,
+    isFreeSprint: session.isFreeSprint,
+    sequenceNumber: session.sequenceNumber,
+    status: session.status,
+    wasEndedEarly: session.wasEndedEarly,
+    sectionId: session.sections[0].sectionId,
+    endedAt: session.endedAt!,
+    endedOn: session.endedOn!,
+    questionCount: results.length,
+    secondsSpent: Math.round(
+      sumBy(responses, response => response.secondsSpent),
+    ),
+    isCounted: isSessionCounted(session),
+    completesDailyDrill:
+      session.isDailyDrill &&
+      session.status === 'completed' &&
+      answeredResponses.length >= responses.length / 2,
+    sectionScores: computeSectionScores(results),
+    evidence: measureEvidence(record),
+    sectionHalves: measureSectionHalves(session, gradeCountedResponses(record)),
+  };
+}

@@ -1,0 +1,109 @@
+import { uniq } from 'es-toolkit';
+import * as v from 'valibot';
+import { countSchema } from '../../utils/schemas';
+import { localDateSchema } from '../../utils/time';
+import { getRules } from '../exam/sessionKinds';
+import {
+  applyFadeEvidence,
+  EMPTY_FADE_EVIDENCE,
+  fadeEvidenceSchema,
+} from '../skills/fade';
+import { getReadiness, TREND_SESSION_COUNT } from '../skills/readiness';
+import { applyEvidence, INITIAL_SKILLS, skillsSchema } from '../skills/skills';
+import { type HistoryEntry, historyEntrySchema } from './historyEntry';
+
+/** More than one, because a change of time zone can bring back an earlier date. */
+export const RETAINED_DATE_COUNT = 7;
+
+/** The fold of all history entries. Its size does not depend on their number. */
+export const progressSummarySchema = v.object({
+  skills: skillsSchema,
+  readinessValues: v.array(v.number()),
+  hasReadinessMock: v.boolean(),
+  fadeEvidence: fadeEvidenceSchema,
+  completedSessionCount: countSchema,
+  latestMock: v.nullable(historyEntrySchema),
+  abandonedFreeSprintId: v.nullable(v.string()),
+  /** The latest local dates on which the daily drill was done. */
+  dailyDrillDates: v.array(localDateSchema),
+  /** True from a guess drill that needed no guess, and so moved nothing, until the next guess. */
+  isGuessDrillIneffective: v.boolean(),
+});
+
+export type ProgressSummary = v.InferOutput<typeof progressSummarySchema>;
+
+export const EMPTY_SUMMARY: ProgressSummary = {
+  skills: INITIAL_SKILLS,
+  readinessValues: [],
+  hasReadinessMock: false,
+  fadeEvidence: EMPTY_FADE_EVIDENCE,
+  completedSessionCount: 0,
+  latestMock: null,
+  abandonedFreeSprintId: null,
+  dailyDrillDates: [],
+  isGuessDrillIneffective: false,
+};
+
+function applyToReadiness(summary: ProgressSummary, entry: HistoryEntry) {
+  const inputs = {
+    skills: applyEvidence(summary.skills, entry.evidence, entry.endedAt),
+    hasReadinessMock:
+      summary.hasReadinessMock ||
+      (getRules(entry).isReadinessMock &&
+        entry.isCounted &&
+        !entry.wasEndedEarly),
+    readinessValues: summary.readinessValues,
+  };
+  const readiness = getReadiness(inputs);
+  if (readiness.band === 'notEnoughData' || entry.evidence.length === 0) {
+    return inputs;
+  }
+  return {
+    ...inputs,
+    readinessValues: [
+      ...summary.readinessValues.slice(-TREND_SESSION_COUNT),
+      readiness.limitingSkill.value,
+    ],
+  };
+}
+
+export function applyHistoryEntry(
+  summary: ProgressSummary,
+  entry: HistoryEntry,
+): ProgressSummary {
+  const { player, measures } = getRules(entry);
+  const isCompleted = entry.status === 'completed';
+  const hasGuess = entry.evidence.some(({ skillKey }) => skillKey === 'guess');
+  return {
+    ...applyToReadiness(summary, entry),
+    fadeEvidence: applyFadeEvidence(
+      summary.fadeEvidence,
+      entry,
+      entry.sectionHalves,
+    ),
+    completedSessionCount:
+      summary.completedSessionCount + (isCompleted ? 1 : 0),
+    latestMock: player === 'mock' && isCompleted ? entry : summary.latestMock,
+    abandonedFreeSprintId:
+      entry.isFreeSprint && !isCompleted
+        ? entry.sessionId
+        : summary.abandonedFreeSprintId,
+    dailyDrillDates: entry.completesDailyDrill
+      ? uniq([...summary.dailyDrillDates, entry.endedOn]).slice(
+          -RETAINED_DATE_COUNT,
+        )
+      : summary.dailyDrillDates,
+    isGuessDrillIneffective:
+      !hasGuess &&
+      (summary.isGuessDrillIneffective ||
+        (measures === 'guessOnly' && entry.isCounted)),
+  };
+}
+
+/** `entries` must be in the order in which the sessions ended. */
+export function summariseHistory(
+  entries: readonly HistoryEntry[],
+  openingSummary = EMPTY_SUMMARY,
+): ProgressSummary {
+  return entries.reduce(applyHistoryEntry, openingSummary);
+}

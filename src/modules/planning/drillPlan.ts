@@ -1,0 +1,210 @@
+import { partition, sortBy, sum, sumBy } from 'es-toolkit';
+import type { Pack, Question } from '../../content/types';
+import type { SessionPlan } from '../exam/lifecycle';
+import { getInitialTargets } from '../exam/readingTime';
+import type { DrillMode } from '../exam/sessionKinds';
+import { wasMissed } from '../history/questionLog';
+import { countUnseen, getLastSeenMs } from '../history/seenLog';
+import { getSectionPacks, type PracticeContext } from './practiceContext';
+import {
+  groupByStimulus,
+  keepSetsTogether,
+  putLongQuestionsEarly,
+} from './questionOrder';
+import type { DrillRequest } from './requests';
+
+export const DRILL_QUESTION_COUNT = 10;
+
+/** The questions of one pack that a drill may serve. */
+type QuestionSource = Pick<Pack, 'questionIds' | 'isTaster'>;
+
+interface DrillRecipe {
+  questionLimit: number;
+  /** The limit if every source is a taster. */
+  tasterQuestionLimit: number;
+  servesFirst: 'unseen' | 'seen';
+  /** The clock, as a fraction of the sum of the targets. */
+  clockFraction: number;
+  orderQuestions(questions: readonly Question[]): Question[];
+}
+
+const DEFAULT_RECIPE: DrillRecipe = {
+  questionLimit: DRILL_QUESTION_COUNT,
+  tasterQuestionLimit: DRILL_QUESTION_COUNT,
+  servesFirst: 'unseen',
+  clockFraction: 1,
+  orderQuestions: keepSetsTogether,
+};
+
+export const DRILL_RECIPES: Record<DrillMode, DrillRecipe> = {
+  pack: { ...DEFAULT_RECIPE, tasterQuestionLimit: Infinity },
+  type: DEFAULT_RECIPE,
+  review: DEFAULT_RECIPE,
+  pace: DEFAULT_RECIPE,
+  triage: { ...DEFAULT_RECIPE, orderQuestions: putLongQuestionsEarly },
+  guess: { ...DEFAULT_RECIPE, servesFirst: 'seen', clockFraction: 0.6 },
+  stamina: { ...DEFAULT_RECIPE, questionLimit: 20, tasterQuestionLimit: 20 },
+};
+
+function filterPacks(
+  packs: readonly Pack[],
+  predicate: (pack: Pack, questionIndex: number) => boolean,
+): QuestionSource[] {
+  return packs.map(pack => ({
+    isTaster: pack.isTaster,
+    questionIds: pack.questionIds.filter((_, index) => predicate(pack, index)),
+  }));
+}
+
+function getSources(
+  request: DrillRequest,
+  { access: { unlockedPacks }, questionLog }: PracticeContext,
+): QuestionSource[] {
+  switch (request.mode) {
+    case 'pack':
+      return unlockedPacks.filter(pack => pack.id === request.packId);
+    case 'type':
+      return filterPacks(
+        unlockedPacks,
+        (pack, index) => pack.questionTypes[index] === request.questionType,
+      );
+    case 'review':
+      return filterPacks(unlockedPacks, (pack, index) =>
+        wasMissed(questionLog, pack.sectionId, pack.questionIds[index]),
+      );
+    default:
+      return getSectionPacks(unlockedPacks, request.sectionId);
+  }
+}
+
+/** Lists the questions that `planDrill` needs to have loaded. */
+export function listCandidateIds(
+  request: DrillRequest,
+  context: PracticeContext,
+): string[] {
+  return getSources(request, context).flatMap(source => source.questionIds);
+}
+
+function getQuestionLimit(
+  request: DrillRequest,
+  sources: readonly QuestionSource[],
+): number {
+  if (request.isDailyDrill) {
+    return DRILL_QUESTION_COUNT;
+  }
+  const recipe = DRILL_RECIPES[request.mode];
+  return sources.every(source => source.isTaster)
+    ? recipe.tasterQuestionLimit
+    : recipe.questionLimit;
+}
+
+/** Counts what a drill would serve, from the catalogue alone. */
+export function countDrillQuestions(
+  request: DrillRequest,
+  context: PracticeContext,
+) {
+  const sources = getSources(request, context);
+  const candidateCount = sumBy(sources, source => source.questionIds.length);
+  const unseenCandidateCount = countUnseen(sources, context.seenIds);
+  const questionCount = Math.min(
+    getQuestionLimit(request, sources),
+    candidateCount,
+  );
+  return {
+    questionCount,
+    unseenCount:
+      DRILL_RECIPES[request.mode].servesFirst === 'unseen'
+        ? Math.min(questionCount, unseenCandidateCount)
+        : Math.max(0, questionCount - candidateCount + unseenCandidateCount),
+  };
+}
+
+/** Takes one stimulus from each pack in turn, so that a drill mixes question types. */
+function interleaveSources(
+  sources: readonly QuestionSource[],
+  questions: readonly Question[],
+): Question[] {
+  const rankedGroups = sources.flatMap(source => {
+    const sourceQuestions = questions.filter(({ id }) =>
+      source.questionIds.includes(id),
+    );
+    return groupByStimulus(sourceQuestions).map((group, rank) => ({
+      group,
+      rank,
+      sourceSize: sourceQuestions.length,
+    }));
+  });
+  // The fullest packs go first, so that successive drills rotate through all of them.
+  return sortBy(rankedGroups, [
+    'rank',
+    ({ sourceSize }) => -sourceSize,
+  ]).flatMap(({ group }) => group);
+}
+
+/** Repeats are taken from the least recently seen. */
+function selectQuestions(
+  request: DrillRequest,
+  context: PracticeContext,
+  candidates: readonly Question[],
+): Question[] {
+  const [seenCandidates, unseenCandidates] = partition(candidates, ({ id }) =>
+    context.seenIds.has(id),
+  );
+  const unseen = interleaveSources(
+    getSources(request, context),
+    unseenCandidates,
+  );
+  const seen = sortBy(seenCandidates, [
+    ({ id }) => getLastSeenMs(context.seenLog, id),
+  ]);
+  const ranked =
+    DRILL_RECIPES[request.mode].servesFirst === 'unseen'
+      ? [...unseen, ...seen]
+      : [...seen, ...unseen];
+  return ranked.slice(0, countDrillQuestions(request, context).questionCount);
+}
+
+function getSourceId(request: DrillRequest): string {
+  switch (request.mode) {
+    case 'pack':
+      return request.packId;
+    case 'type':
+      return request.questionType;
+    default:
+      return request.mode;
+  }
+}
+
+/** `candidates` are the loaded questions of `listCandidateIds`, in that order. */
+export function planDrill(
+  request: DrillRequest,
+  context: PracticeContext,
+  candidates: readonly Question[],
+): { plan: SessionPlan; questions: Question[] } {
+  const { timeMultiplier } = context.settings;
+  const { orderQuestions, clockFraction } = DRILL_RECIPES[request.mode];
+  if (candidates.length === 0) {
+    throw new Error(
+      `No questions are available for request ${JSON.stringify(request)}`,
+    );
+  }
+  const questions = orderQuestions(
+    selectQuestions(request, context, candidates),
+  );
+  const budgetSeconds = sum(getInitialTargets(questions)) * timeMultiplier;
+  const plan: SessionPlan = {
+    type: 'drill',
+    drillMode: request.mode,
+    templateOrPackId: getSourceId(request),
+    isDailyDrill: request.isDailyDrill ?? false,
+    timeMultiplier,
+    sections: [
+      {
+        sectionId: questions[0].sectionId,
+        questionIds: questions.map(question => question.id),
+        durationSeconds: Math.ceil(budgetSeconds * clockFraction),
+      },
+    ],
+  };
+  return { plan, questions };
+}

@@ -1,0 +1,130 @@
+import { maxBy, round, sortBy, sumBy } from 'es-toolkit';
+import * as v from 'valibot';
+import { sectionIdSchema } from '../../content/schema';
+import { countSchema } from '../../utils/schemas';
+import type { GradedResponse } from '../exam/grading';
+import type { SessionRecord } from '../exam/records';
+import { getSectionResponses } from '../exam/selectors';
+import { getRules } from '../exam/sessionKinds';
+import { FINAL_WINDOW_FRACTION } from '../exam/timing';
+
+const pacePointSchema = v.object({
+  /** The question's `orderInSession`, and its position in the section counting from 1. */
+  index: countSchema,
+  number: countSchema,
+  status: v.picklist(['answered', 'blank', 'unreached']),
+  /** The section's elapsed time when the user first left the question. Null if it was never reached. */
+  cumSeconds: v.nullable(v.number()),
+  idealSeconds: v.number(),
+});
+
+export const sectionPacingSchema = v.object({
+  sectionId: sectionIdSchema,
+  durationSeconds: v.number(),
+  usedSeconds: v.number(),
+  /** "unfinished": the session was ended or abandoned during the section. */
+  ending: v.picklist(['ended', 'expired', 'expiredWhileAway', 'unfinished']),
+  /** True if the clock closed the section on a blank or unreached question. It then never reads as ahead. */
+  ranOutOfTime: v.boolean(),
+  /** In the order in which the user first left the questions, then the unreached ones. */
+  pacePoints: v.array(pacePointSchema),
+});
+
+export type PacePoint = v.InferOutput<typeof pacePointSchema>;
+export type SectionPacing = v.InferOutput<typeof sectionPacingSchema>;
+
+function getPointStatus({
+  response,
+  outcome,
+}: GradedResponse): PacePoint['status'] {
+  if (outcome !== 'blank') {
+    return 'answered';
+  }
+  return response.wasDisplayed ? 'blank' : 'unreached';
+}
+
+/** Version 1 stored no elapsed times, so there each question adds its own time to the one before. */
+function listDepartures(results: readonly GradedResponse[]) {
+  let previousSeconds = 0;
+  const departures = results.map(result => {
+    const { wasDisplayed, firstVisit } = result.response;
+    if (!wasDisplayed) {
+      return { result, seconds: null };
+    }
+    previousSeconds =
+      firstVisit?.sectionElapsedSeconds ??
+      previousSeconds + result.firstVisitSeconds;
+    return { result, seconds: round(previousSeconds, 1) };
+  });
+  // A user who jumps over questions and returns to them is not behind on those questions.
+  return sortBy(departures, [({ seconds }) => seconds ?? Infinity]);
+}
+
+/** The ideal line shares out the time before the final 10% in proportion to the questions' targets. */
+function buildSectionPacing(
+  record: SessionRecord,
+  sectionIndex: number,
+  results: readonly GradedResponse[],
+): SectionPacing {
+  const { session } = record;
+  const { sectionId, durationSeconds } = session.sections[sectionIndex];
+  const ending = session.sectionEndings.at(sectionIndex);
+  const idealFraction = getRules(session).hasFinalWindow
+    ? 1 - FINAL_WINDOW_FRACTION
+    : 1;
+  const idealScale =
+    (idealFraction * durationSeconds) /
+    sumBy(
+      getSectionResponses(record, sectionIndex),
+      response => response.targetSeconds,
+    );
+  let idealSeconds = 0;
+  const pacePoints = listDepartures(results).map(({ result, seconds }) => {
+    idealSeconds += idealScale * result.targetSeconds;
+    return {
+      index: result.response.orderInSession,
+      number: result.number,
+      status: getPointStatus(result),
+      cumSeconds: seconds,
+      idealSeconds: round(idealSeconds, 1),
+    };
+  });
+  return {
+    sectionId,
+    durationSeconds,
+    usedSeconds: ending?.elapsedSeconds ?? session.lastViewedSeconds,
+    ending: ending?.reason ?? 'unfinished',
+    ranOutOfTime:
+      ending !== undefined &&
+      ending.reason !== 'ended' &&
+      results.some(result => result.outcome === 'blank'),
+    pacePoints,
+  };
+}
+
+/** Returns the pacing of each section that has a marked question. */
+export function buildPacing(
+  record: SessionRecord,
+  results: readonly GradedResponse[],
+): SectionPacing[] {
+  return record.session.sections.flatMap((_, sectionIndex) => {
+    const sectionResults = results.filter(
+      result => result.sectionIndex === sectionIndex,
+    );
+    return sectionResults.length === 0
+      ? []
+      : buildSectionPacing(record, sectionIndex, sectionResults);
+  });
+}
+
+/** Returns the reached point that is furthest behind the ideal line. `secondsBehind` is negative if all are ahead. */
+export function findWorstPoint({ pacePoints }: SectionPacing) {
+  return maxBy(
+    pacePoints.flatMap(point =>
+      point.cumSeconds === null
+        ? []
+        : { ...point, secondsBehind: point.cumSeconds - point.idealSeconds },
+    ),
+    point => point.secondsBehind,
+  );
+}
