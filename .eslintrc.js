@@ -29,6 +29,7 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/'],
   settings: {
+    'import/ignore': ['node_modules', '\\.json$'],
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
     'import/resolver': {
       node: { extensions: ['.js', '.ts', '.tsx', '.json'] },
