@@ -1,4 +1,6 @@
 import { range } from 'es-toolkit';
+import { QUESTION_TYPES_BY_SECTION } from '../../src/content/questionTypes';
+import { SECTION_IDS } from '../../src/content/sections';
 
 const FIELDS_BY_KIND = {
   single: { options: ['North', 'South', 'East', 'West'], correct: [1] },
@@ -61,10 +63,20 @@ export function createQuestionSet(overrides) {
   };
 }
 
-/** Builds a loaded question, with its section and stimulus resolved. */
+/** Builds a loaded question. In a session, the first on a stimulus gets `readingSeconds` on top of `targetSeconds`. */
 export function createQuestion({ sectionId = 'DM', ...overrides } = {}) {
-  const record = createQuestionRecord(overrides);
-  return { ...record, sectionId, stimulus: createStimulus(record.stimulusId) };
+  const record = createQuestionRecord({
+    type: QUESTION_TYPES_BY_SECTION[sectionId][0],
+    ...overrides,
+  });
+  return {
+    sectionId,
+    stimulus: createStimulus(record.stimulusId),
+    readingSeconds: 0,
+    workSeconds: record.targetSeconds,
+    availability: 'served',
+    ...record,
+  };
 }
 
 /** Builds loaded questions with the ids `<setId>-1` to `<setId>-<count>`. */
@@ -91,15 +103,46 @@ export function listQuestionIds(setId, first, last) {
   return range(first, last + 1).map(number => `${setId}-${number}`);
 }
 
-/** Builds a catalogue entry from an id such as `qr-rates` (20 questions) or `qr-taster` (12). */
+/** Builds a catalogue entry from an id such as `qr-rates` (20 questions) or `qr-taster` (12). The section's types take turns. */
 export function createPack(id) {
   const isTaster = id.endsWith('-taster');
+  const sectionId = id.slice(0, 2).toUpperCase();
+  const questionIds = listQuestionIds(id, 1, isTaster ? 12 : 20);
+  const types = QUESTION_TYPES_BY_SECTION[sectionId];
   return {
     id,
-    sectionId: id.slice(0, 2).toUpperCase(),
+    sectionId,
     title: `Title of ${id}`,
     isTaster,
-    questionIds: listQuestionIds(id, 1, isTaster ? 12 : 20),
+    questionIds,
+    questionTypes: questionIds.map((_, index) => types[index % types.length]),
+    setSizes: questionIds.map(() => 1),
+  };
+}
+
+/** Builds the loaded questions of a pack from `createPack`. */
+export function createPackQuestions({ sectionId, questionIds, questionTypes }) {
+  return questionIds.map((id, index) =>
+    createQuestion({
+      id,
+      sectionId,
+      stimulusId: `${id}-s`,
+      type: questionTypes[index],
+    }),
+  );
+}
+
+/** Builds a paper from an id such as `full-2`. Each section has 4 minutes and the ids `full-2-vr-1` to `full-2-vr-4`. */
+export function createPaper(id, sectionIds = SECTION_IDS) {
+  return {
+    id,
+    kind: id.split('-')[0],
+    sections: sectionIds.map(sectionId => ({
+      sectionId,
+      questionIds: listQuestionIds(`${id}-${sectionId.toLowerCase()}`, 1, 4),
+      setSizes: [1, 1, 1, 1],
+      minutes: 4,
+    })),
   };
 }
 
@@ -110,3 +153,15 @@ export const TASTER_PACKS = ['vr', 'dm', 'qr', 'sj'].map(prefix =>
 export const THEMED_PACKS = ['vr', 'dm', 'qr', 'sj'].map(prefix =>
   createPack(`${prefix}-themed`),
 );
+
+export const FIXTURE_CATALOGUE = {
+  packs: [...TASTER_PACKS, ...THEMED_PACKS],
+  mocks: [
+    ...['sprint-1', 'sprint-2', 'sprint-3', 'full-1', 'full-2'].map(id =>
+      createPaper(id),
+    ),
+    createPaper('section-1', ['VR']),
+    createPaper('section-2', ['QR']),
+    createPaper('section-3', ['QR']),
+  ],
+};

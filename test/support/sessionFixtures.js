@@ -1,30 +1,71 @@
-import { sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
+import { compensateClockChange } from '../../src/modules/exam/clock';
 import { applyEvent } from '../../src/modules/exam/engine';
 import { startSession } from '../../src/modules/exam/lifecycle';
+import { getInitialTargets } from '../../src/modules/exam/readingTime';
 import { getCurrentQuestion } from '../../src/modules/exam/selectors';
+import { buildHistoryEntry } from '../../src/modules/history/historyEntry';
+import { summariseHistory } from '../../src/modules/history/progressSummary';
+import {
+  EMPTY_QUESTION_LOG,
+  logAttempts,
+} from '../../src/modules/history/questionLog';
+import { logSeenQuestions } from '../../src/modules/history/seenLog';
+import { DRILL_RECIPES } from '../../src/modules/planning/drillPlan';
+import { buildPracticeContext } from '../../src/modules/planning/practiceContext';
+import { DEFAULT_SETTINGS } from '../../src/modules/settings/settings';
 import { INITIAL_SKILLS } from '../../src/modules/skills/skills';
-import { ANSWERS_BY_KIND, createQuestion, getIds } from './questionFixtures';
+import { toLocalDate } from '../../src/utils/time';
+import {
+  ANSWERS_BY_KIND,
+  createQuestion,
+  FIXTURE_CATALOGUE,
+  getIds,
+} from './questionFixtures';
 
 export const START_MS = Date.parse('2027-03-01T09:00:00.000Z');
 
-// A step is a function from one session state to the next. Every step goes through `applyEvent`.
+// A step is a function from one session state to the next. Every step goes through the engine.
 
 export function applySteps(state, steps) {
   return steps.reduce((current, step) => step(current), state);
 }
 
+/** Combines `steps` into one step. */
+export function combineSteps(...steps) {
+  return state => applySteps(state, steps);
+}
+
 /** Sends `event` at `delaySeconds` after the last clock reading. A negative delay sets the clock back. */
 export function sendEvent(event, delaySeconds = 0) {
   const delayMs = Math.round(delaySeconds * 1000);
-  return state => applyEvent(state, event, state.session.lastTickMs + delayMs);
+  return state => {
+    const { lastTickMs, clockOffsetMs } = state.session;
+    return applyEvent(state, event, lastTickMs + clockOffsetMs + delayMs);
+  };
+}
+
+/** Moves the device clock against the monotonic clock, and reports it as the session store does. */
+export function changeDeviceClock(seconds) {
+  const changeMs = seconds * 1000;
+  return state =>
+    applyEvent(
+      compensateClockChange(state, changeMs),
+      { type: 'tick' },
+      state.session.lastTickMs + state.session.clockOffsetMs + changeMs,
+    );
 }
 
 export const waitSeconds = seconds => sendEvent({ type: 'tick' }, seconds);
 export const setClockBack = seconds => sendEvent({ type: 'tick' }, -seconds);
 export const toggleFlag = () => sendEvent({ type: 'toggleFlag' });
 export const goToNext = () => sendEvent({ type: 'next' });
+export const goToPrevious = () => sendEvent({ type: 'previous' });
 export const goToQuestion = index => sendEvent({ type: 'goTo', index });
 export const sendTriage = action => sendEvent({ type: 'triage', action });
+export const endInstructions = () => sendEvent({ type: 'endInstructions' });
+export const endClosingReview = () => sendEvent({ type: 'endClosingReview' });
+export const endSessionNow = () => sendEvent({ type: 'endNow' });
 export const abandonSession = () => sendEvent({ type: 'abandon' });
 export const selectOption = (slot, value) =>
   sendEvent({ type: 'select', slot, value });
@@ -32,6 +73,8 @@ export const endSection = sectionIndex =>
   sendEvent({ type: 'endSection', sectionIndex });
 export const setVisibility = (visibility, delaySeconds) =>
   sendEvent({ type: 'setVisibility', visibility }, delaySeconds);
+export const leaveForSeconds = seconds =>
+  combineSteps(setVisibility('hidden'), setVisibility('question', seconds));
 
 /** Fills every slot of the current fixture question. `outcome` is "correct", "half" or "wrong". */
 export function selectAnswer(outcome) {
@@ -56,7 +99,7 @@ function startVisibleSession(
   },
 ) {
   const plan = {
-    dailyDrillDate: null,
+    isDailyDrill: false,
     timeMultiplier: 1,
     ...planFields,
     sections: sections.map(({ questions, durationSeconds }) => ({
@@ -78,21 +121,25 @@ function startVisibleSession(
   ]);
 }
 
-/** Starts a sprint with its first question visible. Each section is `{ questions, durationSeconds }`. */
-export function startMock(sections, options) {
+/**
+ * Starts a sprint on screen. Each section is `{ questions, durationSeconds }`. With `type` "full" or
+ * "section", it starts on the first instructions.
+ */
+export function startMock(sections, { type = 'sprint', ...options } = {}) {
   return startVisibleSession(sections, {
-    type: 'sprint',
-    templateOrPackId: 'sprint-1',
-    drillMode: null,
+    type,
+    templateOrPackId: `${type}-1`,
     ...options,
   });
 }
 
-/** Starts a drill with its first question visible. Its budget is the sum of the targets. */
+/** Starts a drill on screen. Its clock is the sum of the targets, or 60% of that in the guess drill. */
 export function startDrill(drillMode, questions, options = {}) {
-  const durationSeconds =
-    sumBy(questions, question => question.targetSeconds) *
-    (options.timeMultiplier ?? 1);
+  const durationSeconds = Math.ceil(
+    sum(getInitialTargets(questions)) *
+      (options.timeMultiplier ?? 1) *
+      DRILL_RECIPES[drillMode].clockFraction,
+  );
   return startVisibleSession([{ questions, durationSeconds }], {
     type: 'drill',
     templateOrPackId: drillMode,
@@ -101,51 +148,62 @@ export function startDrill(drillMode, questions, options = {}) {
   });
 }
 
-/** An attempt describes one question and what the candidate does with it. */
-const DEFAULT_ATTEMPT = {
-  kind: 'single',
-  targetSeconds: 60,
-  isRepeat: false,
-  /** The time before the first action, which is also the whole time spent. */
-  seconds: 40,
-  /** Mocks only: "flag" or "skip" comes before the answer. */
-  firstAction: 'answer',
-  /** "correct", "half", "wrong" or "blank". */
-  outcome: 'correct',
-};
+/**
+ * An attempt describes one question and what the candidate does with it. Any other field, such as
+ * `kind`, `type`, `targetSeconds` (60 by default) or `stimulusId`, goes to `createQuestion`.
+ */
+function resolveAttempt(
+  {
+    isRepeat = false,
+    /** The time before the first action, which is also the whole time spent. */
+    seconds = 40,
+    /** Mocks only: "flag" or "skip" comes before the answer. */
+    firstAction = 'answer',
+    /** "correct", "half", "wrong" or "blank". */
+    outcome = 'correct',
+    ...questionFields
+  },
+  index,
+) {
+  const id = `${questionFields.sectionId.toLowerCase()}-${index + 1}`;
+  const question = createQuestion({
+    id,
+    stimulusId: `${id}-s`,
+    ...questionFields,
+  });
+  return { isRepeat, seconds, firstAction, outcome, question };
+}
 
 export function repeatAttempt(count, attempt = {}) {
   return Array(count).fill(attempt);
 }
 
 function resolveAttempts(sectionId, attempts) {
-  return attempts.map((overrides, index) => {
-    const attempt = { ...DEFAULT_ATTEMPT, sectionId, ...overrides };
-    const question = createQuestion({
-      id: `${attempt.sectionId.toLowerCase()}-${index + 1}`,
-      sectionId: attempt.sectionId,
-      kind: attempt.kind,
-      targetSeconds: attempt.targetSeconds,
-    });
-    return { ...attempt, question };
-  });
+  return attempts.map((attempt, index) =>
+    resolveAttempt({ sectionId, ...attempt }, index),
+  );
 }
 
 const getQuestions = attempts => attempts.map(attempt => attempt.question);
 const getRepeatIds = attempts =>
   getIds(getQuestions(attempts.filter(attempt => attempt.isRepeat)));
 
+/** Previous returns from the untouched next question without recording a skip on it. */
+function skipAndReturn(state) {
+  const skipped = applySteps(state, [goToNext()]);
+  return skipped.session.currentIndex === state.session.currentIndex
+    ? skipped
+    : applySteps(skipped, [goToPrevious()]);
+}
+
 function playMockAttempt({ seconds, firstAction, outcome }) {
-  return state =>
-    applySteps(state, [
-      waitSeconds(seconds),
-      ...(firstAction === 'flag' ? [toggleFlag()] : []),
-      ...(firstAction === 'skip'
-        ? [goToNext(), goToQuestion(state.session.currentIndex)]
-        : []),
-      ...(outcome === 'blank' ? [] : [selectAnswer(outcome)]),
-      goToNext(),
-    ]);
+  return combineSteps(
+    waitSeconds(seconds),
+    ...(firstAction === 'flag' ? [toggleFlag()] : []),
+    ...(firstAction === 'skip' ? [skipAndReturn] : []),
+    ...(outcome === 'blank' ? [] : [selectAnswer(outcome)]),
+    goToNext(),
+  );
 }
 
 /** Plays a mock such as `{ VR: [{ outcome: 'wrong' }] }` to its end. Question ids are `vr-1` and so on. */
@@ -163,16 +221,22 @@ export function completeMock(
     })),
     { seenIds: getRepeatIds(sections.flat()), ...options },
   );
-  return applySteps(
-    state,
-    sections.flatMap((attempts, sectionIndex) => [
-      ...attempts.map(playMockAttempt),
+  return sections.reduce((current, attempts, sectionIndex) => {
+    // Attempts after the section has expired must not reach the next section.
+    const playWhileOpen = attempt => playing =>
+      playing.session.sectionEndings.length === sectionIndex
+        ? playMockAttempt(attempt)(playing)
+        : playing;
+    return applySteps(current, [
+      endInstructions(),
+      ...attempts.map(playWhileOpen),
       endSection(sectionIndex),
-    ]),
-  );
+      endClosingReview(),
+    ]);
+  }, state);
 }
 
-/** Plays a drill to its end, in DM unless an attempt has a `sectionId`. Blanks are skipped. */
+/** Plays a drill to its end, in DM unless an attempt has a `sectionId`. Blanks are skipped in both passes. */
 export function completeDrill(drillMode, attemptOverrides, options) {
   const attempts = resolveAttempts('DM', attemptOverrides);
   const state = startDrill(drillMode, getQuestions(attempts), {
@@ -184,7 +248,10 @@ export function completeDrill(drillMode, attemptOverrides, options) {
       ? [waitSeconds(seconds), sendTriage('skip')]
       : [waitSeconds(seconds), selectAnswer(outcome), sendTriage('answer')],
   );
-  return applySteps(state, [...firstPass, endSection(0)]);
+  const secondPass = attempts
+    .filter(({ outcome }) => outcome === 'blank')
+    .map(() => sendTriage('skip'));
+  return applySteps(state, [...firstPass, ...secondPass]);
 }
 
 /** Builds all eight skills. `overrides` holds fields by skill key, and `defaults` applies to every skill. */
@@ -197,16 +264,38 @@ export function createSkills(overrides = {}, defaults = {}) {
   );
 }
 
-/** `seenIds` runs from the least to the most recently seen. */
+/** Folds ended sessions, oldest first, into a progress summary. */
+export function summariseSessions(records) {
+  return summariseHistory(records.map(buildHistoryEntry));
+}
+
+/**
+ * Builds a premium user's context on `FIXTURE_CATALOGUE`, on the day of `START_MS`. `records` are
+ * ended sessions, `seenIds` runs from the least to the most recently seen, `skills` replaces the
+ * summary's, and any other field replaces that input of `buildPracticeContext`.
+ */
 export function createPracticeContext({
-  unlockedPacks,
+  records = [],
   seenIds = [],
-  missedIds = [],
-  skills = INITIAL_SKILLS,
-}) {
-  return {
-    unlockedPacks,
-    questionLog: { seenIds: new Set(seenIds), missedIds: new Set(missedIds) },
-    skills,
-  };
+  skills,
+  summary,
+  settings,
+  ...inputs
+} = {}) {
+  const seenLog = new Map(seenIds.map((id, index) => [id, START_MS + index]));
+  return buildPracticeContext({
+    catalogue: FIXTURE_CATALOGUE,
+    today: toLocalDate(START_MS),
+    isPremium: true,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    summary: {
+      ...summariseSessions(records),
+      ...summary,
+      ...(skills && { skills }),
+    },
+    seenLog: logSeenQuestions(seenLog, records),
+    questionLog: logAttempts(EMPTY_QUESTION_LOG, records),
+    activeRecord: null,
+    ...inputs,
+  });
 }
