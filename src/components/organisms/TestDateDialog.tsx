@@ -13,7 +13,7 @@ import {
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useStores } from '../../context/StoresContext';
 import { useSettings, useToday } from '../../hooks/useStoreState';
-import { getNextTestSeasonDate } from '../../modules/schedule/testDate';
+import { getOpeningMonth } from '../../modules/schedule/testDate';
 import {
   createThemedStyles,
   MAX_FIXED_FONT_SCALE,
@@ -55,11 +55,12 @@ const CALENDAR_COMPONENTS: CalendarComponents = {
 export function TestDateDialog({ onClose }: { onClose(): void }) {
   const { updateSettings } = useStores().settings;
   const testDate = useSettings(settings => settings.testDate);
+  const region = useSettings(settings => settings.region);
   const today = useToday();
   const calendarStyles = useCalendarStyles();
   const upcomingDate = testDate !== null && testDate >= today ? testDate : null;
   const [selectedDate, setSelectedDate] = useState(upcomingDate);
-  const initialDate = dayjs(upcomingDate ?? getNextTestSeasonDate(today));
+  const initialDate = dayjs(upcomingDate ?? getOpeningMonth(region, today));
   return (
     <Dialog
       title={selectedDate ? formatDate(selectedDate) : 'When is your test?'}

@@ -2,7 +2,7 @@
 /* global setTimeZone */
 import { formatDate } from '../../utils/format';
 import { toLocalDate } from '../../utils/time';
-import { countDaysUntil, getNextTestSeasonDate } from './testDate';
+import { countDaysUntil, getOpeningMonth } from './testDate';
 
 describe.each([
   ['Europe/London', '+01:00'],
@@ -59,11 +59,20 @@ test('countDaysUntil distinguishes a date that has passed from today', () => {
 });
 
 test.each([
-  ['2027-01-08', '2027-07-01'],
-  ['2027-06-30', '2027-07-01'],
-  ['2027-07-20', '2027-07-20'],
-  ['2027-08-01', '2028-07-01'],
-  ['2027-12-31', '2028-07-01'],
-])('on %s, the next test season date is %s', (today, expected) => {
-  expect(getNextTestSeasonDate(today)).toBe(expected);
-});
+  ['2027-01-08', '2027-07', '2027-07'],
+  ['2027-06-30', '2027-07', '2027-07'],
+  ['2027-07-01', '2027-07', '2027-07'],
+  ['2027-07-31', '2027-07', '2027-07'],
+  ['2027-08-01', '2027-08', '2027-08'],
+  ['2027-08-10', '2027-08', '2027-08'],
+  ['2027-08-11', '2027-08', '2028-07'],
+  ['2027-09-30', '2027-09', '2028-07'],
+  ['2027-10-01', '2028-07', '2028-07'],
+  ['2027-12-31', '2028-07', '2028-07'],
+])(
+  'on %s, the date picker opens on %s in the UK and on %s in ANZ',
+  (today, expectedUk, expectedAnz) => {
+    expect(getOpeningMonth('UK', today)).toBe(expectedUk);
+    expect(getOpeningMonth('ANZ', today)).toBe(expectedAnz);
+  },
+);

@@ -1,4 +1,9 @@
 import dayjs from 'dayjs';
+import type { Region } from '../settings/settings';
+
+/** Testing opens in July. It runs through September in the UK, and into early August in ANZ (MM-DD). */
+const SEASON_START_MONTH = '07';
+const SEASON_END_DAYS: Record<Region, string> = { UK: '09-30', ANZ: '08-10' };
 
 /** Both parameters are local dates. The result is negative once the test date has passed. */
 export function countDaysUntil(testDate: string, today: string): number {
@@ -6,11 +11,11 @@ export function countDaysUntil(testDate: string, today: string): number {
   return Math.round(dayjs(testDate).diff(today, 'day', true));
 }
 
-/** Returns the first day of the next July, when testing opens in both regions, or `today` during July. */
-export function getNextTestSeasonDate(today: string): string {
+/** Returns the month, as YYYY-MM, where the date picker opens: this one during the region's season, otherwise the next July. */
+export function getOpeningMonth(region: Region, today: string): string {
   const year = dayjs(today).year();
-  if (today.startsWith(`${year}-07`)) {
-    return today;
-  }
-  return `${today < `${year}-07` ? year : year + 1}-07-01`;
+  const seasonYear =
+    today <= `${year}-${SEASON_END_DAYS[region]}` ? year : year + 1;
+  const startMonth = `${seasonYear}-${SEASON_START_MONTH}`;
+  return today < startMonth ? startMonth : dayjs(today).format('YYYY-MM');
 }
