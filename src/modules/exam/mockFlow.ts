@@ -21,10 +21,16 @@ function isInSection({ session }: SessionState, index: number): boolean {
   return index >= start && index < end;
 }
 
+/** Leaving a blank question is a skip. */
+function leaveQuestion(state: SessionState): SessionState {
+  const isBlank = getCurrentResponse(state).answer === null;
+  return recordDeparture(isBlank ? recordSkip(state) : state);
+}
+
 /** On the last question, this only ends the visit: the player then opens the section review. */
 function goToNext(state: SessionState): SessionState {
   const index = state.session.currentIndex + 1;
-  const departed = recordDeparture(recordSkip(state));
+  const departed = leaveQuestion(state);
   return isInSection(state, index) ? recordDisplay(departed, index) : departed;
 }
 
@@ -40,7 +46,7 @@ function goToPrevious(state: SessionState): SessionState {
 
 function goToIndex(state: SessionState, index: number): SessionState {
   return isInSection(state, index) && index !== state.session.currentIndex
-    ? recordDisplay(recordDeparture(recordSkip(state)), index)
+    ? recordDisplay(leaveQuestion(state), index)
     : state;
 }
 

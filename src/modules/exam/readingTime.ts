@@ -1,4 +1,5 @@
 import type { Question } from '../../content/types';
+import { GUESS_THRESHOLD } from './grading';
 import type { Response, SessionState } from './records';
 import { getCurrentResponse } from './selectors';
 import { updateCurrentResponse, updateResponse } from './updates';
@@ -23,11 +24,12 @@ export function getInitialTargets(questions: readonly Question[]): number[] {
   );
 }
 
-/** A user who defers a question after half of the reading time has read the stimulus there. */
+/** The user has read the stimulus on a question that had half of the reading time, or an answer that was no guess. */
 function wasWorkedOn(response: Response): boolean {
+  const { answer, flagged, secondsSpent, targetSeconds } = response;
+  const isGuess = flagged || secondsSpent < GUESS_THRESHOLD * targetSeconds;
   return (
-    response.secondsSpent >= response.readingSeconds / 2 ||
-    (response.answer !== null && !response.flagged)
+    secondsSpent >= response.readingSeconds / 2 || (answer !== null && !isGuess)
   );
 }
 

@@ -55,6 +55,7 @@ function getFirstActionFields(
     : {};
 }
 
+/** Ignores a `slot` that the question lacks, which a tap meant for the previous question can name. */
 export function recordSelection(
   state: SessionState,
   slot: number,
@@ -62,11 +63,11 @@ export function recordSelection(
 ): SessionState {
   const question = getCurrentQuestion(state);
   const response = getCurrentResponse(state);
-  if (response.answer?.[slot] === value) {
+  const key = [...getKey(question)];
+  if (slot >= key.length || response.answer?.[slot] === value) {
     return state;
   }
   const answer = fillSlot(question, response.answer, slot, value);
-  const key = [...getKey(question)];
   const credit = getCredit(question.kind, key, answer);
   const isChange = response.answer?.some(
     (previous, index) => previous !== null && previous !== answer[index],
@@ -101,15 +102,11 @@ export function recordFlag(
   });
 }
 
-/** Has no effect on a question that has an answer. */
 export function recordSkip(state: SessionState): SessionState {
-  const response = getCurrentResponse(state);
-  return response.answer === null
-    ? updateCurrentResponse(state, {
-        ...getFirstActionFields(response, 'skip'),
-        wasDeferred: true,
-      })
-    : state;
+  return updateCurrentResponse(state, {
+    ...getFirstActionFields(getCurrentResponse(state), 'skip'),
+    wasDeferred: true,
+  });
 }
 
 /** Ends the visit to the current question. */

@@ -96,7 +96,7 @@ export function applyHistoryEntry(
     isGuessDrillIneffective:
       !hasGuess &&
       (summary.isGuessDrillIneffective ||
-        (measures === 'guessOnly' && entry.isCounted)),
+        (measures === 'guessOnly' && entry.isCounted && !entry.wasEndedEarly)),
   };
 }
 

@@ -33,6 +33,7 @@ export function canReachBand(
 /** Returns when readiness was last measured, if that is long ago or nothing can measure it again. */
 export function getStaleMeasurement({
   access,
+  activeSession,
   seenIds,
   summary,
   today,
@@ -42,7 +43,8 @@ export function getStaleMeasurement({
   if (measuredAt === null) {
     return null;
   }
-  if (countUnseen(listUnlockedSets(access), seenIds) === 0) {
+  // The session in progress may be measuring the last unseen questions.
+  if (!activeSession && countUnseen(listUnlockedSets(access), seenIds) === 0) {
     return { measuredAt, reason: 'noUnseenQuestion' } as const;
   }
   return countDaysUntil(today, toLocalDate(measuredAt)) >= STALE_DAY_COUNT

@@ -24,7 +24,7 @@ export const sectionPacingSchema = v.object({
   usedSeconds: v.number(),
   /** "unfinished": the session was ended or abandoned during the section. */
   ending: v.picklist(['ended', 'expired', 'expiredWhileAway', 'unfinished']),
-  /** True if the clock closed the section on a blank or unreached question. It then never reads as ahead. */
+  /** True if the clock closed the section on a blank or unreached question. */
   ranOutOfTime: v.boolean(),
   /** In the order in which the user first left the questions, then the unreached ones. */
   pacePoints: v.array(pacePointSchema),
@@ -43,8 +43,14 @@ function getPointStatus({
   return response.wasDisplayed ? 'blank' : 'unreached';
 }
 
-/** Version 1 stored no elapsed times, so there each question adds its own time to the one before. */
-function listDepartures(results: readonly GradedResponse[]) {
+/**
+ * A question has no `firstVisit` in version 1 data, or if the user only ever stepped back from it.
+ * It then adds its own time to that of the question before, up to `usedSeconds`.
+ */
+function listDepartures(
+  results: readonly GradedResponse[],
+  usedSeconds: number,
+) {
   let previousSeconds = 0;
   const departures = results.map(result => {
     const { wasDisplayed, firstVisit } = result.response;
@@ -53,7 +59,7 @@ function listDepartures(results: readonly GradedResponse[]) {
     }
     previousSeconds =
       firstVisit?.sectionElapsedSeconds ??
-      previousSeconds + result.firstVisitSeconds;
+      Math.min(usedSeconds, previousSeconds + result.firstVisitSeconds);
     return { result, seconds: round(previousSeconds, 1) };
   });
   // A user who jumps over questions and returns to them is not behind on those questions.
@@ -69,6 +75,7 @@ function buildSectionPacing(
   const { session } = record;
   const { sectionId, durationSeconds } = session.sections[sectionIndex];
   const ending = session.sectionEndings.at(sectionIndex);
+  const usedSeconds = ending?.elapsedSeconds ?? session.lastViewedSeconds;
   const idealFraction = getRules(session).hasFinalWindow
     ? 1 - FINAL_WINDOW_FRACTION
     : 1;
@@ -79,20 +86,22 @@ function buildSectionPacing(
       response => response.targetSeconds,
     );
   let idealSeconds = 0;
-  const pacePoints = listDepartures(results).map(({ result, seconds }) => {
-    idealSeconds += idealScale * result.targetSeconds;
-    return {
-      index: result.response.orderInSession,
-      number: result.number,
-      status: getPointStatus(result),
-      cumSeconds: seconds,
-      idealSeconds: round(idealSeconds, 1),
-    };
-  });
+  const pacePoints = listDepartures(results, usedSeconds).map(
+    ({ result, seconds }) => {
+      idealSeconds += idealScale * result.targetSeconds;
+      return {
+        index: result.response.orderInSession,
+        number: result.number,
+        status: getPointStatus(result),
+        cumSeconds: seconds,
+        idealSeconds: round(idealSeconds, 1),
+      };
+    },
+  );
   return {
     sectionId,
     durationSeconds,
-    usedSeconds: ending?.elapsedSeconds ?? session.lastViewedSeconds,
+    usedSeconds,
     ending: ending?.reason ?? 'unfinished',
     ranOutOfTime:
       ending !== undefined &&
@@ -115,6 +124,19 @@ export function buildPacing(
       ? []
       : buildSectionPacing(record, sectionIndex, sectionResults);
   });
+}
+
+/** A section that ran out of time, or has a question that was never reached, never reads as ahead. */
+export function canReadAsAhead({
+  ranOutOfTime,
+  ending,
+  pacePoints,
+}: SectionPacing): boolean {
+  return (
+    !ranOutOfTime &&
+    ending !== 'unfinished' &&
+    pacePoints.every(point => point.status !== 'unreached')
+  );
 }
 
 /** Returns the reached point that is furthest behind the ideal line. `secondsBehind` is negative if all are ahead. */

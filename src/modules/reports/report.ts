@@ -52,7 +52,7 @@ export function buildReport(record: SessionRecord): Report {
   const results = gradeSession(record);
   const countResults = (predicate: (result: GradedResponse) => boolean) =>
     results.filter(predicate).length;
-  const quarters = splitIntoQuarters(results);
+  const quarters = splitIntoQuarters(record.session, results);
   const guessCounts = countGuesses(results);
   const guessCount = sum(Object.values(guessCounts));
   return {

@@ -17,8 +17,23 @@ export function isSessionCounted(session: Session): boolean {
   return session.status === 'completed' && session.reopenedAt === null;
 }
 
-function wasPlayedToEnd({ wasEndedEarly, sectionEndings }: Session): boolean {
-  return !wasEndedEarly && sectionEndings.at(-1)?.reason !== 'expiredWhileAway';
+/** An unplayed start would otherwise score 100, as accuracy cannot fall from zero. */
+function wasPlayedToEnd(
+  { wasEndedEarly, sectionEndings }: Session,
+  results: readonly GradedResponse[],
+  quarters: readonly GradedResponse[][],
+): boolean {
+  const wasMissedWhileAway = ({ response, sectionIndex }: GradedResponse) =>
+    !response.wasDisplayed &&
+    sectionEndings[sectionIndex].reason === 'expiredWhileAway';
+  return (
+    !wasEndedEarly &&
+    quarters.length > 0 &&
+    quarters.every(quarter =>
+      quarter.some(({ outcome }) => outcome !== 'blank'),
+    ) &&
+    !results.some(wasMissedWhileAway)
+  );
 }
 
 function clearOverBudgetAnswer(response: Response): Response {
@@ -100,13 +115,15 @@ function measureGuessing(results: GradedResponse[]): Evidence {
 /** The value comes from the questions that the chart shows, and its weight from the counted ones. */
 function measureFatigue(record: SessionRecord, count: number): Evidence[] {
   const { session } = record;
-  if (getRules(session).measures !== 'allSkills' || !wasPlayedToEnd(session)) {
+  if (getRules(session).measures !== 'allSkills') {
     return [];
   }
-  const accuracies = splitIntoQuarters(gradeSession(record)).map(getMeanCredit);
-  if (accuracies.length === 0) {
+  const results = gradeSession(record);
+  const quarters = splitIntoQuarters(session, results);
+  if (!wasPlayedToEnd(session, results, quarters)) {
     return [];
   }
+  const accuracies = quarters.map(getMeanCredit);
   const rawValue = 100 - Math.max(0, (accuracies[0] - accuracies[3]) * 100);
   return [{ skillKey: 'fatigue', rawValue, count }];
 }

@@ -84,20 +84,19 @@ export function measureSectionHalves(
   });
 }
 
+/** A full mock that was ended early, or had no new answer, displaces no earlier one. */
 export function applyFadeEvidence(
   evidence: FadeEvidence,
-  format: SessionFormat,
+  session: SessionFormat & Pick<Session, 'wasEndedEarly'>,
   sections: SectionHalves[],
 ): FadeEvidence {
-  const { fadeRole } = getRules(format);
+  const { fadeRole } = getRules(session);
   if (fadeRole === 'none' || sections.length === 0) {
     return evidence;
   }
   if (fadeRole === 'sample') {
-    return {
-      ...evidence,
-      mocks: [...evidence.mocks, sections].slice(-MOCK_COUNT),
-    };
+    const mocks = [...evidence.mocks, sections].slice(-MOCK_COUNT);
+    return session.wasEndedEarly ? evidence : { ...evidence, mocks };
   }
   const baselines = { ...evidence.baselines };
   for (const { sectionId, firstHalf, secondHalf } of sections) {
@@ -147,14 +146,6 @@ export function getFadeVerdict(evidence: FadeEvidence): FadeVerdict {
   if (Math.min(firstHalves.count, secondHalves.count) < RATED_EVIDENCE_COUNT) {
     return { kind: 'notEnoughData' };
   }
-  const getDropPoints = (earlier: Sample, later: Sample) =>
-    Math.round(100 * (getSampleMean(earlier) - getSampleMean(later)));
-  if (
-    countStandardErrors(firstHalves, secondHalves) >= WITHIN_SECTIONS_THRESHOLD
-  ) {
-    const dropPoints = getDropPoints(firstHalves, secondHalves);
-    return { kind: 'fadesWithinSections', mockCount, dropPoints };
-  }
   const isEarly = ({ sectionId }: SectionHalves) =>
     EARLY_SECTION_IDS.includes(sectionId);
   const early = mergeHalves(sections.filter(isEarly));
@@ -162,12 +153,21 @@ export function getFadeVerdict(evidence: FadeEvidence): FadeVerdict {
   const wasPaperTested =
     Object.values(evidence.baselines).every(isBaselineRated) &&
     Math.min(early.count, late.count) >= RATED_EVIDENCE_COUNT;
+  const getDropPoints = (earlier: Sample, later: Sample) =>
+    Math.round(100 * (getSampleMean(earlier) - getSampleMean(later)));
+  // A fade across the paper also lowers each section's second half, so it is tested first.
   if (
     wasPaperTested &&
     countStandardErrors(early, late) >= ACROSS_PAPER_THRESHOLD
   ) {
     const dropPoints = getDropPoints(early, late);
     return { kind: 'fadesAcrossPaper', mockCount, dropPoints };
+  }
+  if (
+    countStandardErrors(firstHalves, secondHalves) >= WITHIN_SECTIONS_THRESHOLD
+  ) {
+    const dropPoints = getDropPoints(firstHalves, secondHalves);
+    return { kind: 'fadesWithinSections', mockCount, dropPoints };
   }
   return { kind: 'steady', mockCount, wasPaperTested };
 }

@@ -1,6 +1,7 @@
 import { getSection } from '../../content/sections';
 import type { NextAction } from '../../modules/reports/nextAction';
 import {
+  canReadAsAhead,
   findWorstPoint,
   type SectionPacing,
 } from '../../modules/reports/pacing';
@@ -11,9 +12,12 @@ export function describePacing(pacing: SectionPacing): string {
   if (pacing.ranOutOfTime) {
     return `${getSection(pacing.sectionId).name} ran out of time.`;
   }
-  return worstPoint && worstPoint.secondsBehind >= 1
-    ? `You were furthest behind at ${pacing.sectionId} question ${worstPoint.number}, by ${formatDuration(worstPoint.secondsBehind)}.`
-    : 'You never fell behind the ideal line.';
+  if (worstPoint && worstPoint.secondsBehind >= 1) {
+    return `You were furthest behind at ${pacing.sectionId} question ${worstPoint.number}, by ${formatDuration(worstPoint.secondsBehind)}.`;
+  }
+  return canReadAsAhead(pacing)
+    ? 'You never fell behind the ideal line.'
+    : 'You stopped before finishing this section.';
 }
 
 export function describeNextAction(action: NextAction | null): string {
