@@ -7,6 +7,7 @@ import {
   restartApp,
   tapButton,
 } from './support/app';
+import { getThemedPacks } from './support/bank';
 import { backgroundApp, DAY_SECONDS, skipSeconds } from './support/clock';
 import { openPractice } from './support/drill';
 import { expect, test } from './support/fixtures';
@@ -32,7 +33,7 @@ test('a free user has one free taster in each section, and its other packs are l
     ).toHaveCount(1);
     await expect(
       getButton(page, /20 questions · 20 unseen Locked$/),
-    ).toHaveCount(4);
+    ).toHaveCount(getThemedPacks(sectionId).length);
     await tapButton(page, 'Back');
   }
 });

@@ -1,7 +1,6 @@
 import {
   getButton,
   getHeading,
-  getImage,
   getText,
   openApp,
   restartApp,
@@ -13,6 +12,7 @@ import { openPractice, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
 import {
   finishMock,
+  getHeadlineScore,
   playQuestions,
   skipToSection,
   startMock,
@@ -80,7 +80,7 @@ test.describe('after 24 hours', () => {
     await expect(getPosition(page)).toHaveText('DM · 1 of 9');
     await expect(page.getByRole('timer')).toHaveText('10:00');
     await finishMock(page);
-    await expect(getImage(page, '2 of 50 marks')).toBeVisible();
+    await expect(getHeadlineScore(page, 'sprint-1', 2)).toBeVisible();
   });
 
   test('the resumed free sprint counts for no skill', async ({ page }) => {

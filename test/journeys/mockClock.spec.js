@@ -1,7 +1,6 @@
 import {
   getButton,
   getHeading,
-  getImage,
   getModal,
   getText,
   openApp,
@@ -19,7 +18,12 @@ import {
   skipSeconds,
 } from './support/clock';
 import { expect, test } from './support/fixtures';
-import { finishMock, skipToSection, startMock } from './support/mock';
+import {
+  finishMock,
+  getHeadlineScore,
+  skipToSection,
+  startMock,
+} from './support/mock';
 import { answerQuestion, getPosition, leavePlayer } from './support/player';
 import { getHapticCounts } from './support/services';
 
@@ -93,7 +97,7 @@ test('an answer after the deadline is refused', async ({ page }) => {
   await page.clock.resume();
 
   await finishMock(page);
-  await expect(getImage(page, '0 of 50 marks')).toBeVisible();
+  await expect(getHeadlineScore(page, 'sprint-1', 0)).toBeVisible();
 });
 
 test('expiry of the last section in the background opens the report with a notice', async ({

@@ -1,7 +1,7 @@
 import { getImage, getText, openApp, tapButton } from './support/app';
-import { getQuestions } from './support/bank';
+import { getQuestions, getThemedPacks } from './support/bank';
 import { skipSeconds } from './support/clock';
-import { openPractice, startTaster, submitAnswers } from './support/drill';
+import { startPack, startTaster, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
 import { getStem } from './support/player';
 import { getSkillBar } from './support/progress';
@@ -26,13 +26,12 @@ test.describe('a pack drill', () => {
   });
 
   test('serves 10 questions, unseen first', async ({ page }) => {
-    await openPractice(page, 'VR');
-    await tapButton(page, /^The author's view 20 questions · 20 unseen/);
+    const [pack] = getThemedPacks('VR');
+    await startPack(page, pack);
     const seenQuestions = await submitAnswers(page, 10);
     await tapButton(page, 'Home');
-    await openPractice(page, 'VR');
 
-    await tapButton(page, /^The author's view 20 questions · 10 unseen/);
+    await startPack(page, pack);
     const nextQuestions = await submitAnswers(page, 10);
 
     expect(new Set([...seenQuestions, ...nextQuestions]).size).toBe(20);

@@ -5,9 +5,9 @@ import {
   openApp,
   tapButton,
 } from './support/app';
-import { ALL_QUESTIONS } from './support/bank';
+import { ALL_QUESTIONS, getThemedPacks } from './support/bank';
 import { advanceTimers, backgroundApp, pauseTimers } from './support/clock';
-import { openPractice } from './support/drill';
+import { enterDrill, getPackButton, openPractice } from './support/drill';
 import { expect, test } from './support/fixtures';
 import { finishMock, startMock } from './support/mock';
 import { findDisplayedQuestion } from './support/player';
@@ -102,12 +102,14 @@ test.describe('a purchase', () => {
   });
 
   test('goes on to the pack that was tapped', async ({ page }) => {
+    const [pack] = getThemedPacks('DM');
     await openPractice(page, 'DM');
-    await tapButton(page, /^Logic puzzles.*Locked$/);
+    await getPackButton(page, pack).click();
 
     await tapButton(page, /^3 months/);
 
-    expect((await findDisplayedQuestion(page)).id).toMatch(/^dm-puzzles-/);
+    await enterDrill(page);
+    expect(pack.questions).toContain(await findDisplayedQuestion(page));
   });
 
   test('returns to the report that was tapped, now unlocked', async ({
@@ -119,7 +121,7 @@ test.describe('a purchase', () => {
 
     await tapButton(page, /^Lifetime/);
 
-    await expect(getButton(page, /^Time: 50 marks/)).toBeVisible();
+    await expect(getButton(page, /^Time: \d+ marks/)).toBeVisible();
     await expect(getText(page, /^Locked$/)).toHaveCount(0);
   });
 

@@ -1,14 +1,9 @@
-import {
-  getButton,
-  getImage,
-  openApp,
-  restartApp,
-  tapButton,
-} from './support/app';
+import { getButton, openApp, restartApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   createCorrectSteps,
   finishMock,
+  getHeadlineScore,
   playQuestions,
   startMock,
 } from './support/mock';
@@ -27,7 +22,7 @@ test.describe('when storage is full', () => {
 
     await expect(page.getByRole('alert')).toContainText('Couldn’t save.');
     await finishMock(page);
-    await expect(getImage(page, '2 of 50 marks')).toBeVisible();
+    await expect(getHeadlineScore(page, 'sprint-1', 2)).toBeVisible();
   });
 
   test('the failed writes are retried once there is space', async ({

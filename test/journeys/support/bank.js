@@ -1,22 +1,68 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { sumBy } from 'es-toolkit';
 
 // The files are read directly, so that no expected answer comes from the code under test.
 const BANK_DIRECTORY = path.resolve(__dirname, '../../../src/content/bank');
 
-export const ALL_QUESTIONS = readdirSync(BANK_DIRECTORY).flatMap(
-  fileName =>
-    JSON.parse(readFileSync(path.join(BANK_DIRECTORY, fileName), 'utf8'))
-      .questions,
-);
+function readSet(fileName) {
+  const { title, sectionId, stimuli, questions } = JSON.parse(
+    readFileSync(path.join(BANK_DIRECTORY, fileName), 'utf8'),
+  );
+  return {
+    id: path.basename(fileName, '.json'),
+    title,
+    sectionId,
+    questions: questions.map((question, index) => ({
+      ...question,
+      number: index + 1,
+      stimulus: stimuli.find(({ id }) => id === question.stimulusId),
+    })),
+  };
+}
+
+const SETS = readdirSync(BANK_DIRECTORY).map(readSet);
+
+/** Each question also has its `stimulus`, and its `number`, which counts from 1 within its set. */
+export const ALL_QUESTIONS = SETS.flatMap(set => set.questions);
 
 /** `setId` names a pack ("vr-taster") or one section of a paper ("sprint-1-dm"). */
 export function getQuestions(setId) {
-  return ALL_QUESTIONS.filter(({ id }) => id.startsWith(`${setId}-`));
+  return SETS.find(({ id }) => id === setId).questions;
+}
+
+/** Returns the first question of the set that satisfies `predicate`. */
+export function findQuestion(setId, predicate) {
+  const question = getQuestions(setId).find(predicate);
+  if (!question) {
+    throw new Error(`No question in set "${setId}" satisfies ${predicate}`);
+  }
+  return question;
+}
+
+/** `blockTypes` are stimulus block types, such as "table" or "bar". */
+export function hasBlock({ stimulus }, ...blockTypes) {
+  return stimulus.blocks.some(block => blockTypes.includes(block.type));
+}
+
+/** Returns the section's packs other than its taster, each with `id`, `title` and `questions`. */
+export function getThemedPacks(sectionId) {
+  return SETS.filter(
+    set =>
+      set.sectionId === sectionId && set.title && !set.id.endsWith('-taster'),
+  );
 }
 
 export function sumTargetSeconds(questions) {
-  return questions.reduce((sum, question) => sum + question.targetSeconds, 0);
+  return sumBy(questions, question => question.targetSeconds);
+}
+
+/** Returns the marks available in a paper ("sprint-1"). The default sections make its headline total. */
+export function countPaperMarks(paperId, sectionIds = ['VR', 'DM', 'QR']) {
+  return sumBy(
+    sectionIds.flatMap(id => getQuestions(`${paperId}-${id.toLowerCase()}`)),
+    ({ kind }) => (kind === 'yesno' ? 2 : 1),
+  );
 }
 
 function getAnswersByResult({ kind, options, correct }) {

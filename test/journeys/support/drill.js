@@ -1,26 +1,52 @@
 import { expect } from '@playwright/test';
-import { getRadio, tapButton } from './app';
+import { escapeRegExp } from 'es-toolkit';
+import { getButton, getRadio, tapButton } from './app';
 import { answerQuestion, findDisplayedQuestion, getPosition } from './player';
 
-// The functions that take a `sectionId` start from Home.
+// `openPractice` and the `start…` functions begin on Home.
 
 export async function openPractice(page, sectionId) {
   await tapButton(page, 'Practice');
   await getRadio(page, new RegExp(`^${sectionId},`)).click();
 }
 
+/** `pack` is one of `getThemedPacks`. */
+export function getPackButton(page, pack) {
+  return getButton(page, new RegExp(`^${escapeRegExp(pack.title)} \\d`));
+}
+
+/** Starts the drill that has just been chosen, and ends on its first question. */
+export async function enterDrill(page) {
+  const startButton = getButton(page, 'Start');
+  await startButton.or(getPosition(page)).waitFor();
+  if (await startButton.isVisible()) {
+    await startButton.click();
+  }
+  await expect(getPosition(page)).toContainText(' · 1 of');
+}
+
+export async function startDailyDrill(page) {
+  await tapButton(page, 'Start today’s drill');
+  await enterDrill(page);
+}
+
+export async function startPack(page, pack) {
+  await openPractice(page, pack.sectionId);
+  await getPackButton(page, pack).click();
+  await enterDrill(page);
+}
+
 export async function startTaster(page, sectionId) {
   await openPractice(page, sectionId);
   await tapButton(page, / taster /);
-  await expect(getPosition(page)).toHaveText(`${sectionId} · 1 of 12`);
+  await enterDrill(page);
 }
 
 /** `title` is the drill's name in the section picker, such as "Pace drill". */
 export async function startBehaviourDrill(page, title, sectionId) {
   await openPractice(page, sectionId);
   await tapButton(page, new RegExp(`^${title}`));
-  await tapButton(page, 'Start');
-  await expect(getPosition(page)).toContainText(`${sectionId} · 1 of`);
+  await enterDrill(page);
 }
 
 /** Submits the next `count` answers, with the `options` of `answerQuestion`. Resolves to their questions. */

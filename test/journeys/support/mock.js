@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
-import { getHeading, tapButton, tapModalButton } from './app';
-import { getQuestions } from './bank';
+import {
+  getButton,
+  getHeading,
+  getImage,
+  tapButton,
+  tapModalButton,
+} from './app';
+import { countPaperMarks, getQuestions } from './bank';
 import { answerQuestion, getPosition } from './player';
 
 export const SECTION_IDS = ['VR', 'DM', 'QR', 'SJ'];
@@ -14,11 +20,26 @@ export function getQuestionButtons(page) {
   return page.getByRole('button', { name: /^Question \d+/ });
 }
 
-/** Starts from Home. `kind` is "sprint" or "full". */
+/** Matches the report's headline score, which leaves out SJ. */
+export function getHeadlineScore(page, paperId, marks) {
+  return getImage(page, `${marks} of ${countPaperMarks(paperId)} marks`);
+}
+
+/** Waits for the section's first question, and ends its timed instructions if it has any. */
+export async function enterSection(page, sectionId) {
+  const startButton = getButton(page, 'Start section');
+  await startButton.or(getButton(page, 'Navigator')).waitFor();
+  if (await startButton.isVisible()) {
+    await startButton.click();
+  }
+  await expect(getPosition(page)).toContainText(`${sectionId} · 1 of`);
+}
+
+/** Starts from Home, and ends on the first question. `kind` is "sprint" or "full". */
 export async function startMock(page, kind) {
   await tapButton(page, `Start ${kind} mock`);
   await tapButton(page, 'Start');
-  await expect(getPosition(page)).toContainText('VR · 1 of');
+  await enterSection(page, 'VR');
 }
 
 /**
@@ -65,7 +86,7 @@ export async function skipToSection(page, sectionId) {
   );
   for (const nextId of nextIds) {
     await endSection(page);
-    await expect(getPosition(page)).toContainText(`${nextId} · 1 of`);
+    await enterSection(page, nextId);
   }
 }
 
@@ -73,7 +94,8 @@ export async function skipToSection(page, sectionId) {
 export async function finishMock(page) {
   await skipToSection(page, 'SJ');
   await endSection(page);
-  await expect(getHeading(page, 'Pacing curve')).toBeVisible();
+  await expect(getHeading(page, 'Report')).toBeVisible();
+  await expect(getButton(page, 'Home')).toBeVisible();
 }
 
 /** `number` counts from 1 within the open section. */

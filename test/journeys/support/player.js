@@ -16,11 +16,22 @@ export function getChoice(page, question, result) {
   return getRadio(page, getChoiceNames(question, result)[0]);
 }
 
-/** Looks up the question on screen in the bank. */
+function getStimulusTexts({ stimulus }) {
+  return stimulus.blocks.flatMap(
+    block => block.text ?? block.items ?? block.title ?? [],
+  );
+}
+
+/** Looks up the question on screen in the bank. Its stimulus must not be hidden. */
 export async function findDisplayedQuestion(page) {
-  const paneText = await page.getByTestId('question-pane').textContent();
-  const matches = ALL_QUESTIONS.filter(({ stem, options }) =>
-    [stem, ...options].every(text => paneText.includes(text)),
+  const paneText = await page
+    .getByTestId('question-panes')
+    .filter({ visible: true })
+    .textContent();
+  const matches = ALL_QUESTIONS.filter(question =>
+    [question.stem, ...question.options, ...getStimulusTexts(question)].every(
+      text => paneText.includes(text),
+    ),
   );
   if (matches.length !== 1) {
     throw new Error(

@@ -1,14 +1,18 @@
-import { tapButton } from '../../journeys/support/app';
+import { restartApp, tapButton } from '../../journeys/support/app';
 import { finishMock, startMock } from '../../journeys/support/mock';
 import { failWrites } from '../../journeys/support/storage';
 import { defineFlow } from '../defineFlow';
 
 defineFlow('errors', 'premium', async (page, inspect) => {
   await startMock(page, 'sprint');
-  await failWrites(page);
+  const restoreWrites = await failWrites(page);
   await tapButton(page, 'Next');
   await inspect('write', 'Couldn’t save');
+  await restoreWrites();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await finishMock(page);
+  // Until a restart, the latest report is held in memory.
+  await restartApp(page);
 
   const failAppReads = () => {
     const { get } = IDBObjectStore.prototype;
@@ -20,7 +24,7 @@ defineFlow('errors', 'premium', async (page, inspect) => {
     };
   };
   await page.evaluate(failAppReads);
-  await tapButton(page, 'Review questions');
+  await tapButton(page, /^Sprint mock 1/);
   await inspect('session', 'couldn’t be opened');
   await page.addInitScript(failAppReads);
   await page.reload();

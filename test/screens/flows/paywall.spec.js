@@ -1,5 +1,6 @@
 import { tapButton } from '../../journeys/support/app';
-import { openPractice } from '../../journeys/support/drill';
+import { getThemedPacks } from '../../journeys/support/bank';
+import { getPackButton, openPractice } from '../../journeys/support/drill';
 import { setBillingOutcome } from '../../journeys/support/services';
 import { defineFlow } from '../defineFlow';
 
@@ -12,7 +13,7 @@ defineFlow('paywall', 'free', async (page, inspect) => {
     ['noAnswer', 'Loading'],
   ]) {
     await setBillingOutcome(page, outcome);
-    await tapButton(page, /^Importance/);
+    await getPackButton(page, getThemedPacks('SJ')[0]).click();
     await inspect(outcome, text, outcome === 'success' ? 5 : 1);
     await tapButton(page, 'Back');
   }

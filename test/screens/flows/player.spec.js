@@ -1,6 +1,10 @@
 import { tapButton, tapModalButton } from '../../journeys/support/app';
 import { backgroundApp, skipSeconds } from '../../journeys/support/clock';
-import { getSectionReview } from '../../journeys/support/mock';
+import {
+  enterSection,
+  finishMock,
+  getSectionReview,
+} from '../../journeys/support/mock';
 import { defineFlow } from '../defineFlow';
 
 defineFlow('player', 'free', async (page, inspect) => {
@@ -29,8 +33,9 @@ defineFlow('player', 'free', async (page, inspect) => {
   await backgroundApp(page, 400);
   await inspect('away', 'while you were away');
   await skipSeconds(page, 600);
-  await page.getByText('Time’s up').waitFor();
-  // The read-only review continues by itself only in the foreground.
-  await page.evaluate(() => window.pacemarkDev.clock.setForeground(false));
   await inspect('expired', 'Time’s up');
+  await tapButton(page, 'Continue');
+  await enterSection(page, 'QR');
+  await finishMock(page);
+  await inspect('locked-report', 'Unlock the full report', 4);
 });

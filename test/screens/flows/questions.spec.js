@@ -1,28 +1,37 @@
 import { tapButton } from '../../journeys/support/app';
+import { findQuestion, hasBlock } from '../../journeys/support/bank';
 import {
-  finishMock,
   goToQuestion,
   skipToSection,
   startMock,
 } from '../../journeys/support/mock';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('questions', 'free', async (page, inspect) => {
-  await startMock(page, 'sprint');
-  await goToQuestion(page, 5);
-  await inspect('true-false', 'VR · 5 of');
-  await skipToSection(page, 'DM');
-  await inspect('statements', 'DM · 1 of');
-  await skipToSection(page, 'QR');
-  await inspect('table', 'QR · 1 of');
+// A full paper holds every form of question.
+defineFlow('questions', 'premium', async (page, inspect) => {
+  async function inspectQuestion(stateName, sectionId, predicate) {
+    const { number } = findQuestion(
+      `full-1-${sectionId.toLowerCase()}`,
+      predicate,
+    );
+    await skipToSection(page, sectionId);
+    await goToQuestion(page, number);
+    await inspect(stateName, `${sectionId} · ${number} of`);
+  }
+
+  await startMock(page, 'full');
+  await inspectQuestion(
+    'true-false',
+    'VR',
+    ({ type }) => type === 'true-false',
+  );
+  await inspectQuestion('statements', 'DM', ({ type }) => type === 'syllogism');
+  await inspectQuestion('chart', 'QR', question =>
+    hasBlock(question, 'bar', 'line', 'pie'),
+  );
+  await inspectQuestion('table', 'QR', question => hasBlock(question, 'table'));
   await tapButton(page, 'Calculator');
   await inspect('calculator', 'MRC');
-  await goToQuestion(page, 5);
-  await inspect('chart', 'QR · 5 of');
-  await skipToSection(page, 'SJ');
-  await inspect('rating', 'SJ · 1 of');
-  await goToQuestion(page, 17);
-  await inspect('most-least', 'SJ · 17 of');
-  await finishMock(page);
-  await inspect('locked-report', 'Unlock the full report', 4);
+  await inspectQuestion('rating', 'SJ', ({ kind }) => kind === 'rating');
+  await inspectQuestion('most-least', 'SJ', ({ kind }) => kind === 'multi');
 });

@@ -42,7 +42,10 @@ export function QuestionPanes({
   const { isTwoColumn } = useLayout();
 
   return (
-    <View style={[styles.panes, isTwoColumn && styles.twoColumns]}>
+    <View
+      testID="question-panes"
+      style={[styles.panes, isTwoColumn && styles.twoColumns]}
+    >
       <ScrollPane
         testID="stimulus-pane"
         contentId={question.stimulusId}
