@@ -1,18 +1,12 @@
 import fc from 'fast-check';
-import { INITIAL_CALCULATOR, pressKey } from './calculator';
+import { parseKeys } from '../../../test/trainers/support/calculatorKeys';
+import { INITIAL_CALCULATOR, pressKey, pressKeys } from './calculator';
 
 const DIGIT_KEYS = [...'0123456789'];
 const FUNCTION_KEYS = '. + − × ÷ = +/− √ % MRC M− M+'.split(' ');
 
-/** Splits space-separated keys. A number stands for one key per character. */
-function parseKeys(sequence) {
-  return sequence
-    .split(' ')
-    .flatMap(token => (/^[\d.]+$/.test(token) ? [...token] : token));
-}
-
 function getDisplay(sequence) {
-  return parseKeys(sequence).reduce(pressKey, INITIAL_CALCULATOR).display;
+  return pressKeys(parseKeys(sequence)).display;
 }
 
 const CASES_BY_TOPIC = {

@@ -202,3 +202,8 @@ export function pressKey(
     ? state
     : { ...applyKey(state, key), lastKey: key };
 }
+
+/** Returns the state after `keys`, from a calculator with a clear display and memory. */
+export function pressKeys(keys: readonly CalculatorKey[]): CalculatorState {
+  return keys.reduce(pressKey, INITIAL_CALCULATOR);
+}

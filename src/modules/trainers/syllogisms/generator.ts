@@ -1,0 +1,176 @@
+import { partition, upperFirst } from 'es-toolkit';
+import type { ItemGenerator } from '../items';
+import { type Rng, sampleBoolean, sampleItem, sampleItems } from '../random';
+import type { Level } from '../trainers';
+import { ARGUMENTS_BY_LEVEL } from './arguments';
+import { type Conclusion, listConclusions } from './conclusions';
+import {
+  createDiagram,
+  describeFallacy,
+  explainCounterExample,
+  explainProof,
+} from './explanations';
+import { SETTINGS } from './settings';
+import { isNegated, type Statement } from './statements';
+import { describeStatement, PHRASINGS, type Scenario } from './wording';
+
+/** A setting is not used again within this many items. */
+const RECENT_ITEM_COUNT = 12;
+
+function sampleScenario(
+  rng: Rng,
+  level: Level,
+  recentScenarios: Scenario[],
+): Scenario {
+  const argument = sampleItem(
+    rng,
+    ARGUMENTS_BY_LEVEL[level].filter(
+      other => other !== recentScenarios.at(-1)?.argument,
+    ),
+  );
+  const setting = sampleItem(
+    rng,
+    SETTINGS.filter(other =>
+      recentScenarios.every(recent => recent.setting !== other),
+    ),
+  );
+  const properties = sampleItems(
+    rng,
+    setting.properties,
+    argument.terms.length,
+  );
+  const premiseTexts = argument.premises.map(premise =>
+    describeStatement(
+      { setting, properties },
+      premise,
+      sampleItem(rng, PHRASINGS[premise.quantifier]),
+    ),
+  );
+  return { argument, setting, properties, premiseTexts, askedTopics: [] };
+}
+
+/**
+ * Returns the unasked conclusions by key. Indirect ones come first for both keys alike, so that
+ * a conclusion's terms do not give its key away.
+ */
+function listCandidates({ argument, askedTopics }: Scenario) {
+  const [valid, invalid] = partition(
+    listConclusions(argument),
+    ({ evidence }) => evidence.follows,
+  );
+  const select = (conclusions: Conclusion[], isIndirect: boolean) =>
+    conclusions.filter(
+      other =>
+        other.isIndirect === isIndirect && !askedTopics.includes(other.topic),
+    );
+  const hasIndirect = select(valid, true).length > 0;
+  // Premises that do not link up are there to tempt an indirect conclusion.
+  const isUnlinked =
+    argument.premises.length > 1 && !valid.some(other => other.isIndirect);
+  return {
+    valid: select(valid, hasIndirect),
+    invalid: select(invalid, hasIndirect || isUnlinked),
+  };
+}
+
+function canContinue(scenario: Scenario): boolean {
+  const { valid, invalid } = listCandidates(scenario);
+  const maxCount = scenario.argument.premises.length + 1;
+  return (
+    scenario.askedTopics.length < maxCount &&
+    valid.length > 0 &&
+    invalid.length > 0
+  );
+}
+
+function getSimilarity(first: Statement, second: Statement): number {
+  if (first.quantifier !== second.quantifier) {
+    return 0;
+  }
+  const hasSameNegations =
+    isNegated(first.subject) === isNegated(second.subject) &&
+    isNegated(first.predicate) === isNegated(second.predicate);
+  return hasSameNegations ? 2 : 1;
+}
+
+/** An invalid conclusion takes its shape from a valid one, so that its wording does not give its key away. */
+function sampleConclusion(
+  rng: Rng,
+  level: Level,
+  scenario: Scenario,
+): Conclusion {
+  const { valid, invalid } = listCandidates(scenario);
+  if (sampleBoolean(rng)) {
+    return sampleItem(rng, valid);
+  }
+  const otherValid = listConclusions(
+    sampleItem(rng, ARGUMENTS_BY_LEVEL[level]),
+  ).filter(
+    ({ evidence, isIndirect }) =>
+      evidence.follows && isIndirect === valid[0].isIndirect,
+  );
+  // The same premises lend the shape of a reversal, and other premises that of an overstatement.
+  const template = sampleItem(
+    rng,
+    otherValid.length > 0 && sampleBoolean(rng) ? otherValid : valid,
+  );
+  const similarities = invalid.map(({ statement }) =>
+    getSimilarity(statement, template.statement),
+  );
+  const maxSimilarity = Math.max(...similarities);
+  return sampleItem(
+    rng,
+    invalid.filter((_, index) => similarities[index] === maxSimilarity),
+  );
+}
+
+/** As in the real test, one reading of the premises serves several conclusions. */
+export const generateSyllogismItem: ItemGenerator = (
+  rng,
+  level,
+  previousItems,
+) => {
+  const recentScenarios = previousItems
+    .slice(-RECENT_ITEM_COUNT)
+    .flatMap(item => (item.kind === 'syllogism' ? item.scenario : []));
+  const lastScenario = recentScenarios.at(-1);
+  const scenario =
+    lastScenario && canContinue(lastScenario)
+      ? lastScenario
+      : sampleScenario(rng, level, recentScenarios);
+  const { statement, topic, evidence } = sampleConclusion(rng, level, scenario);
+  const premises = scenario.premiseTexts
+    .map(text => `${upperFirst(text)}.`)
+    .join(' ');
+  const phrasing = sampleItem(rng, PHRASINGS[statement.quantifier]);
+  return {
+    kind: 'syllogism',
+    id: `${premises} ${topic}`,
+    form: statement.quantifier,
+    blocks: [
+      { type: 'paragraph', text: `${scenario.setting.intro} ${premises}` },
+    ],
+    sharesStimulus: scenario === lastScenario,
+    stem: `Does it follow that ${describeStatement(scenario, statement, phrasing)}?`,
+    scenario: { ...scenario, askedTopics: [...scenario.askedTopics, topic] },
+    ...(evidence.follows
+      ? {
+          options: [{ text: 'Yes' }, { text: 'No' }],
+          correctIndex: 0,
+          explanation: explainProof(scenario, statement, evidence.proof),
+        }
+      : {
+          options: [
+            { text: 'Yes', mistake: describeFallacy(scenario, statement) },
+            { text: 'No' },
+          ],
+          correctIndex: 1,
+          explanation: explainCounterExample(
+            scenario,
+            statement,
+            evidence.model,
+          ),
+          diagram: createDiagram(scenario, evidence.model),
+        }),
+  };
+};

@@ -1,0 +1,96 @@
+import { memoize, once, range } from 'es-toolkit';
+import { readVerbalQuestions } from '../../../scripts/trainers/verbalQuestions';
+import { getItemGenerator } from '../../../src/modules/trainers/generators';
+import { INITIAL_TRAINER_RECORD } from '../../../src/modules/trainers/record';
+import {
+  applyRoundEvent,
+  startRound,
+} from '../../../src/modules/trainers/round';
+import { preparePassages } from '../../../src/modules/trainers/scanning/passages';
+import { LEVELS } from '../../../src/modules/trainers/trainers';
+
+const SEED_COUNT = 10_000;
+const FULL_ROUND_INTERVAL = 21;
+const FULL_ROUND_ANSWER_MS = 8000;
+
+export const getBankPassages = once(() =>
+  preparePassages(readVerbalQuestions()),
+);
+
+const getGenerator = memoize(trainerId =>
+  getItemGenerator(
+    trainerId,
+    INITIAL_TRAINER_RECORD,
+    trainerId === 'scanning' ? getBankPassages() : [],
+  ),
+);
+
+/** Starts a round at time 0. */
+export function createRound({ trainerId = 'mentalMaths', ...options } = {}) {
+  return startRound(
+    {
+      trainerId,
+      generateItem: getGenerator(trainerId),
+      level: 1,
+      seed: 1,
+      ...options,
+    },
+    0,
+  );
+}
+
+export function getRightAnswer(item) {
+  return item.kind === 'calculator' ? item.keys : item.correctIndex;
+}
+
+/** Applies `event`, `delayMs` after the round's last event. */
+export function applyAfter(round, delayMs, event) {
+  return applyRoundEvent(round, event, round.lastEventMs + delayMs);
+}
+
+/** Answers the item, and leaves any feedback at once. */
+export function submitAnswer(round, answer, answerMs = 1000) {
+  return applyAfter(
+    applyAfter(round, answerMs, { type: 'answer', answer }),
+    0,
+    { type: 'continue' },
+  );
+}
+
+/** Plays one answer for each letter of `outcomes`: R is right, and M is a miss. */
+export function playOutcomes(round, outcomes, answerMs) {
+  return [...outcomes].reduce(
+    (current, outcome) =>
+      submitAnswer(
+        current,
+        outcome === 'R' ? getRightAnswer(current.item) : null,
+        answerMs,
+      ),
+    round,
+  );
+}
+
+export function playToEnd(initialRound, chooseAnswer, answerMs) {
+  let round = initialRound;
+  while (round.phase !== 'ended') {
+    round = submitAnswer(round, chooseAnswer(round.item), answerMs);
+  }
+  return round;
+}
+
+export function expireRound(round) {
+  return applyAfter(round, 600_000, { type: 'tick' });
+}
+
+/** Starts a round for each of 10,000 seeds, over all levels. One in 21 is played to its end. */
+export function sampleRounds(trainerId) {
+  return range(SEED_COUNT).map(seed => {
+    const level = LEVELS[seed % LEVELS.length];
+    const round = createRound({ trainerId, level, seed });
+    if (seed % FULL_ROUND_INTERVAL !== 0) {
+      return { level, items: [round.item] };
+    }
+    const { attempts } = playToEnd(round, getRightAnswer, FULL_ROUND_ANSWER_MS);
+    return { level, items: attempts.map(attempt => attempt.item) };
+  });
+}
