@@ -79,7 +79,7 @@ function Gallery({ entries }: { entries: GalleryEntry[] }) {
     chunk(
       entries.filter(({ figure }) => figure.type === type),
       FIGURES_PER_SHEET,
-    ).map((sheet, index) => ({ id: `${type}-${index + 1}`, entries: chunk })),
+    ).map((sheet, index) => ({ id: `${type}-${index + 1}`, entries: sheet })),
   );
   return (
     <div id="sheets">
