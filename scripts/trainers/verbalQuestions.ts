@@ -1,6 +1,11 @@
 import { resolveSet } from '../../src/content';
 import type { Question } from '../../src/content/types';
-import { listSetIds, readRetiredSet, readSets, RETIRED_DIRECTORY } from '../content/bank';
+import {
+  listSetIds,
+  readRetiredSet,
+  readSets,
+  RETIRED_DIRECTORY,
+} from '../content/bank';
 
 /** Reads every VR question, served or retired, with its passage. */
 export function readVerbalQuestions(): Question[] {

@@ -1,5 +1,6 @@
 import { difference, takeRight, uniq } from 'es-toolkit';
 import * as v from 'valibot';
+import { countSchema } from '../../utils/schemas';
 import { timestampSchema, toTimestamp } from '../../utils/time';
 import type { Round } from './round';
 import { type RoundScore, scoreRound } from './score';
@@ -10,7 +11,6 @@ export const MAX_STORED_ROUNDS = 50;
 export const MAX_STORED_PASSAGES = 400;
 
 const levelSchema = v.picklist(LEVELS);
-const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 const roundSummarySchema = v.object({
   endedAt: timestampSchema,

@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import { countBy, mean, meanBy, uniqBy } from 'es-toolkit';
 import { LEVELS } from '../../../src/modules/trainers/trainers';
 import { listFalseEquations, parseQuantity } from './arithmetic';

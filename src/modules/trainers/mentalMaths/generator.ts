@@ -1,8 +1,8 @@
 import { createChoiceGenerator } from '../choices';
 import { ESTIMATE_FORMS } from './estimates';
 import { FRACTION_FORMS } from './fractions';
-import { PERCENT_CHANGE_FORMS } from './percentChanges';
 import { PERCENTAGE_FORMS } from './percentages';
+import { PERCENT_CHANGE_FORMS } from './percentChanges';
 import { RATIO_FORMS } from './ratios';
 import { SPEED_AND_TIME_FORMS } from './speedAndTime';
 import { UNIT_FORMS } from './units';

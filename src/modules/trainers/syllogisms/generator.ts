@@ -83,14 +83,15 @@ function canContinue(scenario: Scenario): boolean {
   );
 }
 
-function getSimilarity(first: Statement, second: Statement): number {
-  if (first.quantifier !== second.quantifier) {
-    return 0;
-  }
-  const hasSameNegations =
-    isNegated(first.subject) === isNegated(second.subject) &&
-    isNegated(first.predicate) === isNegated(second.predicate);
-  return hasSameNegations ? 2 : 1;
+/** Ranks by the subject's negation, then the quantifier, then not adding a "not" that `template` lacks. */
+function getSimilarity(candidate: Statement, template: Statement): number {
+  const addsNegation =
+    isNegated(candidate.predicate) && !isNegated(template.predicate);
+  return (
+    4 * Number(isNegated(candidate.subject) === isNegated(template.subject)) +
+    2 * Number(candidate.quantifier === template.quantifier) +
+    Number(!addsNegation)
+  );
 }
 
 /** An invalid conclusion takes its shape from a valid one, so that its wording does not give its key away. */

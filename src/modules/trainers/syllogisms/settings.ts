@@ -92,7 +92,7 @@ const PEOPLE: SettingRow[] = [
 const THINGS: SettingRow[] = [
   ['vase', 'vases', 'on a stall', 'blue, tall, chipped, imported, to have a handle'],
   ['book', 'books', 'on a shelf', 'illustrated, signed, second-hand, translated, to have a red cover'],
-  ['flat', 'flats', 'in one block', 'furnished, carpeted, to have a balcony, to face east, to have a green door'],
+  ['flat', 'flats', 'in one block', 'furnished, open-plan, to have a balcony, to face east, to have a green door'],
   ['bicycle', 'bicycles', 'in a rack', 'silver, electric, muddy, to have a basket, to have a bell'],
   ['coat', 'coats', 'in a cloakroom', 'grey, hooded, woollen, belted, to have a zip'],
   ['parcel', 'parcels', 'in a van', 'square, urgent, heavy, to come from Leeds, to have a yellow label'],
