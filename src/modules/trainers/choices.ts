@@ -15,6 +15,8 @@ export interface Candidate {
 }
 
 export interface ChoiceDraft {
+  /** Defaults to `explanation`: the same working is a repeat, however the stem is worded. */
+  id?: string;
   blocks?: Block[];
   stem: string;
   explanation: string;
@@ -112,8 +114,7 @@ export function createChoiceGenerator(
         if (usableSets.length > 0) {
           return {
             kind: 'choice',
-            // The same working is a repeat, however the stem is worded.
-            id: draft.explanation,
+            id: draft.id ?? draft.explanation,
             form,
             blocks: draft.blocks ?? [],
             stem: draft.stem,

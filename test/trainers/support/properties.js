@@ -1,5 +1,5 @@
 /* eslint-env jest */
-import { countBy, mean, meanBy, uniqBy } from 'es-toolkit';
+import { countBy, groupBy, mean, meanBy, uniqBy } from 'es-toolkit';
 import { LEVELS } from '../../../src/modules/trainers/trainers';
 import { listFalseEquations, parseQuantity } from './arithmetic';
 
@@ -18,6 +18,10 @@ export function listItems(rounds, level) {
     .flatMap(round => round.items);
 }
 
+function getWording({ blocks, stem }) {
+  return JSON.stringify([blocks, stem]);
+}
+
 function listTexts({ stem, explanation, options = [] }) {
   return [
     stem,
@@ -30,9 +34,18 @@ function listTexts({ stem, explanation, options = [] }) {
 export function testGeneratedText(rounds) {
   test('no round repeats an item', () => {
     const isUnrepeated = ({ items }) =>
-      uniqBy(items, item => JSON.stringify([item.blocks, item.stem])).length ===
-      items.length;
+      uniqBy(items, getWording).length === items.length;
     expect(listFailures(rounds, isUnrepeated)).toEqual([]);
+  });
+
+  test('items that read the same have the same id, so any round would see the repeat', () => {
+    const groups = groupBy(listItems(rounds), getWording);
+    expect(
+      listFailures(
+        Object.values(groups),
+        group => uniqBy(group, item => item.id).length === 1,
+      ),
+    ).toEqual([]);
   });
 
   test.each([

@@ -45,6 +45,7 @@ function createDraft(rng: Rng, level: Level, estimate: Estimate): ChoiceDraft {
         Math.abs(getOption(step) - value) > 2 * Math.abs(getOption(0) - value),
     );
   return {
+    id: working,
     stem: `Which is nearest to ${subject}?`,
     explanation: formatText`Use easy numbers nearby: ${working} = ${roughValue}. The nearest option is ${format(getOption(0))}.`,
     format,
