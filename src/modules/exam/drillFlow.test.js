@@ -4,12 +4,14 @@ import {
   selectAnswer,
   selectOption,
   sendTriage,
-  setVisibility,
   startDrill,
   waitSeconds,
 } from '../../../test/support/sessionFixtures';
-import { isStimulusHidden, isDrillActionAllowed } from './drillFlow';
-import { gradeSession } from './grading';
+import {
+  isDecisionPrompted,
+  isDrillActionAllowed,
+  isStimulusHidden,
+} from './drillFlow';
 import { getRemainingSeconds } from './timing';
 
 const submitAnswer = state =>
@@ -25,7 +27,7 @@ function playDrill(mode, steps, kind = 'single') {
   );
 }
 
-describe.each(['pack', 'review', 'pace', 'triage', 'guess', 'stamina'])(
+describe.each(['pack', 'type', 'review', 'pace', 'triage', 'guess', 'stamina'])(
   'the %s drill',
   mode => {
     const firstPass = [skipQuestion, submitAnswer, flagQuestion, submitAnswer];
@@ -111,56 +113,87 @@ describe('triage actions', () => {
   });
 });
 
-describe.each(['pack', 'review', 'pace'])(
-  'the %s drill has no time limit',
-  mode => {
-    test('it accepts an answer after its budget', () => {
-      const { responses } = playDrill(mode, [waitSeconds(250), submitAnswer]);
-      expect(responses[0]).toMatchObject({
-        isCorrect: true,
-        answeredAtRemainingSec: -10,
-      });
-    });
+test('flag leaves a blank question blank in a pack drill', () => {
+  expect(playDrill('pack', [flagQuestion]).responses[0].answer).toBeNull();
+});
 
-    test('time in the background does not use its budget', () => {
-      const state = playDrill(mode, [
-        setVisibility('hidden', 10),
-        setVisibility('question', 1000),
-      ]);
-      expect(getRemainingSeconds(state)).toBe(230);
-    });
+test.each([
+  ['blank', []],
+  ['partly filled', [selectOption(0, 1)]],
+])(
+  'a question that is skipped while %s is deferred before its answer',
+  (_, steps) => {
+    const { responses } = playDrill(
+      'pack',
+      [...steps, skipQuestion, ...Array(4).fill(submitAnswer)],
+      'yesno',
+    );
+    expect(responses[0].wasDeferredBeforeAnswer).toBe(true);
   },
 );
 
-describe.each(['triage', 'guess', 'stamina'])(
-  'the %s drill has one shared clock',
-  mode => {
-    test('it runs across questions and in the background', () => {
-      const state = playDrill(mode, [
-        waitSeconds(30),
-        submitAnswer,
-        setVisibility('hidden', 10),
-        setVisibility('question', 100),
-      ]);
-      expect(getRemainingSeconds(state)).toBe(100);
+describe.each(['triage', 'guess'])('"guess and flag" in the %s drill', mode => {
+  test.each([
+    ['guesses a blank question', 'single', [], [1]],
+    ['keeps a chosen option', 'single', [selectOption(0, 3)], [3]],
+    [
+      'fills only the blank statements',
+      'yesno',
+      [selectOption(1, 0)],
+      [1, 0, 1, 1, 1],
+    ],
+    ['places two different actions', 'multi', [], [1, 0]],
+    [
+      'keeps an action placed as the least appropriate',
+      'multi',
+      [selectOption(1, 1)],
+      [0, 1],
+    ],
+  ])('%s', (_, kind, steps, answer) => {
+    expect(
+      playDrill(mode, [...steps, flagQuestion], kind).responses[0],
+    ).toMatchObject({
+      answer,
+      flagged: true,
+      wasDeferredBeforeAnswer: true,
     });
+  });
 
-    test('it completes the drill when the budget runs out', () => {
-      expect(
-        playDrill(mode, [skipQuestion, waitSeconds(240)]).session.status,
-      ).toBe('completed');
-    });
+  test('also guesses a skipped question when it returns', () => {
+    const state = playDrill(mode, [
+      skipQuestion,
+      ...Array(3).fill(submitAnswer),
+      flagQuestion,
+    ]);
+    expect(state.responses[0].answer).toEqual([1]);
+    expect(state.session.status).toBe('completed');
+  });
+});
+
+test.each([
+  ['triage', 210],
+  ['guess', 114],
+])(
+  'the second pass of the %s drill keeps the %d s that remain',
+  (mode, expected) => {
+    const state = playDrill(mode, [
+      waitSeconds(30),
+      ...Array(4).fill(skipQuestion),
+    ]);
+    expect(getRemainingSeconds(state)).toBe(expected);
   },
 );
 
-describe('forced decisions', () => {
+describe('cues, for a 60 s target', () => {
+  const returnAfterTarget = [waitSeconds(60), ...Array(4).fill(skipQuestion)];
+
   test.each([
     ['guess', 59.9, false],
     ['guess', 60, true],
     ['triage', 60, false],
     ['pace', 60, false],
   ])(
-    'in the %s drill after %d s of a 60 s target: %s',
+    'in the %s drill after %d s, isStimulusHidden is %s',
     (mode, seconds, expected) => {
       expect(isStimulusHidden(playDrill(mode, [waitSeconds(seconds)]))).toBe(
         expected,
@@ -168,84 +201,71 @@ describe('forced decisions', () => {
     },
   );
 
-  test('none is forced in the second pass', () => {
-    const state = playDrill('guess', [
-      waitSeconds(60),
-      ...Array(4).fill(skipQuestion),
-    ]);
-    expect(isStimulusHidden(state)).toBe(false);
+  test.each([
+    ['triage', 41.9, false],
+    ['triage', 42, true],
+    ['guess', 42, false],
+  ])(
+    'in the %s drill after %d s, isDecisionPrompted is %s',
+    (mode, seconds, expected) => {
+      expect(isDecisionPrompted(playDrill(mode, [waitSeconds(seconds)]))).toBe(
+        expected,
+      );
+    },
+  );
+
+  test('a question that returns has its stimulus again', () => {
+    expect(isStimulusHidden(playDrill('guess', returnAfterTarget))).toBe(false);
+  });
+
+  test('a question that returns has no prompt', () => {
+    expect(isDecisionPrompted(playDrill('triage', returnAfterTarget))).toBe(
+      false,
+    );
   });
 });
 
-describe('the second pass of the guess drill', () => {
-  const firstPass = [skipQuestion, submitAnswer, submitAnswer, submitAnswer];
+describe('parking a set, in a drill of two sets of three', () => {
+  const parkSet = sendTriage('parkSet');
+  const playSets = (mode, steps) =>
+    applySteps(
+      startDrill(mode, createQuestions('dm', 6, { questionsPerStimulus: 3 })),
+      steps,
+    );
 
-  test('starts with the final 10% of the budget', () => {
+  test('guesses and flags each of its questions', () => {
+    const { responses } = playSets('triage', [parkSet]);
     expect(
-      getRemainingSeconds(playDrill('guess', [waitSeconds(30), ...firstPass])),
-    ).toBe(24);
-  });
-
-  test('adds no time when less than 10% remains', () => {
-    expect(
-      getRemainingSeconds(playDrill('guess', [waitSeconds(230), ...firstPass])),
-    ).toBe(10);
-  });
-
-  test('ends when the shortened clock runs out', () => {
-    expect(
-      playDrill('guess', [...firstPass, waitSeconds(24)]).session.status,
-    ).toBe('completed');
-  });
-
-  test('omits a flagged question that already has an answer', () => {
-    const { session } = playDrill('guess', [
-      selectAnswer('wrong'),
-      flagQuestion,
-      submitAnswer,
-      skipQuestion,
-      submitAnswer,
-    ]);
-    expect(session).toMatchObject({ currentIndex: 2, deferredIndexes: [] });
-  });
-
-  test('does not start when no question is blank', () => {
-    const { session } = playDrill('guess', [
-      selectAnswer('wrong'),
-      flagQuestion,
-      ...Array(3).fill(submitAnswer),
-    ]);
-    expect(session.status).toBe('completed');
-  });
-
-  test('refuses a skip', () => {
-    const { session } = playDrill('guess', [...firstPass, skipQuestion]);
-    expect(session).toMatchObject({ status: 'inProgress', currentIndex: 0 });
+      responses.map(({ flagged, answer }) => flagged && answer !== null),
+    ).toEqual([true, true, true, false, false, false]);
   });
 
   test.each([
-    ['blank', []],
-    ['partly filled', [selectOption(0, 1)]],
+    ['its first question', [], [0, 1, 2]],
+    ['its second question', [submitAnswer], [1, 2]],
   ])(
-    'counts the answer to a question that was skipped while %s as a planned guess',
-    (_, steps) => {
-      const state = playDrill(
-        'guess',
-        [waitSeconds(40), ...steps, ...firstPass, submitAnswer],
-        'yesno',
-      );
-      expect(gradeSession(state)[0]).toMatchObject({
-        isGuess: true,
-        response: { wasDeferredBeforeAnswer: true },
+    'from %s, defers the rest and moves to the next set',
+    (_, steps, deferredIndexes) => {
+      expect(playSets('triage', [...steps, parkSet]).session).toMatchObject({
+        currentIndex: 3,
+        deferredIndexes,
       });
     },
   );
-});
 
-test('the second pass of the triage drill keeps the remaining time', () => {
-  const state = playDrill('triage', [
-    waitSeconds(30),
-    ...Array(4).fill(skipQuestion),
-  ]);
-  expect(getRemainingSeconds(state)).toBe(210);
+  test('on the last set, starts the second pass', () => {
+    expect(playSets('triage', [parkSet, parkSet]).session).toMatchObject({
+      isSecondPass: true,
+      currentIndex: 0,
+      deferredIndexes: [1, 2, 3, 4, 5],
+    });
+  });
+
+  test.each([
+    ['on the last question of a set', 'triage', [submitAnswer, submitAnswer]],
+    ['in the second pass', 'triage', [parkSet, parkSet]],
+    ['in the guess drill', 'guess', []],
+  ])('is refused %s', (_, mode, steps) => {
+    expect(isDrillActionAllowed(playSets(mode, steps), 'parkSet')).toBe(false);
+  });
 });

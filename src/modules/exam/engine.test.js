@@ -4,10 +4,15 @@ import {
   applySteps,
   endSection,
   goToNext,
+  goToPrevious,
   goToQuestion,
+  selectOption,
   sendEvent,
   sendTriage,
+  setVisibility,
+  startDrill,
   startMock,
+  toggleFlag,
   waitSeconds,
 } from '../../../test/support/sessionFixtures';
 
@@ -19,8 +24,6 @@ const SECTION_EVENTS = [
   { type: 'goTo', index: 2 },
   { type: 'endSection', sectionIndex: 0 },
 ];
-
-const goToPrevious = () => sendEvent({ type: 'previous' });
 
 /** VR holds the indexes 0 to 2, DM 3 to 5 and QR 6 to 8. */
 function playMock(steps) {
@@ -68,7 +71,7 @@ describe('ending a section', () => {
   test('opens the next section on its first question', () => {
     expect(playMock([endSection(0)]).session).toMatchObject({
       currentSectionIndex: 1,
-      sectionStatus: 'open',
+      phase: 'questions',
       currentIndex: 3,
     });
   });
@@ -76,7 +79,7 @@ describe('ending a section', () => {
   test('a repeated event closes only one section', () => {
     expect(playMock([endSection(0), endSection(0)]).session).toMatchObject({
       currentSectionIndex: 1,
-      sectionStatus: 'open',
+      phase: 'questions',
     });
   });
 
@@ -94,14 +97,17 @@ describe('ending a section', () => {
   });
 });
 
-test('a repeated openNextSection event opens only one section', () => {
-  const openNextSection = sendEvent({ type: 'openNextSection' });
-  const { session } = playMock([
-    waitSeconds(120),
-    openNextSection,
-    openNextSection,
-  ]);
-  expect(session.currentSectionIndex).toBe(1);
+test.each([
+  ['a selection', selectOption(0, 1)],
+  ['a flag', toggleFlag()],
+])('%s is ignored while the navigator covers the question', (_, step) => {
+  const covered = playMock([setVisibility('overview')]);
+  expect(applySteps(covered, [step])).toEqual(covered);
+});
+
+test.each(SECTION_EVENTS.slice(1))('a drill ignores $type', event => {
+  const drill = startDrill('pack', createQuestions('dm', 3));
+  expect(applySteps(drill, [sendEvent(event)])).toEqual(drill);
 });
 
 test('abandoning ends the session at that moment', () => {
@@ -124,7 +130,9 @@ test.each([
   const events = [
     ...SECTION_EVENTS,
     { type: 'tick' },
-    { type: 'openNextSection' },
+    { type: 'endInstructions' },
+    { type: 'endClosingReview' },
+    { type: 'endNow' },
     { type: 'abandon' },
   ];
   expect(

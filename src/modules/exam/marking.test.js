@@ -7,7 +7,8 @@ import {
 } from './marking';
 
 function getMarks(question, answer) {
-  return getCredit(question, answer) * getMarksAvailable(question);
+  const { kind } = question;
+  return getCredit(kind, getKey(question), answer) * getMarksAvailable(kind);
 }
 
 test.each([
@@ -16,13 +17,13 @@ test.each([
   ['rating', 1],
   ['multi', 1],
 ])('a %s question has %d marks available', (kind, expected) => {
-  expect(getMarksAvailable(createQuestion({ kind }))).toBe(expected);
+  expect(getMarksAvailable(kind)).toBe(expected);
 });
 
 test.each(['single', 'yesno', 'rating', 'multi'])(
   'a blank %s question earns nothing',
   kind => {
-    expect(getCredit(createQuestion({ kind }), null)).toBe(0);
+    expect(getMarks(createQuestion({ kind }), null)).toBe(0);
   },
 );
 

@@ -24,7 +24,8 @@ function recordResponse(steps, kind = 'single') {
 describe('firstAction', () => {
   test.each([
     ['only viewing', null, [waitSeconds(30)]],
-    ['a jump from the navigator', null, [goToQuestion(2)]],
+    ['a jump from the navigator', 'skip', [goToQuestion(2)]],
+    ['choosing the same question in the navigator', null, [goToQuestion(0)]],
     ['an answer', 'answer', [selectAnswer('wrong')]],
     ['an answer, then a flag', 'answer', [selectAnswer('wrong'), toggleFlag()]],
     ['an answer, then next', 'answer', [selectAnswer('wrong'), goToNext()]],
@@ -85,6 +86,10 @@ describe('selection', () => {
     expect(
       recordResponse([selectOption(0, 1), selectOption(1, 1)], 'multi').answer,
     ).toEqual([null, 1]);
+  });
+
+  test('a slot that the question lacks is ignored', () => {
+    expect(recordResponse([selectOption(3, 1)]).answer).toBeNull();
   });
 
   test('several statements can have the same value', () => {
@@ -176,34 +181,12 @@ test.each([
   );
 });
 
-describe('wasDeferredBeforeAnswer', () => {
-  test.each([
-    ['answer', false, [selectOption(0, 0)]],
-    ['answer, flag', false, [selectOption(0, 0), toggleFlag()]],
-    ['flag, answer', true, [toggleFlag(), selectOption(0, 0)]],
-    [
-      'flag, unflag, answer',
-      true,
-      [toggleFlag(), toggleFlag(), selectOption(0, 0)],
-    ],
-    ['skip, answer', true, [goToNext(), goToQuestion(0), selectOption(0, 0)]],
-    [
-      'answer, flag, change',
-      true,
-      [selectOption(0, 0), toggleFlag(), selectOption(0, 1)],
-    ],
-    [
-      'answer, flag, change, unflag, change',
-      true,
-      [
-        selectOption(0, 0),
-        toggleFlag(),
-        selectOption(0, 1),
-        toggleFlag(),
-        selectOption(0, 2),
-      ],
-    ],
-  ])('after "%s", it is %s', (_, expected, steps) => {
-    expect(recordResponse(steps).wasDeferredBeforeAnswer).toBe(expected);
+test('a response keeps what it was marked against', () => {
+  expect(recordResponse([selectAnswer('half')], 'yesno')).toMatchObject({
+    questionType: 'syllogism',
+    key: [1, 0, 1, 1, 0],
+    credit: 0.5,
+    marksAvailable: 2,
+    targetSeconds: 60,
   });
 });

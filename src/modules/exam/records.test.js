@@ -1,24 +1,43 @@
+import { omit } from 'es-toolkit';
 import * as v from 'valibot';
 import { completeMock } from '../../../test/support/sessionFixtures';
-import { responseSchema, sessionSchema } from './records';
+import {
+  responseSchema,
+  sessionHeaderSchema,
+  sessionSectionsSchema,
+} from './records';
 
 const { session, responses } = completeMock({ VR: [{}, {}], DM: [{}] });
 
-describe('sessionSchema', () => {
-  test('accepts a session from the engine', () => {
-    expect(v.parse(sessionSchema, session)).toEqual(session);
+describe('sessionHeaderSchema', () => {
+  test('keeps every field of a session from the engine but its sections', () => {
+    expect(v.parse(sessionHeaderSchema, session)).toEqual(
+      omit(session, ['sections']),
+    );
   });
 
   test.each([
-    { currentSectionIndex: 2 },
-    { currentIndex: 3 },
-    { sections: [] },
+    { type: 'drill' },
+    { type: 'drill', drillMode: 'sprint' },
     { status: 'paused' },
+    { phase: 'open' },
     { startedAt: 'yesterday' },
     { timeMultiplier: 2 },
   ])('rejects %j', fields => {
-    expect(v.is(sessionSchema, { ...session, ...fields })).toBe(false);
+    expect(v.is(sessionHeaderSchema, { ...session, ...fields })).toBe(false);
   });
+});
+
+test.each([
+  ['the sections from the engine', true, session.sections],
+  ['no section', false, []],
+  [
+    'a section without questions',
+    false,
+    [{ ...session.sections[0], questionIds: [] }],
+  ],
+])('for %s, sessionSectionsSchema gives %s', (_, expected, sections) => {
+  expect(v.is(sessionSectionsSchema, sections)).toBe(expected);
 });
 
 describe('responseSchema', () => {
@@ -31,6 +50,8 @@ describe('responseSchema', () => {
     { answer: 'B' },
     { sectionId: 'AR' },
     { changedCount: 0.5 },
+    { credit: 0.25 },
+    { questionType: 'essay' },
   ])('rejects %j', fields => {
     expect(v.is(responseSchema, { ...responses[0], ...fields })).toBe(false);
   });

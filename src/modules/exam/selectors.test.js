@@ -1,14 +1,13 @@
-import {
-  createQuestion,
-  createQuestions,
-} from '../../../test/support/questionFixtures';
+import { createQuestions } from '../../../test/support/questionFixtures';
 import {
   applySteps,
   endSection,
+  endSessionNow,
   goToNext,
   selectAnswer,
   selectOption,
   sendTriage,
+  setVisibility,
   startDrill,
   startMock,
   waitSeconds,
@@ -17,17 +16,8 @@ import {
   getQuestionNumber,
   getResponseStatus,
   getSectionResponses,
-  getTargetSeconds,
+  getSeenResponses,
 } from './selectors';
-import { getRemainingSeconds, getSecondsAhead, isOverTarget } from './timing';
-
-/** The drill has three questions with 60 s targets. */
-function playPaceDrill(steps, options) {
-  return applySteps(
-    startDrill('pace', createQuestions('dm', 3), options),
-    steps,
-  );
-}
 
 function playMock(steps) {
   const state = startMock([
@@ -43,12 +33,6 @@ function playMock(steps) {
   return applySteps(state, steps);
 }
 
-const answerAfter = seconds => [
-  waitSeconds(seconds),
-  selectAnswer('correct'),
-  sendTriage('answer'),
-];
-
 test.each([
   ['never displayed', 'unseen', []],
   ['displayed and blank', 'incomplete', [goToNext()]],
@@ -59,9 +43,9 @@ test.each([
 });
 
 test('getQuestionNumber counts from 1 in each section', () => {
-  const { session } = playMock([]);
-  expect([0, 1, 2, 3].map(index => getQuestionNumber(session, index))).toEqual([
-    1, 2, 1, 2,
+  const { session } = playMock([endSection(0)]);
+  expect([2, 3].map(index => getQuestionNumber(session, index))).toEqual([
+    1, 2,
   ]);
 });
 
@@ -73,58 +57,37 @@ test('getSectionResponses returns only the current section', () => {
   ]);
 });
 
-test.each([
-  [1, 30],
-  [1.25, 37.5],
-  [1.5, 45],
-])(
-  'a time multiplier of %d makes a 30 s target %d s',
-  (timeMultiplier, expected) => {
-    expect(
-      getTargetSeconds(
-        { timeMultiplier },
-        createQuestion({ targetSeconds: 30 }),
-      ),
-    ).toBe(expected);
-  },
-);
+describe('getSeenResponses', () => {
+  const getSeenIds = state =>
+    getSeenResponses(state).map(response => response.questionId);
 
-test.each([
-  [1, 59.9, false],
-  [1, 60, true],
-  [1.5, 89.9, false],
-  [1.5, 90, true],
-])(
-  'at ×%d, isOverTarget after %d s of a 60 s target is %s',
-  (timeMultiplier, seconds, expected) => {
-    expect(
-      isOverTarget(playPaceDrill([waitSeconds(seconds)], { timeMultiplier })),
-    ).toBe(expected);
-  },
-);
-
-describe('getSecondsAhead, for 60 s targets', () => {
   test.each([
-    ['part of the first target', 0, [waitSeconds(20)]],
-    ['an answer in 48 s', 12, answerAfter(48)],
-    ['an answer in 80 s', -20, answerAfter(80)],
-    ['answers in 48 s and 80 s', -8, [...answerAfter(48), ...answerAfter(80)]],
+    ['an open section has seen only what it displayed', [], ['dm-1']],
+    ['ending the session adds nothing', [endSessionNow()], ['dm-1']],
     [
-      'an answer in 48 s and 65 s on the current question',
-      7,
-      [...answerAfter(48), waitSeconds(65)],
+      'a section that expires is all seen',
+      [waitSeconds(600)],
+      ['dm-1', 'dm-2'],
     ],
     [
-      'a selection that is not yet submitted',
-      0,
-      [waitSeconds(20), selectAnswer('correct')],
+      'a section that expires while away is all seen',
+      [setVisibility('hidden'), waitSeconds(600)],
+      ['dm-1', 'dm-2'],
     ],
-    ['a quick skip', 0, [waitSeconds(5), sendTriage('skip')]],
-  ])('after %s, it is %d', (_, expected, steps) => {
-    expect(getSecondsAhead(playPaceDrill(steps))).toBe(expected);
+    [
+      'a section that is ended is all seen',
+      [endSection(0)],
+      ['dm-1', 'dm-2', 'qr-1'],
+    ],
+  ])('in a mock, %s', (_, steps, expected) => {
+    expect(getSeenIds(playMock(steps))).toEqual(expected);
   });
-});
 
-test('getRemainingSeconds is 0, not -0, just after a budget runs out', () => {
-  expect(getRemainingSeconds(playPaceDrill([waitSeconds(180.5)]))).toBe(0);
+  test('a drill whose clock runs out has seen only what it displayed', () => {
+    const state = applySteps(startDrill('triage', createQuestions('dm', 5)), [
+      sendTriage('skip'),
+      waitSeconds(300),
+    ]);
+    expect(getSeenIds(state)).toEqual(['dm-1', 'dm-2']);
+  });
 });

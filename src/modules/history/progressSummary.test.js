@@ -16,9 +16,9 @@ import { INITIAL_SKILLS } from '../skills/skills';
 import { buildHistoryEntry } from './historyEntry';
 import { progressSummarySchema, summariseHistory } from './progressSummary';
 
-/** The mock has 20 questions in each section, so it has full weight in every accuracy skill. */
+/** The mock has 30 questions in each section, so it has full weight in every accuracy skill. */
 function createMockEntry(attempt, options) {
-  const attempts = repeatAttempt(20, attempt);
+  const attempts = repeatAttempt(30, attempt);
   return buildHistoryEntry(
     completeMock(
       { VR: attempts, DM: attempts, QR: attempts, SJ: attempts },
@@ -51,7 +51,7 @@ describe('skills', () => {
   ])('are folded in order: %s gives %d', (_, value, entries) => {
     expect(summariseHistory(entries).skills['QR.accuracy']).toMatchObject({
       value,
-      evidenceCount: 40,
+      evidenceCount: 60,
     });
   });
 
@@ -68,11 +68,22 @@ describe('readiness', () => {
   test.each([
     ['a completed mock', true, [correctMock]],
     ['a mock and then a drill', true, [correctMock, drill]],
+    ['a full mock', true, [createMockEntry({}, { type: 'full' })]],
     ['a drill', false, [drill]],
+    [
+      'a section paper',
+      false,
+      [buildHistoryEntry(completeMock({ QR: [{}] }, { type: 'section' }))],
+    ],
+    [
+      'a mock that was ended early',
+      false,
+      [{ ...correctMock, wasEndedEarly: true }],
+    ],
     ['an abandoned sprint', false, [abandonedSprint]],
     ['a reopened sprint', false, [reopenedSprint]],
-  ])('after %s, hasCountedMock is %s', (_, expected, entries) => {
-    expect(summariseHistory(entries).hasCountedMock).toBe(expected);
+  ])('after %s, hasReadinessMock is %s', (_, expected, entries) => {
+    expect(summariseHistory(entries).hasReadinessMock).toBe(expected);
   });
 
   test.each([
@@ -136,6 +147,48 @@ test.each([
   ],
 ])('after %s, abandonedFreeSprintId is %s', (_, expected, entries) => {
   expect(summariseHistory(entries).abandonedFreeSprintId).toBe(expected);
+});
+
+describe('dailyDrillDates', () => {
+  const listDates = days =>
+    summariseHistory(
+      days.map(day => ({
+        ...drill,
+        completesDailyDrill: true,
+        endedOn: `2027-03-0${day}`,
+      })),
+    ).dailyDrillDates;
+
+  test('holds a date once', () => {
+    expect(listDates([2, 1, 2])).toEqual(['2027-03-02', '2027-03-01']);
+  });
+
+  test('holds the last seven dates', () => {
+    expect(listDates([1, 2, 3, 4, 5, 6, 7, 8])).toEqual(
+      listDates([2, 3, 4, 5, 6, 7, 8]),
+    );
+  });
+});
+
+describe('isGuessDrillIneffective', () => {
+  const solved = buildHistoryEntry(
+    completeDrill('guess', repeatAttempt(10, { seconds: 30 })),
+  );
+  const guessed = buildHistoryEntry(completeDrill('pack', [{ seconds: 3 }]));
+
+  test.each([
+    ['a guess drill that needed no guess', true, [solved]],
+    ['that, and a drill without a guess', true, [solved, drill]],
+    ['that, and a guess in any session', false, [solved, guessed]],
+    [
+      'a guess drill that was ended before any guess',
+      false,
+      [{ ...solved, wasEndedEarly: true }],
+    ],
+    ['another drill without a guess', false, [drill]],
+  ])('after %s, is %s', (_, expected, entries) => {
+    expect(summariseHistory(entries).isGuessDrillIneffective).toBe(expected);
+  });
 });
 
 test('a summary is unchanged by serialisation and validation', () => {

@@ -1,3 +1,5 @@
+/** @jest-environment ./test/support/timeZoneEnvironment.js */
+/* global setTimeZone */
 import {
   createPack,
   createQuestions,
@@ -6,89 +8,82 @@ import {
   abandonSession,
   applySteps,
   completeMock,
-  selectAnswer,
+  goToNext,
+  repeatAttempt,
+  START_MS,
   startMock,
 } from '../../../test/support/sessionFixtures';
-import { EMPTY_QUESTION_LOG, logSessionQuestions } from './questionLog';
-import { countUnseen } from './seenLog';
+import { DAY_MS } from '../../utils/time';
+import {
+  countUnseen,
+  EMPTY_SEEN_LOG,
+  getSeenIds,
+  logSeenQuestions,
+} from './seenLog';
 
-/** Returns the log after `states`, with arrays in place of sets so that order is compared. */
-function logSessions(states) {
-  const { seenIds, missedIds } = states.reduce(
-    logSessionQuestions,
-    EMPTY_QUESTION_LOG,
-  );
-  return { seenIds: [...seenIds], missedIds: [...missedIds] };
-}
+const earlierMock = completeMock({ DM: repeatAttempt(2, { seconds: 0 }) });
+const laterMock = completeMock(
+  { DM: [{ seconds: 0 }] },
+  { startMs: START_MS + DAY_MS },
+);
+const logSessions = records =>
+  Object.fromEntries(logSeenQuestions(EMPTY_SEEN_LOG, records));
 
-const abandonedMock = applySteps(
-  startMock([
-    { questions: createQuestions('dm', 2), durationSeconds: 120 },
-    {
-      questions: createQuestions('qr', 2, { sectionId: 'QR' }),
-      durationSeconds: 120,
+describe('logSeenQuestions', () => {
+  test('adds the displayed questions of an abandoned mock', () => {
+    const state = applySteps(
+      startMock([
+        { questions: createQuestions('dm', 3), durationSeconds: 120 },
+      ]),
+      [goToNext(), abandonSession()],
+    );
+    expect(Object.keys(logSessions([state]))).toEqual(['dm-1', 'dm-2']);
+  });
+
+  test.each([
+    ['in order', [earlierMock, laterMock]],
+    ['in reverse', [laterMock, earlierMock]],
+    ['twice', [earlierMock, laterMock, earlierMock, laterMock]],
+  ])(
+    'keeps the latest sight of each question when sessions are logged %s',
+    (_, records) => {
+      expect(logSessions(records)).toEqual({
+        'dm-1': START_MS + DAY_MS,
+        'dm-2': START_MS,
+      });
     },
-  ]),
-  [selectAnswer('wrong'), abandonSession()],
+  );
+
+  test('does not mutate the previous log', () => {
+    const log = new Map();
+    logSeenQuestions(log, [earlierMock]);
+    expect(log.size).toBe(0);
+  });
+});
+
+describe.each(['Europe/London', 'Pacific/Auckland'])(
+  'in %s, across a clock change',
+  timeZone => {
+    // 120 days after 1 March is 29 June.
+    test.each([
+      ['00:00', '2027-06-28', true],
+      ['23:59', '2027-06-28', true],
+      ['00:00', '2027-06-29', false],
+      ['23:59', '2027-06-29', false],
+    ])(
+      'a question seen on 1 March at %s is seen on %s: %s',
+      (time, today, expected) => {
+        setTimeZone(timeZone);
+        const log = new Map([['dm-1', Date.parse(`2027-03-01T${time}`)]]);
+        expect(getSeenIds(log, today).has('dm-1')).toBe(expected);
+      },
+    );
+  },
 );
 
-describe('seenIds', () => {
-  test('an abandoned mock adds only the sections that opened', () => {
-    expect(logSessions([abandonedMock]).seenIds).toEqual(['dm-1', 'dm-2']);
-  });
-
-  test('a repeat becomes the most recently seen', () => {
-    const { seenIds } = logSessions([
-      completeMock({ DM: [{}, {}, {}] }),
-      completeMock({ DM: [{}] }),
-    ]);
-    expect(seenIds).toEqual(['dm-2', 'dm-3', 'dm-1']);
-  });
-});
-
-describe('missedIds', () => {
-  test('holds every question that lost marks', () => {
-    const attempts = ['correct', 'half', 'wrong', 'blank'].map(outcome => ({
-      kind: 'rating',
-      outcome,
-    }));
-    expect(logSessions([completeMock({ SJ: attempts })]).missedIds).toEqual([
-      'sj-2',
-      'sj-3',
-      'sj-4',
-    ]);
-  });
-
-  test('drops a question that is later answered correctly', () => {
-    const { missedIds } = logSessions([
-      completeMock({ DM: [{ outcome: 'wrong' }, { outcome: 'wrong' }] }),
-      completeMock({ DM: [{ outcome: 'correct' }] }),
-    ]);
-    expect(missedIds).toEqual(['dm-2']);
-  });
-
-  test('is unchanged by an abandoned session', () => {
-    expect(logSessions([abandonedMock]).missedIds).toEqual([]);
-  });
-});
-
-test('logging a session twice equals logging it once', () => {
-  const state = completeMock({ DM: [{}, { outcome: 'wrong' }] });
-  expect(logSessions([state, state])).toEqual(logSessions([state]));
-});
-
-test('logging does not mutate the previous log', () => {
-  const log = { seenIds: new Set(), missedIds: new Set() };
-  logSessionQuestions(log, completeMock({ DM: [{ outcome: 'wrong' }] }));
-  expect(log).toEqual({ seenIds: new Set(), missedIds: new Set() });
-});
-
 test('countUnseen counts across packs and ignores other questions', () => {
-  const log = {
-    ...EMPTY_QUESTION_LOG,
-    seenIds: new Set(['vr-taster-1', 'vr-themed-5', 'sj-taster-1']),
-  };
+  const seenIds = new Set(['vr-taster-1', 'vr-themed-5', 'sj-taster-1']);
   expect(
-    countUnseen([createPack('vr-taster'), createPack('vr-themed')], log),
+    countUnseen([createPack('vr-taster'), createPack('vr-themed')], seenIds),
   ).toBe(11 + 19);
 });

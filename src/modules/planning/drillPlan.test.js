@@ -1,18 +1,21 @@
 import {
   createPack,
-  createQuestion,
   createQuestions,
   getIds,
   listQuestionIds,
 } from '../../../test/support/questionFixtures';
-import { createPracticeContext } from '../../../test/support/sessionFixtures';
-import { countDrillQuestions, getSourcePacks, planDrill } from './drillPlan';
+import {
+  completeDrill,
+  createPracticeContext,
+} from '../../../test/support/sessionFixtures';
+import { countDrillQuestions, listCandidateIds, planDrill } from './drillPlan';
 
-const FREE_PACKS = ['vr-taster', 'qr-taster'].map(createPack);
-const ALL_PACKS = [...FREE_PACKS, ...['qr-rates', 'qr-money'].map(createPack)];
+const PACKS = ['vr-taster', 'qr-taster', 'qr-rates', 'qr-money'].map(
+  createPack,
+);
 
 /** Every question has a 60 s target, and each two consecutive questions share a stimulus. */
-const BANK = ALL_PACKS.flatMap(({ id, sectionId, questionIds }) =>
+const BANK = PACKS.flatMap(({ id, sectionId, questionIds }) =>
   createQuestions(id, questionIds.length, {
     sectionId,
     questionsPerStimulus: 2,
@@ -21,22 +24,16 @@ const BANK = ALL_PACKS.flatMap(({ id, sectionId, questionIds }) =>
 
 const RATES_REQUEST = { mode: 'pack', packId: 'qr-rates' };
 
-function planRequest(
-  requestFields,
-  { bank = BANK, timeMultiplier = 1, ...contextFields } = {},
-) {
+const createContext = inputs =>
+  createPracticeContext({ catalogue: { packs: PACKS, mocks: [] }, ...inputs });
+
+function planRequest(requestFields, { bank = BANK, ...inputs } = {}) {
   const request = { type: 'drill', ...requestFields };
-  const context = createPracticeContext({
-    unlockedPacks: ALL_PACKS,
-    ...contextFields,
-  });
-  const candidateIds = getSourcePacks(request, context).flatMap(
-    pack => pack.questionIds,
+  const context = createContext(inputs);
+  const candidates = listCandidateIds(request, context).map(id =>
+    bank.find(question => question.id === id),
   );
-  const candidates = bank.filter(question =>
-    candidateIds.includes(question.id),
-  );
-  return planDrill(request, context, candidates, timeMultiplier);
+  return planDrill(request, context, candidates);
 }
 
 const selectIds = (request, options) =>
@@ -51,8 +48,8 @@ describe('question count', () => {
     [{ mode: 'guess', sectionId: 'VR' }, 10],
     [{ mode: 'stamina', sectionId: 'QR' }, 20],
     [{ mode: 'stamina', sectionId: 'VR' }, 12],
-    [{ mode: 'stamina', sectionId: 'QR', dailyDrillDate: '2027-03-01' }, 10],
-    [{ mode: 'pack', packId: 'qr-taster', dailyDrillDate: '2027-03-01' }, 10],
+    [{ mode: 'stamina', sectionId: 'QR', isDailyDrill: true }, 10],
+    [{ mode: 'pack', packId: 'qr-taster', isDailyDrill: true }, 10],
   ])('%j serves %d distinct questions', (request, expected) => {
     const ids = selectIds(request);
     expect(ids).toHaveLength(expected);
@@ -66,8 +63,7 @@ describe('question count', () => {
   ])(
     'with %d of 20 seen, countDrillQuestions reports %d unseen of 10',
     (seenCount, unseenCount) => {
-      const context = createPracticeContext({
-        unlockedPacks: ALL_PACKS,
+      const context = createContext({
         seenIds: listQuestionIds('qr-rates', 1, seenCount),
       });
       expect(
@@ -105,9 +101,9 @@ describe('a pack drill', () => {
   });
 
   test('cannot be planned from a locked pack', () => {
-    expect(() =>
-      planRequest(RATES_REQUEST, { unlockedPacks: FREE_PACKS }),
-    ).toThrow('No questions are available');
+    expect(() => planRequest(RATES_REQUEST, { isPremium: false })).toThrow(
+      'No questions are available',
+    );
   });
 });
 
@@ -115,21 +111,21 @@ describe('a behaviour drill', () => {
   const request = { mode: 'pace', sectionId: 'QR' };
 
   test('draws only on the unlocked packs of its section', () => {
-    expect(selectIds(request, { unlockedPacks: FREE_PACKS })).toEqual(
+    expect(selectIds(request, { isPremium: false })).toEqual(
       listQuestionIds('qr-taster', 1, 10),
     );
   });
 
-  test('takes one stimulus from each pack in turn', () => {
+  test('takes one stimulus from each pack in turn, fullest first', () => {
     const stimulusIds = planRequest(request).questions.map(
       question => question.stimulusId,
     );
     expect([...new Set(stimulusIds)]).toEqual([
-      'qr-taster-s1',
       'qr-rates-s1',
       'qr-money-s1',
-      'qr-taster-s2',
+      'qr-taster-s1',
       'qr-rates-s2',
+      'qr-money-s2',
     ]);
   });
 
@@ -142,63 +138,100 @@ describe('a behaviour drill', () => {
       listQuestionIds('qr-money', 1, 10),
     );
   });
+});
 
-  test.each([
-    ['triage', [90, 60, 45, 30]],
-    ['guess', [30, 90, 45, 60]],
-  ])('%s orders the targets 30, 90, 45 and 60 as %j', (mode, expected) => {
-    const bank = [30, 90, 45, 60].map((targetSeconds, index) =>
-      createQuestion({
-        id: `qr-mixed-${index}`,
-        stimulusId: `qr-mixed-s${index}`,
-        sectionId: 'QR',
-        targetSeconds,
-      }),
-    );
-    const unlockedPacks = [
-      { ...createPack('qr-mixed'), questionIds: getIds(bank) },
+describe('the guess drill', () => {
+  const request = { mode: 'guess', sectionId: 'QR' };
+
+  test('serves the questions seen longest ago', () => {
+    const seenIds = [
+      ...listQuestionIds('qr-money', 1, 10),
+      ...listQuestionIds('qr-rates', 1, 10),
     ];
-    const { questions } = planRequest(
-      { mode, sectionId: 'QR' },
-      { bank, unlockedPacks },
+    expect(selectIds(request, { seenIds })).toEqual(
+      listQuestionIds('qr-money', 1, 10),
     );
-    expect(questions.map(question => question.targetSeconds)).toEqual(expected);
+  });
+
+  test('takes new questions only to make up its ten', () => {
+    const seenIds = listQuestionIds('qr-money', 17, 20);
+    expect(selectIds(request, { seenIds })).toEqual(
+      expect.arrayContaining(seenIds),
+    );
+    expect(
+      countDrillQuestions(request, createContext({ seenIds })),
+    ).toMatchObject({ questionCount: 10, unseenCount: 6 });
+  });
+
+  test('has 60% of the budget', () => {
+    expect(planRequest(request).plan.sections[0].durationSeconds).toBe(360);
   });
 });
 
-describe('the review drill', () => {
-  const seenIds = getIds(BANK);
+test('a type drill serves that type from every pack', () => {
+  // "average" is the seventh of the seven QR types, which take turns in each pack.
+  expect(selectIds({ mode: 'type', questionType: 'average' }).sort()).toEqual([
+    'qr-money-14',
+    'qr-money-7',
+    'qr-rates-14',
+    'qr-rates-7',
+    'qr-taster-7',
+  ]);
+});
 
-  test('serves the missed taster questions of every section', () => {
+describe('the review drill', () => {
+  const missQuestions = questions =>
+    completeDrill(
+      'pack',
+      questions.map(({ id, sectionId }) => ({
+        id,
+        sectionId,
+        outcome: 'wrong',
+      })),
+    );
+
+  test('serves the missed questions of every unlocked pack', () => {
     const missedIds = ['vr-taster-3', 'qr-taster-8', 'qr-rates-1'];
-    expect(selectIds({ mode: 'review' }, { seenIds, missedIds })).toEqual([
-      'vr-taster-3',
-      'qr-taster-8',
-    ]);
+    const records = [
+      missQuestions(BANK.filter(({ id }) => missedIds.includes(id))),
+    ];
+    expect(
+      selectIds({ mode: 'review' }, { isPremium: false, records }),
+    ).toEqual(['vr-taster-3', 'qr-taster-8']);
   });
 
   test('serves ten at most', () => {
     expect(
-      selectIds({ mode: 'review' }, { seenIds, missedIds: seenIds }),
+      selectIds({ mode: 'review' }, { records: [missQuestions(BANK)] }),
     ).toHaveLength(10);
   });
 });
 
 describe('the plan', () => {
+  test('budgets the reading time of each stimulus once', () => {
+    const bank = BANK.map(question => ({ ...question, readingSeconds: 20 }));
+    expect(
+      planRequest(RATES_REQUEST, { bank }).plan.sections[0].durationSeconds,
+    ).toBe(10 * 60 + 5 * 20);
+  });
+
   test('rounds a fractional budget up to a whole second', () => {
-    const bank = BANK.map(question => ({ ...question, targetSeconds: 43 }));
-    const { plan } = planRequest(RATES_REQUEST, { bank, timeMultiplier: 1.25 });
+    const bank = BANK.map(question => ({ ...question, workSeconds: 43 }));
+    const { plan } = planRequest(RATES_REQUEST, {
+      bank,
+      settings: { timeMultiplier: 1.25 },
+    });
     expect(plan.sections[0].durationSeconds).toBe(538);
   });
 
   test('identifies the drill and lists its questions as one section', () => {
     expect(
-      planRequest({ ...RATES_REQUEST, dailyDrillDate: '2027-03-01' }).plan,
+      planRequest({ ...RATES_REQUEST, isDailyDrill: true }).plan,
     ).toMatchObject({
       type: 'drill',
       templateOrPackId: 'qr-rates',
       drillMode: 'pack',
-      dailyDrillDate: '2027-03-01',
+      isDailyDrill: true,
       sections: [
         { sectionId: 'QR', questionIds: listQuestionIds('qr-rates', 1, 10) },
       ],
@@ -212,9 +245,9 @@ describe('the plan', () => {
   ])(
     'at ×%d, ten 60 s targets give a budget of %d s',
     (timeMultiplier, durationSeconds) => {
-      expect(planRequest(RATES_REQUEST, { timeMultiplier }).plan).toMatchObject(
-        { timeMultiplier, sections: [{ durationSeconds }] },
-      );
+      expect(
+        planRequest(RATES_REQUEST, { settings: { timeMultiplier } }).plan,
+      ).toMatchObject({ timeMultiplier, sections: [{ durationSeconds }] });
     },
   );
 });

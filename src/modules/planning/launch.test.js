@@ -1,28 +1,53 @@
-import { CATALOGUE } from '../../content';
-import { getAccess } from '../access/access';
-import { decideLaunch } from './launch';
+import { createQuestions } from '../../../test/support/questionFixtures';
+import {
+  applySteps,
+  createPracticeContext,
+  endSessionNow,
+  startDrill,
+  startMock,
+} from '../../../test/support/sessionFixtures';
+import { canStart, decideLaunch } from './launch';
 
 const SPRINT = { type: 'mock', kind: 'sprint' };
 const FULL_MOCK = { type: 'mock', kind: 'full' };
 const PACE_DRILL = { type: 'drill', mode: 'pace', sectionId: 'QR' };
-const DAILY_DRILL = { ...PACE_DRILL, dailyDrillDate: '2027-03-02' };
+const DAILY_DRILL = { ...PACE_DRILL, isDailyDrill: true };
 
-const ACTIVE_DRILL = { isFreeSprint: false, dailyDrillDate: null };
-const ACTIVE_FREE_SPRINT = { isFreeSprint: true, dailyDrillDate: null };
+const questions = createQuestions('dm', 2);
+const drill = startDrill('pack', questions);
+const dailyDrill = startDrill('pack', questions, { isDailyDrill: true });
+const freeSprint = startMock([{ questions, durationSeconds: 120 }], {
+  isFreeSprint: true,
+});
+const setAsideSprint = applySteps(freeSprint, [endSessionNow()]);
 
 /** By default the user is free and has used the free sprint. */
-function createContext({
-  isPremium = false,
-  freeSprintUsed = true,
-  ...overrides
-}) {
-  return {
-    access: getAccess(CATALOGUE, isPremium, freeSprintUsed),
-    activeSession: null,
-    abandonedFreeSprintId: null,
-    ...overrides,
-  };
+function createContext({ freeSprintUsed = true, ...inputs }) {
+  return createPracticeContext({
+    isPremium: false,
+    settings: { freeSprintUsed },
+    ...inputs,
+  });
 }
+
+test.each([
+  [SPRINT, true, false],
+  [FULL_MOCK, false, false],
+  [{ type: 'mock', kind: 'section', sectionId: 'QR' }, false, false],
+  [{ type: 'drill', mode: 'pack', packId: 'qr-taster' }, true, true],
+  [{ type: 'drill', mode: 'pack', packId: 'qr-themed' }, false, false],
+  [{ type: 'drill', mode: 'type', questionType: 'venn' }, false, false],
+  [PACE_DRILL, true, true],
+])(
+  '%j is open to Premium, to a new user: %s, and after the free sprint: %s',
+  (request, newUser, sprintUsed) => {
+    expect({
+      premium: canStart(request, createContext({ isPremium: true })),
+      newUser: canStart(request, createContext({ freeSprintUsed: false })),
+      sprintUsed: canStart(request, createContext({})),
+    }).toEqual({ premium: true, newUser, sprintUsed });
+  },
+);
 
 test.each([
   ['an unused free sprint', 'start', { freeSprintUsed: false }],
@@ -30,49 +55,40 @@ test.each([
   [
     'a completed free sprint and a drill in progress',
     'locked',
-    { activeSession: ACTIVE_DRILL },
+    { activeRecord: drill },
   ],
+  ['the free sprint in progress', 'resume', { activeRecord: freeSprint }],
+  ['the free sprint set aside', 'reopen', { records: [setAsideSprint] }],
   [
-    'the free sprint in progress',
-    'resume',
-    { activeSession: ACTIVE_FREE_SPRINT },
-  ],
-  [
-    'an abandoned free sprint',
-    'reopen',
-    { abandonedFreeSprintId: 'session-1' },
-  ],
-  [
-    'premium and an abandoned free sprint',
+    'Premium and the free sprint set aside',
     'start',
-    { isPremium: true, abandonedFreeSprintId: 'session-1' },
+    { isPremium: true, records: [setAsideSprint] },
   ],
-])('a sprint request with %s gives %s', (_, expected, overrides) => {
-  expect(decideLaunch(SPRINT, createContext(overrides))).toBe(expected);
+])('a sprint request with %s gives %s', (_, expected, inputs) => {
+  expect(decideLaunch(SPRINT, createContext(inputs))).toBe(expected);
+});
+
+test('the free sprint can be reopened after buying Premium', () => {
+  const context = createContext({ isPremium: true, records: [setAsideSprint] });
+  expect(decideLaunch({ type: 'freeSprint' }, context)).toBe('reopen');
 });
 
 test.each([
-  { activeSession: ACTIVE_FREE_SPRINT },
-  { abandonedFreeSprintId: 'session-1' },
-])('a full mock stays locked with %j', overrides => {
-  expect(decideLaunch(FULL_MOCK, createContext(overrides))).toBe('locked');
+  ['in progress', { activeRecord: freeSprint }],
+  ['set aside', { records: [setAsideSprint] }],
+])('a full mock stays locked with the free sprint %s', (_, inputs) => {
+  expect(decideLaunch(FULL_MOCK, createContext(inputs))).toBe('locked');
 });
 
 test.each([
-  ['2027-03-02', 'resume'],
-  ['2027-03-01', 'start'],
-])(
-  'the daily drill of 2027-03-02, with that of %s in progress, gives %s',
-  (dailyDrillDate, expected) => {
-    const context = createContext({
-      activeSession: { ...ACTIVE_DRILL, dailyDrillDate },
-    });
-    expect(decideLaunch(DAILY_DRILL, context)).toBe(expected);
-  },
-);
-
-test('any other drill starts a new session while a drill is in progress', () => {
-  expect(
-    decideLaunch(PACE_DRILL, createContext({ activeSession: ACTIVE_DRILL })),
-  ).toBe('start');
+  [
+    'the daily drill, during the daily drill',
+    'resume',
+    DAILY_DRILL,
+    dailyDrill,
+  ],
+  ['the daily drill, during another drill', 'start', DAILY_DRILL, drill],
+  ['another drill, during the daily drill', 'start', PACE_DRILL, dailyDrill],
+])('%s, gives %s', (_, expected, request, activeRecord) => {
+  expect(decideLaunch(request, createContext({ activeRecord }))).toBe(expected);
 });

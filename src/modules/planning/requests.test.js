@@ -15,7 +15,7 @@ describe('getSkillTarget', () => {
     'SJ.accuracy': { value: 40 },
   });
   const createContext = seenIds =>
-    createPracticeContext({ unlockedPacks: TASTER_PACKS, skills, seenIds });
+    createPracticeContext({ isPremium: false, skills, seenIds });
 
   test('trains an accuracy skill in its own section', () => {
     expect(getSkillTarget('DM.accuracy', createContext([]))).toEqual({
@@ -45,11 +45,11 @@ describe('getSkillTarget', () => {
 });
 
 describe('createDrillRequest', () => {
-  const unlockedPacks = ['vr-themed', 'qr-rates', 'qr-money'].map(createPack);
+  const packs = ['vr-themed', 'qr-rates', 'qr-money'].map(createPack);
   const createRequest = (skillKey, seenIds) =>
     createDrillRequest(
       { skillKey, sectionId: 'QR' },
-      createPracticeContext({ unlockedPacks, seenIds }),
+      createPracticeContext({ catalogue: { packs, mocks: [] }, seenIds }),
     );
 
   test.each([

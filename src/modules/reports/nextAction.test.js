@@ -1,23 +1,33 @@
+import { mapValues } from 'es-toolkit';
+import {
+  completeMock,
+  repeatAttempt,
+} from '../../../test/support/sessionFixtures';
+import { gradeSession } from '../exam/grading';
 import { chooseNextAction } from './nextAction';
 
-const MARKS_AVAILABLE = { VR: 44, DM: 47, QR: 36, SJ: 69 };
+const QUESTION_COUNTS = { VR: 44, DM: 35, QR: 36, SJ: 69 };
+const LOSING_ATTEMPTS = {
+  time: { outcome: 'blank' },
+  rushing: { outcome: 'wrong', seconds: 20 },
+  accuracy: { outcome: 'wrong' },
+  halfMark: { kind: 'rating', outcome: 'half' },
+  parked: { outcome: 'wrong', seconds: 3, firstAction: 'flag' },
+};
 
-/** Builds a full paper's section scores from the marks lost by cause and section. */
-function createScores({ time = {}, rushing = {}, accuracy = {} }) {
-  return Object.entries(MARKS_AVAILABLE).map(([sectionId, marksAvailable]) => {
-    const marksLostTime = time[sectionId] ?? 0;
-    const marksLostRushing = rushing[sectionId] ?? 0;
-    const marksLostAccuracy = accuracy[sectionId] ?? 0;
-    return {
-      sectionId,
-      marks:
-        marksAvailable - marksLostTime - marksLostRushing - marksLostAccuracy,
-      marksAvailable,
-      marksLostTime,
-      marksLostRushing,
-      marksLostAccuracy,
-    };
-  });
+const chooseForAttempts = attempts =>
+  chooseNextAction(gradeSession(completeMock(attempts)));
+
+/** Plays a full paper of one-mark questions. `losses` counts questions by attempt and section. */
+function chooseForLosses(losses) {
+  return chooseForAttempts(
+    mapValues(QUESTION_COUNTS, (questionCount, sectionId) => {
+      const attempts = Object.entries(losses).flatMap(([name, counts]) =>
+        repeatAttempt(counts[sectionId] ?? 0, LOSING_ATTEMPTS[name]),
+      );
+      return [...attempts, ...repeatAttempt(questionCount - attempts.length)];
+    }),
+  );
 }
 
 test.each([
@@ -40,14 +50,14 @@ test.each([
     'DM',
   ],
   [
-    'accuracy opens the section that lost the largest share',
+    'accuracy opens the section with the lowest share of its marks',
     { accuracy: { QR: 12, SJ: 20 } },
     'QR.accuracy',
     'QR',
   ],
   [
     'accuracy wins by half a mark',
-    { time: { VR: 4 }, rushing: { VR: 4 }, accuracy: { SJ: 4.5 } },
+    { time: { SJ: 4 }, rushing: { SJ: 4 }, halfMark: { SJ: 9 } },
     'SJ.accuracy',
     'SJ',
   ],
@@ -75,24 +85,63 @@ test.each([
     'triage',
     'DM',
   ],
+  [
+    'the accuracy losses of a stronger section do not compete',
+    { time: { VR: 8 }, accuracy: { VR: 5, SJ: 12 } },
+    'triage',
+    'VR',
+  ],
+  [
+    'planned losses do not compete',
+    { parked: { VR: 9 }, rushing: { QR: 2 }, accuracy: { VR: 3 } },
+    'VR.accuracy',
+    'VR',
+  ],
+  [
+    'flagged guesses beyond a quarter of the section are rushing',
+    { parked: { VR: 15 }, accuracy: { VR: 3 } },
+    'pace',
+    'VR',
+  ],
+  [
+    'a weakest section that lost only planned marks gives way',
+    { parked: { VR: 9 }, accuracy: { QR: 1 } },
+    'QR.accuracy',
+    'QR',
+  ],
 ])('%s', (_, losses, skillKey, sectionId) => {
-  expect(chooseNextAction(createScores(losses)).target).toEqual({
-    skillKey,
-    sectionId,
+  expect(chooseForLosses(losses)).toMatchObject({ skillKey, sectionId });
+});
+
+test('with no marks lost, there is no cause to name', () => {
+  expect(chooseForLosses({})).toBeNull();
+});
+
+test('with only planned losses, the cause is neither time nor rushing', () => {
+  expect(chooseForLosses({ parked: { DM: 2 } })).toMatchObject({
+    cause: 'parked',
+    skillKey: 'DM.accuracy',
+    sectionMarksLost: 2,
   });
 });
 
-test('with no marks lost, the action is the daily drill', () => {
-  expect(chooseNextAction(createScores({}))).toEqual({
-    target: null,
-    text: expect.stringContaining('today’s drill'),
-  });
+test('gives the unplanned marks lost in the paper and in the section', () => {
+  expect(
+    chooseForLosses({ rushing: { VR: 2, QR: 5 }, parked: { QR: 3 } }),
+  ).toMatchObject({ cause: 'rushing', paperMarksLost: 7, sectionMarksLost: 5 });
 });
 
-test.each([
-  [{ time: { VR: 2, QR: 5 } }, /7 marks.* 5 in Quantitative Reasoning/],
-  [{ rushing: { VR: 1, SJ: 2.5 } }, /3½ marks.* 2½ in Situational Judgement/],
-  [{ accuracy: { DM: 9 } }, /Decision Making.* 9 of 47 marks/],
-])('the text for %j gives the marks and the section', (losses, expected) => {
-  expect(chooseNextAction(createScores(losses)).text).toMatch(expected);
+test('names the question type that lost most marks to the cause', () => {
+  const action = chooseForAttempts({
+    DM: [
+      { type: 'venn', outcome: 'wrong' },
+      ...repeatAttempt(2, { type: 'venn', outcome: 'blank' }),
+      { type: 'interpreting', kind: 'yesno', outcome: 'wrong' },
+    ],
+  });
+  expect(action).toMatchObject({
+    cause: 'accuracy',
+    questionType: 'interpreting',
+    typeMarksLost: 2,
+  });
 });

@@ -2,9 +2,14 @@ import { createQuestions } from '../../../test/support/questionFixtures';
 import {
   abandonSession,
   applySteps,
+  combineSteps,
   completeDrill,
   completeMock,
   endSection,
+  endSessionNow,
+  goToNext,
+  goToQuestion,
+  leaveForSeconds,
   repeatAttempt,
   selectAnswer,
   sendTriage,
@@ -21,6 +26,7 @@ const CORRECT = { outcome: 'correct' };
 const WRONG = { outcome: 'wrong' };
 const BLANK = { outcome: 'blank' };
 const RUSHED = { outcome: 'wrong', seconds: 20 };
+const PARKED_GUESS = { outcome: 'wrong', seconds: 3, firstAction: 'flag' };
 
 function findEvidence(state, skillKey) {
   return measureEvidence(state).find(
@@ -76,6 +82,13 @@ describe('pace, over ten questions', () => {
       [{ kind: 'rating', outcome: 'half', seconds: 20 }],
     ],
     ['one blank worth two marks', 70, [{ kind: 'yesno', outcome: 'blank' }]],
+    ['three parked guesses', 100, repeatAttempt(3, PARKED_GUESS)],
+    [
+      'four flagged guesses, one over the allowance',
+      70,
+      repeatAttempt(4, PARKED_GUESS),
+    ],
+    ['one flagged blank', 70, [{ ...BLANK, firstAction: 'flag' }]],
     ['four blanks', 0, repeatAttempt(4, BLANK)],
   ])('%s gives %d', (_, rawValue, losses) => {
     const attempts = [...losses, ...repeatAttempt(10 - losses.length)];
@@ -113,16 +126,32 @@ describe('guess', () => {
     });
   });
 
-  test('with no guesses and no blanks is 100, with the questions as its count', () => {
-    expect(measureMock('guess', [CORRECT, WRONG, RUSHED])).toMatchObject({
-      rawValue: 100,
-      count: 3,
-    });
+  test('is not updated without a guess', () => {
+    expect(measureMock('guess', [CORRECT, RUSHED, BLANK])).toBeUndefined();
   });
 
-  test('with no guesses but a blank is not updated', () => {
-    expect(measureMock('guess', [CORRECT, BLANK])).toBeUndefined();
+  test('leaves out answers that were worked late', () => {
+    const state = completeMock(
+      { DM: [PARKED_GUESS, { seconds: 90 }] },
+      { durationSeconds: 100 },
+    );
+    expect(findEvidence(state, 'guess')).toMatchObject({
+      rawValue: 100,
+      count: 1,
+    });
   });
+});
+
+test('the guess drill counts towards guess alone, repeats included', () => {
+  const state = applySteps(
+    startDrill('guess', createQuestions('dm', 4), {
+      seenIds: ['dm-1', 'dm-2'],
+    }),
+    [...Array(3).fill(sendTriage('flag')), waitSeconds(144)],
+  );
+  expect(measureEvidence(state)).toEqual([
+    { skillKey: 'guess', rawValue: 75, count: 4 },
+  ]);
 });
 
 describe('fatigue', () => {
@@ -146,10 +175,13 @@ describe('fatigue', () => {
     },
   );
 
-  test('is not measured from fewer than four counted questions', () => {
+  test('takes its value from every charted question, and its count from the new ones', () => {
     expect(
-      measureMock('fatigue', [...repeatAttempt(3), { isRepeat: true }]),
-    ).toBeUndefined();
+      measureMock('fatigue', [
+        ...repeatAttempt(3),
+        { ...WRONG, isRepeat: true },
+      ]),
+    ).toMatchObject({ rawValue: 0, count: 3 });
   });
 
   test('is measured by the stamina drill', () => {
@@ -160,18 +192,50 @@ describe('fatigue', () => {
     });
   });
 
-  test.each(['pack', 'review', 'pace', 'triage', 'guess'])(
-    'is the one behaviour that the %s drill does not measure',
-    mode => {
-      const evidence = measureEvidence(completeDrill(mode, repeatAttempt(4)));
-      expect(evidence.map(({ skillKey }) => skillKey)).toEqual([
-        'DM.accuracy',
-        'pace',
-        'triage',
-        'guess',
-      ]);
-    },
-  );
+  const answerQuestions = count =>
+    Array(count).fill(combineSteps(selectAnswer('correct'), goToNext()));
+
+  test.each([
+    ['three questions', completeMock({ DM: repeatAttempt(3) })],
+    [
+      'a section paper',
+      completeMock({ DM: repeatAttempt(4) }, { type: 'section' }),
+    ],
+    ['a pack drill', completeDrill('pack', repeatAttempt(4))],
+    ['a triage drill', completeDrill('triage', repeatAttempt(4))],
+    ['a blank paper', completeMock({ DM: repeatAttempt(4, BLANK) })],
+    [
+      'a paper whose first quarter is blank',
+      completeMock({ DM: [BLANK, ...repeatAttempt(3)] }),
+    ],
+    [
+      'a mock that was ended early',
+      playTenQuestionMock([...answerQuestions(10), endSessionNow()]),
+    ],
+    [
+      'a mock that expired, unfinished, while the user was away',
+      playTenQuestionMock([
+        ...answerQuestions(3),
+        goToQuestion(5),
+        ...answerQuestions(5),
+        leaveForSeconds(600),
+      ]),
+    ],
+  ])('is not measured by %s', (_, state) => {
+    expect(findEvidence(state, 'pace')).toBeDefined();
+    expect(findEvidence(state, 'fatigue')).toBeUndefined();
+  });
+
+  test('is measured by a mock that expired while away after its last answer', () => {
+    const state = playTenQuestionMock([
+      ...answerQuestions(10),
+      leaveForSeconds(600),
+    ]);
+    expect(findEvidence(state, 'fatigue')).toMatchObject({
+      rawValue: 100,
+      count: 10,
+    });
+  });
 });
 
 describe('first sight', () => {
@@ -202,15 +266,35 @@ describe('first sight', () => {
     });
   });
 
-  test('a drill that runs out of time counts only the questions that it displayed', () => {
-    const state = applySteps(startDrill('triage', createQuestions('dm', 10)), [
+  test('a mock that is ended now counts only the questions that it displayed', () => {
+    const state = playTenQuestionMock([
       selectAnswer('correct'),
-      sendTriage('answer'),
-      waitSeconds(600),
+      goToNext(),
+      endSessionNow(),
     ]);
     expect(findEvidence(state, 'DM.accuracy')).toMatchObject({
       rawValue: 50,
       count: 2,
+    });
+  });
+});
+
+describe('a drill whose clock runs out on the ninth of eleven questions, the last a repeat', () => {
+  const state = completeDrill('triage', [
+    ...repeatAttempt(8),
+    { seconds: 600 },
+    {},
+    { isRepeat: true },
+  ]);
+
+  test('counts only the displayed questions towards accuracy', () => {
+    expect(findEvidence(state, 'DM.accuracy').count).toBe(9);
+  });
+
+  test('counts the unreached new question as a time loss for pace', () => {
+    expect(findEvidence(state, 'pace')).toMatchObject({
+      rawValue: 40,
+      count: 10,
     });
   });
 });

@@ -156,8 +156,10 @@ export function getFadeVerdict(evidence: FadeEvidence): FadeVerdict {
   const getDropPoints = (earlier: Sample, later: Sample) =>
     Math.round(100 * (getSampleMean(earlier) - getSampleMean(later)));
   // A fade across the paper also lowers each section's second half, so it is tested first.
+  // Doing better than usual at the start is no fade, unless the end is worse than usual.
   if (
     wasPaperTested &&
+    getSampleMean(late) < 0 &&
     countStandardErrors(early, late) >= ACROSS_PAPER_THRESHOLD
   ) {
     const dropPoints = getDropPoints(early, late);

@@ -7,7 +7,7 @@ function createSummary(skillOverrides, overrides) {
   return {
     ...EMPTY_SUMMARY,
     skills: createSkills(skillOverrides, { value: 90, evidenceCount: 20 }),
-    hasCountedMock: true,
+    hasReadinessMock: true,
     ...overrides,
   };
 }
@@ -25,7 +25,9 @@ describe('not enough data', () => {
   });
 
   test('four rated sections without a mock are not enough', () => {
-    expect(getReadiness(createSummary({}, { hasCountedMock: false }))).toEqual({
+    expect(
+      getReadiness(createSummary({}, { hasReadinessMock: false })),
+    ).toEqual({
       band: 'notEnoughData',
       isMockMissing: true,
       unratedSections: [],
@@ -93,3 +95,30 @@ test.each([
   );
   expect(getReadiness(summary).trend).toBe(expected);
 });
+
+test('the trend is flat until there was a band three sessions ago', () => {
+  const summary = createSummary(
+    { pace: { value: 30 } },
+    { readinessValues: [60, 45, 30] },
+  );
+  expect(getReadiness(summary)).toMatchObject({
+    trend: 'flat',
+    hasEarlierBand: false,
+  });
+});
+
+test.each([
+  [45, 49, false],
+  [45, 55, true],
+  [60, 69, false],
+  [60, 75, true],
+  [72, 100, false],
+])(
+  'a limiting value of %d with recent results of %d has needsOnlyEvidence %s',
+  (value, rawValue, expected) => {
+    const summary = createSummary({
+      'QR.accuracy': { value, recentResults: [{ rawValue, count: 20 }] },
+    });
+    expect(getReadiness(summary).needsOnlyEvidence).toBe(expected);
+  },
+);
