@@ -22,8 +22,7 @@
         flex-direction: column;
         gap: 8px;
         margin: 16px;
-        outline: 16px solid white;
-        background: white;
+        outline: 16px solid;
       }
       figure::before {
         content: attr(id);

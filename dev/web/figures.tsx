@@ -6,7 +6,7 @@ import { LETTERS } from '../../src/components/organisms/figures/describeFigure';
 import { QuestionBody } from '../../src/components/organisms/question/QuestionBody';
 import { StimulusView } from '../../src/components/organisms/question/StimulusView';
 import type { Question, QuestionSet } from '../../src/content/types';
-import { fonts, spacing } from '../../src/theme';
+import { fonts, spacing, ThemeProvider, useTheme } from '../../src/theme';
 import {
   type GalleryEntry,
   type GalleryFigure,
@@ -14,6 +14,7 @@ import {
   listSetEntries,
   SAMPLE_SET_ID,
 } from './galleryFigures';
+import './polyfills';
 
 const FIGURE_TYPES: GalleryFigure['type'][] = [
   'table',
@@ -75,6 +76,7 @@ function FigureView({ id, figure }: GalleryEntry) {
 
 /** `npm run figures` saves each section as a contact sheet, and checks each figure against its `data-figure`. */
 function Gallery({ entries }: { entries: GalleryEntry[] }) {
+  const { colors } = useTheme();
   const sheets = FIGURE_TYPES.flatMap(type =>
     chunk(
       entries.filter(({ figure }) => figure.type === type),
@@ -90,7 +92,11 @@ function Gallery({ entries }: { entries: GalleryEntry[] }) {
               key={entry.id}
               id={entry.id}
               data-figure={JSON.stringify(entry.figure)}
-              style={{ width: contentWidth }}
+              style={{
+                width: contentWidth,
+                background: colors.surface,
+                outlineColor: colors.surface,
+              }}
             >
               <FigureView {...entry} />
             </figure>
@@ -111,6 +117,8 @@ Promise.all(Object.values(fonts).map(loadFont))
   .then(loadEntries)
   .then(entries =>
     createRoot(document.getElementById('gallery') as HTMLElement).render(
-      <Gallery entries={entries} />,
+      <ThemeProvider appearance="system">
+        <Gallery entries={entries} />
+      </ThemeProvider>,
     ),
   );

@@ -38,9 +38,7 @@ export const Button = memo(function ButtonView({
       ]}
       {...props}
     >
-      {isLoading && (
-        <ActivityIndicator aria-hidden color={colors[foreground]} />
-      )}
+      {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {ButtonIcon && !isLoading && (
         <ButtonIcon size={18} color={colors[foreground]} />
       )}

@@ -79,7 +79,7 @@ export function Dialog(props: Props) {
       {icon && (
         <IconTile
           icon={icon}
-          tone={isDestructive ? 'danger' : 'brand'}
+          tone={isDestructive ? 'danger' : 'selected'}
           isDisc
         />
       )}

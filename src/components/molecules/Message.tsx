@@ -16,7 +16,7 @@ interface Props extends PropsWithChildren {
 export function Message({ icon, title, text, children }: Props) {
   return (
     <Column gap="compact" style={styles.message}>
-      <IconTile icon={icon} tone="brand" isDisc />
+      <IconTile icon={icon} tone="selected" isDisc />
       {title && (
         <Text role="heading" variant="header" isCentred>
           {title}

@@ -46,7 +46,7 @@ export function PlanCard({
           {plan && <Text variant="header">{plan.price}</Text>}
         </Row>
         {isLoading ? (
-          <ActivityIndicator aria-hidden color={colors.action} />
+          <ActivityIndicator color={colors.action} />
         ) : (
           <ChevronRightIcon size={20} color={colors.action} />
         )}
