@@ -1,7 +1,9 @@
 import axe from 'axe-core';
 
-// A wheel's options fade towards its edges, and a screen reader does not reach them.
-const CONTEXT = { exclude: ['[role=slider]'] };
+// A phone's screen reader reaches neither a wheel's faded options nor a spinner inside a button.
+const CONTEXT = {
+  exclude: ['[role=slider]', '[role=button] [role=progressbar]'],
+};
 
 const OPTIONS = {
   resultTypes: ['violations'],

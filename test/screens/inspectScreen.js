@@ -4,17 +4,23 @@ import { findAxeViolations } from './findAxeViolations';
 import { findLayoutFaults } from './findLayoutFaults';
 
 const OUTPUT_DIRECTORY = 'build/screens';
+const LAYOUT_TIMEOUT_MS = 5000;
 
-/** Runs in the page. Scrolls the front scroll view by one page, and returns false if it is at its end. */
-function scrollOnePage() {
+/** Runs in the page. Falls back to the body, which does not scroll. */
+function findFrontScrollView() {
   const scrollView = [...document.body.querySelectorAll('div')].findLast(
     element =>
       element.checkVisibility() &&
       getComputedStyle(element).overflowY === 'auto',
   );
-  const previousOffset = scrollView?.scrollTop;
-  scrollView?.scrollBy(0, 0.9 * scrollView.clientHeight);
-  return scrollView?.scrollTop !== previousOffset;
+  return scrollView ?? document.body;
+}
+
+/** Runs in the page. Returns false if `scrollView` was already at its end. */
+function scrollOnePage(scrollView) {
+  const previousOffset = scrollView.scrollTop;
+  scrollView.scrollBy(0, 0.9 * scrollView.clientHeight);
+  return scrollView.scrollTop !== previousOffset;
 }
 
 function waitForDialogFade(page) {
@@ -25,29 +31,62 @@ function waitForDialogFade(page) {
   );
 }
 
+async function resizePage(page, viewport) {
+  await page.setViewportSize(viewport);
+  // The app renders on the resize event, which precedes a frame's resize observers.
+  await page.evaluate(
+    () =>
+      new Promise(resolve =>
+        new ResizeObserver((_, observer) =>
+          resolve(observer.disconnect()),
+        ).observe(document.body),
+      ),
+  );
+}
+
+/** Saves a screenshot in each of the display's schemes, and runs axe if the display asks for it. */
+async function inspectSchemes(page, display, screenName, pageNumber) {
+  for (const [schemeIndex, scheme] of display.schemes.entries()) {
+    const fileName = `${display.name}-${scheme}/${screenName}-${pageNumber}`;
+    await setSystemScheme(page, scheme);
+    await waitForTheme(page, scheme);
+    if (display.hasAxe) {
+      // After the first run, only the visible text and its colours are new.
+      const isFirstRun = pageNumber === 1 && schemeIndex === 0;
+      const ruleIds = isFirstRun ? undefined : ['color-contrast'];
+      expect.soft(await findAxeViolations(page, ruleIds), fileName).toEqual([]);
+    }
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+  }
+}
+
 /**
- * Checks the current screen's layout, which no theme changes. Then, for each of up to `maxPageCount`
- * pages and each of the display's schemes, runs axe if the display asks for it and saves a screenshot.
+ * Checks the current screen's layout on `display`, once, since no theme changes it. Then inspects up to
+ * `maxPageCount` pages of the screen, and restores its scroll offset.
  */
 export async function inspectScreen(page, display, screenName, maxPageCount) {
   await waitForDialogFade(page);
-  expect.soft(await page.evaluate(findLayoutFaults), screenName).toEqual([]);
+  await resizePage(page, display.viewport);
+  // Polled, because a list measures its rows again a few frames after a resize.
+  await expect
+    .configure({ soft: true })
+    .poll(() => page.evaluate(findLayoutFaults), {
+      message: `${display.name}/${screenName}`,
+      timeout: LAYOUT_TIMEOUT_MS,
+    })
+    .toEqual([]);
 
+  const scrollView = await page.evaluateHandle(findFrontScrollView);
+  const startOffset = await scrollView.evaluate(view => view.scrollTop);
   let pageNumber = 1;
   do {
-    for (const [schemeIndex, scheme] of display.schemes.entries()) {
-      const fileName = `${display.name}-${scheme}/${screenName}-${pageNumber}`;
-      await setSystemScheme(page, scheme);
-      await waitForTheme(page, scheme);
-      if (display.hasAxe) {
-        // After the first run, only the visible text and its colours are new.
-        const isFirstRun = pageNumber === 1 && schemeIndex === 0;
-        const ruleIds = isFirstRun ? undefined : ['color-contrast'];
-        expect
-          .soft(await findAxeViolations(page, ruleIds), fileName)
-          .toEqual([]);
-      }
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
-    }
-  } while (pageNumber++ < maxPageCount && (await page.evaluate(scrollOnePage)));
+    await inspectSchemes(page, display, screenName, pageNumber);
+  } while (
+    pageNumber++ < maxPageCount &&
+    (await scrollView.evaluate(scrollOnePage))
+  );
+  await scrollView.evaluate(
+    (view, offset) => (view.scrollTop = offset),
+    startOffset,
+  );
 }

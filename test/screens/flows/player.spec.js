@@ -12,8 +12,8 @@ defineFlow('player', 'free', async (page, inspect) => {
   await inspect('intro', 'Before you start', 3);
   await tapButton(page, 'Start');
   await tapButton(page, 'Flag');
-  await inspect('passage', 'VR · 1 of');
   await page.getByRole('radio').first().click();
+  await inspect('passage', 'VR · 1 of');
   await tapButton(page, 'Next');
   await tapButton(page, 'Navigator');
   await inspect('navigator', 'Unseen');
