@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
@@ -5,14 +6,10 @@ import { Dialog } from '../../../components/molecules/Dialog';
 import { Wheel } from '../../../components/molecules/Wheel';
 import { useStyles } from '../styles';
 
-function createOptions(count: number, step: number) {
-  return Array.from({ length: count }, (_, index) => ({
-    value: String(index * step).padStart(2, '0'),
-  }));
-}
+const toOption = (value: number) => ({ value: String(value).padStart(2, '0') });
 
-const HOUR_OPTIONS = createOptions(24, 1);
-const MINUTE_OPTIONS = createOptions(12, 5);
+const HOUR_OPTIONS = range(24).map(toOption);
+const MINUTE_OPTIONS = range(0, 60, 5).map(toOption);
 
 interface Props {
   /** HH:mm */
