@@ -107,9 +107,9 @@ const ROLES = {
   // Figures. They appear inside questions, so none is green.
   series1: ['navy800', 'navy200'],
   series2: ['amber700', 'amber400'],
-  series3: ['pink700', 'pink300'],
+  series3: ['purple800', 'pink300'],
   series4: ['blue700', 'blue300'],
-  series5: ['purple800', 'purple300'],
+  series5: ['pink700', 'purple300'],
   series6: ['grey600', 'yellow200'],
   onSeries: ['white', 'navy900'],
   barStrong: ['navy800', 'navy200'],
