@@ -63,12 +63,10 @@ export function findLayoutFaults() {
   // Only `?largeText` sets this attribute.
   for (const text of queryVisible('[data-font-scale]')) {
     const { fontScale } = text.dataset;
-    // Calendars, wheels and Venn diagrams scroll, but have a fixed size.
+    // Calendars and wheels scroll, but have a fixed size.
     const canGrow =
       isInScrollView(text) &&
-      !text.closest(
-        '[data-testid=calendar], [role=slider], :has(> [data-testid=venn])',
-      );
+      !text.closest('[data-testid=calendar], [role=slider]');
     const maxScale = canGrow ? MAX_FONT_SCALE : MAX_FIXED_FONT_SCALE;
     if (Number(fontScale) > maxScale) {
       faults.push(

@@ -56,7 +56,10 @@ async function inspectSchemes(page, display, screenName, pageNumber) {
       const ruleIds = isFirstRun ? undefined : ['color-contrast'];
       expect.soft(await findAxeViolations(page, ruleIds), fileName).toEqual([]);
     }
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
+      animations: 'disabled',
+    });
   }
 }
 
