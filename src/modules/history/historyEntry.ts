@@ -6,6 +6,10 @@ import { localDateSchema, timestampSchema } from '../../utils/time';
 import { gradeSession } from '../exam/grading';
 import { sessionIdentityFields, type SessionRecord } from '../exam/records';
 import { extendFormatSchema, getSessionFormat } from '../exam/sessionKinds';
+import {
+  comparableMockSchema,
+  measureComparableMock,
+} from '../reports/mockChange';
 import { computeSectionScores, sectionScoreSchema } from '../reports/score';
 import {
   gradeCountedResponses,
@@ -30,6 +34,7 @@ export const historyEntrySchema = extendFormatSchema({
   /** True for a daily drill of which at least half was answered. */
   completesDailyDrill: v.boolean(),
   sectionScores: v.array(sectionScoreSchema),
+  comparableMock: v.nullable(comparableMockSchema),
   evidence: v.array(evidenceSchema),
   sectionHalves: v.array(sectionHalvesSchema),
 });
@@ -62,6 +67,7 @@ export function buildHistoryEntry(record: SessionRecord): HistoryEntry {
       session.status === 'completed' &&
       answeredResponses.length >= responses.length / 2,
     sectionScores: computeSectionScores(results),
+    comparableMock: measureComparableMock(session, results),
     evidence: measureEvidence(record),
     sectionHalves: measureSectionHalves(session, gradeCountedResponses(record)),
   };

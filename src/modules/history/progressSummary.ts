@@ -4,6 +4,10 @@ import { countSchema } from '../../utils/schemas';
 import { localDateSchema } from '../../utils/time';
 import { getRules } from '../exam/sessionKinds';
 import {
+  applyComparableMock,
+  comparableMockSchema,
+} from '../reports/mockChange';
+import {
   applyFadeEvidence,
   EMPTY_FADE_EVIDENCE,
   fadeEvidenceSchema,
@@ -23,6 +27,8 @@ export const progressSummarySchema = v.object({
   fadeEvidence: fadeEvidenceSchema,
   completedSessionCount: countSchema,
   latestMock: v.nullable(historyEntrySchema),
+  /** The latest mock of each kind that the next one can be compared with. */
+  comparableMocks: v.array(comparableMockSchema),
   abandonedFreeSprintId: v.nullable(v.string()),
   /** The latest local dates on which the daily drill was done. */
   dailyDrillDates: v.array(localDateSchema),
@@ -39,6 +45,7 @@ export const EMPTY_SUMMARY: ProgressSummary = {
   fadeEvidence: EMPTY_FADE_EVIDENCE,
   completedSessionCount: 0,
   latestMock: null,
+  comparableMocks: [],
   abandonedFreeSprintId: null,
   dailyDrillDates: [],
   isGuessDrillIneffective: false,
@@ -84,6 +91,10 @@ export function applyHistoryEntry(
     completedSessionCount:
       summary.completedSessionCount + (isCompleted ? 1 : 0),
     latestMock: player === 'mock' && isCompleted ? entry : summary.latestMock,
+    comparableMocks: applyComparableMock(
+      summary.comparableMocks,
+      entry.comparableMock,
+    ),
     abandonedFreeSprintId:
       entry.isFreeSprint && !isCompleted
         ? entry.sessionId

@@ -5,6 +5,7 @@ import { type GradedResponse, LOSS_CAUSES } from '../exam/grading';
 import { getAccuracySkillKey, skillKeySchema } from '../skills/skills';
 import {
   computeSectionScores,
+  getMarkShare,
   getUnplannedLoss,
   type SectionScore,
 } from './score';
@@ -28,11 +29,11 @@ export const nextActionSchema = v.nullable(
 export type NextAction = NonNullable<v.InferOutput<typeof nextActionSchema>>;
 type Choice = Pick<NextAction, 'cause' | 'sectionId'>;
 
-const getShare = (score: SectionScore) => score.marks / score.marksAvailable;
 const sumLosses = (results: readonly GradedResponse[]) =>
   sumBy(results, result => result.marksAvailable - result.marks);
 
-function getCause({ lossCause, isParked }: GradedResponse) {
+/** Returns a question's loss cause, with planned losses set apart as "parked". */
+export function getCause({ lossCause, isParked }: GradedResponse) {
   return isParked && (lossCause === 'time' || lossCause === 'rushing')
     ? 'parked'
     : lossCause;
@@ -46,7 +47,7 @@ function chooseCause(scores: readonly SectionScore[]): Choice {
       .sectionId,
     marksLost: sumBy(scores, score => getUnplannedLoss(score, cause)),
   });
-  const weakest = minBy(scores, getShare)!;
+  const weakest = minBy(scores, getMarkShare)!;
   const { marksLost, ...choice } = maxBy<Choice & { marksLost: number }>(
     [
       measureTiming('time'),
@@ -65,7 +66,7 @@ function chooseCause(scores: readonly SectionScore[]): Choice {
   // The weakest section lost marks on parked questions alone.
   const inaccurate = minBy(
     scores.filter(score => score.marksLostAccuracy > 0),
-    getShare,
+    getMarkShare,
   );
   return inaccurate
     ? { cause: 'accuracy', sectionId: inaccurate.sectionId }

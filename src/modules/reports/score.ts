@@ -56,6 +56,12 @@ export function computeSectionScores(
   }));
 }
 
+export function getMarkShare(
+  score: Pick<Score, 'marks' | 'marksAvailable'>,
+): number {
+  return score.marks / score.marksAvailable;
+}
+
 export function sumScores(scores: readonly Score[]): Score {
   return mapValues(scoreSchema.entries, (_, field) =>
     sumBy(scores, score => score[field]),
