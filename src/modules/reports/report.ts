@@ -41,7 +41,7 @@ export const reportSchema = v.object({
 
 export type Report = v.InferOutput<typeof reportSchema>;
 
-function isOnPace(result: GradedResponse): boolean {
+export function isOnPace(result: GradedResponse): boolean {
   return (
     (result.isWorked || result.credit === 1) &&
     result.response.secondsSpent <= result.targetSeconds

@@ -43,7 +43,7 @@ function clearOverBudgetAnswer(response: Response): Response {
 }
 
 /** Grades the new questions, reached or not, treating answers after a drill's budget as blank. */
-function gradeNewQuestions({
+export function gradeNewQuestions({
   session,
   responses,
 }: SessionRecord): GradedResponse[] {

@@ -1,0 +1,94 @@
+import { pick, sortBy, sumBy } from 'es-toolkit';
+import type { SessionOutcome } from '../history/sessionOutcome';
+import { getMarkShare } from '../reports/score';
+import {
+  findWorstPace,
+  getPaceVerdict,
+  listSectionIdsOfKind,
+} from './paceVerdict';
+import { MIN_PATTERN_COUNT } from './questionGroups';
+import { createEndedWithBlanksFinding } from './timeFindings';
+import type { Finding, FreeFigures, PaperFinding, SectionMarks } from './types';
+
+/** The share of the marks from which a result is called strong. */
+export const STRONG_MARK_SHARE = 0.75;
+
+export function getFreeFigures({ entry, report }: SessionOutcome): FreeFigures {
+  return {
+    scores: entry.sectionScores.map(score =>
+      pick(score, ['sectionId', 'marks', 'marksAvailable']),
+    ),
+    verdicts: report.pacing.map(getPaceVerdict),
+    isFinished: entry.status === 'completed' && !entry.wasEndedEarly,
+  };
+}
+
+/** Leaves out a section that was stopped part of the way through. */
+export function listClosedScores({
+  scores,
+  verdicts,
+}: FreeFigures): SectionMarks[] {
+  const unfinishedIds = listSectionIdsOfKind(verdicts, 'unfinished');
+  return scores.filter(score => !unfinishedIds.includes(score.sectionId));
+}
+
+/** Returns null if fewer than two sections closed, or if the lowest share is tied. */
+export function findLowestScore(figures: FreeFigures): SectionMarks | null {
+  const [lowest, next] = sortBy(listClosedScores(figures), [getMarkShare]);
+  return next && getMarkShare(lowest) < getMarkShare(next) ? lowest : null;
+}
+
+export function countAnswers({ verdicts }: FreeFigures): number {
+  return sumBy(verdicts, pace => pace.questionCount - pace.blankCount);
+}
+
+/** Returns the finding of a paper that has nothing to diagnose, otherwise null. */
+export function findTrivialFinding(figures: FreeFigures): PaperFinding | null {
+  const answeredCount = countAnswers(figures);
+  const hasFullMarks = figures.scores.every(score => getMarkShare(score) === 1);
+  if (answeredCount === 0) {
+    return { kind: 'nothingAnswered' };
+  }
+  if (
+    !figures.isFinished &&
+    (answeredCount < MIN_PATTERN_COUNT || hasFullMarks)
+  ) {
+    return { kind: 'stoppedEarly', answeredCount };
+  }
+  return hasFullMarks
+    ? { kind: 'fullMarks', questionCount: answeredCount }
+    : null;
+}
+
+/** Returns the lead finding of a free user's report, from the score and the curve alone. */
+export function findFreeFinding(figures: FreeFigures): Finding {
+  const trivialFinding = findTrivialFinding(figures);
+  if (trivialFinding) {
+    return trivialFinding;
+  }
+  const { scores, verdicts } = figures;
+  const pace = findWorstPace(verdicts);
+  const sectionIds = listSectionIdsOfKind(verdicts, pace.kind);
+  if (pace.kind === 'unfinished') {
+    return { kind: 'stoppedEarly', answeredCount: countAnswers(figures) };
+  }
+  if (pace.kind === 'expiredWhileAway') {
+    return { kind: 'expiredWhileAway', pace };
+  }
+  if (pace.kind === 'endedWithBlanks') {
+    return createEndedWithBlanksFinding(verdicts);
+  }
+  const [score] = sortBy(
+    scores.filter(({ sectionId }) => sectionIds.includes(sectionId)),
+    [getMarkShare],
+  );
+  if (
+    pace.kind === 'finishedEarly' &&
+    getMarkShare(score) < STRONG_MARK_SHARE
+  ) {
+    const sectionPace = findWorstPace(verdicts, score.sectionId);
+    return { kind: 'unusedTime', pace: sectionPace, score };
+  }
+  const lowestScore = findLowestScore(figures);
+  return { kind: 'curve', pace, sectionIds, lowestScore };
+}

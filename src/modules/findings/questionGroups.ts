@@ -1,0 +1,121 @@
+import { groupBy, maxBy, medianBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import type { QuestionType } from '../../content/questionTypes';
+import type { GradedResponse, LossCause } from '../exam/grading';
+import { getCause } from '../reports/nextAction';
+import { listTimeSinks } from '../reports/timeSinks';
+
+/** Fewer questions than this show no pattern. */
+export const MIN_PATTERN_COUNT = 4;
+/** The most time sinks that a sentence or a list names. */
+export const MAX_TIME_SINK_COUNT = 3;
+/** A short question can exceed its target by half and still cost little time. */
+const MIN_OVERRUN_SECONDS = 20;
+/** The median time, as a multiple of the target, from which the pace is slow throughout. */
+const SLOW_TIME_RATIO = 1.1;
+
+/** The totals of the questions that a finding is about. */
+export interface QuestionGroup {
+  count: number;
+  /** Their positions within the section, ascending. */
+  numbers: number[];
+  /** Null unless they all have the same type. */
+  questionType: QuestionType | null;
+  secondsSpent: number;
+  targetSeconds: number;
+  marks: number;
+  marksAvailable: number;
+  marksLost: number;
+}
+
+export function summariseQuestions(
+  results: readonly GradedResponse[],
+): QuestionGroup {
+  const types = uniq(results.map(result => result.response.questionType));
+  const marks = sumBy(results, result => result.marks);
+  const marksAvailable = sumBy(results, result => result.marksAvailable);
+  return {
+    count: results.length,
+    numbers: sortBy(results, ['number']).map(result => result.number),
+    questionType: types.length === 1 ? types[0] : null,
+    secondsSpent: sumBy(results, result => result.response.secondsSpent),
+    targetSeconds: sumBy(results, result => result.targetSeconds),
+    marks,
+    marksAvailable,
+    marksLost: marksAvailable - marks,
+  };
+}
+
+export function isBlank(result: GradedResponse): boolean {
+  return result.outcome === 'blank';
+}
+
+export function listAnswered(
+  results: readonly GradedResponse[],
+): GradedResponse[] {
+  return results.filter(result => !isBlank(result));
+}
+
+/** Lists the questions that lost marks to `cause`. Time and rushing leave out parked questions. */
+export function listUnplannedLosses(
+  results: readonly GradedResponse[],
+  cause: LossCause,
+): GradedResponse[] {
+  return results.filter(result => getCause(result) === cause);
+}
+
+function sumOverruns(results: readonly GradedResponse[]): number {
+  return sumBy(results, ({ response, targetSeconds }) =>
+    Math.max(0, response.secondsSpent - targetSeconds),
+  );
+}
+
+/** Lists the time sinks that are long enough to mention, those that earned least first. */
+export function listLongTimeSinks(
+  results: readonly GradedResponse[],
+): GradedResponse[] {
+  return listTimeSinks(results).filter(
+    result => sumOverruns([result]) >= MIN_OVERRUN_SECONDS,
+  );
+}
+
+/**
+ * Returns the few questions that hold at least half of all the time spent over target: those of
+ * one type if possible. Returns null if the overrun is spread more widely.
+ */
+export function findTimeSinkGroup(
+  results: readonly GradedResponse[],
+): QuestionGroup | null {
+  const sinks = listLongTimeSinks(results);
+  const sinksByType = groupBy(sinks, sink => sink.response.questionType);
+  const longestFirst = sortBy(sinks, [sink => -sumOverruns([sink])]);
+  const group = [
+    maxBy(
+      Object.values(sinksByType).filter(typeSinks => typeSinks.length > 1),
+      sumOverruns,
+    ) ?? [],
+    sinks.slice(0, MAX_TIME_SINK_COUNT),
+    longestFirst.slice(0, MAX_TIME_SINK_COUNT),
+  ].find(
+    candidate =>
+      candidate.length > 0 &&
+      sumOverruns(candidate) >= sumOverruns(results) / 2,
+  );
+  return group ? summariseQuestions(group) : null;
+}
+
+/** Returns the answered questions if both the typical one and their total were slow, otherwise null. */
+export function findSlowAnswers(
+  results: readonly GradedResponse[],
+): QuestionGroup | null {
+  const answered = listAnswered(results);
+  const group = summariseQuestions(answered);
+  const medianRatio = medianBy(
+    answered,
+    result => result.response.secondsSpent / result.targetSeconds,
+  );
+  return group.count >= MIN_PATTERN_COUNT &&
+    Math.min(medianRatio, group.secondsSpent / group.targetSeconds) >=
+      SLOW_TIME_RATIO
+    ? group
+    : null;
+}

@@ -1,0 +1,51 @@
+import { FINAL_WINDOW_FRACTION } from '../exam/timing';
+import {
+  listAnswered,
+  listUnplannedLosses,
+  summariseQuestions,
+} from './questionGroups';
+import type { RushingFinding, SectionFigures } from './types';
+
+/** Lists the numbers of the questions that the user began while behind the ideal line. */
+function listNumbersBegunBehind({ pacing }: SectionFigures): number[] {
+  return pacing.pacePoints
+    .slice(1)
+    .filter((_, previousIndex) => {
+      const { cumSeconds, idealSeconds } = pacing.pacePoints[previousIndex];
+      return cumSeconds !== null && cumSeconds > idealSeconds;
+    })
+    .map(point => point.number);
+}
+
+/** Explains a section's unplanned rushing losses by the first kind that applies. */
+export function explainRushingLosses(section: SectionFigures): RushingFinding {
+  const { results, pacing, pace } = section;
+  const losses = listUnplannedLosses(results, 'rushing');
+  const figures = { pace, rushed: summariseQuestions(losses) };
+  const deferred = listAnswered(results).filter(
+    result => result.response.wasDeferredBeforeAnswer,
+  );
+  const deferredLosses = losses.filter(loss => deferred.includes(loss));
+  if (deferredLosses.length > losses.length / 2) {
+    return { kind: 'overParked', ...figures, deferredCount: deferred.length };
+  }
+  const numbersBegunBehind = listNumbersBegunBehind(section);
+  const catchUpLosses = losses.filter(loss =>
+    numbersBegunBehind.includes(loss.number),
+  );
+  if (
+    pace.kind === 'behind' &&
+    pace.lag &&
+    catchUpLosses.length > losses.length / 2
+  ) {
+    return {
+      kind: 'rushedToCatchUp',
+      ...figures,
+      lagSeconds: pace.lag.seconds,
+    };
+  }
+  const hadTimeLeft =
+    pace.kind !== 'unfinished' &&
+    pace.secondsLeft > FINAL_WINDOW_FRACTION * pacing.durationSeconds;
+  return { kind: hadTimeLeft ? 'rushedWithTimeLeft' : 'rushed', ...figures };
+}
