@@ -1,0 +1,59 @@
+import { QUESTION_TYPE_NAMES } from '../../../config/questionTypeNames';
+import { useLayout } from '../../../hooks/useLayout';
+import { useOpenQuestion } from '../../../hooks/useOpenQuestion';
+import type { GradedResponse } from '../../../modules/exam/grading';
+import {
+  getRules,
+  type SessionFormat,
+} from '../../../modules/exam/sessionKinds';
+import { listLongTimeSinks } from '../../../modules/findings/questionGroups';
+import { Text } from '../../atoms/Text';
+import { TimeBars } from './TimeBars';
+
+interface Props {
+  format: SessionFormat;
+  /** The results of one section. */
+  results: readonly GradedResponse[];
+}
+
+/** Opens on the worst time sink, or else the first lost mark. The bar of a seen question opens its review. */
+export function SessionTimeBars({ format, results }: Props) {
+  const { cardContentWidth } = useLayout();
+  const openQuestion = useOpenQuestion();
+  const { targetCue, measures } = getRules(format);
+  const initialResult =
+    listLongTimeSinks(results).at(0) ??
+    results.find(result => result.lossCause !== null);
+  const bars = results.map(result => ({
+    number: result.number,
+    title: result.response.wasDisplayed
+      ? QUESTION_TYPE_NAMES[result.response.questionType]
+      : 'Not reached',
+    seconds: result.response.secondsSpent,
+    targetSeconds: result.targetSeconds,
+    outcome: result.outcome,
+    // The guess drill credits every planned guess, however many there are.
+    isParked:
+      measures === 'guessOnly'
+        ? result.guessKind === 'planned'
+        : result.isParked,
+    isLate: result.isOverBudget,
+    onPress: result.isSeen ? () => openQuestion(result) : undefined,
+  }));
+  const hasWindow = targetCue === 'paceWindow';
+  return (
+    <>
+      <TimeBars
+        width={cardContentWidth}
+        bars={bars}
+        hasWindow={hasWindow}
+        initialNumber={initialResult?.number}
+      />
+      <Text variant="caption">
+        {hasWindow &&
+          'Aim to end each bar in its window. A quick right answer is no fault. '}
+        Tap a bar to open its question.
+      </Text>
+    </>
+  );
+}
