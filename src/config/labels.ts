@@ -7,7 +7,6 @@ import type { LossCause } from '../modules/exam/grading';
 import type { TimeMultiplier } from '../modules/exam/records';
 import type { SessionFormat } from '../modules/exam/sessionKinds';
 import { BEHAVIOUR_MODES } from '../modules/planning/requests';
-import type { Report } from '../modules/reports/report';
 import type { Region } from '../modules/settings/settings';
 import {
   getDisplayValue,
@@ -136,13 +135,4 @@ export function describeSkill(skill: SkillScore): string {
   return isRated(skill)
     ? `Skill ${getDisplayValue(skill)}`
     : `Unrated · ${skill.evidenceCount} of ${RATED_EVIDENCE_COUNT}`;
-}
-
-export function describeGuesses({ guessCounts, blankCount }: Report): string {
-  const guessCount = guessCounts.planned + guessCounts.unplanned;
-  const guessText =
-    guessCount === 0
-      ? 'No guesses'
-      : `${guessCounts.planned} of ${formatCount(guessCount, 'guess', 'guesses')} planned`;
-  return `${guessText}, and ${formatCount(blankCount, 'question')} left blank.`;
 }

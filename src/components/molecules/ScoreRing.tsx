@@ -5,8 +5,8 @@ import { typography, useTheme } from '../../theme';
 import { formatMarks, formatScore } from '../../utils/format';
 import { SvgLabel } from '../atoms/SvgLabel';
 
-const SIZE = 112;
-const STROKE_WIDTH = 10;
+const SIZE = 96;
+const STROKE_WIDTH = 7;
 const CENTRE = SIZE / 2;
 const RADIUS = CENTRE - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -35,7 +35,7 @@ export function ScoreRing({ score }: { score: Score }) {
         />
         <SvgLabel
           x={CENTRE}
-          y={CENTRE - 8}
+          y={CENTRE - 11}
           text={formatMarks(score.marks)}
           size={typography.hero.fontSize}
           color="heading"
@@ -43,7 +43,7 @@ export function ScoreRing({ score }: { score: Score }) {
         />
         <SvgLabel
           x={CENTRE}
-          y={CENTRE + 16}
+          y={CENTRE + 11}
           text={`of ${score.marksAvailable} marks`}
         />
       </Svg>

@@ -1,12 +1,16 @@
-import { SECTIONS } from '../../content/sections';
+import { getSection, SECTION_IDS } from '../../content/sections';
 import type { SectionId } from '../../content/types';
 import { PillGroup } from './PillGroup';
 
-const OPTIONS = SECTIONS.map(({ id, name }) => ({
-  value: id,
-  label: id,
-  spokenLabel: `${id}, ${name}`,
-}));
+export function createSectionOption(sectionId: SectionId) {
+  return {
+    value: sectionId,
+    label: sectionId,
+    spokenLabel: `${sectionId}, ${getSection(sectionId).name}`,
+  };
+}
+
+const OPTIONS = SECTION_IDS.map(createSectionOption);
 
 export function SectionPills(props: {
   value: SectionId;

@@ -7,13 +7,14 @@ import { LinePlot } from './figures/LinePlot';
 
 const QUARTER_NAMES = ['1st', '2nd', '3rd', '4th'];
 
-export function FatigueCard({
-  title,
-  report,
-}: {
+interface Props {
   title: string;
   report: Report;
-}) {
+  verdict?: string;
+}
+
+/** Accuracy by quarter, in paper order. Renders nothing for a session too short to have quarters. */
+export function FatigueCard({ title, report, verdict }: Props) {
   const { cardContentWidth } = useLayout();
   const { fatigueQuarters, quarterSectionIds } = report;
   const hasSeveralSections = report.pacing.length > 1;
@@ -25,17 +26,13 @@ export function FatigueCard({
       `${QUARTER_NAMES[index]} quarter, ${formatList(quarterSectionIds[index])}: ${formatPercent(accuracy)}`,
   );
   return (
-    <Card title={title}>
-      <Text>
-        {`Your accuracy was ${formatPercent(fatigueQuarters[0])} in the first quarter and ${formatPercent(fatigueQuarters[3])} in the last.`}
-        {hasSeveralSections &&
-          ' The quarters hold different sections, so a dip can also be a section that you find harder.'}
-      </Text>
+    <Card testID="fatigue" title={title}>
+      {verdict && <Text>{verdict}</Text>}
       <LinePlot
         width={cardContentWidth}
         description={`Accuracy by quarter. ${descriptions.join('; ')}.`}
         xLabel={
-          hasSeveralSections ? 'Quarters 1 to 4, by their sections' : 'Quarter'
+          hasSeveralSections ? 'This paper’s quarters, in order' : 'Quarter'
         }
         yLabel="Accuracy (%)"
         xTicks={quarterSectionIds.map((sectionIds, index) => ({

@@ -1,33 +1,62 @@
+import { compact } from 'es-toolkit';
 import type { PropsWithChildren } from 'react';
-import { getSessionTitle } from '../../config/labels';
+import { EXTRA_TIME_NAMES, getSessionTitle } from '../../config/labels';
 import { useLayout } from '../../hooks/useLayout';
-import type { HistoryEntry } from '../../modules/history/historyEntry';
-import { getHeadlineScore } from '../../modules/reports/score';
-import { formatDateTime } from '../../utils/format';
+import type { SessionOutcome } from '../../modules/history/sessionOutcome';
+import {
+  getHeadlineScore,
+  getHeadlineSections,
+} from '../../modules/reports/score';
+import { formatCount, formatDateTime } from '../../utils/format';
 import { Card } from '../atoms/Card';
+import { Chip } from '../atoms/Chip';
 import { Column, Row } from '../atoms/Flex';
 import { Text } from '../atoms/Text';
 import { ScoreRing } from '../molecules/ScoreRing';
 
-/** `children` sit beside the ring, or below it when the text is large. */
+/** Lists what a reader must know before trusting the score. */
+function listQualifiers({ session, report }: SessionOutcome): string[] {
+  return compact([
+    session.status === 'abandoned' && 'Not finished',
+    session.wasEndedEarly && 'Ended early',
+    report.repeatCount > 0 && formatCount(report.repeatCount, 'repeat'),
+    session.timeMultiplier > 1 &&
+      `${EXTRA_TIME_NAMES[session.timeMultiplier]} time`,
+  ]);
+}
+
+/** A session's name and headline score. `children` go below them. */
 export function ScoreCard({
-  entry,
+  outcome,
   children,
-}: PropsWithChildren<{ entry: HistoryEntry }>) {
+}: PropsWithChildren<{ outcome: SessionOutcome }>) {
+  const { entry } = outcome;
   const { isTextLarge } = useLayout();
   const Layout = isTextLarge ? Column : Row;
+  const qualifiers = listQualifiers(outcome);
+  const totalledIds = getHeadlineSections(entry).map(score => score.sectionId);
   return (
     <Card testID="score">
-      <Column gap="none">
-        <Text role="heading" variant="title" color="heading">
-          {getSessionTitle(entry)}
-        </Text>
-        <Text variant="caption">{formatDateTime(entry.endedAt)}</Text>
-      </Column>
       <Layout gap="md">
         <ScoreRing score={getHeadlineScore(entry)} />
-        <Column fill={!isTextLarge}>{children}</Column>
+        <Column gap="xs" fill={!isTextLarge}>
+          <Text role="heading" variant="header" color="heading">
+            {getSessionTitle(entry)}
+          </Text>
+          {totalledIds.length < entry.sectionScores.length && (
+            <Text>{`Total: ${totalledIds.join(' + ')}`}</Text>
+          )}
+          <Text variant="caption">{formatDateTime(entry.endedAt)}</Text>
+          {qualifiers.length > 0 && (
+            <Row gap="xs" wrap>
+              {qualifiers.map(label => (
+                <Chip key={label} label={label} />
+              ))}
+            </Row>
+          )}
+        </Column>
       </Layout>
+      {children}
     </Card>
   );
 }

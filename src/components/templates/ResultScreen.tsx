@@ -1,15 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { InfoIcon } from '../../config/icons';
 import { useStores } from '../../context/StoresContext';
 import { useStoredRecord } from '../../hooks/useStoredRecord';
 import type { SessionOutcome } from '../../modules/history/sessionOutcome';
 import { Button } from '../atoms/Button';
+import { Message } from '../molecules/Message';
 import { PendingRecordScreen } from './PendingRecordScreen';
 import { Screen } from './Screen';
 
 interface Props {
   title: string;
   sessionId: string;
+  /** `outcome` has at least one marked question. */
   children(outcome: SessionOutcome): ReactNode;
 }
 
@@ -19,6 +22,17 @@ export function ResultScreen({ title, sessionId, children }: Props) {
   const result = useStoredRecord(useStores().progress.loadOutcome, sessionId);
   if (result.status !== 'loaded') {
     return <PendingRecordScreen title={title} status={result.status} />;
+  }
+  if (result.value.results.length === 0) {
+    return (
+      <Screen title={title}>
+        <Message
+          icon={InfoIcon}
+          title="There is nothing to mark"
+          text="An update withdrew this session’s questions before you answered them. Go back to start another."
+        />
+      </Screen>
+    );
   }
   const footer = (
     <>

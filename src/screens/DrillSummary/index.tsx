@@ -1,57 +1,43 @@
 import { Card } from '../../components/atoms/Card';
+import { DeferredContent } from '../../components/atoms/DeferredContent';
+import { Column } from '../../components/atoms/Flex';
 import { Text } from '../../components/atoms/Text';
-import { Banner } from '../../components/molecules/Banner';
+import { AdviceCard } from '../../components/molecules/AdviceCard';
 import { FatigueCard } from '../../components/organisms/FatigueCard';
-import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { ScoreCard } from '../../components/organisms/ScoreCard';
-import { SkillMeter } from '../../components/organisms/SkillMeter';
+import { SessionNotices } from '../../components/organisms/SessionNotices';
+import { SessionTimeBars } from '../../components/organisms/timeBars/SessionTimeBars';
 import { ResultScreen } from '../../components/templates/ResultScreen';
 import type { ScreenProps } from '../../config/routes';
 import { getRules } from '../../modules/exam/sessionKinds';
-import {
-  listSkillChanges,
-  type SessionOutcome,
-} from '../../modules/history/sessionOutcome';
-import { formatCount } from '../../utils/format';
-import { describeDrillOutcome, describeSkillChange } from './helpers';
+import type { SessionOutcome } from '../../modules/history/sessionOutcome';
+import { SkillChangesCard } from './components/SkillChangesCard';
+import { describeDrill } from './wording/finding';
+import { describeDrillTime } from './wording/timing';
 
 function DrillSummary({ outcome }: { outcome: SessionOutcome }) {
-  const { report, entry } = outcome;
-  const skillChanges = listSkillChanges(outcome);
-  const unreachedCount = entry.questionCount - report.seenCount;
+  const { session, report, results } = outcome;
+  const { lead, detail, advice } = describeDrill(outcome);
   return (
     <>
-      <ScoreCard entry={entry}>
-        <Text color="text">{describeDrillOutcome(outcome)}</Text>
+      <ScoreCard outcome={outcome}>
+        <Column testID="finding" gap="xs">
+          <Text variant="cardTitle">{lead}</Text>
+          {detail && <Text>{detail}</Text>}
+        </Column>
       </ScoreCard>
-      {unreachedCount > 0 && (
-        <Banner
-          message={`The clock ran out with ${formatCount(unreachedCount, 'question')} not reached. Those score nothing here, but stay unseen and do not affect your skills.`}
-        />
-      )}
-      {report.overBudgetCount > 0 && (
-        <Banner
-          message={`You gave ${formatCount(report.overBudgetCount, 'answer')} after the drill’s total target time. Late answers are marked, but count as blank for your skills.`}
-        />
-      )}
-      <RepeatNotice
-        repeatCount={report.repeatCount}
-        questionCount={entry.questionCount}
-      />
-      {skillChanges.length > 0 && (
-        <Card testID="skill-changes" title="Skill changes">
-          {skillChanges.map(change => (
-            <SkillMeter
-              key={change.after.skillKey}
-              skill={change.after}
-              note={describeSkillChange(change)}
-            />
-          ))}
-        </Card>
-      )}
-      {getRules(entry).measures === 'allSkills' && (
-        <FatigueCard title="Accuracy by quarter" report={report} />
-      )}
+      <Card testID="time-bars" title="Time on each question">
+        <Text>{describeDrillTime(outcome)}</Text>
+        <SessionTimeBars format={session} results={results} />
+      </Card>
+      <DeferredContent>
+        {getRules(session).measures === 'allSkills' && (
+          <FatigueCard title="Accuracy by quarter" report={report} />
+        )}
+        <SessionNotices outcome={outcome} />
+        <SkillChangesCard outcome={outcome} />
+        <AdviceCard testID="advice" title="For next time" text={advice} />
+      </DeferredContent>
     </>
   );
 }

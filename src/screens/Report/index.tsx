@@ -1,26 +1,71 @@
+import { useMemo } from 'react';
+import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { Banner } from '../../components/molecules/Banner';
-import { LabelledMeter } from '../../components/molecules/LabelledMeter';
 import { FatigueCard } from '../../components/organisms/FatigueCard';
-import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { ScoreCard } from '../../components/organisms/ScoreCard';
+import { SessionNotices } from '../../components/organisms/SessionNotices';
 import { ResultScreen } from '../../components/templates/ResultScreen';
 import type { ScreenProps } from '../../config/routes';
 import { useAccess } from '../../hooks/usePractice';
-import { sectionRoles } from '../../theme';
-import { formatScore } from '../../utils/format';
+import { buildCoaching } from '../../modules/findings/coaching';
+import type { SessionOutcome } from '../../modules/history/sessionOutcome';
+import { getFadeVerdict } from '../../modules/skills/fade';
+import { FindingCard } from './components/FindingCard';
 import { GuessCard } from './components/GuessCard';
 import { LockedCoaching } from './components/LockedCoaching';
 import { LostMarksCard } from './components/LostMarksCard';
 import { NextActionCard } from './components/NextActionCard';
 import { PacingCard } from './components/PacingCard';
-import { TimeOverrunsCard } from './components/TimeOverrunsCard';
+import { QuestionTimesCard } from './components/QuestionTimesCard';
+import { SectionScores } from './components/SectionScores';
+import { TimeSinksCard } from './components/TimeSinksCard';
+import { describeFade } from './wording/losses';
+
+function MockReport({ outcome }: { outcome: SessionOutcome }) {
+  const { report, results, summaryAfter } = outcome;
+  const { isPremium } = useAccess();
+  const coaching = useMemo(
+    () => buildCoaching(outcome, isPremium),
+    [outcome, isPremium],
+  );
+  return (
+    <>
+      <ScoreCard outcome={outcome}>
+        <SectionScores outcome={outcome} />
+      </ScoreCard>
+      <FindingCard coaching={coaching} />
+      <SessionNotices outcome={outcome} />
+      <PacingCard
+        outcome={outcome}
+        initialSectionId={coaching.worstSectionId}
+      />
+      <DeferredContent>
+        {isPremium ? (
+          <>
+            <LostMarksCard outcome={outcome} />
+            <QuestionTimesCard outcome={outcome} />
+            <TimeSinksCard results={results} />
+            <GuessCard report={report} />
+            <FatigueCard
+              title="Fatigue"
+              report={report}
+              verdict={describeFade(getFadeVerdict(summaryAfter.fadeEvidence))}
+            />
+            <NextActionCard outcome={outcome} finding={coaching.finding} />
+          </>
+        ) : (
+          <LockedCoaching />
+        )}
+      </DeferredContent>
+    </>
+  );
+}
 
 export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const { sessionId, hasExpiredWhileAway } = route.params;
-  const { isPremium } = useAccess();
   return (
     <ResultScreen title="Report" sessionId={sessionId}>
-      {({ report, entry, results }) => (
+      {outcome => (
         <>
           {hasExpiredWhileAway && (
             <Banner
@@ -28,36 +73,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
               message="The last section ran out of time while you were away."
             />
           )}
-          <ScoreCard entry={entry}>
-            {entry.sectionScores.map(score => (
-              <LabelledMeter
-                key={score.sectionId}
-                label={score.sectionId}
-                valueText={formatScore(score)}
-                fraction={score.marks / score.marksAvailable}
-                color={sectionRoles[score.sectionId].mark}
-              />
-            ))}
-          </ScoreCard>
-          {!entry.isCounted && (
-            <Banner message="This sprint was abandoned and then resumed, so it does not count towards your skills or readiness." />
-          )}
-          <RepeatNotice
-            repeatCount={report.repeatCount}
-            questionCount={entry.questionCount}
-          />
-          {isPremium && <LostMarksCard report={report} />}
-          <PacingCard report={report} />
-          {isPremium ? (
-            <>
-              <TimeOverrunsCard results={results} />
-              <FatigueCard title="Fatigue" report={report} />
-              <GuessCard report={report} />
-              <NextActionCard nextAction={report.nextAction} />
-            </>
-          ) : (
-            <LockedCoaching />
-          )}
+          <MockReport outcome={outcome} />
         </>
       )}
     </ResultScreen>

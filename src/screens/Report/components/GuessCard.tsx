@@ -1,27 +1,57 @@
+import { sum } from 'es-toolkit';
 import { Card } from '../../../components/atoms/Card';
+import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { LabelledMeter } from '../../../components/molecules/LabelledMeter';
-import { describeGuesses } from '../../../config/labels';
 import type { Report } from '../../../modules/reports/report';
-import { formatPercent } from '../../../utils/format';
+import { formatCount, formatPercent } from '../../../utils/format';
+import { describeGuesses } from '../wording/losses';
+
+const GUESS_KINDS = [
+  {
+    kind: 'planned',
+    label: 'Planned',
+    color: 'parked',
+    definition: 'On a question that you flagged or skipped',
+  },
+  {
+    kind: 'workedLate',
+    label: 'Worked late',
+    color: 'blank',
+    definition: 'Given its time, in a section’s last tenth',
+  },
+  {
+    kind: 'unplanned',
+    label: 'Unplanned',
+    color: 'half',
+    definition: 'Instant, or hurried at the end, with no flag',
+  },
+] as const;
 
 export function GuessCard({ report }: { report: Report }) {
-  const { guessRate } = report;
+  const { guessCounts } = report;
+  const totalCount = sum(Object.values(guessCounts));
   return (
     <Card testID="guesses" title="Guess discipline">
-      {guessRate !== null && (
-        <LabelledMeter
-          label="Planned guesses"
-          valueText={formatPercent(guessRate)}
-          fraction={guessRate}
-        />
-      )}
       <Text>{describeGuesses(report)}</Text>
-      <Text variant="caption">
-        A guess is an answer given in under 15% of its target time, or in a
-        section’s last 10%. It is planned if you had flagged or skipped the
-        question first.
-      </Text>
+      {totalCount > 0 && (
+        <>
+          <Text variant="label">
+            {formatCount(totalCount, 'very quick or late answer')}
+          </Text>
+          {GUESS_KINDS.map(({ kind, label, color, definition }) => (
+            <Column key={kind} accessible gap="xs">
+              <LabelledMeter
+                label={label}
+                valueText={`${guessCounts[kind]} (${formatPercent(guessCounts[kind] / totalCount)})`}
+                fraction={guessCounts[kind] / totalCount}
+                color={color}
+              />
+              <Text variant="caption">{definition}</Text>
+            </Column>
+          ))}
+        </>
+      )}
     </Card>
   );
 }

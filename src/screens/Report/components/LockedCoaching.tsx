@@ -1,41 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/atoms/Button';
-import { Card } from '../../../components/atoms/Card';
-import { Text } from '../../../components/atoms/Text';
+import { AdviceCard } from '../../../components/molecules/AdviceCard';
 import { LockedPanel } from '../../../components/molecules/LockedPanel';
+
+/** What each panel of the full report would tell, by its title. */
+const PANEL_DESCRIPTIONS = {
+  'Where your marks went':
+    'How many marks you lost to the clock, to rushing and to method.',
+  'Time on each question':
+    'Which questions drained your time, and whether they earned it back.',
+  'Guess discipline':
+    'Whether you guessed by choice, or because the clock forced you to.',
+  Fatigue: 'Whether your accuracy held from the first quarter to the last.',
+  'Your next action':
+    'The habit that cost you most in this paper, and the drill that trains it.',
+};
 
 export function LockedCoaching() {
   const navigation = useNavigation();
   return (
     <>
-      <Card title="The rest of this report" isHero>
-        <Text color="onHero">
-          Premium shows why you lost each mark and what to practise next, for
-          this mock and every later one.
-        </Text>
+      <AdviceCard
+        title="The rest of this report"
+        text="Premium shows where your time and marks went, and what to practise next, for this paper and every later one."
+      >
         <Button
           label="Unlock the full report"
-          tone="accent"
           onPress={() => navigation.navigate('Paywall', {})}
         />
-      </Card>
-      <LockedPanel
-        title="Where your marks went"
-        description="Time, rushing or accuracy"
-      />
-      <LockedPanel
-        title="Biggest time sinks"
-        description="The questions to have parked"
-      />
-      <LockedPanel title="Fatigue" description="Accuracy in each quarter" />
-      <LockedPanel
-        title="Guess discipline"
-        description="How many were planned"
-      />
-      <LockedPanel
-        title="Your next action"
-        description="The one drill to do now"
-      />
+      </AdviceCard>
+      {Object.entries(PANEL_DESCRIPTIONS).map(([title, description]) => (
+        <LockedPanel key={title} title={title} description={description} />
+      ))}
     </>
   );
 }

@@ -1,20 +1,23 @@
 import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
-import { Card } from '../../../components/atoms/Card';
-import { Text } from '../../../components/atoms/Text';
+import { AdviceCard } from '../../../components/molecules/AdviceCard';
 import { useLauncher } from '../../../context/LauncherContext';
 import { useStores } from '../../../context/StoresContext';
 import { usePracticeContext } from '../../../hooks/usePractice';
+import type { Finding } from '../../../modules/findings/types';
+import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
 import { createDailyDrillRequest } from '../../../modules/planning/dailyDrill';
 import { createDrillRequest } from '../../../modules/planning/requests';
-import type { NextAction } from '../../../modules/reports/nextAction';
-import { describeNextAction } from '../helpers';
+import { describeNextAction } from '../wording/nextAction';
 
 export function NextActionCard({
-  nextAction: target,
+  outcome,
+  finding,
 }: {
-  nextAction: NextAction | null;
+  outcome: SessionOutcome;
+  finding: Finding;
 }) {
+  const target = outcome.report.nextAction;
   const { openRequest } = useLauncher();
   const context = usePracticeContext();
   const dailyDrill = useStore(useStores().dailyDrill);
@@ -25,15 +28,15 @@ export function NextActionCard({
     ? `${target.sectionId} ${request.mode === 'pack' ? 'accuracy' : request.mode}`
     : 'today’s';
   return (
-    <Card testID="next-action" title="Your next action" isHero>
-      <Text variant="passage" color="onHero">
-        {describeNextAction(target)}
-      </Text>
+    <AdviceCard
+      testID="next-action"
+      title="Your next action"
+      text={describeNextAction(outcome, finding)}
+    >
       <Button
         label={`Start ${drillName} drill`}
-        tone="accent"
         onPress={() => openRequest(request)}
       />
-    </Card>
+    </AdviceCard>
   );
 }

@@ -1,55 +1,76 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
 import { PillGroup } from '../../../components/molecules/PillGroup';
-import { LinePlot } from '../../../components/organisms/figures/LinePlot';
+import { createSectionOption } from '../../../components/molecules/SectionPills';
+import { PaceChart } from '../../../components/organisms/paceChart/PaceChart';
+import type { SectionId } from '../../../content/types';
 import { useLayout } from '../../../hooks/useLayout';
-import type { Report } from '../../../modules/reports/report';
-import { describePacing } from '../helpers';
+import { getPaceVerdict } from '../../../modules/findings/paceVerdict';
+import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
+import { toChartSection } from '../chartSections';
+import { describePaperPace, describeSectionPace } from '../wording/pacing';
 
-const MAX_TICK_COUNT = 6;
+const PAPER_OPTION = {
+  value: 'paper',
+  label: 'All',
+  spokenLabel: 'All, the whole paper',
+} as const;
 
-export function PacingCard({ report }: { report: Report }) {
+interface Props {
+  outcome: SessionOutcome;
+  initialSectionId: SectionId;
+}
+
+export const PacingCard = memo(function PacingCardView({
+  outcome: { report, results },
+  initialSectionId,
+}: Props) {
   const { cardContentWidth } = useLayout();
-  const [sectionIndex, setSectionIndex] = useState(0);
-  const pacing = report.pacing[sectionIndex];
-  const points = pacing.pacePoints;
-  const sentence = describePacing(pacing);
-  const tickInterval = Math.ceil(points.length / MAX_TICK_COUNT);
+  const [scope, setScope] = useState<SectionId | 'paper'>(initialSectionId);
+  const sections = report.pacing.filter(
+    ({ sectionId }) => scope === 'paper' || scope === sectionId,
+  );
+  const verdicts = sections.map(getPaceVerdict);
+  const sentence =
+    scope === 'paper'
+      ? describePaperPace(verdicts)
+      : describeSectionPace(verdicts[0]);
+  // Only version 1 stored an answer without its first visit.
+  const isSummed = results.some(
+    ({ response }) => response.answer !== null && response.firstVisit === null,
+  );
   return (
     <Card testID="pacing" title="Pacing curve">
-      <PillGroup
-        label="Part of the paper"
-        options={report.pacing.map(({ sectionId }, value) => ({
-          value,
-          label: sectionId,
-        }))}
-        value={sectionIndex}
-        onChange={setSectionIndex}
-      />
-      <Text>{sentence}</Text>
-      <LinePlot
-        width={cardContentWidth}
-        description={`Pacing curve: time used against question number, with the ideal line. ${sentence}`}
-        xLabel={`Questions 1 to ${points.length}`}
-        yLabel="Minutes used"
-        xTicks={points
-          .map((_, index) => ({ index, label: String(index + 1) }))
-          .filter(({ index }) => index % tickInterval === 0)}
-        series={[
-          {
-            name: 'You',
-            values: points.map(
-              point => (point.cumSeconds ?? pacing.usedSeconds) / 60,
+      {report.pacing.length > 1 && (
+        <PillGroup
+          label="Part of the paper"
+          options={[
+            ...report.pacing.map(({ sectionId }) =>
+              createSectionOption(sectionId),
             ),
-          },
-          {
-            name: 'Ideal pace',
-            values: points.map(point => point.idealSeconds / 60),
-          },
-        ]}
-        points="hidden"
+            PAPER_OPTION,
+          ]}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      <Text>{sentence}</Text>
+      <PaceChart
+        width={cardContentWidth}
+        description={`Pacing curve: time used against questions reached, with the ideal line. ${sentence}`}
+        sections={sections.map(toChartSection)}
       />
+      <Text variant="caption">
+        The ideal line keeps the last tenth of each section for flagged
+        questions.
+      </Text>
+      {isSummed && (
+        <Text variant="caption">
+          This paper is from an earlier version of Pacemark, so its curve adds
+          up your time on each question.
+        </Text>
+      )}
     </Card>
   );
-}
+});

@@ -1,0 +1,91 @@
+import { joinSentences } from '../../../config/findingPhrases';
+import { listUnplannedLosses } from '../../../modules/findings/questionGroups';
+import type {
+  SessionOutcome,
+  SkillChange,
+} from '../../../modules/history/sessionOutcome';
+import { gradeNewQuestions } from '../../../modules/skills/evidence';
+import {
+  getDisplayValue,
+  isRated,
+  type SkillScore,
+} from '../../../modules/skills/skills';
+import { formatCount, formatMarks } from '../../../utils/format';
+
+/** Returns null for a skill that has no value to compare yet. */
+export function describeSkillChange({
+  before,
+  after,
+}: SkillChange): string | null {
+  if (!isRated(before)) {
+    return isRated(after) ? 'now rated' : null;
+  }
+  const change = getDisplayValue(after) - getDisplayValue(before);
+  return change === 0
+    ? 'no change'
+    : `${change > 0 ? 'up' : 'down'} ${Math.abs(change)}`;
+}
+
+function countTimingLosses({ session, results }: SessionOutcome): number {
+  const responses = results.map(result => result.response);
+  const newResults = gradeNewQuestions({ session, responses });
+  return (
+    listUnplannedLosses(newResults, 'time').length +
+    listUnplannedLosses(newResults, 'rushing').length
+  );
+}
+
+/** Says what the drill measured. `skill` is its value after the drill. */
+function describeEvidence(outcome: SessionOutcome, skill: SkillScore): string {
+  const { report, results } = outcome;
+  const { rawValue, count } = skill.recentResults.at(-1)!;
+  const successes = formatMarks(Math.round((2 * rawValue * count) / 100) / 2);
+  const questions = formatCount(
+    count,
+    report.repeatCount > 0 ? 'new question' : 'question',
+  );
+  switch (skill.skillKey) {
+    case 'pace':
+      return `The clock or rushing cost you on ${countTimingLosses(outcome)} of ${questions}.`;
+    case 'triage':
+      return `You promptly solved or parked ${successes} of ${questions}.`;
+    case 'guess':
+      return `You planned ${successes} of ${formatCount(count, 'guess', 'guesses')}.`;
+    case 'fatigue':
+      return `Your accuracy ${rawValue === 100 ? 'did not fall' : `fell ${Math.round(100 - rawValue)} points`} from the first quarter to the last.`;
+    default: {
+      const lateCount = results.filter(
+        ({ isOverBudget, response }) => isOverBudget && response.isFirstSight,
+      ).length;
+      return `You got ${successes} of ${questions} right${lateCount > 0 ? `, with ${formatCount(lateCount, 'late answer')} counted as blank` : ''}.`;
+    }
+  }
+}
+
+/** A fall, and a rise after a flawed drill, are explained by where the skill stood. */
+function explainMove({ before, after }: SkillChange): string | null {
+  const result = Math.round(after.recentResults.at(-1)!.rawValue);
+  const oldValue = getDisplayValue(before);
+  const change = getDisplayValue(after) - oldValue;
+  if (
+    !isRated(before) ||
+    result === oldValue ||
+    (change > 0 && result === 100)
+  ) {
+    return null;
+  }
+  if (change === 0) {
+    return 'That was not enough to move the skill a whole point.';
+  }
+  return `That rates ${result}, which is ${change > 0 ? 'still above' : 'below'} your earlier ${oldValue}.`;
+}
+
+export function explainSkillChange(
+  outcome: SessionOutcome,
+  change: SkillChange,
+): string {
+  return joinSentences(
+    describeEvidence(outcome, change.after),
+    explainMove(change),
+  );
+}

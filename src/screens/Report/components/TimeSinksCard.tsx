@@ -1,0 +1,31 @@
+import { Card } from '../../../components/atoms/Card';
+import { SectionTile } from '../../../components/atoms/IconTile';
+import { ListRow } from '../../../components/molecules/ListRow';
+import { describeEarnings } from '../../../config/findingPhrases';
+import { useOpenQuestion } from '../../../hooks/useOpenQuestion';
+import type { GradedResponse } from '../../../modules/exam/grading';
+import {
+  listLongTimeSinks,
+  MAX_TIME_SINK_COUNT,
+} from '../../../modules/findings/questionGroups';
+import { formatDuration } from '../../../utils/format';
+
+export function TimeSinksCard({ results }: { results: GradedResponse[] }) {
+  const openQuestion = useOpenQuestion();
+  const sinks = listLongTimeSinks(results).slice(0, MAX_TIME_SINK_COUNT);
+  return (
+    sinks.length > 0 && (
+      <Card testID="time-sinks" title="Costliest time sinks">
+        {sinks.map(sink => (
+          <ListRow
+            key={sink.response.orderInSession}
+            leading={<SectionTile sectionId={sink.sectionId} />}
+            title={`${sink.sectionId} question ${sink.number} ${describeEarnings(sink.marks)}`}
+            subtitle={`${formatDuration(sink.response.secondsSpent)}, against a target of ${formatDuration(sink.targetSeconds)}`}
+            onPress={() => openQuestion(sink)}
+          />
+        ))}
+      </Card>
+    )
+  );
+}

@@ -1,0 +1,69 @@
+import { compact, upperFirst } from 'es-toolkit';
+import {
+  isBlank,
+  listUnplannedLosses,
+} from '../../../modules/findings/questionGroups';
+import type { Finding } from '../../../modules/findings/types';
+import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
+import type { NextAction } from '../../../modules/reports/nextAction';
+import { getPlannedLoss } from '../../../modules/reports/score';
+import { formatMarkCount, formatMarks } from '../../../utils/format';
+import { nameSection } from './sectionNames';
+
+const ADVICE_BY_CAUSE: Record<NextAction['cause'], string> = {
+  time: 'Practise the habit that reaches every question: guess, flag, move on.',
+  rushing: 'Practise giving each question the time that it needs.',
+  accuracy: 'Read those explanations, then use their methods in a drill.',
+  parked: 'Practise there, and you will need to park fewer.',
+};
+
+const SHORT_SESSION_ADVICE =
+  'Start with something shorter: one drill, with an answer for every question.';
+
+const ADVICE_BY_FINDING: Partial<Record<Finding['kind'], string>> = {
+  nothingAnswered: SHORT_SESSION_ADVICE,
+  expiredWhileAway: SHORT_SESSION_ADVICE,
+  stoppedEarly: 'If you are short of time today, a drill takes a few minutes.',
+  fewLosses: 'A short drill will keep you sharp.',
+};
+
+function nameLosses({ results }: SessionOutcome, { cause }: NextAction) {
+  const timeLosses = listUnplannedLosses(results, 'time');
+  return {
+    time: compact([
+      timeLosses.some(isBlank) && 'blanks',
+      !timeLosses.every(isBlank) && 'last-minute answers',
+    ]).join(' and '),
+    rushing: 'rushing',
+    accuracy: 'questions that you worked through',
+    parked: 'parked questions',
+  }[cause];
+}
+
+/** Accuracy is chosen by one section's losses, so its cost to the whole paper is left out. */
+function describeCost({ report }: SessionOutcome, action: NextAction): string {
+  const { cause, paperMarksLost, sectionMarksLost } = action;
+  const name = nameSection(action);
+  if (report.pacing.length === 1) {
+    return formatMarkCount(sectionMarksLost);
+  }
+  const isPaperWide = cause !== 'accuracy' && paperMarksLost > sectionMarksLost;
+  return isPaperWide
+    ? `${formatMarkCount(paperMarksLost)}, ${formatMarks(sectionMarksLost)} of them in ${name}`
+    : `${formatMarkCount(sectionMarksLost)} in ${name}`;
+}
+
+export function describeNextAction(
+  outcome: SessionOutcome,
+  finding: Finding,
+): string {
+  const { report } = outcome;
+  const action = report.nextAction;
+  if (action === null) {
+    return 'You lost no marks. Keep your rhythm with today’s drill.';
+  }
+  const hasPlannedLoss =
+    action.cause !== 'parked' && getPlannedLoss(report, action.cause) > 0;
+  const reason = `${hasPlannedLoss ? 'planned losses aside, ' : ''}${nameLosses(outcome, action)} cost you ${describeCost(outcome, action)}.`;
+  return `${upperFirst(reason)} ${ADVICE_BY_FINDING[finding.kind] ?? ADVICE_BY_CAUSE[action.cause]}`;
+}
