@@ -1,17 +1,19 @@
 import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
 import type { Content } from '../content';
-import { startSession } from '../modules/exam/lifecycle';
 import type { SessionState } from '../modules/exam/records';
 import { getQuestionIds } from '../modules/exam/selectors';
-import { listCandidateIds, planDrill } from '../modules/planning/drillPlan';
 import { decideLaunch } from '../modules/planning/launch';
-import { planMock } from '../modules/planning/mockPlan';
 import type {
   DrillRequest,
   MockRequest,
   SessionRequest,
 } from '../modules/planning/requests';
+import {
+  listRequiredQuestionIds,
+  planRequest,
+  startRequestedSession,
+} from '../modules/planning/sessionStart';
 import type { Clock } from '../services/types';
 import type { PracticeStore } from './practiceStore';
 import type { ProgressStore } from './progressStore';
@@ -45,26 +47,25 @@ export function createLauncher({
   /** Resolves to the plan and the questions that `request` would start with now. */
   async function planSession(request: DrillRequest | MockRequest) {
     const context = practice.getState();
-    if (request.type === 'mock') {
-      const plan = planMock(request, context);
-      const questions = await content.loadQuestions(getQuestionIds(plan));
-      return { plan, questions };
-    }
-    const candidates = await content.loadQuestions(
-      listCandidateIds(request, context),
+    const questions = await content.loadQuestions(
+      listRequiredQuestionIds(request, context),
     );
-    return planDrill(request, context, candidates);
+    return planRequest(request, context, questions);
   }
 
   async function createSessionState(
     request: DrillRequest | MockRequest,
     sequenceNumber: number,
   ): Promise<SessionState> {
-    const { access, seenIds } = practice.getState();
-    const { plan, questions } = await planSession(request);
-    const isFreeSprint = plan.type === 'sprint' && !access.isPremium;
-    return startSession(
-      { id: uuid.v4(), sequenceNumber, isFreeSprint, plan, questions, seenIds },
+    const context = practice.getState();
+    const questions = await content.loadQuestions(
+      listRequiredQuestionIds(request, context),
+    );
+    return startRequestedSession(
+      request,
+      context,
+      questions,
+      { id: uuid.v4(), sequenceNumber },
       clock.getEpochMs(),
     );
   }

@@ -75,7 +75,6 @@ export function recordSelection(
   return updateCurrentResponse(
     updateSession(state, { wasAnsweredOnVisit: true }),
     {
-      ...getFirstActionFields(response, 'answer'),
       answer,
       key,
       credit,
@@ -83,6 +82,7 @@ export function recordSelection(
       changedCount: response.changedCount + (isChange ? 1 : 0),
       answeredAtRemainingSec: getRemainingSeconds(state),
       wasDeferredBeforeAnswer: response.wasDeferred || response.flagged,
+      ...getFirstActionFields(response, 'answer'),
     },
   );
 }

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { sumBy } from 'es-toolkit';
 import type { SessionRecord } from '../exam/records';
 import { getSeenResponses } from '../exam/selectors';
 
@@ -50,7 +51,8 @@ export function countUnseen(
   groups: readonly { questionIds: readonly string[] }[],
   seenIds: ReadonlySet<string>,
 ): number {
-  return groups
-    .flatMap(group => group.questionIds)
-    .filter(questionId => !seenIds.has(questionId)).length;
+  return sumBy(
+    groups,
+    group => group.questionIds.filter(id => !seenIds.has(id)).length,
+  );
 }
