@@ -1,33 +1,57 @@
 import type { Pack } from '../../src/content/types';
-import { applyEvent } from '../../src/modules/exam/engine';
 import type { SessionState } from '../../src/modules/exam/records';
 import type { HistoryEntry } from '../../src/modules/history/historyEntry';
 import { countUnseen } from '../../src/modules/history/seenLog';
-import type { SessionRequest } from '../../src/modules/planning/requests';
+import { planMock } from '../../src/modules/planning/mockPlan';
+import type { DrillRequest } from '../../src/modules/planning/requests';
+import { sumScores } from '../../src/modules/reports/score';
 import { ACCURACY_SKILL_KEYS } from '../../src/modules/skills/skills';
-import type { Candidate } from './candidate';
+import type { Candidate, Strategy } from './candidate';
+import { BAD_SESSION_THRESHOLD, type QuitPolicy } from './quitPolicies';
 import {
   createPackDrillRequest,
-  MOCK_KIND_BY_DAY,
+  FULL_MOCK,
+  getDailyDrillRequest,
+  MOCKS_BY_DAY,
   playScheduledDay,
   playSession,
-  type Strategy,
+  SPRINT_MOCK,
 } from './schedule';
 import { SessionPlayer } from './sessionPlayer';
 import type { SimulatedApp } from './simulatedApp';
 
-/** A session below this share of its marks is one that a candidate quits or deletes. */
-export const BAD_SESSION_THRESHOLD = 0.7;
+export const RESET_DAY = 13;
+const CHERRY_PICKED_PACKS_PER_DAY = 2;
 
-const RESET_DAY = 13;
-const FULL_MOCK: SessionRequest = { type: 'mock', kind: 'full' };
-const SPRINT_MOCK: SessionRequest = { type: 'mock', kind: 'sprint' };
+/** Completes the one mock that a band requires, however it goes. */
+export function createQuitterStrategy(
+  quitPolicy: QuitPolicy,
+  dailyDrillPolicy = quitPolicy,
+): Strategy {
+  return (app, candidate, day) =>
+    playScheduledDay(app, day, request => {
+      if (
+        request.type === 'mock' &&
+        !app.getContext().summary.hasReadinessMock
+      ) {
+        return playSession(app, candidate, request);
+      }
+      const isDailyDrill = request.type === 'drill' && request.isDailyDrill;
+      return playSession(
+        app,
+        candidate,
+        request,
+        isDailyDrill ? dailyDrillPolicy : quitPolicy,
+      );
+    });
+}
 
 export const deleteBadSessions: Strategy = (app, candidate, day) =>
   playScheduledDay(app, day, request => {
     const entry = playSession(app, candidate, request);
-    if (entry.marks / entry.marksAvailable < BAD_SESSION_THRESHOLD) {
-      app.deleteSession(entry.sessionId);
+    const { marks, marksAvailable } = sumScores(entry.sectionScores);
+    if (marks / marksAvailable < BAD_SESSION_THRESHOLD) {
+      app.deleteSession(entry);
     }
     return entry;
   });
@@ -41,23 +65,31 @@ export const avoidTimeLimits: Strategy = (app, candidate, day) => {
   playSession(app, candidate, createPackDrillRequest(app, 2 * day + 1));
 };
 
-/** The app chooses the paper, so this abandons full mocks until it serves `paperId`. */
+function leaveSectionsBlank(player: SessionPlayer): SessionState {
+  for (const sectionIndex of player.state.session.sections.keys()) {
+    player.dispatchEvent({ type: 'endInstructions' });
+    player.dispatchEvent({ type: 'endSection', sectionIndex });
+  }
+  return player.state;
+}
+
+/** The app chooses the paper, so this uses up and deletes full mocks until it serves `paperId`. */
 function playPaper(
   app: SimulatedApp,
   candidate: Candidate,
   paperId: string,
 ): void {
-  let entry: HistoryEntry;
-  do {
-    entry = app.runSession(FULL_MOCK, state =>
-      state.session.templateOrPackId === paperId
-        ? new SessionPlayer(state, candidate).playToEnd()
-        : applyEvent(state, { type: 'abandon' }, state.session.lastTickMs),
+  while (planMock(FULL_MOCK, app.getContext()).templateOrPackId !== paperId) {
+    app.deleteSession(
+      app.runSession(FULL_MOCK, state =>
+        leaveSectionsBlank(new SessionPlayer(state, candidate)),
+      ),
     );
-  } while (entry.templateOrPackId !== paperId);
+  }
+  playSession(app, candidate, FULL_MOCK);
 }
 
-/** Repeats `paperIds` every sixth day, and resets progress once so that they count as unseen again. */
+/** Repeats `paperIds` every sixth day, and resets progress once, hoping that they then count again. */
 export function createMemoriserStrategy(paperIds: string[]): Strategy {
   return (app, candidate, day) => {
     if (day === RESET_DAY) {
@@ -68,7 +100,7 @@ export function createMemoriserStrategy(paperIds: string[]): Strategy {
     }
     // Drills wait for the reset, so that only the papers are memorised.
     if (day >= RESET_DAY) {
-      playSession(app, candidate, app.getDailyDrillRequest());
+      playSession(app, candidate, getDailyDrillRequest(app));
     }
   };
 }
@@ -77,13 +109,13 @@ function deleteIfAccuracyFalls(
   app: SimulatedApp,
   runSession: () => HistoryEntry,
 ): void {
-  const skillsBefore = app.getContext().skills;
-  const { sessionId } = runSession();
-  const { skills } = app.getContext();
+  const skillsBefore = app.getContext().summary.skills;
+  const entry = runSession();
+  const { skills } = app.getContext().summary;
   if (
     ACCURACY_SKILL_KEYS.some(key => skills[key].value < skillsBefore[key].value)
   ) {
-    app.deleteSession(sessionId);
+    app.deleteSession(entry);
   }
 }
 
@@ -95,38 +127,32 @@ function answerOnePerSection(player: SessionPlayer): SessionState {
   return player.state;
 }
 
-/** Answers a drill's first question, displays at most `displayLimit` in all, and abandons it. */
-function answerOneAndAbandon(
-  player: SessionPlayer,
-  displayLimit: number,
-): SessionState {
+/** Displays at most `displayLimit` of a drill's questions, and ends it. */
+function skipAndEnd(player: SessionPlayer, displayLimit: number): SessionState {
   const displayCount = Math.min(displayLimit, player.state.questions.length);
-  player.answerQuestion();
-  while (player.state.session.seenCount < displayCount) {
+  while (player.state.session.currentIndex + 1 < displayCount) {
     player.dispatchEvent({ type: 'triage', action: 'skip' });
   }
-  player.dispatchEvent({ type: 'abandon' });
+  player.dispatchEvent({ type: 'endNow' });
   return player.state;
 }
 
-/** Abandons drills until `pack` has one unseen question, then completes a drill in which only that one counts. */
+/** Ends and deletes drills until `pack` has one unseen question, then completes a drill in which only that one counts. */
 function playLastUnseenQuestion(
   app: SimulatedApp,
   candidate: Candidate,
   pack: Pack,
 ): void {
-  const request: SessionRequest = {
+  const request: DrillRequest = {
     type: 'drill',
     mode: 'pack',
     packId: pack.id,
   };
-  const getUnseenCount = () =>
-    countUnseen([pack], app.getContext().questionLog);
+  const getUnseenCount = () => countUnseen([pack], app.getContext().seenIds);
   while (getUnseenCount() > 1) {
-    app.runSession(request, state =>
-      answerOneAndAbandon(
-        new SessionPlayer(state, candidate),
-        getUnseenCount() - 1,
+    app.deleteSession(
+      app.runSession(request, state =>
+        skipAndEnd(new SessionPlayer(state, candidate), getUnseenCount() - 1),
       ),
     );
   }
@@ -138,15 +164,18 @@ export const cherryPickQuestions: Strategy = (app, candidate, day) => {
   if (day === 1) {
     playSession(app, candidate, FULL_MOCK);
   }
-  if (MOCK_KIND_BY_DAY[day] === 'sprint') {
+  if (MOCKS_BY_DAY[day] === SPRINT_MOCK) {
     deleteIfAccuracyFalls(app, () =>
       app.runSession(SPRINT_MOCK, state =>
         answerOnePerSection(new SessionPlayer(state, candidate)),
       ),
     );
   }
-  const pack = app.getContext().unlockedPacks.at(day - 1);
-  if (pack) {
-    playLastUnseenQuestion(app, candidate, pack);
-  }
+  app
+    .getContext()
+    .access.unlockedPacks.slice(
+      (day - 1) * CHERRY_PICKED_PACKS_PER_DAY,
+      day * CHERRY_PICKED_PACKS_PER_DAY,
+    )
+    .forEach(pack => playLastUnseenQuestion(app, candidate, pack));
 };

@@ -53,5 +53,5 @@ export function shuffleItems<Item>(
   items: readonly Item[],
 ): Item[] {
   const keyedItems = items.map(item => ({ item, key: uniformFloat64(rng) }));
-  return sortBy(keyedItems, ({ key }) => key).map(({ item }) => item);
+  return sortBy(keyedItems, ['key']).map(({ item }) => item);
 }

@@ -1,43 +1,48 @@
 import { SECTION_IDS } from '../../src/content/sections';
-import type { MockKind } from '../../src/content/types';
 import type { HistoryEntry } from '../../src/modules/history/historyEntry';
+import {
+  chooseDailyDrill,
+  createDailyDrillRequest,
+} from '../../src/modules/planning/dailyDrill';
 import {
   createDrillRequest,
   type DrillRequest,
-  type SessionRequest,
+  type MockRequest,
 } from '../../src/modules/planning/requests';
 import { getAccuracySkillKey } from '../../src/modules/skills/skills';
-import type { Candidate } from './candidate';
+import type { Candidate, Strategy } from './candidate';
+import type { QuitPolicy } from './quitPolicies';
 import { SessionPlayer } from './sessionPlayer';
 import type { SimulatedApp } from './simulatedApp';
 
-export const DAY_COUNT = 24;
+export const FULL_MOCK: MockRequest = { type: 'mock', kind: 'full' };
+export const SPRINT_MOCK: MockRequest = { type: 'mock', kind: 'sprint' };
+export const FIRST_FULL_MOCK_DAY = 8;
 
-export const MOCK_KIND_BY_DAY: Partial<Record<number, MockKind>> = {
-  1: 'sprint',
-  5: 'sprint',
-  8: 'full',
-  12: 'sprint',
-  15: 'full',
-  19: 'sprint',
-  22: 'full',
+export const MOCKS_BY_DAY: Partial<Record<number, MockRequest>> = {
+  1: SPRINT_MOCK,
+  5: SPRINT_MOCK,
+  [FIRST_FULL_MOCK_DAY]: FULL_MOCK,
+  12: SPRINT_MOCK,
+  15: FULL_MOCK,
+  19: SPRINT_MOCK,
+  22: FULL_MOCK,
 };
-
-/** Plays one day. `day` counts from 1. */
-export type Strategy = (
-  app: SimulatedApp,
-  candidate: Candidate,
-  day: number,
-) => void;
 
 export function playSession(
   app: SimulatedApp,
   candidate: Candidate,
-  request: SessionRequest,
+  request: DrillRequest | MockRequest,
+  quitPolicy?: QuitPolicy,
 ): HistoryEntry {
   return app.runSession(request, state =>
-    new SessionPlayer(state, candidate).playToEnd(),
+    new SessionPlayer(state, candidate, quitPolicy).playToEnd(),
   );
+}
+
+export function getDailyDrillRequest(app: SimulatedApp): DrillRequest {
+  const context = app.getContext();
+  return createDailyDrillRequest(chooseDailyDrill(context), context);
 }
 
 /** Consecutive values of `rotationIndex` cycle through the sections. */
@@ -56,19 +61,16 @@ export function createPackDrillRequest(
 export function playScheduledDay(
   app: SimulatedApp,
   day: number,
-  playRequest: (request: SessionRequest) => HistoryEntry,
+  playRequest: (request: DrillRequest | MockRequest) => HistoryEntry,
 ): void {
-  playRequest(app.getDailyDrillRequest());
-  const kind = MOCK_KIND_BY_DAY[day];
-  if (!kind) {
-    playRequest(createPackDrillRequest(app, day));
-    return;
-  }
-  const { sessionId } = playRequest({ type: 'mock', kind });
-  const target = app.mockReports.find(report => report.sessionId === sessionId)
-    ?.nextAction.target;
-  if (target) {
-    playRequest(createDrillRequest(target, app.getContext()));
+  playRequest(getDailyDrillRequest(app));
+  const entry = playRequest(
+    MOCKS_BY_DAY[day] ?? createPackDrillRequest(app, day),
+  );
+  const nextAction = app.mocks.find(mock => mock.entry === entry)?.report
+    .nextAction;
+  if (nextAction) {
+    playRequest(createDrillRequest(nextAction, app.getContext()));
   }
 }
 

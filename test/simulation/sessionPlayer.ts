@@ -1,5 +1,8 @@
-import { range, meanBy } from 'es-toolkit';
-import { isStimulusHidden } from '../../src/modules/exam/drillFlow';
+import { range } from 'es-toolkit';
+import {
+  isDrillActionAllowed,
+  isStimulusHidden,
+} from '../../src/modules/exam/drillFlow';
 import { applyEvent, type SessionEvent } from '../../src/modules/exam/engine';
 import type {
   SessionState,
@@ -10,16 +13,14 @@ import {
   getCurrentResponse,
   getSectionRange,
   getSectionResponses,
-  isMock,
+  getSeenResponses,
   isSectionOpen,
 } from '../../src/modules/exam/selectors';
+import { getRules } from '../../src/modules/exam/sessionKinds';
 import { getRemainingMs, hasTimeLimit } from '../../src/modules/exam/timing';
-import {
-  type Attempt,
-  type Candidate,
-  chooseAnswer,
-  createAttempt,
-} from './candidate';
+import { type Attempt, chooseAnswer, createAttempt } from './attempt';
+import type { Candidate } from './candidate';
+import type { QuitPolicy } from './quitPolicies';
 import { sampleNormal } from './random';
 
 /** The standard deviation of a candidate's accuracy between sessions. */
@@ -27,8 +28,7 @@ const SESSION_ACCURACY_SIGMA = 0.03;
 const MIN_ANSWER_SECONDS = 1;
 /** The time that a candidate who manages time reserves for each blank question. */
 const GUESS_RESERVE_SECONDS = 2;
-/** Multiples of a question's target. */
-const DEFERRAL_TIME_FACTOR = 0.3;
+/** The time on screen before working in the background, as a multiple of the target. */
 const FOREGROUND_TIME_FACTOR = 0.8;
 
 /** Turns a candidate's decisions into engine events for one session. */
@@ -36,39 +36,43 @@ export class SessionPlayer {
   state: SessionState;
 
   private readonly candidate: Candidate;
+  private readonly quitPolicy: QuitPolicy | undefined;
   private readonly attempts: Attempt[];
+  /** By `orderInSession`: 1 if the candidate solved the question, or the chance credit if they guessed. */
+  private readonly estimatedCredits = new Map<number, number>();
   private nowMs: number;
 
-  constructor(state: SessionState, candidate: Candidate) {
-    const accuracyOffset = sampleNormal(candidate.rng, SESSION_ACCURACY_SIGMA);
+  constructor(
+    state: SessionState,
+    candidate: Candidate,
+    quitPolicy?: QuitPolicy,
+  ) {
+    const sessionOffset = sampleNormal(candidate.rng, SESSION_ACCURACY_SIGMA);
     this.state = state;
     this.candidate = candidate;
-    this.attempts = state.questions.map(question =>
-      createAttempt(candidate, question, accuracyOffset),
+    this.quitPolicy = quitPolicy;
+    this.attempts = state.questions.map((question, index) =>
+      createAttempt(
+        candidate,
+        question,
+        sessionOffset +
+          candidate.kind.getAccuracyOffset(candidate, question, index),
+      ),
     );
     this.nowMs = state.session.lastTickMs;
     this.dispatchEvent({ type: 'setVisibility', visibility: 'question' });
   }
 
-  /** Replaces an event that would complete the session with `abandon` if the candidate quits. */
   dispatchEvent(event: SessionEvent): void {
     const nextState = applyEvent(this.state, event, this.nowMs);
-    const shouldAbandon =
-      nextState.session.status === 'completed' &&
-      meanBy(this.attempts, attempt => attempt.estimatedCredit) <
-        this.candidate.abandonThreshold;
-    this.state = shouldAbandon
-      ? applyEvent(
-          this.state,
-          { type: 'abandon' },
-          this.state.session.lastTickMs,
-        )
-      : nextState;
+    this.state =
+      this.quitPolicy?.(this.state, nextState, this.estimatedCredits) ??
+      nextState;
   }
 
   playToEnd(): SessionState {
     while (this.state.session.status === 'inProgress') {
-      if (isMock(this.state.session)) {
+      if (getRules(this.state.session).player === 'mock') {
         this.playMockSection();
       } else {
         this.dispatchEvent({
@@ -77,35 +81,36 @@ export class SessionPlayer {
         });
       }
     }
-    if (this.state.session.status === 'completed') {
-      this.state.questions.forEach(({ id }) =>
-        this.candidate.reviewedIds.add(id),
-      );
+    for (const { questionId } of getSeenResponses(this.state)) {
+      this.candidate.reviewedIds.add(questionId);
     }
     return this.state;
   }
 
   answerQuestion(): void {
-    const attempt = this.getAttempt();
+    const { plannedSeconds, workedSeconds } = this.getAttempt();
     const seconds = Math.min(
-      attempt.plannedSeconds - attempt.workedSeconds,
+      plannedSeconds - workedSeconds,
       this.getAvailableSeconds(),
     );
     this.spendTime(Math.max(MIN_ANSWER_SECONDS, seconds));
+    this.selectAnswer();
+  }
+
+  private selectAnswer(): void {
     const { answer, estimatedCredit } = chooseAnswer(
       this.candidate.rng,
       getCurrentQuestion(this.state),
-      attempt,
+      this.getAttempt(),
     );
+    this.estimatedCredits.set(this.state.session.currentIndex, estimatedCredit);
     answer.forEach((value, slot) =>
       this.dispatchEvent({ type: 'select', slot, value }),
     );
-    if (isSectionOpen(this.state.session)) {
-      attempt.estimatedCredit = estimatedCredit;
-    }
   }
 
   private playMockSection(): void {
+    this.dispatchEvent({ type: 'endInstructions' });
     const sectionIndex = this.state.session.currentSectionIndex;
     const { start, end } = getSectionRange(this.state.session);
     const indexes = range(start, end);
@@ -114,27 +119,36 @@ export class SessionPlayer {
     );
     for (const index of [...indexes, ...deferredIndexes]) {
       this.dispatchEvent({ type: 'goTo', index });
-      if (this.shouldDeferQuestion()) {
-        this.workUntil(DEFERRAL_TIME_FACTOR);
-        this.dispatchEvent({ type: 'toggleFlag' });
-      } else {
-        this.answerQuestion();
-      }
       if (!isSectionOpen(this.state.session)) {
-        this.dispatchEvent({ type: 'openNextSection' });
-        return;
+        break;
+      }
+      if (this.shouldDeferQuestion()) {
+        this.deferQuestion();
+      } else if (!this.shouldKeepGuess()) {
+        this.answerQuestion();
       }
     }
     this.dispatchEvent({ type: 'endSection', sectionIndex });
+    this.dispatchEvent({ type: 'endClosingReview' });
   }
 
   /** Works on the current question and returns the triage button to press. */
   private playDrillQuestion(): TriageAction {
     if (this.shouldDeferQuestion()) {
-      this.workUntil(DEFERRAL_TIME_FACTOR);
+      this.deferQuestion();
       return 'flag';
     }
-    if (this.candidate.worksInBackground && !hasTimeLimit(this.state.session)) {
+    if (this.shouldKeepGuess()) {
+      return 'answer';
+    }
+    if (this.shouldGuessAndFlag()) {
+      this.spendTime(MIN_ANSWER_SECONDS);
+      return 'flag';
+    }
+    if (
+      this.candidate.kind.worksInBackground &&
+      !hasTimeLimit(this.state.session)
+    ) {
       this.workUntil(FOREGROUND_TIME_FACTOR);
       this.dispatchEvent({ type: 'setVisibility', visibility: 'hidden' });
       this.workUntil(Infinity);
@@ -153,6 +167,19 @@ export class SessionPlayer {
     return 'answer';
   }
 
+  /** A drill ignores `toggleFlag`, as its Flag button also moves on. */
+  private deferQuestion(): void {
+    const { timeFactor, taps } = this.candidate.kind.deferral;
+    this.workUntil(timeFactor);
+    for (const tap of taps) {
+      if (tap === 'guess') {
+        this.selectAnswer();
+      } else {
+        this.dispatchEvent({ type: 'toggleFlag' });
+      }
+    }
+  }
+
   private getAttempt(): Attempt {
     return this.attempts[this.state.session.currentIndex];
   }
@@ -163,15 +190,32 @@ export class SessionPlayer {
     );
   }
 
+  private shouldKeepGuess(): boolean {
+    return getCurrentResponse(this.state).answer !== null && this.isOutOfTime();
+  }
+
+  private shouldGuessAndFlag(): boolean {
+    return (
+      getRules(this.state.session).isFlagAGuess &&
+      isDrillActionAllowed(this.state, 'flag') &&
+      this.isOutOfTime()
+    );
+  }
+
+  private isOutOfTime(): boolean {
+    return this.getAvailableSeconds() <= GUESS_RESERVE_SECONDS;
+  }
+
   private getAvailableSeconds(): number {
-    if (!this.candidate.managesTime || !hasTimeLimit(this.state.session)) {
+    if (!this.candidate.kind.managesTime || !hasTimeLimit(this.state.session)) {
       return Infinity;
     }
     const blankCount = getSectionResponses(this.state).filter(
       response => response.answer === null,
     ).length;
     return (
-      getRemainingMs(this.state) / 1000 - blankCount * GUESS_RESERVE_SECONDS
+      getRemainingMs(this.state) / 1000 -
+      Math.max(1, blankCount) * GUESS_RESERVE_SECONDS
     );
   }
 
@@ -182,12 +226,11 @@ export class SessionPlayer {
       plannedSeconds,
       timeFactor * getCurrentQuestion(this.state).targetSeconds,
     );
-    this.spendTime(
-      Math.max(
-        0,
-        Math.min(limitSeconds - workedSeconds, this.getAvailableSeconds()),
-      ),
+    const seconds = Math.min(
+      limitSeconds - workedSeconds,
+      this.getAvailableSeconds(),
     );
+    this.spendTime(Math.max(0, seconds));
   }
 
   private spendTime(seconds: number): void {

@@ -1,10 +1,5 @@
-import { getAccess } from '../../src/modules/access/access';
-import { getSourcePacks } from '../../src/modules/coaching/drillPlan';
-import { listSeenPaperIds } from '../../src/modules/coaching/mockPlan';
-import { logSessionQuestions } from '../../src/modules/coaching/questionLog';
-import { startSession } from '../../src/modules/exam/lifecycle';
 import type { SessionState } from '../../src/modules/exam/records';
-import { getQuestionIds, isMock } from '../../src/modules/exam/selectors';
+import { getRules } from '../../src/modules/exam/sessionKinds';
 import {
   buildHistoryEntry,
   type HistoryEntry,
@@ -15,132 +10,153 @@ import {
   type ProgressSummary,
   summariseHistory,
 } from '../../src/modules/history/progressSummary';
-import { EMPTY_QUESTION_LOG } from '../../src/modules/history/questionLog';
 import {
-  chooseDailyDrill,
-  createDailyDrillRequest,
-} from '../../src/modules/planning/dailyDrill';
-import { planDrill } from '../../src/modules/planning/drillPlan';
-import { planMock } from '../../src/modules/planning/mockPlan';
-import type { PracticeContext } from '../../src/modules/planning/practiceContext';
+  EMPTY_QUESTION_LOG,
+  logAttempts,
+  removeAttempts,
+} from '../../src/modules/history/questionLog';
+import {
+  EMPTY_SEEN_LOG,
+  logSeenQuestions,
+} from '../../src/modules/history/seenLog';
+import type { SessionOutcome } from '../../src/modules/history/sessionOutcome';
+import { decideLaunch } from '../../src/modules/planning/launch';
+import {
+  buildPracticeContext,
+  type PracticeContext,
+  type PracticeInputs,
+} from '../../src/modules/planning/practiceContext';
 import type {
   DrillRequest,
-  SessionRequest,
+  MockRequest,
 } from '../../src/modules/planning/requests';
-import { buildReport, type Report } from '../../src/modules/reports/report';
 import {
-  getReadiness,
-  type Readiness,
-} from '../../src/modules/skills/readiness';
+  listRequiredQuestionIds,
+  startRequestedSession,
+} from '../../src/modules/planning/sessionStart';
+import { buildReport } from '../../src/modules/reports/report';
+import { DEFAULT_SETTINGS } from '../../src/modules/settings/settings';
 import { DAY_MS, toLocalDate } from '../../src/utils/time';
 import type { Bank } from './syntheticBank';
 
-const FIRST_DAY_MS = Date.parse('2026-06-01T09:00:00Z');
-const STANDARD_TIME = 1;
+/** In local time, so that the results are the same in every time zone. */
+const FIRST_DAY_MS = Date.parse('2026-06-01T07:00');
+
+type StoredInputs = Omit<PracticeInputs, 'today'>;
 
 /** One premium user's records, in memory. Every rule comes from src/modules. */
 export class SimulatedApp {
-  /** Readiness after every session, deletion and reset. */
-  readonly readinessLog: Readiness[] = [];
-  /** The report of every completed mock, including those deleted later. */
-  readonly mockReports: Report[] = [];
+  /** The summary after every session, deletion and reset. */
+  readonly summaries: ProgressSummary[] = [];
+  /** Every completed mock, including those deleted later. */
+  readonly mocks: Pick<SessionOutcome, 'entry' | 'report' | 'summaryAfter'>[] =
+    [];
+  history: HistoryEntry[] = [];
 
-  private readonly bank;
-  private readonly access;
-  private history: HistoryEntry[] = [];
-  private summary = EMPTY_SUMMARY;
-  private questionLog = EMPTY_QUESTION_LOG;
+  private readonly bank: Bank;
+  private inputs: StoredInputs;
+  private context: PracticeContext | null = null;
   private sessionCount = 0;
   private nowMs = FIRST_DAY_MS;
 
   constructor(bank: Bank) {
     this.bank = bank;
-    this.access = getAccess(bank.catalogue, true, false);
-  }
-
-  /** `day` counts from 1. */
-  startDay(day: number): void {
-    this.nowMs = FIRST_DAY_MS + (day - 1) * DAY_MS;
-  }
-
-  getContext(): PracticeContext {
-    return {
-      unlockedPacks: this.access.unlockedPacks,
-      questionLog: this.questionLog,
-      skills: this.summary.skills,
+    this.inputs = {
+      catalogue: bank.catalogue,
+      settings: DEFAULT_SETTINGS,
+      isPremium: true,
+      summary: EMPTY_SUMMARY,
+      seenLog: EMPTY_SEEN_LOG,
+      questionLog: EMPTY_QUESTION_LOG,
+      activeRecord: null,
     };
   }
 
-  getDailyDrillRequest(): DrillRequest {
-    const context = this.getContext();
-    return createDailyDrillRequest(
-      chooseDailyDrill(toLocalDate(this.nowMs), context),
-      context,
-    );
+  /** `day` counts from 1. It starts late if the candidate was waiting for a session to be abandoned. */
+  startDay(day: number): void {
+    this.nowMs = Math.max(this.nowMs, FIRST_DAY_MS + (day - 1) * DAY_MS);
+    this.context = null;
+  }
+
+  getContext(): PracticeContext {
+    this.context ??= buildPracticeContext({
+      ...this.inputs,
+      today: toLocalDate(this.nowMs),
+    });
+    return this.context;
+  }
+
+  updateInputs(changes: Partial<StoredInputs>): void {
+    this.inputs = { ...this.inputs, ...changes };
+    this.context = null;
+    if (changes.summary) {
+      this.summaries.push(changes.summary);
+    }
   }
 
   /** Starts a session and records the state in which `playSession` ends it. */
   runSession(
-    request: SessionRequest,
+    request: DrillRequest | MockRequest,
     playSession: (state: SessionState) => SessionState,
   ): HistoryEntry {
-    this.sessionCount += 1;
-    const options = {
-      ...this.planSession(request),
-      id: `session-${this.sessionCount}`,
-      sequenceNumber: this.sessionCount,
-      isFreeSprint: false,
-      seenIds: this.questionLog.seenIds,
-    };
-    const state = playSession(startSession(options, this.nowMs));
-    const { session } = state;
+    const record = playSession(this.launchSession(request));
+    const { session } = record;
     if (session.status === 'inProgress') {
       throw new Error(
         `playSession left "${session.templateOrPackId}" in progress`,
       );
     }
-    if (isMock(session) && session.status === 'completed') {
-      this.mockReports.push(buildReport(state, this.summary.skills));
+    const entry = buildHistoryEntry(record);
+    const summaryAfter = applyHistoryEntry(this.inputs.summary, entry);
+    if (getRules(session).player === 'mock' && session.status === 'completed') {
+      this.mocks.push({ entry, report: buildReport(record), summaryAfter });
     }
-    const entry = buildHistoryEntry(state);
     this.nowMs = session.lastTickMs;
     this.history.push(entry);
-    this.questionLog = logSessionQuestions(this.questionLog, state);
-    this.setSummary(applyHistoryEntry(this.summary, entry));
+    this.updateInputs({
+      summary: summaryAfter,
+      seenLog: logSeenQuestions(this.inputs.seenLog, [record]),
+      questionLog: logAttempts(this.inputs.questionLog, [record]),
+    });
     return entry;
   }
 
-  deleteSession(sessionId: string): void {
-    this.history = this.history.filter(entry => entry.sessionId !== sessionId);
-    this.setSummary(summariseHistory(this.history));
+  deleteSession(entry: HistoryEntry): void {
+    this.history = this.history.filter(other => other !== entry);
+    this.updateInputs({
+      summary: summariseHistory(this.history),
+      questionLog: removeAttempts(
+        this.inputs.questionLog,
+        entry.sequenceNumber,
+      ),
+    });
   }
 
   resetProgress(): void {
     this.history = [];
-    this.questionLog = EMPTY_QUESTION_LOG;
-    this.setSummary(EMPTY_SUMMARY);
+    this.updateInputs({
+      summary: EMPTY_SUMMARY,
+      questionLog: EMPTY_QUESTION_LOG,
+    });
   }
 
-  private setSummary(summary: ProgressSummary): void {
-    this.summary = summary;
-    this.readinessLog.push(getReadiness(summary));
-  }
-
-  private planSession(request: SessionRequest) {
-    const getQuestion = (id: string) => this.bank.questionsById[id];
-    if (request.type === 'mock') {
-      const plan = planMock(
-        request.kind,
-        this.access.unlockedMocks,
-        listSeenPaperIds(this.bank.catalogue.mocks, this.questionLog),
-        STANDARD_TIME,
-      );
-      return { plan, questions: getQuestionIds(plan).map(getQuestion) };
-    }
+  private launchSession(request: DrillRequest | MockRequest): SessionState {
     const context = this.getContext();
-    const sourceQuestions = getSourcePacks(request, context)
-      .flatMap(pack => pack.questionIds)
-      .map(getQuestion);
-    return planDrill(request, context, sourceQuestions, STANDARD_TIME);
+    const decision = decideLaunch(request, context);
+    if (decision !== 'start') {
+      throw new Error(
+        `Request ${JSON.stringify(request)} gave "${decision}", expected "start"`,
+      );
+    }
+    const sequenceNumber = this.sessionCount++;
+    return startRequestedSession(
+      request,
+      context,
+      listRequiredQuestionIds(request, context).map(
+        id => this.bank.questionsById[id],
+      ),
+      { id: `session-${sequenceNumber}`, sequenceNumber },
+      this.nowMs,
+    );
   }
 }

@@ -1,13 +1,13 @@
-import { range, minBy, sumBy } from 'es-toolkit';
+import { once } from 'es-toolkit';
 import { SECTION_IDS } from '../../src/content/sections';
-import type { SectionId } from '../../src/content/types';
-import type { Score } from '../../src/modules/reports/score';
-import type { Readiness } from '../../src/modules/skills/readiness';
-import type { SkillKey } from '../../src/modules/skills/skills';
-import type { Candidate } from './candidate';
-import { type CandidateKind, createCandidate } from './candidateKinds';
+import { sumScores } from '../../src/modules/reports/score';
+import {
+  type Candidate,
+  type CandidateKind,
+  createCandidate,
+} from './candidate';
 import { createGeneratorFactory } from './random';
-import { DAY_COUNT, playSession } from './schedule';
+import { FULL_MOCK, playSession } from './schedule';
 import { SimulatedApp } from './simulatedApp';
 import {
   type Bank,
@@ -15,16 +15,13 @@ import {
   createPracticeBank,
 } from './syntheticBank';
 
-export const HOLDOUT_PAPER_COUNT = 6;
-
+const HOLDOUT_PAPER_COUNT = 6;
 /** The largest share of marks that a candidate who finishes on time loses to the clock. */
 const ON_TIME_LOSS_LIMIT = 0.05;
 
 export interface SimulationOptions {
   seed: number;
   candidateCount: number;
-  /** How many of the candidates also sit the holdout papers, which nearly doubles their run time. */
-  groundTruthCount: number;
 }
 
 /** What a candidate achieves on full mocks outside the practice bank. */
@@ -33,23 +30,12 @@ export interface GroundTruth {
   isOnTime: boolean;
 }
 
-export interface Outcome {
-  groundTruth: GroundTruth | null;
-  wasEverReady: boolean;
-  isReadyOnLastDay: boolean;
-  /** The section with the candidate's lowest defined accuracy. */
-  weakestSectionId: SectionId;
-  /** The skill that the first completed full mock's next action targets. */
-  nextActionSkillKey: SkillKey | undefined;
-}
-
-const isReady = (readiness?: Readiness) => readiness?.band === 'ready';
-
-function getMarkShare(scores: Score[], field: keyof Score): number {
-  return (
-    sumBy(scores, score => score[field]) /
-    sumBy(scores, score => score.marksAvailable)
-  );
+/** One candidate, and their app after the last day. */
+export interface CandidateRun {
+  candidate: Candidate;
+  app: SimulatedApp;
+  /** The first call plays the holdout papers. */
+  getGroundTruth(): GroundTruth;
 }
 
 function measureGroundTruth(
@@ -57,53 +43,41 @@ function measureGroundTruth(
   holdoutBank: Bank,
 ): GroundTruth {
   const app = new SimulatedApp(holdoutBank);
-  holdoutBank.catalogue.mocks.forEach(({ kind }) =>
-    playSession(
-      app,
-      { ...candidate, abandonThreshold: 0 },
-      { type: 'mock', kind },
-    ),
+  const scores = holdoutBank.catalogue.mocks.flatMap(
+    () => playSession(app, candidate, FULL_MOCK).sectionScores,
   );
-  const scores = app.mockReports.flatMap(report => report.sectionScores);
-  const sectionShares = SECTION_IDS.map(sectionId =>
-    getMarkShare(
+  const sectionShares = SECTION_IDS.map(sectionId => {
+    const total = sumScores(
       scores.filter(score => score.sectionId === sectionId),
-      'marks',
-    ),
-  );
+    );
+    return total.marks / total.marksAvailable;
+  });
+  const { marksLostTime, marksAvailable } = sumScores(scores);
   return {
     weakestSectionShare: Math.min(...sectionShares),
-    isOnTime: getMarkShare(scores, 'marksLostTime') <= ON_TIME_LOSS_LIMIT,
+    isOnTime: marksLostTime / marksAvailable <= ON_TIME_LOSS_LIMIT,
   };
 }
 
 /** Every kind gets the same banks and random streams, so variants of a kind are the same candidates. */
-export function simulateKind(
+export function* simulateCandidates(
   kind: CandidateKind,
-  { seed, candidateCount, groundTruthCount }: SimulationOptions,
-): Outcome[] {
+  { seed, candidateCount }: SimulationOptions,
+): Generator<CandidateRun> {
   const createGenerator = createGeneratorFactory(seed);
   const practiceBank = createPracticeBank(createGenerator());
   const holdoutBank = createHoldoutBank(createGenerator(), HOLDOUT_PAPER_COUNT);
-  return range(0, candidateCount).map(index => {
-    const candidate = createCandidate(kind, createGenerator());
+  for (let index = 0; index < candidateCount; index++) {
+    const candidate = createCandidate(kind, index, createGenerator());
     const app = new SimulatedApp(practiceBank);
-    for (let day = 1; day <= DAY_COUNT; day++) {
+    for (let day = 1; day <= kind.dayCount; day++) {
       app.startDay(day);
-      kind.strategy(app, candidate, day);
+      kind.playDay(app, candidate, day);
     }
-    const firstFullReport = app.mockReports.find(
-      report => report.type === 'full',
-    );
-    return {
-      groundTruth:
-        index < groundTruthCount
-          ? measureGroundTruth(candidate, holdoutBank)
-          : null,
-      wasEverReady: app.readinessLog.some(isReady),
-      isReadyOnLastDay: isReady(app.readinessLog.at(-1)),
-      weakestSectionId: minBy(SECTION_IDS, id => candidate.accuracies[id]),
-      nextActionSkillKey: firstFullReport?.nextAction.target?.skillKey,
+    yield {
+      candidate,
+      app,
+      getGroundTruth: once(() => measureGroundTruth(candidate, holdoutBank)),
     };
-  });
+  }
 }
