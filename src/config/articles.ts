@@ -1,4 +1,5 @@
 import { GRACE_DAYS } from '../modules/access/entitlement';
+import { SEEN_DAY_COUNT } from '../modules/history/seenLog';
 import { CLOSE_THRESHOLD, READY_THRESHOLD } from '../modules/skills/readiness';
 import { RATED_EVIDENCE_COUNT } from '../modules/skills/skills';
 
@@ -14,21 +15,26 @@ export const ARTICLES: Record<ArticleId, Article> = {
   measures: {
     title: 'How this is measured',
     parts: {
-      Readiness: `Your band follows the lowest of your four section skills and your pace: Building below ${CLOSE_THRESHOLD}, Close from ${CLOSE_THRESHOLD}, and Ready from ${READY_THRESHOLD}. It needs one finished mock and all four sections rated. It describes your practice here, and is not a forecast of your result.`,
+      Readiness: `Your band follows the lowest of your four section skills and your pace: Building below ${CLOSE_THRESHOLD}, Close from ${CLOSE_THRESHOLD}, and Ready from ${READY_THRESHOLD}. It needs one finished sprint or full mock, and all four sections rated. It describes your practice here, and is not a forecast of your result.`,
       'The trend arrow':
-        'It compares that lowest skill with three counted sessions ago, and stays level within 2 points.',
+        'It compares that lowest skill with three counted sessions ago. It stays level within 2 points, and until there is an earlier band to compare.',
+      'How a skill moves': `A skill starts at 50, and is rated after ${RATED_EVIDENCE_COUNT} questions. Each session moves it part of the way towards that result: a tenth of the way for 10 questions, and three tenths at most. So even perfect scores take a few sessions to show.`,
+      'What counts': `Only new questions, so that remembered answers cannot lift your band. A question is new again ${SEEN_DAY_COUNT} days after you last saw it. If you end a session early, the questions that you saw count. A session left unfinished for 24 hours keeps its marks, but moves no skill.`,
       'Section skills':
-        'The share of questions that you get right, with blanks counted as wrong.',
-      Pace: 'Start at 100, and lose 3 for every 1% lost to the clock or to rushing.',
-      Triage:
-        'How often you promptly solved a question, or parked it and came back.',
-      'Guess discipline':
-        'How many of your guesses were planned, by flagging or skipping the question first.',
-      Stamina:
-        'How well your accuracy holds from the first quarter of a mock or stamina drill to the last.',
-      'What counts': `Only the first time that you meet a question, and only in sessions that you finish. A skill starts at 50, moves part of the way towards each new result, and is rated after ${RATED_EVIDENCE_COUNT} questions. In a drill, an answer given after the total target time counts as blank.`,
+        'The share of questions that you get right. A partly right answer can count as half, and a blank counts as wrong.',
+      'Parked questions':
+        'Guess, flag and move on, in either order, and the question is parked. So is one that you skip and answer later. You can park a quarter of a section, or one whole passage or data set, at no cost to your pace.',
       'Lost marks':
-        'A lost mark goes to time if the question was blank or answered in the last 10% of the section, to rushing if you gave it under half its target time, and otherwise to accuracy.',
+        'A lost mark goes to time if the question was blank or answered in the last 10% of the section, to rushing if you gave it under half its target time, and otherwise to accuracy. Time and rushing losses on parked questions are planned.',
+      Pace: 'Start at 100, and lose 3 for every 1% lost to time or rushing that was not planned. A quick right answer costs nothing.',
+      Triage:
+        'How often you made a good call: you got the question right, or parked it, within one and a half times its target. A lucky instant guess is not one.',
+      'Guess discipline':
+        'The share of your guesses that were planned, with a flag or a skip. A guess is an almost instant answer, or a hurried one in the last 10% of a section. The guess drill moves only this skill. There, repeats count too, and a blank is an unplanned guess.',
+      Stamina:
+        'How well your accuracy holds from the first quarter of a sprint, full mock or stamina drill to the last. Quarters also differ because sections do, so a report says that you fade only if your latest full mocks show a clear drop against your own usual level.',
+      'A drill’s time budget':
+        'It is the total of the questions’ target times. An answer after it keeps its marks, but counts as blank for your skills. Time away from a paused drill uses the budget too, up to the target of the question that you left.',
     },
   },
   questions: {
