@@ -24,6 +24,12 @@ export const typography = {
     lineHeight: 24,
     fontVariant: ['tabular-nums'],
   },
+  readout: {
+    fontFamily: fonts.bold,
+    fontSize: 32,
+    lineHeight: 40,
+    fontVariant: ['tabular-nums'],
+  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -1,14 +1,11 @@
 import { type PropsWithChildren, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Icon } from '../../config/icons';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import {
   createThemedStyles,
   MAX_FIXED_FONT_SCALE,
@@ -20,10 +17,14 @@ import {
 import { Button } from '../atoms/Button';
 import { Row } from '../atoms/Flex';
 import { IconTile } from '../atoms/IconTile';
+import { Link } from '../atoms/Link';
 import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
 
 const FADE_IN_MS = 120;
-const FADE_OUT_MS = 200;
+const FADE_OUT_MS = 120;
+/** The library reads a duration of 0 as its default of one second. */
+const NO_FADE_MS = 1;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -36,14 +37,15 @@ interface Props extends PropsWithChildren {
   isConfirmDisabled?: boolean;
   secondaryLabel?: string;
   onConfirm(): void;
+  /** Makes the secondary button a second action. The dialog then adds its own Cancel. */
   onSecondary?(): void;
   /** Called after any choice or dismissal. The parent must then unmount the dialog. */
   onClose(): void;
 }
 
 /**
- * Open while mounted. The chosen action runs once, after the fade-out, so the second tap of a
- * double tap hits the dialog and not whatever replaces it.
+ * Open while mounted. The chosen action runs once the dialog has closed, because iOS cannot present
+ * another view over a closing modal.
  */
 export function Dialog(props: Props) {
   const styles = useStyles();
@@ -62,6 +64,8 @@ export function Dialog(props: Props) {
     'confirm' | 'secondary' | 'dismiss' | null
   >(null);
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const { isAccidental } = useTapGuard();
   const makeChoice = (nextChoice: typeof choice) =>
     setChoice(firstChoice => firstChoice ?? nextChoice);
 
@@ -97,8 +101,8 @@ export function Dialog(props: Props) {
       aria-label={title}
       animationIn="fadeIn"
       animationOut="fadeOut"
-      animationInTiming={FADE_IN_MS}
-      animationOutTiming={FADE_OUT_MS}
+      animationInTiming={isMotionReduced ? NO_FADE_MS : FADE_IN_MS}
+      animationOutTiming={isMotionReduced ? NO_FADE_MS : FADE_OUT_MS}
       // The library's backdrop flickers with the native driver, and is an unlabelled screen reader stop.
       hasBackdrop={false}
       statusBarTranslucent
@@ -107,7 +111,8 @@ export function Dialog(props: Props) {
       onModalHide={handleHidden}
       style={styles.modal}
     >
-      <Pressable
+      <Touchable
+        role="none"
         aria-hidden
         accessible={false}
         tabIndex={-1}
@@ -117,6 +122,10 @@ export function Dialog(props: Props) {
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View
+          testID="dialog"
+          // A library's control, such as a calendar day, has no tap guard of its own.
+          onStartShouldSetResponderCapture={isAccidental}
+          onAccessibilityEscape={() => makeChoice('dismiss')}
           style={[
             styles.dialog,
             {
@@ -153,6 +162,11 @@ export function Dialog(props: Props) {
                 disabled={isConfirmDisabled}
                 onPress={() => makeChoice('confirm')}
               />
+              {props.onSecondary && (
+                <View style={styles.cancel}>
+                  <Link label="Cancel" onPress={() => makeChoice('dismiss')} />
+                </View>
+              )}
             </Row>
           </MaxFontScaleContext>
         </View>
@@ -165,7 +179,13 @@ const PADDING = 20;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   modal: { margin: 0 },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  // The fixed opacity keeps it from dimming while pressed.
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 1,
+    backgroundColor: colors.scrim,
+  },
   container: {
     flex: 1,
     alignItems: 'center',
@@ -188,4 +208,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
   },
   actions: { padding: PADDING, paddingTop: spacing.compact },
+  cancel: { width: '100%', marginBottom: -spacing.compact },
 }));

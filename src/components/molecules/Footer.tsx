@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import {
@@ -10,17 +10,9 @@ import {
 } from '../../theme';
 import { Row } from '../atoms/Flex';
 
-const DOUBLE_TAP_MS = 300;
-
-/** Ignores touches just after it mounts, since those were aimed at the button that it replaced. */
 export function Footer({ children }: PropsWithChildren) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [isBlocked, setIsBlocked] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsBlocked(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
     <View testID="footer" style={[styles.bar, { paddingBottom: bottom }]}>
       <Row style={styles.actions}>
@@ -28,9 +20,6 @@ export function Footer({ children }: PropsWithChildren) {
           {children}
         </MaxFontScaleContext>
       </Row>
-      {isBlocked && (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
     </View>
   );
 }

@@ -52,6 +52,7 @@ function QuestionPager({
         label="Previous"
         tone="quiet"
         shape="footer"
+        isRepeatable
         disabled={index === 0}
         onPress={() => setIndex(index - 1)}
       />
@@ -64,6 +65,7 @@ function QuestionPager({
       <Button
         label="Next"
         shape="footer"
+        isRepeatable
         disabled={index === results.length - 1}
         onPress={() => setIndex(index + 1)}
       />

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { freezeAppClock, START_TIME } from './clock';
 import { trackTransactions } from './storage';
+import { stampTaps } from './taps';
 
 export { expect };
 
@@ -15,6 +16,7 @@ export const test = baseTest.extend({
       await freezeAppClock(page, startTime);
     }
     await trackTransactions(page);
+    await stampTaps(page);
     await runTest(page);
   },
 

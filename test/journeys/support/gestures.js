@@ -1,23 +1,7 @@
 import { expect } from '@playwright/test';
+import { getCentre } from './taps';
 
 const SWIPE_STEP_COUNT = 10;
-const DOUBLE_TAP_INTERVAL_MS = 200;
-
-async function getCentre(locator) {
-  await locator.waitFor();
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Double-taps `button` as on a fast phone, where the second tap hits the view that replaced it. Pause the timers first. */
-export async function doubleTapAcrossTransition(button) {
-  const page = button.page();
-  const { x, y } = await getCentre(button);
-  await page.touchscreen.tap(x, y);
-  await expect(button).toBeHidden();
-  await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
-  await page.touchscreen.tap(x, y);
-}
 
 /** Drags one finger `distance` points to the left from the centre of `locator`, with touch events. */
 export async function swipeLeft(locator, distance) {

@@ -32,6 +32,7 @@ export function QuestionFooter({ onOpenReview }: { onOpenReview(): void }) {
         label="Previous"
         tone="quiet"
         shape="footer"
+        isRepeatable
         disabled={isFirst}
         onPress={() => dispatchEvent({ type: 'previous' })}
       />
@@ -42,7 +43,7 @@ export function QuestionFooter({ onOpenReview }: { onOpenReview(): void }) {
         shape="footer"
         onPress={() => dispatchEvent({ type: 'toggleFlag' })}
       />
-      <Button label="Next" shape="footer" onPress={handleNext} />
+      <Button label="Next" shape="footer" isRepeatable onPress={handleNext} />
     </Footer>
   );
 }
