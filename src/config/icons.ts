@@ -8,8 +8,10 @@ export { default as CalculatorIcon } from 'lucide-react-native/icons/calculator'
 export { default as CalendarIcon } from 'lucide-react-native/icons/calendar';
 export { default as ChartLineIcon } from 'lucide-react-native/icons/chart-line';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
+export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
+export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleQuestionMarkIcon } from 'lucide-react-native/icons/circle-question-mark';
 export { default as ClipboardListIcon } from 'lucide-react-native/icons/clipboard-list';

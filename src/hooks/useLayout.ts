@@ -11,7 +11,7 @@ export function useFontScale(): number {
 
 /** Widths are computed, not measured, so that figures render in the first frame. */
 export function useLayout() {
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const fontScale = useFontScale();
   const isTwoColumn = width >= sizes.twoColumnWidth;
   const paneWidth = isTwoColumn
@@ -19,6 +19,8 @@ export function useLayout() {
     : width;
   return {
     isTwoColumn,
+    screenHeight: height,
+    fontScale,
     isTextLarge: fontScale > MAX_FIXED_FONT_SCALE,
     paneContentWidth: paneWidth - PADDING_WIDTH,
     cardContentWidth:

@@ -1,5 +1,4 @@
-import { useCallback, useMemo } from 'react';
-import { HourglassIcon } from '../../../config/icons';
+import { type PropsWithChildren, useCallback, useMemo } from 'react';
 import type { Question } from '../../../content/types';
 import { useStores } from '../../../context/StoresContext';
 import { useLayout } from '../../../hooks/useLayout';
@@ -9,11 +8,12 @@ import {
   getCurrentQuestion,
   getCurrentResponse,
 } from '../../../modules/exam/selectors';
-import { Message } from '../../molecules/Message';
 import { QuestionBody } from '../question/QuestionBody';
 import { QuestionPanes } from '../question/QuestionPanes';
 import { StimulusView } from '../question/StimulusView';
 import { Calculator } from './Calculator';
+import { HiddenStimulus } from './HiddenStimulus';
+import { MissingQuestion } from './MissingQuestion';
 
 /** Subscribes to the answer separately, so that a selection renders only the controls. */
 function LiveQuestionBody({ question }: { question: Question }) {
@@ -29,36 +29,33 @@ function LiveQuestionBody({ question }: { question: Question }) {
   );
 }
 
-/** The current question of a mock or a drill, with its calculator. */
+/** The current question of a mock or a drill, with its calculator. `children` go above the stem. */
 export function LiveQuestion({
   isCalculatorOpen,
-}: {
-  isCalculatorOpen: boolean;
-}) {
+  children,
+}: PropsWithChildren<{ isCalculatorOpen: boolean }>) {
   const question = useSessionState(getCurrentQuestion);
   const isHidden = useSessionState(isStimulusHidden);
   const { paneContentWidth } = useLayout();
   // Memoised, so that the stimulus pane does not render between questions that share it.
-  const stimulusView = useMemo(
-    () =>
-      isHidden ? (
-        <Message
-          icon={HourglassIcon}
-          title="Time to commit"
-          text="This question has had its time. Answer, flag or skip."
-        />
-      ) : (
-        <StimulusView stimulus={question.stimulus} width={paneContentWidth} />
-      ),
-    [isHidden, paneContentWidth, question.stimulus],
-  );
+  const stimulusView = useMemo(() => {
+    const view = (
+      <StimulusView stimulus={question.stimulus} width={paneContentWidth} />
+    );
+    return isHidden ? <HiddenStimulus>{view}</HiddenStimulus> : view;
+  }, [isHidden, paneContentWidth, question.stimulus]);
+  if (question.availability === 'missing') {
+    return <MissingQuestion />;
+  }
   return (
     <>
       <QuestionPanes
         question={question}
         stimulus={stimulusView}
+        isStimulusLocked={isHidden}
         isCompact={isCalculatorOpen}
       >
+        {children}
         <LiveQuestionBody question={question} />
       </QuestionPanes>
       <Calculator key={question.id} isOpen={isCalculatorOpen} />

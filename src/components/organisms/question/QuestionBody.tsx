@@ -1,7 +1,9 @@
+import { isNil } from 'es-toolkit';
 import type { Question } from '../../../content/types';
 import { getKey } from '../../../modules/exam/marking';
 import type { Answer } from '../../../modules/exam/records';
 import { createThemedStyles, spacing } from '../../../theme';
+import { Chip } from '../../atoms/Chip';
 import { Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { describeOptionDiagram } from '../figures/describeFigure';
@@ -21,7 +23,10 @@ interface Props {
 }
 
 /** Short options share a row, which leaves more height for the stimulus. */
-function getOptionLayout(options: readonly string[]): ChoiceProps['layout'] {
+function getOptionLayout(
+  options: readonly string[],
+  isKeyRevealed = false,
+): ChoiceProps['layout'] {
   const maxLength = Math.max(...options.map(option => option.length));
   if (maxLength > MAX_HALF_WIDTH_LENGTH) {
     return 'row';
@@ -29,7 +34,10 @@ function getOptionLayout(options: readonly string[]): ChoiceProps['layout'] {
   if (options.length === 3) {
     return 'flexible';
   }
-  return options.length === 4 || maxLength > MAX_THIRD_WIDTH_LENGTH
+  // A verdict, such as "Correct answer", does not fit a third of the row.
+  return isKeyRevealed ||
+    options.length === 4 ||
+    maxLength > MAX_THIRD_WIDTH_LENGTH
     ? 'half'
     : 'third';
 }
@@ -79,6 +87,14 @@ export function QuestionBody({
     );
   }
 
+  /** Without it, the tick on a blank slot's key reads as a right answer. */
+  function renderBlankLabel(slot: number, label: string) {
+    return (
+      isKeyRevealed &&
+      isNil(answer?.[slot]) && <Chip label={label} tone="warning" />
+    );
+  }
+
   function renderOptions() {
     if (kind === 'single' && question.optionFigures) {
       const { sets, diagrams } = question.optionFigures;
@@ -106,7 +122,7 @@ export function QuestionBody({
       );
     }
     if (kind === 'single' || kind === 'rating') {
-      const layout = getOptionLayout(options);
+      const layout = getOptionLayout(options, isKeyRevealed);
       return (
         <Row role="radiogroup" aria-label="Answer options" wrap>
           {options.map((label, index) =>
@@ -129,6 +145,7 @@ export function QuestionBody({
         >
           {option}
         </Text>
+        {kind === 'yesno' && renderBlankLabel(optionIndex, 'Left blank')}
         <Row
           gap="xs"
           wrap
@@ -163,6 +180,8 @@ export function QuestionBody({
         {leadIn !== '' && <Text>{leadIn}</Text>}
         {prompt}
       </Text>
+      {kind === 'multi' && renderBlankLabel(0, '“Most” left blank')}
+      {kind === 'multi' && renderBlankLabel(1, '“Least” left blank')}
       {renderOptions()}
     </>
   );

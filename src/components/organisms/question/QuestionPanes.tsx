@@ -1,67 +1,97 @@
-import { sumBy } from 'es-toolkit';
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { View } from 'react-native';
-import type { Question, Stimulus } from '../../../content/types';
+import type { Question } from '../../../content/types';
 import { useLayout } from '../../../hooks/useLayout';
 import { createThemedStyles, sizes } from '../../../theme';
+import { FADE_HEIGHT, PaneDivider } from './PaneDivider';
+import { chooseFittedPane, type PaneName } from './paneLayout';
 import { ScrollPane } from './ScrollPane';
+import { usePaneOverflow } from './usePaneOverflow';
 
-const MAX_SHORT_STIMULUS_LENGTH = 420;
+/** What a pane keeps while the other is expanded: about three lines. */
+const COLLAPSED_HEIGHT = 84;
+const COMPACT_COLLAPSED_HEIGHT = 40;
 
 interface Props extends PropsWithChildren {
-  question: Question;
+  question: Pick<Question, 'id' | 'stimulus'>;
   stimulus: ReactNode;
-  /** Gives the stimulus most of the height, for example while the calculator is open. */
+  /** Returns the stimulus pane to its top and holds it there, for a message that covers it. */
+  isStimulusLocked?: boolean;
+  /** Set while the panes share the screen with a keypad. */
   isCompact?: boolean;
 }
 
-function isShort({ blocks }: Stimulus): boolean {
-  return (
-    sumBy(blocks, block =>
-      block.type === 'paragraph' ? block.text.length : Infinity,
-    ) <= MAX_SHORT_STIMULUS_LENGTH
-  );
-}
-
-/** When stacked, the question sits at the bottom, near the thumb, and grows up to this limit. */
-function getMaxQuestionHeight(stimulus: Stimulus, isCompact = false) {
-  if (isCompact) {
-    return '42%';
-  }
-  return isShort(stimulus) ? '64%' : '56%';
-}
-
-/** The stimulus and the question scroll separately, so the stem stays in view beside a long passage. */
+/**
+ * The stimulus and the question scroll separately, so the stem stays in view beside a long passage.
+ * When they are stacked, either can be expanded if it does not fit.
+ */
 export function QuestionPanes({
   question,
   stimulus,
-  isCompact,
+  isStimulusLocked = false,
+  isCompact = false,
   children,
 }: Props) {
   const styles = useStyles();
-  const { isTwoColumn } = useLayout();
+  const layout = useLayout();
+  const stimulusOverflow = usePaneOverflow();
+  const questionOverflow = usePaneOverflow();
+  const [expandedPane, setExpandedPane] = useState<PaneName | null>(null);
+  useLayoutEffect(() => setExpandedPane(null), [question.id, isStimulusLocked]);
+  const fittedPane = chooseFittedPane(question.stimulus, layout, isCompact);
+
+  function getPaneStyle(pane: PaneName) {
+    if (layout.isTwoColumn) {
+      return styles.column;
+    }
+    if (expandedPane && pane !== expandedPane) {
+      return isCompact ? styles.compactCollapsed : styles.collapsed;
+    }
+    if (expandedPane || pane !== fittedPane) {
+      return styles.flexible;
+    }
+    return pane === 'question' && !isCompact
+      ? styles.fittedQuestion
+      : styles.fitted;
+  }
 
   return (
     <View
       testID="question-panes"
-      style={[styles.panes, isTwoColumn && styles.twoColumns]}
+      style={[styles.panes, layout.isTwoColumn && styles.twoColumns]}
     >
       <ScrollPane
         testID="stimulus-pane"
-        contentId={question.stimulusId}
-        style={styles.stimulus}
+        contentId={isStimulusLocked ? 'locked' : question.stimulus.id}
+        scrollEnabled={!isStimulusLocked}
+        style={getPaneStyle('stimulus')}
+        contentContainerStyle={styles.stimulusContent}
+        {...stimulusOverflow.paneProps}
       >
         {stimulus}
       </ScrollPane>
+      {layout.isTwoColumn ? (
+        <View style={styles.columnDivider} />
+      ) : (
+        <PaneDivider
+          isStimulusOverflowing={
+            isStimulusLocked ? null : stimulusOverflow.isOverflowing
+          }
+          isQuestionOverflowing={questionOverflow.isOverflowing}
+          expandedPane={expandedPane}
+          onExpand={setExpandedPane}
+        />
+      )}
       <ScrollPane
         testID="question-pane"
         contentId={question.id}
-        style={[
-          styles.question,
-          isTwoColumn
-            ? styles.column
-            : { maxHeight: getMaxQuestionHeight(question.stimulus, isCompact) },
-        ]}
+        style={getPaneStyle('question')}
+        {...questionOverflow.paneProps}
       >
         {children}
       </ScrollPane>
@@ -70,16 +100,28 @@ export function QuestionPanes({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The background shows through the gap as the divider.
-  panes: { flex: 1, gap: 1, backgroundColor: colors.outline },
+  panes: { flex: 1, backgroundColor: colors.page },
   twoColumns: {
     flexDirection: 'row',
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxTwoColumnWidth,
-    backgroundColor: colors.border,
   },
-  stimulus: { flex: 1, minHeight: 130, backgroundColor: colors.surface },
-  question: { flexGrow: 0, backgroundColor: colors.page },
+  // The padding keeps the divider's fade and buttons off the last line.
+  stimulusContent: {
+    flexGrow: 1,
+    paddingBottom: FADE_HEIGHT,
+    backgroundColor: colors.surface,
+  },
   column: { flexGrow: 1, flexBasis: 0 },
+  columnDivider: { width: 1, backgroundColor: colors.border },
+  fitted: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  fittedQuestion: { flexGrow: 0, flexShrink: 0, maxHeight: '58%' },
+  flexible: { flexGrow: 0, flexShrink: 1 },
+  collapsed: { flexGrow: 1, flexShrink: 0, height: COLLAPSED_HEIGHT },
+  compactCollapsed: {
+    flexGrow: 1,
+    flexShrink: 0,
+    height: COMPACT_COLLAPSED_HEIGHT,
+  },
 }));

@@ -1,27 +1,16 @@
-import {
-  type ComponentRef,
-  memo,
-  type PropsWithChildren,
-  useLayoutEffect,
-  useRef,
-} from 'react';
-import {
-  ScrollView,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { type ComponentRef, memo, useLayoutEffect, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 
-interface Props extends PropsWithChildren {
+interface Props extends ScrollViewProps {
   /** The pane returns to its top when this changes, and keeps its offset otherwise. */
   contentId: string;
   testID: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export const ScrollPane = memo(function ScrollPaneView({
   contentId,
+  contentContainerStyle,
   children,
   ...props
 }: Props) {
@@ -35,7 +24,7 @@ export const ScrollPane = memo(function ScrollPaneView({
       ref={scrollView}
       persistentScrollbar
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}
     >
       {children}

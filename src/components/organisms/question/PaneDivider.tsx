@@ -1,0 +1,156 @@
+import { memo, useId } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { ChevronDownIcon, ChevronUpIcon } from '../../../config/icons';
+import {
+  createThemedStyles,
+  MAX_FIXED_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../../theme';
+import { Row } from '../../atoms/Flex';
+import { Text } from '../../atoms/Text';
+import { Touchable } from '../../atoms/Touchable';
+import type { PaneName } from './paneLayout';
+
+export const FADE_HEIGHT = 24;
+/** How far the buttons' touch area reaches into the question pane. */
+const QUESTION_OVERLAP = spacing.md;
+const LINE_WIDTH = 1;
+
+const EXPAND_LABELS: Record<PaneName, string> = {
+  stimulus: 'Show more',
+  question: 'Expand question',
+};
+
+interface Props {
+  /** Null if the stimulus cannot be expanded. */
+  isStimulusOverflowing: SharedValue<boolean> | null;
+  isQuestionOverflowing: SharedValue<boolean>;
+  expandedPane: PaneName | null;
+  onExpand(pane: PaneName | null): void;
+}
+
+interface PaneButtonProps extends Pick<Props, 'onExpand'> {
+  pane: PaneName;
+  isExpanded: boolean;
+  isOverflowing: SharedValue<boolean>;
+}
+
+function PaneButton({
+  pane,
+  isExpanded,
+  isOverflowing,
+  onExpand,
+}: PaneButtonProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const visibilityStyle = useAnimatedStyle(() => ({
+    display: isExpanded || isOverflowing.get() ? 'flex' : 'none',
+  }));
+  // The chevron points the way that the divider will move.
+  const ChevronIcon =
+    isExpanded === (pane === 'stimulus') ? ChevronUpIcon : ChevronDownIcon;
+  return (
+    <Animated.View
+      style={[pane === 'question' && styles.trailing, visibilityStyle]}
+    >
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => onExpand(isExpanded ? null : pane)}
+      >
+        <Row gap="xs" style={styles.pill}>
+          <Text
+            variant="captionBold"
+            color="action"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
+            {isExpanded ? 'Show both' : EXPAND_LABELS[pane]}
+          </Text>
+          <ChevronIcon size={14} color={colors.action} />
+        </Row>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+function Fade() {
+  const { colors } = useTheme();
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height={FADE_HEIGHT}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={colors.surface} stopOpacity={0} />
+          <Stop offset="1" stopColor={colors.surface} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height={FADE_HEIGHT} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+/** The line between stacked panes. Its fade and buttons float over them, so showing one moves nothing. */
+export const PaneDivider = memo(function PaneDividerView({
+  isStimulusOverflowing,
+  isQuestionOverflowing,
+  expandedPane,
+  onExpand,
+}: Props) {
+  const styles = useStyles();
+  const renderButton = (pane: PaneName, isOverflowing: SharedValue<boolean>) =>
+    (expandedPane ?? pane) === pane && (
+      <PaneButton
+        pane={pane}
+        isExpanded={expandedPane === pane}
+        isOverflowing={isOverflowing}
+        onExpand={onExpand}
+      />
+    );
+  return (
+    <View style={styles.divider}>
+      <View aria-hidden style={styles.line}>
+        <Fade />
+      </View>
+      {isStimulusOverflowing && renderButton('stimulus', isStimulusOverflowing)}
+      {renderButton('question', isQuestionOverflowing)}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: {
+    zIndex: 1,
+    flexDirection: 'row',
+    height: sizes.touchTarget,
+    marginTop: QUESTION_OVERLAP + LINE_WIDTH - sizes.touchTarget,
+    marginBottom: -QUESTION_OVERLAP,
+    paddingHorizontal: spacing.compact,
+    pointerEvents: 'box-none',
+  },
+  line: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: QUESTION_OVERLAP,
+    borderBottomWidth: LINE_WIDTH,
+    borderBottomColor: colors.outline,
+    pointerEvents: 'none',
+  },
+  trailing: { marginLeft: 'auto' },
+  pill: {
+    paddingVertical: 3,
+    paddingLeft: 10,
+    paddingRight: 6,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.quietFill,
+  },
+}));
