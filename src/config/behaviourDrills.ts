@@ -1,20 +1,43 @@
+import { PROMPT_THRESHOLD } from '../modules/exam/drillFlow';
+import { DRILL_RECIPES } from '../modules/planning/drillPlan';
 import type { BehaviourMode } from '../modules/planning/requests';
+import { formatPercent } from '../utils/format';
 import {
   BatteryMediumIcon,
   DicesIcon,
   GaugeIcon,
   type Icon,
   SplitIcon,
+  TimerIcon,
 } from './icons';
 
-interface BehaviourDrill {
-  title: string;
-  skillName: string;
+/** What a drill's intro teaches. */
+interface DrillCoaching {
   icon: Icon;
-  summary: string;
   coaching: string;
   rules: string[];
 }
+
+interface BehaviourDrill extends DrillCoaching {
+  title: string;
+  skillName: string;
+  summary: string;
+}
+
+const FLAG_RULE =
+  'Stuck? Choose your best guess, then tap Flag. It keeps the guess, and the question comes back once at the end.';
+
+/** For a pack, a taster, a question type and the review of wrong answers. */
+export const QUESTION_DRILL: DrillCoaching = {
+  icon: TimerIcon,
+  coaching:
+    'If a question is taking too long, guess, flag and move on. A wrong answer costs no more than a blank.',
+  rules: [
+    'The bar shows each question’s target time. The budget is all the targets added up.',
+    FLAG_RULE,
+    'Explanations come after the drill.',
+  ],
+};
 
 export const BEHAVIOUR_DRILLS: Record<BehaviourMode, BehaviourDrill> = {
   pace: {
@@ -23,23 +46,26 @@ export const BEHAVIOUR_DRILLS: Record<BehaviourMode, BehaviourDrill> = {
     icon: GaugeIcon,
     summary: 'Neither rush nor linger',
     coaching:
-      'Give each question at least half its target time, and move on before the target runs out.',
+      'Read each question properly, then move on before its target time runs out.',
     rules: [
-      'The bar marks the window to answer in.',
+      'The box on the bar runs from half the target time to all of it. Aim to answer inside it.',
+      'A quick right answer is no fault. A quick wrong one is rushing.',
       'A running total shows how far ahead or behind you are.',
+      FLAG_RULE,
     ],
   },
   triage: {
     title: 'Triage drill',
     skillName: 'Triage',
     icon: SplitIcon,
-    summary: 'Solve it, flag it or skip it',
+    summary: 'Solve it, or guess and flag it',
     coaching:
-      'A slow question is worth no more than a quick one, so size it up, park it and bank the easy marks first.',
+      'Size each question up. If it looks slow, guess, flag and move on, and bank the quick marks first.',
     rules: [
-      'One clock covers the whole drill, and the longest questions come early.',
-      'At the target time you are prompted to solve, flag or skip.',
-      'Parked questions come back once at the end.',
+      'The three longest questions come in the first half.',
+      `At ${formatPercent(PROMPT_THRESHOLD)} of a question’s target time, you are asked to decide.`,
+      '“Guess and flag” parks a question: it keeps your choice, or picks one for you. You can park a whole passage or data set at once.',
+      'Parked questions come back once at the end. Park no more than about a quarter, or one whole passage or data set.',
     ],
   },
   guess: {
@@ -48,11 +74,12 @@ export const BEHAVIOUR_DRILLS: Record<BehaviourMode, BehaviourDrill> = {
     icon: DicesIcon,
     summary: 'Plan your guesses, leave no blanks',
     coaching:
-      'A wrong answer costs no more than a blank, so park what you cannot solve and guess it on purpose at the end.',
+      'You cannot solve them all, so pick your battles. Guess, flag and move on, and never leave a blank for later.',
     rules: [
-      'At the target time the passage or data is hidden, and you must answer, flag or skip.',
-      'After the first pass the clock drops to its final 10%.',
-      'Every blank then comes back for a quick guess.',
+      `You have only ${formatPercent(DRILL_RECIPES.guess.clockFraction)} of the usual time.`,
+      '“Guess and flag” keeps your choice, or picks one for you. That is a planned guess. A blank at the end is an unplanned one.',
+      'At a question’s target time its passage or data is hidden. Flagged questions come back if there is time.',
+      'It reuses old questions first, to save your new ones. Repeats count here, and only guess discipline is scored.',
     ],
   },
   stamina: {
@@ -62,9 +89,6 @@ export const BEHAVIOUR_DRILLS: Record<BehaviourMode, BehaviourDrill> = {
     summary: 'Hold your accuracy to the end',
     coaching:
       'Read the last question as carefully as the first, and take one slow breath whenever you notice yourself skimming.',
-    rules: [
-      'One clock covers the whole drill, with no pause.',
-      'The summary shows your accuracy in each quarter.',
-    ],
+    rules: [FLAG_RULE, 'The summary shows your accuracy in each quarter.'],
   },
 };

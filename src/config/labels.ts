@@ -74,9 +74,6 @@ export const PURCHASE_FAILURE_MESSAGES: Record<PurchaseFailure, string> = {
     'This store account has no active Premium purchase to restore.',
 };
 
-export const FREE_SPRINT_NOTE =
-  ' On the free plan you can still finish it for its report.';
-
 export function getNonAffiliationNotice(region: Region): string {
   const consortium =
     region === 'ANZ' ? 'UCAT ANZ Consortium' : 'UCAT Consortium';

@@ -1,7 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LossCause } from '../modules/exam/grading';
+import type { Session } from '../modules/exam/records';
+import { getRules } from '../modules/exam/sessionKinds';
 import type {
   BehaviourDrillRequest,
+  DrillRequest,
   MockRequest,
   SessionRequest,
 } from '../modules/planning/requests';
@@ -11,7 +14,7 @@ export type RouteParams = {
   Onboarding: { stepIndex: number } | undefined;
   Home: undefined;
   Practice: Pick<BehaviourDrillRequest, 'sectionId'>;
-  DrillIntro: { request: BehaviourDrillRequest };
+  DrillIntro: { request: DrillRequest };
   Drill: undefined;
   DrillSummary: { sessionId: string };
   MockIntro: { request: MockRequest };
@@ -33,6 +36,19 @@ export type RouteParams = {
 /** The screens of a session, by its `player` rule. */
 export const PLAYER_ROUTES = { mock: 'MockPlayer', drill: 'Drill' } as const;
 export const RESULT_ROUTES = { mock: 'Report', drill: 'DrillSummary' } as const;
+
+/** Returns the route to the results of a session that has just ended. */
+export function getResultRoute(session: Session) {
+  return {
+    name: RESULT_ROUTES[getRules(session).player],
+    params: {
+      sessionId: session.id,
+      hasExpiredWhileAway:
+        session.sectionEndings[session.sections.length - 1]?.reason ===
+        'expiredWhileAway',
+    },
+  };
+}
 
 export type ScreenProps<Name extends keyof RouteParams> =
   NativeStackScreenProps<RouteParams, Name>;

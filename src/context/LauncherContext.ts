@@ -6,7 +6,7 @@ export interface LaunchActions {
   openPlayer(): void;
   /** Starts at once, unless the request is locked or another session is in progress. */
   startRequest(request: SessionRequest): void;
-  /** Shows the request's intro screen if it has one, and otherwise starts it. */
+  /** Shows the intro of a new session. Any other request goes to `startRequest`. */
   openRequest(request: SessionRequest): void;
 }
 

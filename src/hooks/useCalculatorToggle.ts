@@ -1,7 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 import { getSection } from '../content/sections';
 import { useStores } from '../context/StoresContext';
-import { getCurrentQuestion } from '../modules/exam/selectors';
+import {
+  getCurrentQuestion,
+  isQuestionMissing,
+} from '../modules/exam/selectors';
 import { useSessionState } from './useStoreState';
 
 /** The calculator closes whenever the question changes. */
@@ -9,7 +12,9 @@ export function useCalculatorToggle() {
   const { session } = useStores();
   const [isOpen, setIsOpen] = useState(false);
   const isAvailable = useSessionState(
-    state => getSection(getCurrentQuestion(state).sectionId).calculator,
+    state =>
+      !isQuestionMissing(state) &&
+      getSection(getCurrentQuestion(state).sectionId).calculator,
   );
 
   // A subscription, not a selector, so that the caller does not render for every new question.

@@ -1,14 +1,27 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import type { SessionState } from '../modules/exam/records';
+import { getCurrentResponse } from '../modules/exam/selectors';
 import { getRemainingMs } from '../modules/exam/timing';
 import type { WakeLock } from '../services/types';
 import type { SessionStore, SessionStoreState } from '../store/sessionStore';
+
+/** This many target times on one question, in a drill that is over its budget, mean that nobody is there. */
+const UNATTENDED_THRESHOLD = 3;
+
+function isUnattended(state: SessionState): boolean {
+  const { secondsSpent, targetSeconds } = getCurrentResponse(state);
+  return (
+    secondsSpent >= UNATTENDED_THRESHOLD * targetSeconds &&
+    getRemainingMs(state) < 0
+  );
+}
 
 function isWorkingAgainstClock({ current }: SessionStoreState): boolean {
   return (
     current?.session.status === 'inProgress' &&
     current.visibility !== 'hidden' &&
-    getRemainingMs(current) > 0
+    !isUnattended(current)
   );
 }
 

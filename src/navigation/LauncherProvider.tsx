@@ -1,29 +1,21 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { type PropsWithChildren, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { Dialog } from '../components/molecules/Dialog';
-import { TimerIcon } from '../config/icons';
-import { FREE_SPRINT_NOTE, getSessionTitle } from '../config/labels';
 import { PLAYER_ROUTES, type RouteParams } from '../config/routes';
 import { LauncherContext } from '../context/LauncherContext';
 import { useStores } from '../context/StoresContext';
-import type { Session } from '../modules/exam/records';
 import { getRules } from '../modules/exam/sessionKinds';
 import type { SessionRequest } from '../modules/planning/requests';
 import type { Stores } from '../store';
 import { getActiveSession } from '../store/sessionStore';
+import { ConflictDialog } from './ConflictDialog';
 
 type Navigation = NavigationContainerRef<RouteParams>;
-
-interface Conflict {
-  request: SessionRequest;
-  activeSession: Session;
-}
 
 function createLaunchActions(
   navigation: Navigation,
   { launcher, session }: Stores,
-  showConflict: (conflict: Conflict) => void,
+  showConflict: (request: SessionRequest) => void,
   showError: (error: unknown) => void,
 ) {
   const getPlayerName = () =>
@@ -53,14 +45,10 @@ function createLaunchActions(
   }
 
   function startRequest(request: SessionRequest): void {
-    if (isPlayerOpen()) {
-      // The second tap of a double tap.
-      return;
-    }
     const decision = launcher.getLaunchDecision(request);
     const activeSession = getActiveSession(session.getState());
     if (activeSession && (decision === 'start' || decision === 'reopen')) {
-      showConflict({ request, activeSession });
+      showConflict(request);
     } else {
       launchAndOpen(request);
     }
@@ -70,7 +58,7 @@ function createLaunchActions(
     const isNew = launcher.getLaunchDecision(request) === 'start';
     if (isNew && request.type === 'mock') {
       navigation.navigate('MockIntro', { request });
-    } else if (isNew && request.type === 'drill' && 'sectionId' in request) {
+    } else if (isNew && request.type === 'drill') {
       navigation.navigate('DrillIntro', { request });
     } else {
       startRequest(request);
@@ -87,24 +75,22 @@ export function LauncherProvider({
 }: PropsWithChildren<{ navigation: Navigation }>) {
   const stores = useStores();
   const { showBoundary } = useErrorBoundary();
-  const [conflict, setConflict] = useState<Conflict | null>(null);
+  const [pendingRequest, setPendingRequest] = useState<SessionRequest | null>(
+    null,
+  );
   const actions = useMemo(
-    () => createLaunchActions(navigation, stores, setConflict, showBoundary),
+    () =>
+      createLaunchActions(navigation, stores, setPendingRequest, showBoundary),
     [navigation, stores, showBoundary],
   );
   return (
     <LauncherContext value={actions}>
       {children}
-      {conflict && (
-        <Dialog
-          icon={TimerIcon}
-          title="You have a session in progress"
-          message={`Resume “${getSessionTitle(conflict.activeSession)}”, or abandon it and start the new one. An abandoned session does not count towards your skills.${conflict.activeSession.isFreeSprint ? FREE_SPRINT_NOTE : ''}`}
-          secondaryLabel="Abandon it"
-          confirmLabel="Resume it"
-          onSecondary={() => actions.launchAndOpen(conflict.request)}
-          onConfirm={actions.openPlayer}
-          onClose={() => setConflict(null)}
+      {pendingRequest && (
+        <ConflictDialog
+          onResume={actions.openPlayer}
+          onEnd={() => actions.launchAndOpen(pendingRequest)}
+          onClose={() => setPendingRequest(null)}
         />
       )}
     </LauncherContext>

@@ -140,7 +140,7 @@ export function createSessionStore(
           : session.sectionEndings.at(-1)?.reason === 'expiredWhileAway',
       hasEndNotice:
         hasEnded &&
-        screenVisibility === 'hidden' &&
+        (screenVisibility === 'hidden' || session.status === 'abandoned') &&
         (event.type === 'tick' || event.type === 'setVisibility'),
     });
     if (hasJustExpiredOnScreen(session, previous.session)) {

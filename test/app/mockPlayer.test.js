@@ -1,13 +1,14 @@
-import {
-  activateKeepAwake,
-  deactivateKeepAwake,
-} from '@sayem314/react-native-keep-awake';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
-import { trigger } from 'react-native-haptic-feedback';
 import { ScreenStackItem } from 'react-native-screens';
 import * as questionBodyModule from '../../src/components/organisms/question/QuestionBody';
 import { advanceSeconds, pressButton, renderSprint } from './renderApp';
+
+// An import would load these before `renderApp` has mocked them.
+const { activateKeepAwake, deactivateKeepAwake } = jest.requireMock(
+  '@sayem314/react-native-keep-awake',
+);
+const { trigger } = jest.requireMock('react-native-haptic-feedback');
 
 const SPRINT_VR_SECONDS = 6 * 60;
 
@@ -88,13 +89,23 @@ describe('the clock', () => {
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
-  test('keeps the screen on until the section expires', async () => {
+  test('keeps the screen on from one section into the next', async () => {
     jest.clearAllMocks();
     await renderSprint();
+
+    await advanceSeconds(SPRINT_VR_SECONDS + 10);
+
     expect(activateKeepAwake).toHaveBeenCalledTimes(1);
     expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  });
 
-    await advanceSeconds(SPRINT_VR_SECONDS);
+  test('lets the screen sleep once the mock is left', async () => {
+    await renderSprint();
+    deactivateKeepAwake.mockClear();
+
+    await pressButton('Leave');
+    await pressButton('Leave mock');
+    await advanceSeconds(1);
 
     expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import BootSplash from 'react-native-bootsplash';
 import {
   pressButton,
   registeredName,
   renderHome,
   renderReleaseApp,
 } from './renderApp';
+
+// An import would load it before `renderApp` has mocked it.
+const BootSplash = jest.requireMock('react-native-bootsplash');
 
 test('registers the component that the native projects start', () => {
   expect(registeredName).toBe('Pacemark');

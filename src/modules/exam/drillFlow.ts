@@ -9,7 +9,11 @@ import {
   recordSkip,
 } from './recorder';
 import type { SessionState, TriageAction } from './records';
-import { getCurrentQuestion, getCurrentResponse } from './selectors';
+import {
+  getCurrentQuestion,
+  getCurrentResponse,
+  isQuestionMissing,
+} from './selectors';
 import { getRules } from './sessionKinds';
 import { isOverTarget } from './timing';
 import { updateSession } from './updates';
@@ -41,7 +45,7 @@ export function isDrillActionAllowed(
   const isComplete = isAnswerComplete(getCurrentResponse(state).answer);
   switch (action) {
     case 'answer':
-      return isComplete;
+      return isComplete || isQuestionMissing(state);
     case 'flag':
       return !isSecondPass || (isFlagAGuess && !isComplete);
     case 'skip':

@@ -87,6 +87,11 @@ export function getCurrentQuestion(state: SessionState): Question {
   return state.questions[state.session.currentIndex];
 }
 
+/** True if the current question has left the bank. */
+export function isQuestionMissing(state: SessionState): boolean {
+  return getCurrentQuestion(state).availability === 'missing';
+}
+
 export function getCurrentResponse(state: SessionState): Response {
   return state.responses[state.session.currentIndex];
 }

@@ -164,7 +164,8 @@ function selectQuestions(
   return ranked.slice(0, countDrillQuestions(request, context).questionCount);
 }
 
-function getSourceId(request: DrillRequest): string {
+/** Returns the `templateOrPackId` of the drill that `request` starts. */
+export function getSourceId(request: DrillRequest): string {
   switch (request.mode) {
     case 'pack':
       return request.packId;

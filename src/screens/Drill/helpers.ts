@@ -1,13 +1,25 @@
+import type { SectionId } from '../../content/types';
 import { isDecisionPrompted } from '../../modules/exam/drillFlow';
 import type { SessionState } from '../../modules/exam/records';
-import { getCurrentResponse } from '../../modules/exam/selectors';
+import {
+  getCurrentResponse,
+  getCurrentSection,
+} from '../../modules/exam/selectors';
 import { getRules } from '../../modules/exam/sessionKinds';
 import {
+  getFinalWindowSeconds,
   getRemainingSeconds,
   getSecondsAhead,
   hasTimeLimit,
 } from '../../modules/exam/timing';
 import { formatDuration } from '../../utils/format';
+
+export const SET_NOUNS: Record<SectionId, string> = {
+  VR: 'passage',
+  DM: 'set',
+  QR: 'data set',
+  SJ: 'scenario',
+};
 
 export function describePace(secondsAhead: number): string {
   if (Math.abs(secondsAhead) < 1) {
@@ -16,20 +28,49 @@ export function describePace(secondsAhead: number): string {
   return `${formatDuration(Math.abs(secondsAhead))} ${secondsAhead > 0 ? 'ahead' : 'behind'}`;
 }
 
-/** Returns the most useful hint for this moment of a drill, or an empty string. */
+/** Returns the decision that the drill asks for now, if any. */
+export function getDrillPrompt(state: SessionState): string | null {
+  const { session, responses } = state;
+  if (!getRules(session).isFlagAGuess) {
+    return null;
+  }
+  const blankCount = responses.filter(
+    ({ answer, marksAvailable, orderInSession }) =>
+      answer === null &&
+      marksAvailable > 0 &&
+      // In the second pass, a question that was left blank again does not return.
+      (!session.isSecondPass || orderInSession >= session.currentIndex),
+  ).length;
+  const isClockNearlyOut =
+    getRemainingSeconds(state) <=
+    getFinalWindowSeconds(getCurrentSection(session));
+  if (isClockNearlyOut && blankCount > 0) {
+    return `Guess now: ${blankCount} still blank`;
+  }
+  return isDecisionPrompted(state) ? 'Solve, or guess and flag?' : null;
+}
+
+/** Returns the most useful fact for this moment of a drill, or an empty string. */
 export function getDrillHint(state: SessionState): string {
-  const { isSecondPass, deferredIndexes } = state.session;
-  if (getRules(state.session).targetCue === 'paceWindow') {
+  const { session } = state;
+  const { targetCue, measures } = getRules(session);
+  const { isFirstSight } = getCurrentResponse(state);
+  const parkedCount = session.deferredIndexes.length;
+  if (
+    isFirstSight &&
+    !hasTimeLimit(session) &&
+    getRemainingSeconds(state) <= 0
+  ) {
+    return 'Late: blank for skills';
+  }
+  if (targetCue === 'paceWindow') {
     return describePace(getSecondsAhead(state));
   }
-  if (isSecondPass) {
-    return `Parked: ${deferredIndexes.length + 1} left`;
+  if (session.isSecondPass) {
+    return `Parked: ${parkedCount + 1} left`;
   }
-  if (isDecisionPrompted(state)) {
-    return 'Solve, or guess and flag?';
+  if (!isFirstSight && measures !== 'guessOnly') {
+    return 'Repeat: not counted';
   }
-  if (!hasTimeLimit(state.session) && getRemainingSeconds(state) <= 0) {
-    return 'Over the drill’s time';
-  }
-  return getCurrentResponse(state).isFirstSight ? '' : 'Repeat: not counted';
+  return parkedCount > 0 ? `${parkedCount} parked` : '';
 }

@@ -1,34 +1,30 @@
-import { useEffect } from 'react';
 import { Column } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
+import { Footer } from '../../components/molecules/Footer';
 import { LeaveGuard } from '../../components/organisms/player/LeaveGuard';
 import { LiveQuestion } from '../../components/organisms/player/LiveQuestion';
 import { PlayerHeader } from '../../components/organisms/player/PlayerHeader';
 import { CalculatorIcon } from '../../config/icons';
-import type { ScreenProps } from '../../config/routes';
 import { useCalculatorToggle } from '../../hooks/useCalculatorToggle';
+import { usePlayerLifecycle } from '../../hooks/usePlayerLifecycle';
 import { useSessionVisibility } from '../../hooks/useSessionVisibility';
 import { useSessionState } from '../../hooks/useStoreState';
+import { isQuestionMissing } from '../../modules/exam/selectors';
+import { ParkedLabel } from './components/ParkedLabel';
+import { ParkSetButton } from './components/ParkSetButton';
 import { TargetTimeStrip } from './components/TargetTimeStrip';
-import { TriageFooter } from './components/TriageFooter';
+import { TriageButton, TriageFooter } from './components/TriageFooter';
 
-export function DrillScreen({ navigation }: ScreenProps<'Drill'>) {
-  const sessionId = useSessionState(state => state.session.id);
-  const status = useSessionState(state => state.session.status);
+export function DrillScreen() {
+  const isMissing = useSessionState(isQuestionMissing);
   const calculator = useCalculatorToggle();
+  usePlayerLifecycle();
   useSessionVisibility('question');
-
-  useEffect(() => {
-    if (status === 'completed') {
-      navigation.replace('DrillSummary', { sessionId });
-    } else if (status === 'abandoned') {
-      navigation.popToTop();
-    }
-  }, [navigation, sessionId, status]);
 
   return (
     <Column gap="none" fill>
-      <PlayerHeader>
+      <PlayerHeader areNoticesHidden={calculator.isOpen}>
+        {!isMissing && <ParkSetButton />}
         {calculator.isAvailable && (
           <IconButton
             icon={CalculatorIcon}
@@ -38,10 +34,18 @@ export function DrillScreen({ navigation }: ScreenProps<'Drill'>) {
           />
         )}
       </PlayerHeader>
-      <TargetTimeStrip />
-      <LiveQuestion isCalculatorOpen={calculator.isOpen} />
-      <TriageFooter />
-      {status === 'inProgress' && <LeaveGuard />}
+      {!isMissing && <TargetTimeStrip />}
+      <LiveQuestion isCalculatorOpen={calculator.isOpen}>
+        <ParkedLabel />
+      </LiveQuestion>
+      {isMissing ? (
+        <Footer>
+          <TriageButton action="answer" label="Continue" />
+        </Footer>
+      ) : (
+        <TriageFooter />
+      )}
+      <LeaveGuard />
     </Column>
   );
 }

@@ -1,15 +1,20 @@
 import { RUSHING_THRESHOLD } from '../../modules/exam/grading';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, typography } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   strip: {
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     backgroundColor: colors.page,
   },
   overTargetStrip: { backgroundColor: colors.warningFill },
+  promptStrip: { backgroundColor: colors.warning },
+  // The same for the prompt and the time, so that a prompt moves nothing under the user's finger.
+  line: { lineHeight: typography.label.lineHeight },
+  wideButton: { flex: 1.7 },
   bar: { overflow: 'hidden', borderRadius: radii.xs },
   paceWindow: {
     position: 'absolute',

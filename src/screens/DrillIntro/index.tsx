@@ -1,19 +1,24 @@
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
-import { IconTile, SectionTile } from '../../components/atoms/IconTile';
 import { Text } from '../../components/atoms/Text';
+import { Banner } from '../../components/molecules/Banner';
 import { BulletList } from '../../components/molecules/BulletList';
-import { ListRow } from '../../components/molecules/ListRow';
 import { SectionPills } from '../../components/molecules/SectionPills';
 import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { Screen } from '../../components/templates/Screen';
-import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
-import { describeQuestionCounts } from '../../config/labels';
+import { BEHAVIOUR_DRILLS, QUESTION_DRILL } from '../../config/behaviourDrills';
+import { LockIcon } from '../../config/icons';
+import { getSessionTitle } from '../../config/labels';
 import type { ScreenProps } from '../../config/routes';
-import { getSection } from '../../content/sections';
 import { useLauncher } from '../../context/LauncherContext';
 import { usePracticeContext } from '../../hooks/usePractice';
-import { countDrillQuestions } from '../../modules/planning/drillPlan';
+import { SESSION_RULES } from '../../modules/exam/sessionKinds';
+import {
+  countDrillQuestions,
+  getSourceId,
+} from '../../modules/planning/drillPlan';
+import { canStart } from '../../modules/planning/launch';
+import { BudgetCard } from './components/BudgetCard';
 
 export function DrillIntroScreen({
   navigation,
@@ -21,14 +26,19 @@ export function DrillIntroScreen({
 }: ScreenProps<'DrillIntro'>) {
   const { request } = route.params;
   const { startRequest } = useLauncher();
-  const { title, icon, coaching, rules } = BEHAVIOUR_DRILLS[request.mode];
-  const { questionCount, unseenCount } = countDrillQuestions(
-    request,
-    usePracticeContext(),
-  );
+  const context = usePracticeContext();
+  const isBehaviourDrill = 'sectionId' in request;
+  const { icon, coaching, rules } = isBehaviourDrill
+    ? BEHAVIOUR_DRILLS[request.mode]
+    : QUESTION_DRILL;
+  const counts = countDrillQuestions(request, context);
   return (
     <Screen
-      title={title}
+      title={getSessionTitle({
+        type: 'drill',
+        drillMode: request.mode,
+        templateOrPackId: getSourceId(request),
+      })}
       footer={
         <Button
           label="Start"
@@ -37,34 +47,29 @@ export function DrillIntroScreen({
         />
       }
     >
-      <Card isHero>
-        <IconTile icon={icon} tone="onHeroAccent" />
-        <Text variant="stem" color="onHero">
-          {coaching}
-        </Text>
-      </Card>
-      <Card title="Section">
-        {!request.isDailyDrill && (
-          <SectionPills
-            value={request.sectionId}
-            onChange={sectionId =>
-              navigation.setParams({ request: { ...request, sectionId } })
-            }
-          />
-        )}
-        <ListRow
-          leading={<SectionTile sectionId={request.sectionId} />}
-          title={getSection(request.sectionId).name}
-          subtitle={describeQuestionCounts(questionCount, unseenCount)}
+      {isBehaviourDrill && !request.isDailyDrill && (
+        <SectionPills
+          value={request.sectionId}
+          onChange={sectionId =>
+            navigation.setParams({ request: { ...request, sectionId } })
+          }
         />
-      </Card>
-      <RepeatNotice
-        repeatCount={questionCount - unseenCount}
-        questionCount={questionCount}
-      />
+      )}
+      {canStart(request, context) ? (
+        <BudgetCard request={request} icon={icon} {...counts} />
+      ) : (
+        <Banner icon={LockIcon} message="This drill needs Premium." />
+      )}
       <Card title="How it works">
+        <Text variant="stem">{coaching}</Text>
         <BulletList items={rules} />
       </Card>
+      {SESSION_RULES[request.mode].measures !== 'guessOnly' && (
+        <RepeatNotice
+          repeatCount={counts.questionCount - counts.unseenCount}
+          questionCount={counts.questionCount}
+        />
+      )}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { ReadinessCard } from './components/ReadinessCard';
 import { ResumeCard } from './components/ResumeCard';
 import { SectionTiles } from './components/SectionTiles';
 import { SessionEndNotice } from './components/SessionEndNotice';
+import { SetAsideSprintCard } from './components/SetAsideSprintCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const hasPractised = useProgress(
@@ -49,6 +50,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       )}
       <DailyDrillCard />
       <MocksCard />
+      <SetAsideSprintCard />
       <LatestReportCard />
       <SectionTiles />
     </Screen>

@@ -1,16 +1,28 @@
 import type { ChipProps } from '../../components/atoms/Chip';
-import type { Response } from '../../modules/exam/records';
+import { getSection } from '../../content/sections';
+import type { Response, Session } from '../../modules/exam/records';
 import {
   getResponseStatus,
   type ResponseStatus,
 } from '../../modules/exam/selectors';
+import { getRules } from '../../modules/exam/sessionKinds';
 import { formatCount, formatList } from '../../utils/format';
 
-export const STATUS_CHIPS: Record<ResponseStatus, ChipProps> = {
+type QuestionStatus = ResponseStatus | 'withdrawn';
+
+export const STATUS_CHIPS: Record<QuestionStatus, ChipProps> = {
   answered: { label: 'Answered', tone: 'selected' },
   incomplete: { label: 'Incomplete', tone: 'danger' },
   unseen: { label: 'Unseen', tone: 'neutral' },
+  withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
+
+/** A question that left the bank unanswered carries no marks, so it is not outstanding. */
+export function getQuestionStatus(response: Response): QuestionStatus {
+  return response.marksAvailable === 0
+    ? 'withdrawn'
+    : getResponseStatus(response);
+}
 
 export const REVIEW_FILTERS = [
   'All',
@@ -30,9 +42,9 @@ export function matchesFilter(
     case 'Flagged':
       return response.flagged;
     case 'Incomplete':
-      return getResponseStatus(response) === 'incomplete';
+      return getQuestionStatus(response) === 'incomplete';
     case 'Unseen':
-      return getResponseStatus(response) === 'unseen';
+      return getQuestionStatus(response) === 'unseen';
   }
 }
 
@@ -40,7 +52,8 @@ export function describeOutstandingQuestions(
   responses: readonly Response[],
 ): string {
   const blankCount = responses.filter(
-    response => response.answer === null,
+    response =>
+      response.answer === null && getQuestionStatus(response) !== 'withdrawn',
   ).length;
   const partialCount = responses.filter(response =>
     response.answer?.includes(null),
@@ -52,4 +65,16 @@ export function describeOutstandingQuestions(
     `${flaggedCount} flagged`,
   ];
   return `You have ${formatList(parts)}.`;
+}
+
+/** Says what follows the current section, as the start of a sentence. */
+export function describeNextStep(session: Session): string {
+  const nextSection = session.sections.at(session.currentSectionIndex + 1);
+  if (!nextSection) {
+    return 'Your report opens';
+  }
+  const { name } = getSection(nextSection.sectionId);
+  return getRules(session).hasInstructions
+    ? `The ${name} instructions open`
+    : `${name} starts`;
 }

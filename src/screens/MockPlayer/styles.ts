@@ -1,9 +1,14 @@
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { position: 'absolute', inset: 0, backgroundColor: colors.page },
-  endButton: { maxWidth: 104, paddingHorizontal: spacing.sm },
-  reviewHeader: { paddingVertical: spacing.compact },
+  // Above the divider of the question's panes.
+  panel: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 2,
+    backgroundColor: colors.page,
+  },
+  panelHeader: { paddingVertical: spacing.compact },
   reviewList: {
     flex: 1,
     marginBottom: spacing.compact,
@@ -20,6 +25,12 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   cell: {
     minWidth: 50,
     minHeight: 50,
@@ -32,6 +43,10 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   answered: { borderColor: colors.primary, backgroundColor: colors.primary },
   incomplete: { borderColor: colors.selected, backgroundColor: colors.surface },
   unseen: { borderStyle: 'dashed', borderColor: colors.outline },
+  withdrawn: {
+    borderColor: colors.quietFill,
+    backgroundColor: colors.quietFill,
+  },
   currentCell: {
     outlineWidth: 2,
     outlineOffset: 2,

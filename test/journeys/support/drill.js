@@ -15,13 +15,9 @@ export function getPackButton(page, pack) {
   return getButton(page, new RegExp(`^${escapeRegExp(pack.title)} \\d`));
 }
 
-/** Starts the drill that has just been chosen, and ends on its first question. */
+/** Starts from a drill's intro, and ends on its first question. */
 export async function enterDrill(page) {
-  const startButton = getButton(page, 'Start');
-  await startButton.or(getPosition(page)).waitFor();
-  if (await startButton.isVisible()) {
-    await startButton.click();
-  }
+  await tapButton(page, 'Start');
   await expect(getPosition(page)).toContainText(' · 1 of');
 }
 

@@ -1,55 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useSessionState } from '../../../hooks/useStoreState';
-import type { SessionState } from '../../../modules/exam/records';
-import { getCurrentSection } from '../../../modules/exam/selectors';
-import {
-  getFinalWindowSeconds,
-  getRemainingSeconds,
-} from '../../../modules/exam/timing';
-import { formatClock, formatCount } from '../../../utils/format';
+import { typography } from '../../../theme';
 import { Text } from '../../atoms/Text';
 import { TimeBar } from '../../atoms/TimeBar';
-
-function isInFinalWindow(state: SessionState): boolean {
-  return (
-    getRemainingSeconds(state) <=
-    getFinalWindowSeconds(getCurrentSection(state.session))
-  );
-}
-
-/** Changes once a minute, so that a screen reader does not speak every second. */
-function describeRemainingTime(seconds: number): string {
-  return seconds === 0
-    ? 'No time left'
-    : `Up to ${formatCount(Math.ceil(seconds / 60), 'minute')} left`;
-}
+import { describeClock, getClockPercent, isClockUrgent } from './clockDisplay';
 
 /** A clock tick renders this label and nothing around it. */
 export function Countdown() {
-  const seconds = useSessionState(getRemainingSeconds);
-  const isUrgent = useSessionState(isInFinalWindow);
-  useAnnouncement(isUrgent && seconds > 0 ? 'Time is nearly up' : null);
+  const { digits, caption, spokenLabel, announcement } = useSessionState(
+    useShallow(describeClock),
+  );
+  const isUrgent = useSessionState(isClockUrgent);
+  useAnnouncement(announcement);
   return (
     <Text
       role="timer"
-      aria-label={describeRemainingTime(seconds)}
+      aria-label={spokenLabel}
       variant="digits"
       color={isUrgent ? 'danger' : 'heading'}
     >
-      {formatClock(seconds)}
+      {digits}
+      {caption && (
+        <Text
+          variant="captionBold"
+          color={isUrgent ? 'danger' : 'textMuted'}
+          style={styles.caption}
+        >{` ${caption}`}</Text>
+      )}
     </Text>
   );
 }
 
-/** Moves in whole percentage points, so that it is not animating for the length of a section. */
 export function CountdownBar() {
-  const percent = useSessionState(state =>
-    Math.ceil(
-      (100 * getRemainingSeconds(state)) /
-        getCurrentSection(state.session).durationSeconds,
-    ),
-  );
-  const isUrgent = useSessionState(isInFinalWindow);
+  const percent = useSessionState(getClockPercent);
+  const isUrgent = useSessionState(isClockUrgent);
   return (
     <TimeBar
       fraction={percent / 100}
@@ -59,3 +45,8 @@ export function CountdownBar() {
     />
   );
 }
+
+// On a phone, a nested text's smaller line height would apply to the whole line.
+const styles = StyleSheet.create({
+  caption: { lineHeight: typography.digits.lineHeight },
+});

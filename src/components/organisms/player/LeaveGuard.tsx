@@ -1,43 +1,47 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 import { LogOutIcon } from '../../../config/icons';
-import { useSessionState } from '../../../hooks/useStoreState';
+import { describeLeaving } from '../../../config/sessionEndings';
+import { useStores } from '../../../context/StoresContext';
+import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
+import { useSessionState, useToday } from '../../../hooks/useStoreState';
 import { getRules } from '../../../modules/exam/sessionKinds';
-import { hasTimeLimit } from '../../../modules/exam/timing';
+import { BulletList } from '../../molecules/BulletList';
 import { Dialog } from '../../molecules/Dialog';
 
-/**
- * Asks before the Leave button or Android's Back closes a player. It listens for `beforeRemove`
- * because `usePreventRemove` together with a modal can freeze iOS; the back swipe is off in players.
- */
-export function LeaveGuard() {
+function LeaveDialog({ onClose }: { onClose(): void }) {
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
-  const noun = useSessionState(state => getRules(state.session).player);
-  const isTimed = useSessionState(state => hasTimeLimit(state.session));
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', event => {
-        if (event.data.action.type === 'GO_BACK') {
-          event.preventDefault();
-          setIsAsking(true);
-        }
-      }),
-    [navigation],
+  const today = useToday();
+  const isWriteFailing = useStore(
+    useStores().status,
+    status => status.isWriteFailing,
   );
-
+  const session = useSessionState(state => state.session);
+  const noun = getRules(session).player;
   return (
-    isAsking && (
-      <Dialog
-        icon={LogOutIcon}
-        title={`Leave this ${noun}?`}
-        message={`${isTimed ? 'The clock keeps running while you are away.' : 'The drill will pause.'} Your answers are saved, and you can resume from Home.`}
-        secondaryLabel="Stay"
-        confirmLabel={`Leave ${noun}`}
-        onConfirm={() => navigation.dispatch(StackActions.popToTop())}
-        onClose={() => setIsAsking(false)}
-      />
-    )
+    <Dialog
+      icon={LogOutIcon}
+      title={`Leave this ${noun}?`}
+      secondaryLabel="Stay"
+      confirmLabel={`Leave ${noun}`}
+      onConfirm={() => navigation.dispatch(StackActions.popToTop())}
+      onClose={onClose}
+    >
+      <BulletList items={describeLeaving(session, today, isWriteFailing)} />
+    </Dialog>
+  );
+}
+
+/** Asks before the Leave button or Android's Back closes a player. */
+export function LeaveGuard() {
+  const [isAsking, setIsAsking] = useState(false);
+  const isInProgress = useSessionState(
+    state => state.session.status === 'inProgress',
+  );
+  useBackInterceptor(() => setIsAsking(true));
+  return (
+    isAsking &&
+    isInProgress && <LeaveDialog onClose={() => setIsAsking(false)} />
   );
 }

@@ -1,34 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { XIcon } from '../../../config/icons';
-import { getSessionTitle } from '../../../config/labels';
 import { getSection } from '../../../content/sections';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useSessionState } from '../../../hooks/useStoreState';
 import type { SessionState } from '../../../modules/exam/records';
 import {
   getCurrentQuestion,
-  getSectionRange,
+  getCurrentSection,
+  getQuestionNumber,
 } from '../../../modules/exam/selectors';
 import { hasTimeLimit } from '../../../modules/exam/timing';
+import { spacing } from '../../../theme';
 import { Column } from '../../atoms/Flex';
 import { IconButton } from '../../atoms/IconButton';
 import { Text } from '../../atoms/Text';
+import { Touchable, type TouchableProps } from '../../atoms/Touchable';
 import { HeaderBar } from '../../molecules/Header';
 import { StorageBanners } from '../StorageBanners';
 import { Countdown, CountdownBar } from './Countdown';
 
-function formatPosition({ session }: SessionState): string {
-  const { start, end } = getSectionRange(session);
-  return `${session.currentIndex - start + 1} of ${end - start}`;
+function describePosition({ session }: SessionState) {
+  switch (session.phase) {
+    case 'instructions':
+      return { text: 'Instructions', spokenText: 'instructions' };
+    case 'closingReview':
+      return { text: 'Closed', spokenText: 'closed' };
+    default: {
+      const text = `${getQuestionNumber(session)} of ${getCurrentSection(session).questionIds.length}`;
+      return { text, spokenText: `question ${text}` };
+    }
+  }
 }
 
 function Position() {
   const sectionId = useSessionState(
     state => getCurrentQuestion(state).sectionId,
   );
-  const position = useSessionState(formatPosition);
-  const spokenLabel = `${getSection(sectionId).name}, question ${position}`;
+  const { text, spokenText } = useSessionState(useShallow(describePosition));
+  const spokenLabel = `${getSection(sectionId).name}, ${spokenText}`;
   useAnnouncement(spokenLabel);
   return (
     <Text
@@ -37,36 +49,50 @@ function Position() {
       aria-label={spokenLabel}
       variant="captionBold"
     >
-      {`${sectionId} · ${position}`}
+      {`${sectionId} · ${text}`}
     </Text>
   );
 }
 
+/** A trailing control of the header whose label is text. */
+export function HeaderTextButton({
+  label,
+  ...props
+}: { label: string } & Omit<TouchableProps, 'children' | 'style'>) {
+  return (
+    <Touchable style={styles.textButton} {...props}>
+      <Text variant="label" color="action" isCentred>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface Props extends PropsWithChildren {
+  /** Set while the calculator is open, which needs their height. */
+  areNoticesHidden?: boolean;
+}
+
 /** `children` are the trailing controls. */
-export function PlayerHeader({ children }: PropsWithChildren) {
+export function PlayerHeader({ areNoticesHidden, children }: Props) {
   const navigation = useNavigation();
   const isTimed = useSessionState(state => hasTimeLimit(state.session));
-  const title = useSessionState(
-    state => !isTimed && getSessionTitle(state.session),
-  );
   return (
     <>
       <HeaderBar>
         <IconButton icon={XIcon} label="Leave" onPress={navigation.goBack} />
         <Column gap="none" fill>
-          {isTimed ? (
-            <Countdown />
-          ) : (
-            <Text variant="cardTitle" color="heading" numberOfLines={1}>
-              {title}
-            </Text>
-          )}
+          <Countdown />
           <Position />
         </Column>
         {children}
       </HeaderBar>
       {isTimed && <CountdownBar />}
-      <StorageBanners />
+      {!areNoticesHidden && <StorageBanners />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  textButton: { maxWidth: 104, paddingHorizontal: spacing.sm },
+});

@@ -9,7 +9,7 @@ import { getCurrentResponse } from '../../../modules/exam/selectors';
 import { getRules } from '../../../modules/exam/sessionKinds';
 import { isOverTarget } from '../../../modules/exam/timing';
 import { MAX_FIXED_FONT_SCALE } from '../../../theme';
-import { getDrillHint } from '../helpers';
+import { getDrillHint, getDrillPrompt } from '../helpers';
 import { useStyles } from '../styles';
 
 export function TargetTimeStrip() {
@@ -25,31 +25,54 @@ export function TargetTimeStrip() {
   );
   const isOver = useSessionState(isOverTarget);
   const hint = useSessionState(getDrillHint);
+  const prompt = useSessionState(getDrillPrompt);
+  useAnnouncement(prompt);
   useAnnouncement(isOver ? 'Target time reached' : null);
   return (
     <Column
       testID="target-time"
       gap="xs"
-      style={[styles.strip, isOver && styles.overTargetStrip]}
+      style={[
+        styles.strip,
+        isOver && styles.overTargetStrip,
+        prompt !== null && styles.promptStrip,
+      ]}
     >
-      <Row>
-        <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        {prompt ? (
           <Text
-            variant="captionBold"
-            color={isOver ? 'warning' : 'textBody'}
-            fill
+            role="alert"
+            variant="cardTitle"
+            color="warningFill"
+            isCentred
+            style={styles.line}
           >
-            {`${secondsSpent} s of ${Math.round(targetSeconds)} s target`}
+            {prompt}
           </Text>
-          <Text variant="captionBold" color={isOver ? 'warning' : 'heading'}>
-            {hint}
-          </Text>
-        </MaxFontScaleContext>
-      </Row>
+        ) : (
+          <Row gap="xs">
+            <Text
+              variant="captionBold"
+              color={isOver ? 'warning' : 'textBody'}
+              numberOfLines={1}
+              fill
+              style={styles.line}
+            >
+              {`${secondsSpent} s of ${Math.round(targetSeconds)} s target`}
+            </Text>
+            <Text
+              variant={isPaceDrill ? 'label' : 'captionBold'}
+              color={isOver ? 'warning' : 'heading'}
+            >
+              {hint}
+            </Text>
+          </Row>
+        )}
+      </MaxFontScaleContext>
       <View style={styles.bar}>
         <TimeBar
           fraction={Math.min(1, secondsSpent / targetSeconds)}
-          color={isOver ? 'warning' : 'timer'}
+          color={isOver && !prompt ? 'warning' : 'timer'}
           height={isPaceDrill ? 12 : 6}
           transitionMs={secondsSpent === 0 ? 0 : 1000}
         />

@@ -1,43 +1,37 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { IconTile } from '../../../components/atoms/IconTile';
+import { Text } from '../../../components/atoms/Text';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { Countdown } from '../../../components/organisms/player/Countdown';
 import { PlayIcon, TimerIcon } from '../../../config/icons';
 import { getSessionTitle } from '../../../config/labels';
-import { getSection } from '../../../content/sections';
-import { useLauncher } from '../../../context/LauncherContext';
-import { useStores } from '../../../context/StoresContext';
-import { useSessionState } from '../../../hooks/useStoreState';
 import {
-  getCurrentQuestion,
-  isSectionOpen,
-} from '../../../modules/exam/selectors';
+  describeResumeDeadline,
+  describeSessionStatus,
+} from '../../../config/sessionEndings';
+import { useLauncher } from '../../../context/LauncherContext';
+import { usePracticeContext } from '../../../hooks/usePractice';
+import { isSectionOpen } from '../../../modules/exam/selectors';
 import { hasTimeLimit } from '../../../modules/exam/timing';
-import { getActiveSession } from '../../../store/sessionStore';
 
-function ActiveSessionCard() {
+export function ResumeCard() {
   const { openPlayer } = useLauncher();
   const isFocused = useIsFocused();
-  const title = useSessionState(state => getSessionTitle(state.session));
-  const sectionName = useSessionState(
-    state => getSection(getCurrentQuestion(state).sectionId).name,
-  );
-  const isTimed = useSessionState(state => hasTimeLimit(state.session));
-  const isOpen = useSessionState(state => isSectionOpen(state.session));
-  const timedSubtitle = isOpen
-    ? `${sectionName}: the clock is running`
-    : `${sectionName} has closed. The next section starts when you resume.`;
+  const { activeSession: session, today } = usePracticeContext();
+  if (!session) {
+    return null;
+  }
+  const isClockRunning = hasTimeLimit(session) && isSectionOpen(session);
   return (
     <Card testID="resume">
       <ListRow
         leading={<IconTile icon={TimerIcon} tone="warning" />}
-        title={title}
-        subtitle={isTimed ? timedSubtitle : 'Paused'}
+        title={getSessionTitle(session)}
+        subtitle={describeSessionStatus(session)}
       >
-        {isTimed && isOpen && isFocused && <Countdown />}
+        {isClockRunning && isFocused && <Countdown />}
       </ListRow>
       <Button
         label="Resume"
@@ -45,14 +39,7 @@ function ActiveSessionCard() {
         tone="accent"
         onPress={openPlayer}
       />
+      <Text variant="caption">{describeResumeDeadline(session, today)}</Text>
     </Card>
   );
-}
-
-export function ResumeCard() {
-  const hasActiveSession = useStore(
-    useStores().session,
-    state => getActiveSession(state) !== null,
-  );
-  return hasActiveSession && <ActiveSessionCard />;
 }

@@ -1,27 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import { Banner } from '../../../components/molecules/Banner';
-import { FREE_SPRINT_NOTE, getSessionTitle } from '../../../config/labels';
+import { Button } from '../../../components/atoms/Button';
+import { Card } from '../../../components/atoms/Card';
+import { Row } from '../../../components/atoms/Flex';
+import { Text } from '../../../components/atoms/Text';
+import { getResultRoute } from '../../../config/routes';
+import { describeUnattendedEnd } from '../../../config/sessionEndings';
 import { useStores } from '../../../context/StoresContext';
-import type { Session } from '../../../modules/exam/records';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { getSeenResponses } from '../../../modules/exam/selectors';
 
-function describeEnding(session: Session): string {
-  return session.status === 'abandoned'
-    ? `“${getSessionTitle(session)}” was unfinished after 24 hours, so it has been abandoned.${session.isFreeSprint ? FREE_SPRINT_NOTE : ''}`
-    : `“${getSessionTitle(session)}” ran out of time while you were away. Its results are in Progress.`;
-}
-
+/** Says that a session ended while the user was away, and opens its results. */
 export function SessionEndNotice() {
+  const navigation = useNavigation();
   const { session } = useStores();
-  const message = useStore(session, ({ current, hasEndNotice }) =>
-    current && hasEndNotice ? describeEnding(current.session) : null,
+  const record = useStore(session, ({ current, hasEndNotice }) =>
+    hasEndNotice ? current : null,
   );
+  const message = record && describeUnattendedEnd(record);
+  useAnnouncement(message);
+  if (!record) {
+    return null;
+  }
+
+  const openResults = () => {
+    const { name, params } = getResultRoute(record.session);
+    navigation.navigate(name, params);
+    session.dismissNotices();
+  };
   return (
-    message !== null && (
-      <Banner
-        tone="warning"
-        message={message}
-        onDismiss={session.dismissNotices}
-      />
-    )
+    <Card testID="end-notice" title="While you were away">
+      <Text role="alert">{message}</Text>
+      <Row wrap>
+        <Button
+          label="Dismiss"
+          tone="quiet"
+          shape="inline"
+          onPress={session.dismissNotices}
+        />
+        {getSeenResponses(record).length > 0 && (
+          <Button label="See results" shape="inline" onPress={openResults} />
+        )}
+      </Row>
+    </Card>
   );
 }

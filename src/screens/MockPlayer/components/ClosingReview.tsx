@@ -2,23 +2,25 @@ import { Button } from '../../../components/atoms/Button';
 import { Banner } from '../../../components/molecules/Banner';
 import { Footer } from '../../../components/molecules/Footer';
 import { PlayerHeader } from '../../../components/organisms/player/PlayerHeader';
-import { getSection } from '../../../content/sections';
 import { useStores } from '../../../context/StoresContext';
+import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { useSessionVisibility } from '../../../hooks/useSessionVisibility';
 import { useSessionState } from '../../../hooks/useStoreState';
+import { isLastSection } from '../../../modules/exam/selectors';
+import { describeNextStep } from '../helpers';
 import { SectionReview } from './SectionReview';
 
 /** The read-only review after time runs out. */
 export function ClosingReview() {
   const { dispatchEvent } = useStores().session;
-  const nextSection = useSessionState(({ session }) =>
-    session.sections.at(session.currentSectionIndex + 1),
-  );
+  const isLast = useSessionState(state => isLastSection(state.session));
+  const nextStep = useSessionState(state => describeNextStep(state.session));
   useSessionVisibility('overview');
 
-  const nextStep = nextSection
-    ? `${getSection(nextSection.sectionId).name} starts`
-    : 'Your report opens';
+  const endReview = () => dispatchEvent({ type: 'endClosingReview' });
+  // After the last section there is nothing to resume, so leaving goes on to the report.
+  useBackInterceptor(endReview, isLast);
+
   return (
     <>
       <PlayerHeader />
@@ -29,11 +31,7 @@ export function ClosingReview() {
       />
       <SectionReview />
       <Footer>
-        <Button
-          label="Continue"
-          shape="footer"
-          onPress={() => dispatchEvent({ type: 'endClosingReview' })}
-        />
+        <Button label="Continue" shape="footer" onPress={endReview} />
       </Footer>
     </>
   );

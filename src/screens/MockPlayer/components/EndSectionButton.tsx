@@ -6,21 +6,18 @@ import { getSection } from '../../../content/sections';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
 import { getSectionResponses } from '../../../modules/exam/selectors';
-import { describeOutstandingQuestions } from '../helpers';
+import { describeNextStep, describeOutstandingQuestions } from '../helpers';
 
 export function EndSectionButton({ sectionIndex }: { sectionIndex: number }) {
   const { dispatchEvent } = useStores().session;
   const [isConfirming, setIsConfirming] = useState(false);
-  const sections = useSessionState(state => state.session.sections);
+  const sectionName = useSessionState(
+    ({ session }) => getSection(session.sections[sectionIndex].sectionId).name,
+  );
+  const nextStep = useSessionState(state => describeNextStep(state.session));
   const outstandingText = useSessionState(state =>
     describeOutstandingQuestions(getSectionResponses(state)),
   );
-  const [sectionName, nextSectionName] = sections
-    .slice(sectionIndex)
-    .map(section => getSection(section.sectionId).name);
-  const consequence = nextSectionName
-    ? `${nextSectionName} starts straight away`
-    : 'This finishes the mock';
   return (
     <>
       <Button
@@ -32,7 +29,7 @@ export function EndSectionButton({ sectionIndex }: { sectionIndex: number }) {
         <Dialog
           icon={ClipboardListIcon}
           title={`End ${sectionName}?`}
-          message={`${outstandingText} ${consequence}, and you cannot come back.`}
+          message={`${outstandingText} ${nextStep} straight away, and you cannot come back.`}
           secondaryLabel="Keep working"
           confirmLabel="End now"
           onConfirm={() => dispatchEvent({ type: 'endSection', sectionIndex })}

@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { Column } from '../../../components/atoms/Flex';
 import { IconButton } from '../../../components/atoms/IconButton';
-import { Text } from '../../../components/atoms/Text';
-import { Touchable } from '../../../components/atoms/Touchable';
 import { Footer } from '../../../components/molecules/Footer';
 import { LeaveGuard } from '../../../components/organisms/player/LeaveGuard';
 import { LiveQuestion } from '../../../components/organisms/player/LiveQuestion';
-import { PlayerHeader } from '../../../components/organisms/player/PlayerHeader';
+import {
+  HeaderTextButton,
+  PlayerHeader,
+} from '../../../components/organisms/player/PlayerHeader';
 import { CalculatorIcon, LayoutGridIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -32,6 +33,7 @@ export function OpenSection({ sectionIndex }: Props) {
     null,
   );
   const calculator = useCalculatorToggle();
+  const isCalculatorVisible = calculator.isOpen && !panel;
   useSessionVisibility(panel ? 'overview' : 'question');
   useAnnouncement(panel);
 
@@ -46,7 +48,7 @@ export function OpenSection({ sectionIndex }: Props) {
 
   return (
     <>
-      <PlayerHeader>
+      <PlayerHeader areNoticesHidden={isCalculatorVisible}>
         {calculator.isAvailable && !panel && (
           <IconButton
             icon={CalculatorIcon}
@@ -63,15 +65,11 @@ export function OpenSection({ sectionIndex }: Props) {
               isExpanded={panel === 'Navigator'}
               onPress={() => setPanel(panel ? null : 'Navigator')}
             />
-            <Touchable onPress={openReview} style={styles.endButton}>
-              <Text variant="label" color="action" isCentred>
-                End section
-              </Text>
-            </Touchable>
+            <HeaderTextButton label="End section" onPress={openReview} />
           </>
         )}
       </PlayerHeader>
-      <ExpiryNotice />
+      {!isCalculatorVisible && <ExpiryNotice />}
       <Column fill>
         {/* The question stays mounted under a panel, so that a passage keeps its scroll offset. */}
         <Column aria-hidden={panel !== null} gap="none" fill>

@@ -15,12 +15,10 @@ import { LIST_OVERRIDE_PROPS } from '../../../config/lists';
 import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
 import { useSessionState } from '../../../hooks/useStoreState';
 import type { Response } from '../../../modules/exam/records';
-import {
-  getResponseStatus,
-  getSectionResponses,
-} from '../../../modules/exam/selectors';
+import { getSectionResponses } from '../../../modules/exam/selectors';
 import { MAX_FIXED_FONT_SCALE } from '../../../theme';
 import {
+  getQuestionStatus,
   matchesFilter,
   REVIEW_FILTERS,
   type ReviewFilter,
@@ -60,7 +58,7 @@ const ReviewRow = memo(function ReviewRowView({
     >
       <Row wrap>
         <Text variant="label">{`Question ${number}`}</Text>
-        <Chip {...STATUS_CHIPS[getResponseStatus(response)]} />
+        <Chip {...STATUS_CHIPS[getQuestionStatus(response)]} />
         {response.flagged && (
           <Chip label="Flagged" tone="warning" icon={FlagIcon} />
         )}
@@ -79,7 +77,7 @@ export function SectionReview({ onOpenQuestion }: Props) {
   const questions = useSessionState(state => state.questions);
   return (
     <Column gap="none" fill style={contentStyles.column}>
-      <Column style={styles.reviewHeader}>
+      <Column style={styles.panelHeader}>
         <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
           <Text role="heading" variant="title" color="heading">
             Section review

@@ -1,0 +1,84 @@
+import { getSection } from '../../../content/sections';
+import type { SessionState } from '../../../modules/exam/records';
+import {
+  getCurrentSection,
+  isSectionOpen,
+} from '../../../modules/exam/selectors';
+import {
+  getFinalWindowSeconds,
+  getRemainingSeconds,
+  hasTimeLimit,
+} from '../../../modules/exam/timing';
+import { formatClock, formatCount } from '../../../utils/format';
+
+interface ClockDescription {
+  digits: string;
+  caption: string | null;
+  /** Changes once a minute, so that a screen reader does not speak every second. */
+  spokenLabel: string;
+  announcement: string | null;
+}
+
+/** A closed section keeps the time at which it closed. A spent budget is negative. */
+function getClockSeconds(state: SessionState): number {
+  const { session } = state;
+  const ending = session.sectionEndings[session.currentSectionIndex];
+  return ending
+    ? Math.ceil(
+        getCurrentSection(session).durationSeconds - ending.elapsedSeconds,
+      )
+    : getRemainingSeconds(state);
+}
+
+export function isClockUrgent(state: SessionState): boolean {
+  return (
+    state.session.phase !== 'instructions' &&
+    getClockSeconds(state) <=
+      getFinalWindowSeconds(getCurrentSection(state.session))
+  );
+}
+
+/** A whole number, so that the bar is not animating for the length of a section. */
+export function getClockPercent(state: SessionState): number {
+  const { sectionId, durationSeconds } = getCurrentSection(state.session);
+  const totalSeconds =
+    state.session.phase === 'instructions'
+      ? getSection(sectionId).instructionSeconds
+      : durationSeconds;
+  return Math.max(0, Math.ceil((100 * getClockSeconds(state)) / totalSeconds));
+}
+
+const describeMinutesLeft = (seconds: number) =>
+  `Up to ${formatCount(Math.ceil(seconds / 60), 'minute')} left`;
+
+function describeBudget(seconds: number): ClockDescription {
+  return seconds > 0
+    ? {
+        digits: formatClock(seconds),
+        caption: 'budget left',
+        spokenLabel: `${describeMinutesLeft(seconds)} in the budget`,
+        announcement: null,
+      }
+    : {
+        digits: formatClock(Math.abs(seconds)),
+        caption: 'over budget',
+        spokenLabel: 'Over budget',
+        announcement: 'The budget has run out',
+      };
+}
+
+export function describeClock(state: SessionState): ClockDescription {
+  const seconds = getClockSeconds(state);
+  if (!hasTimeLimit(state.session)) {
+    return describeBudget(seconds);
+  }
+  return {
+    digits: formatClock(seconds),
+    caption: state.session.phase === 'instructions' ? 'until it starts' : null,
+    spokenLabel: seconds === 0 ? 'No time left' : describeMinutesLeft(seconds),
+    announcement:
+      isSectionOpen(state.session) && isClockUrgent(state)
+        ? 'Time is nearly up'
+        : null,
+  };
+}
