@@ -28,7 +28,7 @@ export function createStores(
   const { clock, logger } = services;
   const status = createStatusStore();
   const database = createDatabase(storage, services, {
-    onWriteResult: isWriteFailing => status.setState({ isWriteFailing }),
+    onWriteFailingChange: isWriteFailing => status.setState({ isWriteFailing }),
     onDamagedOriginal: () => status.setState({ hasDamagedRecord: true }),
   });
   const today = createTodayStore(clock);
@@ -68,6 +68,7 @@ export function createStores(
 
   /** Reads what the first screen needs. Rejects if storage cannot be read, or holds a newer format. */
   async function loadStores(): Promise<void> {
+    status.setState({ upgradeFraction: null });
     today.refreshToday();
     await migrateDatabase({
       database,
@@ -133,8 +134,7 @@ export function createStores(
 
   /** Keeps the settings, the entitlement, the use of the free sprint and, for the same user, the seen questions. */
   async function resetAllProgress(isForNewUser: boolean): Promise<void> {
-    session.dispatchEvent({ type: 'abandon' });
-    session.dismissNotices();
+    session.discardSession();
     try {
       await progress.resetProgress(isForNewUser);
     } finally {

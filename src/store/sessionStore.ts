@@ -58,7 +58,7 @@ function hasJustExpiredOnScreen(session: Session, previous: Session): boolean {
 export function createSessionStore(
   database: Database,
   status: StatusStore,
-  { clock, haptics }: Services,
+  { clock, haptics, logger }: Services,
   onSessionEnd: (state: SessionState) => void,
 ) {
   const store = createStore<SessionStoreState>(() => ({
@@ -158,6 +158,17 @@ export function createSessionStore(
     syncVisibility();
   }
 
+  /** Abandons the session, which logs its questions as seen. A session that crashes the engine is dropped. */
+  function discardSession(): void {
+    try {
+      dispatchEvent({ type: 'abandon' });
+    } catch (error) {
+      logger.logError('Abandoning the session failed', error);
+    }
+    stopTicking();
+    store.setState({ current: null, ...NO_NOTICES });
+  }
+
   function syncVisibility(): void {
     dispatchEvent({
       type: 'setVisibility',
@@ -173,6 +184,7 @@ export function createSessionStore(
   return {
     ...store,
     runSession,
+    discardSession,
     dispatchEvent,
     setScreenVisibility,
     syncVisibility,

@@ -2,10 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 export interface Status {
   isForeground: boolean;
-  /** True from a failed write until its retry succeeds. */
+  /** True from a failed write until every queued write has succeeded. */
   isWriteFailing: boolean;
   hasDamagedRecord: boolean;
-  /** The finished share, from 0 to 1, of a long migration or replay at launch. */
+  /** The finished share, from 0 to 1, of the launch's migration or replay. Null if it needs neither. */
   upgradeFraction: number | null;
 }
 

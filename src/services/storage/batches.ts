@@ -6,7 +6,7 @@ const SESSION_BATCH_SIZE = 25;
 /** Receives the finished share of a long task, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-/** Runs `processBatch` on consecutive batches. Progress is reported only if there are several. */
+/** Runs `processBatch` on consecutive batches. With no sessions, it reports no progress. */
 export async function processSessionBatches<Item>(
   sessions: readonly Item[],
   onProgress: ProgressListener | undefined,
@@ -14,9 +14,7 @@ export async function processSessionBatches<Item>(
 ): Promise<void> {
   const batches = chunk(sessions, SESSION_BATCH_SIZE);
   for (const [index, batch] of batches.entries()) {
-    if (batches.length > 1) {
-      onProgress?.(index / batches.length);
-    }
+    onProgress?.(index / batches.length);
     await processBatch(batch);
   }
 }

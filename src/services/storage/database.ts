@@ -1,5 +1,6 @@
 import type { Services } from '../types';
 import { formatDamagedKey, parseKey } from './keys';
+import { VERSION_1_RECORDS } from './migrations/version2/version1Records';
 import {
   createRecordAccess,
   type DamageHandler,
@@ -10,18 +11,20 @@ import { RECORDS } from './records';
 import { createWriteQueue, type KeyValueStorage } from './writeQueue';
 
 interface DatabaseListeners {
-  onWriteResult(hasFailed: boolean): void;
+  onWriteFailingChange(isFailing: boolean): void;
   onDamagedOriginal(): void;
 }
 
 export type Database = ReturnType<typeof createDatabase>;
 
+const ALL_RECORDS: RecordTable = { ...VERSION_1_RECORDS, ...RECORDS };
+
 const toRemovals = (keys: readonly string[]) =>
   Object.fromEntries(keys.map(key => [key, null]));
 
-/** Returns undefined for a key that only an earlier format has. */
+/** Includes the records that a migration has yet to convert. */
 export function findDefinition(name: string): RecordDefinition | undefined {
-  return (RECORDS as RecordTable)[name];
+  return ALL_RECORDS[name];
 }
 
 /** Stores the versioned JSON records of `RECORDS`. */
@@ -30,7 +33,11 @@ export function createDatabase(
   { clock, logger }: Services,
   listeners: DatabaseListeners,
 ) {
-  const queue = createWriteQueue(storage, logger, listeners.onWriteResult);
+  const queue = createWriteQueue(
+    storage,
+    logger,
+    listeners.onWriteFailingChange,
+  );
 
   const handleDamage: DamageHandler = (key, rawValue, { role }, cause) => {
     logger.logError(`Record "${key}" failed validation`, cause);
@@ -49,10 +56,11 @@ export function createDatabase(
     ...openTable(RECORDS),
     /** Gives a migration access to the records of an earlier format. */
     openTable,
-    listKeys: async () => (await queue.listKeys()).map(parseKey),
+    listKeys: async (options?: { includesQueuedRemovals: boolean }) =>
+      (await queue.listKeys(options)).map(parseKey),
     removeKeys: (keys: readonly string[]) =>
       queue.enqueueChanges(toRemovals(keys)),
-    /** Removes ahead of the queue, so that it can free a full device. Rejects if that fails. */
+    /** Overtakes a failing write, so that it can free a full device. Resolves once the keys are gone. */
     removeKeysNow: (keys: readonly string[]) =>
       queue.applyChangesNow(toRemovals(keys)),
     isIdle: queue.isIdle,

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import type { Session } from '../../modules/exam/records';
 import {
   buildHistoryEntry,
   type HistoryEntry,
@@ -43,6 +44,19 @@ function removeStaleRecords(database: Database, keys: readonly ParsedKey[]) {
   );
 }
 
+/** Lists the keys again if the session in progress ended, or was set aside, after they were listed. */
+async function scanDatabase(
+  database: Database,
+): Promise<{ keys: ParsedKey[]; activeSession: Session | null }> {
+  const keys = await database.listKeys();
+  const [activeId] = listIds(keys, 'activeSession');
+  if (!activeId) {
+    return { keys, activeSession: null };
+  }
+  const activeSession = await readActiveSession(database, activeId);
+  return activeSession ? { keys, activeSession } : scanDatabase(database);
+}
+
 async function replaySessions(
   database: Database,
   sessionIds: readonly string[],
@@ -65,11 +79,7 @@ export async function rebuildProgress(
   database: Database,
   onProgress?: ProgressListener,
 ) {
-  const keys = await database.listKeys();
-  const [activeId] = listIds(keys, 'activeSession');
-  const activeSession = activeId
-    ? await readActiveSession(database, activeId)
-    : null;
+  const { keys, activeSession } = await scanDatabase(database);
   const { seenLog, questionLog, entries } = await replaySessions(
     database,
     listIds(keys, 'endedSession').filter(id => id !== activeSession?.id),

@@ -33,20 +33,29 @@ const envelopeSchema = v.pipe(
   v.object({
     version: v.number(),
     scoringVersion: v.optional(v.number()),
-    data: v.unknown(),
+    data: v.optional(v.unknown()),
   }),
 );
 
-function getScoringVersion({ role }: RecordDefinition): number | undefined {
-  return role === 'derived' ? SCORING_VERSION : undefined;
-}
-
-function serialiseRecord(definition: RecordDefinition, data: unknown): string {
+function serialiseRecord({ role }: RecordDefinition, data: unknown): string {
   return JSON.stringify({
     version: FORMAT_VERSION,
-    scoringVersion: getScoringVersion(definition),
+    scoringVersion: role === 'derived' ? SCORING_VERSION : undefined,
     data,
   });
+}
+
+/** Returns null for a derived record of an earlier scoring version. Throws `NewerFormatError`. */
+function parseRecord({ role, schema }: RecordDefinition, rawValue: string) {
+  const envelope = v.safeParse(envelopeSchema, rawValue);
+  if (!envelope.success) {
+    return envelope;
+  }
+  const { version, scoringVersion, data } = envelope.output;
+  assertSupportedVersion(version, scoringVersion);
+  return role === 'derived' && scoringVersion !== SCORING_VERSION
+    ? null
+    : v.safeParse(schema, data, { abortEarly: true });
 }
 
 /** Reads and writes the records of `table`, typed by name, and validates them when they are read. */
@@ -73,19 +82,12 @@ export function createRecordAccess<Table extends RecordTable>(
   ): Promise<(Data<Key> | null)[]> {
     const definition = table[name];
     return (await queue.getValues(keys)).map((rawValue, index) => {
-      if (rawValue === null) {
+      const result =
+        rawValue === null ? null : parseRecord(definition, rawValue);
+      if (rawValue === null || result === null) {
         return null;
       }
       const key = keys[index];
-      let result = v.safeParse<v.GenericSchema>(envelopeSchema, rawValue);
-      if (result.success) {
-        const envelope = result.output as v.InferOutput<typeof envelopeSchema>;
-        assertSupportedVersion(envelope.version);
-        if (envelope.scoringVersion !== getScoringVersion(definition)) {
-          return null;
-        }
-        result = v.safeParse(definition.schema, envelope.data);
-      }
       const data = result.success ? repair(result.output, index) : null;
       if (data !== null && data === result.output) {
         return data;
@@ -119,7 +121,7 @@ export function createRecordAccess<Table extends RecordTable>(
   return {
     getKey,
 
-    /** A missing record is null. So is a damaged one, and a derived one of another scoring version. */
+    /** A missing record is null. So is a damaged one, and a derived one of an earlier scoring version. */
     readRecords: <Key extends Name>(
       name: Key,
       ids: readonly RecordId[],
@@ -145,7 +147,7 @@ export function createRecordAccess<Table extends RecordTable>(
       ...[id]: IdParameter<Key>
     ) => queue.enqueueChanges(serialiseRecords(name, [[id, data]])),
 
-    /** Writes ahead of the queue, once. Rejects if that fails. */
+    /** Writes once, ahead of a failing write. Rejects if that fails. */
     writeRecordNow: <Key extends Name>(
       name: Key,
       data: Data<Key>,

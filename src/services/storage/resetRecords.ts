@@ -3,8 +3,10 @@ import type { Logger } from '../types';
 import { type Database, findDefinition } from './database';
 import type { ParsedKey } from './keys';
 
+/** A key whose removal waits behind a failing write is still on the device, so it is included. */
 async function listProgressKeys(database: Database, isForNewUser: boolean) {
-  return (await database.listKeys()).filter(({ name }) => {
+  const keys = await database.listKeys({ includesQueuedRemovals: true });
+  return keys.filter(({ name }) => {
     const keptOnReset = findDefinition(name)?.keptOnReset;
     return !keptOnReset || (keptOnReset === 'forSameUser' && isForNewUser);
   });
@@ -13,7 +15,7 @@ async function listProgressKeys(database: Database, isForNewUser: boolean) {
 const toKeys = (parsedKeys: ParsedKey[]) => parsedKeys.map(({ key }) => key);
 
 /**
- * Removes every record that a reset does not keep, ahead of the write queue. Rejects if storage
+ * Removes every record that a reset does not keep, even while writes are failing. Rejects if storage
  * refuses. A marker lets the next launch finish a reset that a kill interrupted.
  */
 export async function removeProgressRecords(
@@ -38,10 +40,11 @@ export async function removeProgressRecords(
   }
 }
 
-export async function finishPendingReset(database: Database): Promise<void> {
-  const isForNewUser = await database.readRecord('pendingReset');
-  if (isForNewUser !== null) {
-    database.removeKeys(toKeys(await listProgressKeys(database, isForNewUser)));
-    database.removeKeys([database.getKey('pendingReset')]);
-  }
+/** `isForNewUser` is the value of the stored marker. */
+export async function finishPendingReset(
+  database: Database,
+  isForNewUser: boolean,
+): Promise<void> {
+  database.removeKeys(toKeys(await listProgressKeys(database, isForNewUser)));
+  database.removeKeys([database.getKey('pendingReset')]);
 }

@@ -4,7 +4,11 @@ import type {
   Session,
   SessionRecord,
 } from '../../modules/exam/records';
-import { getQuestionIds, getSeenResponses } from '../../modules/exam/selectors';
+import {
+  getQuestionIds,
+  getSectionRange,
+  getSeenResponses,
+} from '../../modules/exam/selectors';
 import type { Database } from './database';
 
 interface SessionOutline {
@@ -38,12 +42,11 @@ export function createResponseCheck(session: SessionOutline) {
 }
 
 function isSessionConsistent(session: Session, sessionId: string): boolean {
-  const questionCount = getQuestionIds(session).length;
+  const { start, end } = getSectionRange(session);
   return (
     session.id === sessionId &&
-    session.currentSectionIndex < session.sections.length &&
     [session.currentIndex, ...session.deferredIndexes].every(
-      index => index < questionCount,
+      index => index >= start && index < end,
     )
   );
 }
@@ -182,14 +185,15 @@ export async function readEndedSessions(
     }));
 }
 
-/** Removes a session ahead of the write queue. Its header is still stored if its end is waiting in that queue. */
+/** Removes an ended session, even while writes are failing. If it rejects, the session is still whole. */
 export async function removeSessionNow(
   database: Database,
   sessionId: string,
 ): Promise<void> {
-  await database.removeKeysNow([database.getKey('activeSession', sessionId)]);
+  // The header is still stored if the session's end waits behind a failing write.
   await database.removeKeysNow([
-    database.getKey('endedSession', sessionId),
     database.getKey('report', sessionId),
+    database.getKey('activeSession', sessionId),
   ]);
+  await database.removeKeysNow([database.getKey('endedSession', sessionId)]);
 }

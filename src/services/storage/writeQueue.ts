@@ -1,5 +1,5 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-import { chunk } from 'es-toolkit';
+import { chunk, union } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Logger } from '../types';
 
@@ -30,13 +30,14 @@ function splitIntoBatches(changes: Changes): Changes[] {
 export function createWriteQueue(
   storage: KeyValueStorage,
   logger: Logger,
-  onWriteResult: (hasFailed: boolean) => void,
+  onFailingChange: (isFailing: boolean) => void,
 ) {
-  const runInOrder = pLimit(1);
   const runExclusively = pLimit(1);
   /** Oldest first. */
-  const pendingBatches: Changes[] = [];
-  let endRetryDelay = () => {};
+  const pendingWrites: { batch: Changes; onComplete(): void }[] = [];
+  let latestWrite = Promise.resolve();
+  let isFailing = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function applyBatch(batch: Changes): Promise<void> {
     const keys = Object.keys(batch);
@@ -47,53 +48,69 @@ export function createWriteQueue(
     }
   }
 
-  async function applyUntilSuccess(batch: Changes): Promise<void> {
-    for (let attemptIndex = 0; ; attemptIndex++) {
-      try {
-        return await runExclusively(applyBatch, batch);
-      } catch (error) {
-        if (attemptIndex === 0) {
-          logger.logError(`Writing "${Object.keys(batch)[0]}" failed`, error);
-        }
-        onWriteResult(true);
-        await new Promise<void>(resolve => {
-          endRetryDelay = resolve;
-          setTimeout(resolve, RETRY_DELAY_MS);
-        });
+  function setFailing(nextIsFailing: boolean): void {
+    if (isFailing !== nextIsFailing) {
+      isFailing = nextIsFailing;
+      onFailingChange(isFailing);
+    }
+  }
+
+  /** Stops at the first write that fails. The queue counts as failing until it is next empty. */
+  async function flushQueue(): Promise<void> {
+    clearTimeout(retryTimer);
+    try {
+      while (pendingWrites.length > 0) {
+        await applyBatch(pendingWrites[0].batch);
+        pendingWrites.shift()!.onComplete();
+      }
+    } catch (error) {
+      if (!isFailing) {
+        const [key] = Object.keys(pendingWrites[0].batch);
+        logger.logError(`Writing "${key}" failed`, error);
+      }
+      retryTimer = setTimeout(scheduleFlush, RETRY_DELAY_MS);
+    }
+    setFailing(pendingWrites.length > 0);
+  }
+
+  function scheduleFlush(): void {
+    runExclusively(flushQueue);
+  }
+
+  /** The queued changes to the same keys are older, so they are dropped. */
+  async function applyAheadOfQueue(changes: Changes): Promise<void> {
+    for (const batch of splitIntoBatches(changes)) {
+      await applyBatch(batch);
+      for (const { batch: pendingBatch } of pendingWrites) {
+        Object.keys(pendingBatch)
+          .filter(key => key in batch)
+          .forEach(key => delete pendingBatch[key]);
       }
     }
   }
 
-  /** The queued changes to the same keys are older, so they are dropped. */
-  async function applyAheadOfQueue(batch: Changes): Promise<void> {
-    await applyBatch(batch);
-    for (const pendingBatch of pendingBatches) {
-      Object.keys(pendingBatch)
-        .filter(key => key in batch)
-        .forEach(key => delete pendingBatch[key]);
-    }
-  }
-
-  const getPendingValues = (): Changes => Object.assign({}, ...pendingBatches);
+  const getPendingValues = (): Changes =>
+    Object.assign({}, ...pendingWrites.map(({ batch }) => batch));
 
   return {
     enqueueChanges(changes: Changes): void {
       for (const batch of splitIntoBatches(changes)) {
-        pendingBatches.push(batch);
-        runInOrder(async () => {
-          await applyUntilSuccess(batch);
-          pendingBatches.shift();
-          onWriteResult(false);
-        });
+        latestWrite = new Promise(onComplete =>
+          pendingWrites.push({ batch, onComplete }),
+        );
+        if (pendingWrites.length === 1) {
+          scheduleFlush();
+        }
       }
     },
 
-    /** Applies `changes` without waiting for a failing write, which is then tried again at once. */
+    /**
+     * Applies `changes` once, and rejects if that fails. It follows the queued writes, but overtakes a
+     * failing one, which is then tried again at once.
+     */
     async applyChangesNow(changes: Changes): Promise<void> {
-      for (const batch of splitIntoBatches(changes)) {
-        await runExclusively(applyAheadOfQueue, batch);
-      }
-      endRetryDelay();
+      await runExclusively(applyAheadOfQueue, changes);
+      scheduleFlush();
     },
 
     async getValues(keys: readonly string[]): Promise<(string | null)[]> {
@@ -103,22 +120,24 @@ export function createWriteQueue(
           storage.getMany(batchKeys),
         ),
       );
-      const values = Object.assign({}, ...batches, pendingValues);
-      return keys.map(key => values[key] ?? null);
+      const values = Object.assign({}, ...batches);
+      return keys.map(key =>
+        key in pendingValues ? pendingValues[key] : (values[key] ?? null),
+      );
     },
 
-    async listKeys(): Promise<string[]> {
+    /** With `includesQueuedRemovals`, it lists every key that a kill could leave in storage. */
+    async listKeys({ includesQueuedRemovals = false } = {}): Promise<string[]> {
       const pendingValues = getPendingValues();
-      const keys = new Set([
-        ...(await storage.getAllKeys()),
-        ...Object.keys(pendingValues),
-      ]);
-      return [...keys].filter(key => pendingValues[key] !== null);
+      return union(
+        await storage.getAllKeys(),
+        Object.keys(pendingValues),
+      ).filter(key => includesQueuedRemovals || pendingValues[key] !== null);
     },
 
-    isIdle: () => pendingBatches.length === 0,
+    isIdle: () => pendingWrites.length === 0,
 
     /** Resolves once every write queued so far has completed. */
-    waitForWrites: () => runInOrder(() => {}),
+    waitForWrites: () => latestWrite,
   };
 }

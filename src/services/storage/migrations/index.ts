@@ -25,9 +25,14 @@ export async function migrateDatabase(
   context: MigrationContext,
 ): Promise<void> {
   const { database } = context;
-  const storedVersion = await readStoredVersion(database);
+  const [storedVersion, pendingReset] = await Promise.all([
+    readStoredVersion(database),
+    database.readRecord('pendingReset'),
+  ]);
   assertSupportedVersion(storedVersion);
-  await finishPendingReset(database);
+  if (pendingReset !== null) {
+    await finishPendingReset(database, pendingReset);
+  }
   for (const { version, migrate } of MIGRATIONS) {
     if (version > storedVersion) {
       await migrate(context);

@@ -59,6 +59,11 @@ function convertResponse(
   };
 }
 
+/** Version 1 stored the time at which it noticed an end, which could be days after the end. */
+function getLastTickMs({ lastTickMs, endedAt }: Version1Session): number {
+  return endedAt ? Math.min(lastTickMs, Date.parse(endedAt)) : lastTickMs;
+}
+
 /** A section that the user ended closed when the next one began, which that one's deadline gives. */
 function deriveSectionEndings(
   session: Version1Session,
@@ -66,9 +71,12 @@ function deriveSectionEndings(
 ): SectionEnding[] {
   const { sections, sectionDeadlines, sectionStatus, currentSectionIndex } =
     session;
+  // The guess drill's second pass brought its deadline forward.
   const getStartMs = (index: number) =>
-    Date.parse(sectionDeadlines[index]) -
-    sections[index].durationSeconds * 1000;
+    session.drillMode === 'guess'
+      ? Date.parse(session.startedAt)
+      : Date.parse(sectionDeadlines[index]) -
+        sections[index].durationSeconds * 1000;
   const getElapsedSeconds = (index: number, closedMs: number) =>
     clamp(
       (closedMs - getStartMs(index)) / 1000,
@@ -88,7 +96,7 @@ function deriveSectionEndings(
   const elapsedSeconds =
     sectionDeadlines.length === 0
       ? totalSecondsSpent
-      : getElapsedSeconds(currentSectionIndex, session.lastTickMs);
+      : getElapsedSeconds(currentSectionIndex, getLastTickMs(session));
   return [...earlierEndings, { reason: sectionStatus, elapsedSeconds }];
 }
 
@@ -123,6 +131,7 @@ export function convertSession(
       phase: session.sectionStatus === 'open' ? 'questions' : 'closed',
       phaseDeadline: null,
       sectionEndings: deriveSectionEndings(session, currentSectionSeconds),
+      lastTickMs: getLastTickMs(session),
       clockOffsetMs: 0,
       wasAnsweredOnVisit: false,
       lastViewedSeconds: currentSectionSeconds,

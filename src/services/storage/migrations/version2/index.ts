@@ -88,6 +88,7 @@ async function migrateSessions(
       ...listResponseIds(session).map(id => getKey('response', id)),
     ]),
   );
+  // On a full device this waits, so that the app never opens on a mixture of formats.
   await database.waitForWrites();
 }
 
@@ -117,9 +118,15 @@ export async function migrateToVersion2({
   const version1 = openVersion1(database);
   const keys = await database.listKeys();
   removeStaleRecords(database, keys);
-  const bank = (await import('./version1Bank.json'))
-    .default as unknown as Version1Bank;
-  const sessions = await readSessions(database, listIds(keys, 'session'), bank);
+  const sessionIds = listIds(keys, 'session');
+  // A first launch also runs this migration, and must not pay for the bank.
+  let bank: Version1Bank = {};
+  if (sessionIds.length > 0) {
+    onProgress(0);
+    bank = (await import('./version1Bank.json'))
+      .default as unknown as Version1Bank;
+  }
+  const sessions = await readSessions(database, sessionIds, bank);
 
   // The seen list goes first, because its dates come from the unconverted sessions.
   const questionLog = await version1.readRecord('questionLog');

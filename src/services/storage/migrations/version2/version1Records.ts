@@ -65,6 +65,7 @@ export const VERSION_1_RECORDS = {
   response: { role: 'original', hasId: true, schema: responseSchema },
   questionLog: {
     role: 'original',
+    keptOnReset: 'forSameUser',
     /** From the least to the most recently seen. */
     schema: v.object({ seenIds: v.array(v.string()) }),
   },
