@@ -1,29 +1,49 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 /* global setTimeZone */
+import { generateRecords } from '../../dev/scenarios/generateRecords';
 import {
+  simulateVeteran,
+  VETERAN_DAY_COUNT,
+} from '../../dev/scenarios/veteran';
+import {
+  answerDrillQuestions,
   completeSession,
-  endSections,
+  createTasterRequest,
+  getDailyDrillRequest,
+  getPracticeContext,
   getSummary,
+  leaveSession,
   openSession,
   VR_TASTER,
 } from '../../test/support/appActions';
 import {
+  advanceSeconds,
+  createServices,
+  killApp,
   launchApp,
+  launchPremiumApp,
   listOutcomes,
   restartApp,
   restartAtEachKillPoint,
   suspendApp,
 } from '../../test/support/testApp';
-import { createDailyDrillRequest } from '../modules/planning/dailyDrill';
+import { isDailyDrillDone } from '../modules/planning/dailyDrill';
+import { listOpenSections } from '../modules/planning/practiceContext';
+import { DAY_MS } from '../utils/time';
+
+jest.setTimeout(60_000);
+
+const VR_TRIAGE_DRILL = { type: 'drill', mode: 'triage', sectionId: 'VR' };
 
 let app;
 
 const getDailyDrill = () => app.dailyDrill.getState();
-const getRequest = () =>
-  createDailyDrillRequest(getDailyDrill(), app.launcher.getPracticeContext());
+const getRequest = () => getDailyDrillRequest(app);
+const isDone = (launched = app) =>
+  isDailyDrillDone(getPracticeContext(launched));
 const getCompletion = restarted => ({
   sessionCount: getSummary(restarted).completedSessionCount,
-  isDone: restarted.dailyDrill.getState().isDone,
+  isDone: isDone(restarted),
 });
 
 function suspendUntil(timestamp) {
@@ -39,9 +59,15 @@ beforeEach(async () => {
 });
 
 describe('after practice in the section that it chose', () => {
-  const FIRST_DRILL = { date: '2027-03-01', target: { sectionId: 'VR' } };
+  const FIRST_DRILL = {
+    date: '2027-03-01',
+    pick: { target: { sectionId: 'VR' } },
+  };
 
-  beforeEach(() => completeSession(app, VR_TASTER));
+  beforeEach(async () => {
+    app = await launchPremiumApp();
+    await completeSession(app, VR_TASTER);
+  });
 
   test('the drill is the same until local midnight', async () => {
     await suspendUntil('2027-03-01T23:59:59+13:00');
@@ -57,38 +83,139 @@ describe('after practice in the section that it chose', () => {
     await suspendUntil('2027-03-02T00:00:00+13:00');
     expect(getDailyDrill()).toMatchObject({
       date: '2027-03-02',
-      target: { sectionId: 'DM' },
+      pick: { target: { sectionId: 'DM' } },
     });
   });
 
   test('the drill is not done', () => {
-    expect(getDailyDrill().isDone).toBe(false);
+    expect(isDone()).toBe(false);
   });
+});
+
+test('a free user who finishes the VR taster is given another taster', async () => {
+  expect(getRequest()).toMatchObject(VR_TASTER);
+  await completeSession(app, VR_TASTER);
+  expect(getRequest()).toMatchObject(createTasterRequest('DM'));
 });
 
 test('a completed drill is done for that day only', async () => {
   await completeSession(app, getRequest());
-  expect(getDailyDrill().isDone).toBe(true);
+  expect(isDone()).toBe(true);
   await suspendUntil('2027-03-02T00:00:00+13:00');
-  expect(getDailyDrill().isDone).toBe(false);
+  expect(isDone()).toBe(false);
 });
 
-test('an abandoned drill is not done', async () => {
-  await openSession(app, getRequest());
-  app.session.dispatchEvent({ type: 'abandon' });
-  expect(getDailyDrill().isDone).toBe(false);
+test.each([
+  ['ended', 4, false, 'endNow'],
+  ['ended', 5, true, 'endNow'],
+  ['abandoned', 9, false, 'abandon'],
+])(
+  'a drill that is %s with %d answers of 10 is done: %s',
+  async (_, answerCount, expected, type) => {
+    await openSession(app, getRequest());
+    answerDrillQuestions(app, answerCount);
+    app.session.dispatchEvent({ type });
+    await app.waitForWrites();
+    expect(isDone()).toBe(expected);
+  },
+);
+
+test('a timed drill that ends in the background with no answer is not done', async () => {
+  await openSession(app, { ...VR_TRIAGE_DRILL, isDailyDrill: true });
+  await suspendApp(app, 3600);
+  expect(getCompletion(app)).toEqual({ sessionCount: 1, isDone: false });
 });
 
-test('completing a drill after midnight does not complete the new one', async () => {
-  await openSession(app, getRequest());
-  await suspendUntil('2027-03-02T00:05:00+13:00');
-  endSections(app, 1);
-  expect(getDailyDrill().isDone).toBe(false);
+test('the day after a kill in a timed drill, the choice includes that drill', async () => {
+  app = await launchPremiumApp();
+  await openSession(app, VR_TRIAGE_DRILL);
+  answerDrillQuestions(app, 3);
+  await app.waitForWrites();
+  killApp(app);
+  app.services.clock.skipSeconds(DAY_MS / 1000);
+  app = await restartApp(app);
+  // Without that drill, VR would still be the first section with no evidence.
+  expect(getDailyDrill()).toMatchObject({
+    date: '2027-03-02',
+    pick: { target: { sectionId: 'DM' }, reason: 'unrated' },
+  });
+});
+
+describe('around midnight', () => {
+  beforeEach(() => suspendUntil('2027-03-01T23:58:00+13:00'));
+
+  test('the date turns over while the app stays open', async () => {
+    await advanceSeconds(119.999);
+    expect(getPracticeContext(app).today).toBe('2027-03-01');
+    await advanceSeconds(0.001);
+    expect(getPracticeContext(app).today).toBe('2027-03-02');
+    expect(getDailyDrill().date).toBe('2027-03-02');
+  });
+
+  test('a drill offered at 23:58 and started at 00:01 is done for the new day', async () => {
+    const request = getRequest();
+    await advanceSeconds(180);
+    await completeSession(app, request);
+    expect(getSummary(app).dailyDrillDates).toEqual(['2027-03-02']);
+    expect(isDone()).toBe(true);
+  });
+
+  test('a drill started before it and resumed after it is done for the day on which it ends', async () => {
+    const sessionId = await openSession(app, getRequest());
+    leaveSession(app);
+    await advanceSeconds(180);
+    expect(await completeSession(app, getRequest())).toBe(sessionId);
+    expect(getSummary(app).dailyDrillDates).toEqual(['2027-03-02']);
+  });
+});
+
+test('a drill done on 2 March in Auckland is still done when 2 March reaches Perth', async () => {
+  await suspendUntil('2027-03-02T00:30:00+13:00');
+  await completeSession(app, getRequest());
+  const drill = getDailyDrill();
+
+  setTimeZone('Australia/Perth');
+  app = await restartApp(app);
+  expect([getDailyDrill().date, isDone()]).toEqual(['2027-03-01', false]);
+
+  await suspendUntil('2027-03-02T09:00:00+08:00');
+  expect([getDailyDrill(), isDone()]).toEqual([drill, true]);
+});
+
+test('each perfect daily drill of the veteran moves the skill that it was chosen for', async () => {
+  const services = await createServices('lifetime');
+  const records = await generateRecords(
+    services,
+    Date.now() - VETERAN_DAY_COUNT * DAY_MS,
+    simulateVeteran,
+  );
+  app = await launchApp({ services, records: Object.entries(records) });
+  const hasUnseenQuestions = () =>
+    listOpenSections(getPracticeContext(app)).length > 0;
+  const days = [];
+  while (days.length < 24 && hasUnseenQuestions()) {
+    const { skillKey } = getDailyDrill().pick.target;
+    const sessionId = await completeSession(app, getRequest(), {
+      accuracy: 1,
+      deferRate: 0,
+    });
+    const { entry } = await app.progress.loadOutcome(sessionId);
+    days.push({
+      skillKey,
+      hasMoved: entry.evidence.some(evidence => evidence.skillKey === skillKey),
+    });
+    await suspendApp(app, DAY_MS / 1000);
+  }
+  expect(days.length).toBeGreaterThan(10);
+  expect(days.filter(day => !day.hasMoved)).toEqual([]);
 });
 
 test('after a kill as it ends, the drill is done exactly if it is in the history', async () => {
   await openSession(app, getRequest());
-  const apps = await restartAtEachKillPoint(app, () => endSections(app, 1));
+  answerDrillQuestions(app, 9);
+  const apps = await restartAtEachKillPoint(app, () =>
+    answerDrillQuestions(app, 1),
+  );
   expect(await listOutcomes(apps, getCompletion)).toEqual([
     { sessionCount: 0, isDone: false },
     { sessionCount: 1, isDone: true },

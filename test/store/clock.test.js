@@ -99,7 +99,7 @@ describe('setting the clock back', () => {
   test('between sections gives the next one exactly its own time', async () => {
     await advanceSeconds(VR_SECONDS);
     clock.shiftWallClock(-HOUR_SECONDS);
-    app.session.dispatchEvent({ type: 'openNextSection' });
+    app.session.dispatchEvent({ type: 'endClosingReview' });
     await advanceSeconds(1);
     expect(getSecondsLeft(app)).toBe(DM_SECONDS - 1);
   });
@@ -123,14 +123,68 @@ describe('setting the clock back', () => {
   });
 });
 
+describe.each([
+  ['a year forward', 365 * 24 * HOUR_SECONDS],
+  ['an hour forward', HOUR_SECONDS],
+  ['an hour back', -HOUR_SECONDS],
+])('setting the clock %s with a question on screen', (_, shiftSeconds) => {
+  /** Spends 100 s on the first question, 70 of them under the wrong clock. */
+  async function playUnderShiftedClock(seconds) {
+    await advanceSeconds(10);
+    app.services.clock.shiftWallClock(seconds);
+    await advanceSeconds(70);
+    selectOption(app, 1);
+    app.services.clock.shiftWallClock(-seconds);
+    await advanceSeconds(20);
+  }
+
+  async function finishAndObserve() {
+    endSections(app, 4);
+    await app.waitForWrites();
+    const { startedAt, endedAt, endedOn } = getSession(app);
+    return {
+      dates: [startedAt, endedAt, endedOn, app.today.getState()],
+      skills: getSummary(app).skills,
+      seenLog: app.progress.getState().seenLog,
+      dailyDrill: app.dailyDrill.getState(),
+    };
+  }
+
+  test('and correcting it changes neither the time left nor the time spent', async () => {
+    await playUnderShiftedClock(shiftSeconds);
+    expect(getSecondsLeft(app)).toBe(VR_SECONDS - 100);
+    expect(getFirstResponse().secondsSpent).toBe(100);
+  });
+
+  test('and correcting it changes no date and no skill', async () => {
+    await playUnderShiftedClock(shiftSeconds);
+    await advanceSeconds(60);
+    const actual = await finishAndObserve();
+
+    installFakeTimers();
+    app = await launchApp();
+    await openSession(app, SPRINT);
+    await playUnderShiftedClock(0);
+    await advanceSeconds(60);
+    expect(actual).toEqual(await finishAndObserve());
+  });
+
+  test('takes no time off the section after a kill', async () => {
+    clock.shiftWallClock(shiftSeconds);
+    await advanceSeconds(1);
+    await resumeAfterKill(0);
+    expect(getSecondsLeft(app)).toBe(VR_SECONDS - 1);
+  });
+});
+
 describe('in the foreground', () => {
   test('the section closes exactly at its deadline', async () => {
     await advanceSeconds(0.4);
     selectOption(app, 1);
     await advanceSeconds(VR_SECONDS - 0.401);
-    expect(getSession(app).sectionStatus).toBe('open');
+    expect(getSession(app).phase).toBe('questions');
     await advanceSeconds(0.001);
-    expect(getSession(app).sectionStatus).toBe('expired');
+    expect(getSession(app).phase).toBe('closingReview');
   });
 
   test('expiry plays one warning haptic', async () => {

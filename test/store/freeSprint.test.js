@@ -2,6 +2,7 @@ import {
   completeSession,
   endSections,
   FULL_MOCK,
+  getSecondsLeft,
   getSession,
   getSessionState,
   getSummary,
@@ -21,6 +22,8 @@ import {
 } from '../support/testApp';
 import { findKeys } from '../support/testStorage';
 
+const FREE_SPRINT = { type: 'freeSprint' };
+
 let app;
 
 const getSprintDecision = ({ launcher }) => launcher.getLaunchDecision(SPRINT);
@@ -36,7 +39,7 @@ test('a kill during its start leaves the sprint unused or in progress', async ()
   );
   const outcomes = await listOutcomes(apps, restarted => ({
     decision: getSprintDecision(restarted),
-    sessionCount: findKeys(restarted.storage.records, /^session:/).length,
+    sessionCount: findKeys(restarted.storage.records, /^activeSession:/).length,
   }));
   expect(outcomes).toEqual([
     { decision: 'start', sessionCount: 0 },
@@ -87,6 +90,55 @@ describe('in progress', () => {
   });
 });
 
+describe('set aside in its second section by a drill', () => {
+  let sprintId;
+  let secondsLeft;
+
+  beforeEach(async () => {
+    sprintId = await openSession(app, SPRINT);
+    selectOption(app, 2);
+    endSections(app, 1);
+    secondsLeft = getSecondsLeft(app);
+    await openSession(app, VR_TASTER);
+  });
+
+  test('stays out of the skills', async () => {
+    expect(await app.progress.loadHistory()).toMatchObject([
+      { sessionId: sprintId, status: 'abandoned', evidence: [] },
+    ]);
+  });
+
+  test('resumes in that section with its answers, and gains no time', async () => {
+    await suspendApp(app, 60);
+    expect(await openSession(app, SPRINT)).toBe(sprintId);
+    expect(getSession(app).currentSectionIndex).toBe(1);
+    expect(getSessionState(app).responses[0].answer).toEqual([2]);
+    expect(getSecondsLeft(app)).toBe(secondsLeft - 60);
+  });
+
+  describe('after buying Premium', () => {
+    beforeEach(() => app.entitlement.purchasePlan('lifetime'));
+
+    test('can be resumed after another sprint and a restart', async () => {
+      expect(await completeSession(app, SPRINT)).not.toBe(sprintId);
+      app = await restartApp(app);
+      expect(await openSession(app, FREE_SPRINT)).toBe(sprintId);
+    });
+
+    test('earns a report, but is not the mock that readiness needs', async () => {
+      await completeSession(app, FREE_SPRINT);
+      const { entry } = await app.progress.loadOutcome(sprintId);
+      expect(entry).toMatchObject({ status: 'completed', evidence: [] });
+      expect(getSummary(app).hasReadinessMock).toBe(false);
+    });
+
+    test('is no longer offered once it is finished', async () => {
+      await completeSession(app, FREE_SPRINT);
+      expect(app.launcher.getLaunchDecision(FREE_SPRINT)).toBe('locked');
+    });
+  });
+});
+
 describe('abandoned after 24 hours', () => {
   let sprintId;
 
@@ -101,7 +153,7 @@ describe('abandoned after 24 hours', () => {
     expect(getSession(app)).toMatchObject({
       id: sprintId,
       currentSectionIndex: 1,
-      sectionStatus: 'open',
+      phase: 'questions',
     });
   });
 
@@ -131,7 +183,7 @@ describe('abandoned after 24 hours', () => {
   });
 
   test('is no longer offered once its record is found to be damaged', async () => {
-    app.storage.records.set(`session:${sprintId}`, '{');
+    app.storage.records.set(`endedSession:${sprintId}`, '{');
     await expect(app.launcher.launchSession(SPRINT)).rejects.toThrow('damaged');
     expect(getSprintDecision(app)).toBe('locked');
   });

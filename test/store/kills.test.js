@@ -1,3 +1,5 @@
+import { HISTORY_PAGE_SIZE } from '../../src/modules/history/historyPages';
+import { wasMissed } from '../../src/modules/history/questionLog';
 import {
   completeSession,
   endSections,
@@ -5,11 +7,14 @@ import {
   getQuestionLog,
   getSession,
   getSummary,
+  getTaster,
   loadHistoryIds,
   openSession,
   QR_TASTER,
   selectOption,
   SPRINT,
+  SPRINT_QUESTION_COUNT,
+  TASTER_QUESTION_COUNT,
   VR_TASTER,
 } from '../support/appActions';
 import {
@@ -17,18 +22,22 @@ import {
   installFakeTimers,
   launchPremiumApp,
   listOutcomes,
+  relaunchAtEachKillPoint,
   restartApp,
   restartAtEachKillPoint,
 } from '../support/testApp';
-import { findKeys, listKillStates } from '../support/testStorage';
+import { findKeys } from '../support/testStorage';
 
-const SPRINT_QUESTION_COUNT = 47;
+jest.setTimeout(60_000);
+
+const CLOSING_REVIEW_SECONDS = 5;
 const SJ_SECONDS = 7 * 60;
 
 let app;
 
 const countKeys = ({ storage }, pattern) =>
   findKeys(storage.records, pattern).length;
+const countSeen = ({ progress }) => progress.getState().seenLog.size;
 
 beforeEach(async () => {
   installFakeTimers();
@@ -41,16 +50,23 @@ describe('a kill at 0:00 of the last section', () => {
     historyCount: 1,
     paceEvidenceCount: SPRINT_QUESTION_COUNT,
     seenCount: SPRINT_QUESTION_COUNT,
+    activeKeyCount: 0,
   };
 
-  const countResults = async restarted => ({
-    reportCount: countKeys(restarted, /^report:/),
-    historyCount: (await loadHistoryIds(restarted)).length,
-    paceEvidenceCount: getSummary(restarted).skills.pace.evidenceCount,
-    seenCount: getQuestionLog(restarted).seenIds.size,
-  });
-
   let sessionId;
+
+  async function countResults(restarted) {
+    const historyIds = await loadHistoryIds(restarted);
+    await restarted.progress.loadOutcome(sessionId);
+    await restarted.waitForWrites();
+    return {
+      reportCount: countKeys(restarted, /^report:/),
+      historyCount: historyIds.length,
+      paceEvidenceCount: getSummary(restarted).skills.pace.evidenceCount,
+      seenCount: countSeen(restarted),
+      activeKeyCount: countKeys(restarted, /^active/),
+    };
+  }
 
   beforeEach(async () => {
     sessionId = await openSession(app, SPRINT);
@@ -60,28 +76,29 @@ describe('a kill at 0:00 of the last section', () => {
   });
 
   test('gives one report and one skill update', async () => {
-    const apps = await restartAtEachKillPoint(app, () => advanceSeconds(1));
+    const apps = await restartAtEachKillPoint(app, () =>
+      advanceSeconds(1 + CLOSING_REVIEW_SECONDS),
+    );
     expect(await listOutcomes(apps, countResults)).toEqual([ONE_RESULT]);
   });
 
   test('followed by a kill during recovery gives the same', async () => {
-    const sessionKey = `session:${sessionId}`;
     const records = new Map(app.storage.records);
-    await advanceSeconds(1);
-    records.set(sessionKey, app.storage.records.get(sessionKey));
-    const { writtenBatches } = (await restartApp(app, { records })).storage;
-    const apps = [];
-    for (const killState of listKillStates(records, writtenBatches)) {
-      apps.push(await restartApp(app, { records: killState }));
-    }
+    await advanceSeconds(1 + CLOSING_REVIEW_SECONDS);
+    const endedKey = `endedSession:${sessionId}`;
+    records.set(endedKey, app.storage.records.get(endedKey));
+    records.delete(`activeSession:${sessionId}`);
+    const apps = await relaunchAtEachKillPoint(records);
     expect(await listOutcomes(apps, countResults)).toEqual([ONE_RESULT]);
   });
 });
 
-test('a kill while the 51st session opens a new history page loses no entry', async () => {
-  const earlierIds = await fillHistory(app, 50);
+test('a kill while a session opens a new history page loses no entry', async () => {
+  const earlierIds = await fillHistory(app, HISTORY_PAGE_SIZE);
   const sessionId = await openSession(app, QR_TASTER);
-  const apps = await restartAtEachKillPoint(app, () => endSections(app, 1));
+  const apps = await restartAtEachKillPoint(app, () =>
+    app.session.dispatchEvent({ type: 'endNow' }),
+  );
   expect(await listOutcomes(apps, loadHistoryIds)).toEqual([
     earlierIds,
     [...earlierIds, sessionId],
@@ -94,11 +111,11 @@ test('a kill during a start leaves the whole mock or none of it', async () => {
   );
   const outcomes = await listOutcomes(apps, restarted => ({
     status: getSession(restarted)?.status ?? null,
-    keyCount: countKeys(restarted, /^(session|response):/),
+    keyCount: countKeys(restarted, /^active/),
   }));
   expect(outcomes).toEqual([
     { status: null, keyCount: 0 },
-    { status: 'inProgress', keyCount: 1 + SPRINT_QUESTION_COUNT },
+    { status: 'inProgress', keyCount: 2 + SPRINT_QUESTION_COUNT },
   ]);
 });
 
@@ -110,12 +127,12 @@ test('a kill while a drill replaces a mock leaves the mock in progress or in the
   const outcomes = await listOutcomes(apps, async restarted => ({
     activeType: getSession(restarted)?.type ?? null,
     historyIds: await loadHistoryIds(restarted),
-    seenCount: getQuestionLog(restarted).seenIds.size,
+    seenCount: countSeen(restarted),
   }));
   expect(outcomes).toEqual([
     { activeType: 'sprint', historyIds: [], seenCount: 0 },
-    { activeType: null, historyIds: [mockId], seenCount: 12 },
-    { activeType: 'drill', historyIds: [mockId], seenCount: 12 },
+    { activeType: null, historyIds: [mockId], seenCount: 1 },
+    { activeType: 'drill', historyIds: [mockId], seenCount: 1 },
   ]);
 });
 
@@ -127,14 +144,25 @@ describe('a kill during a deletion', () => {
       app.progress.deleteSession(deletedId),
     );
     const outcomes = await listOutcomes(apps, async restarted => ({
-      keyCount: countKeys(restarted, deletedId),
+      isStored: countKeys(restarted, deletedId) > 0,
       historyIds: await loadHistoryIds(restarted),
       evidenceCount: getSummary(restarted).skills['VR.accuracy'].evidenceCount,
+      resultCount:
+        (await restarted.progress.loadOutcome(deletedId))?.results.length ?? 0,
     }));
-    // The session has its sections, 12 responses and a report.
     expect(outcomes).toEqual([
-      { keyCount: 15, historyIds: [deletedId, keptId], evidenceCount: 12 },
-      { keyCount: 0, historyIds: [keptId], evidenceCount: 0 },
+      {
+        isStored: true,
+        historyIds: [deletedId, keptId],
+        evidenceCount: TASTER_QUESTION_COUNT,
+        resultCount: TASTER_QUESTION_COUNT,
+      },
+      {
+        isStored: false,
+        historyIds: [keptId],
+        evidenceCount: 0,
+        resultCount: 0,
+      },
     ]);
   });
 
@@ -156,29 +184,37 @@ describe('a kill during a deletion', () => {
       app.progress.deleteSession(deletedId),
     );
     expect(
-      await listOutcomes(
-        apps,
-        restarted => getQuestionLog(restarted).missedIds.size,
+      await listOutcomes(apps, restarted =>
+        getTaster('VR').questionIds.filter(id =>
+          wasMissed(getQuestionLog(restarted), 'VR', id),
+        ),
       ),
-    ).toEqual([0]);
+    ).toEqual([[]]);
   });
 
   test('with the last history page empty does not let the next session overwrite an earlier page', async () => {
-    const sessionIds = await fillHistory(app, 51);
-    await app.progress.deleteSession(sessionIds[50]);
+    const sessionIds = await fillHistory(app, HISTORY_PAGE_SIZE + 1);
+    await app.progress.deleteSession(sessionIds.at(-1));
     const apps = await restartAtEachKillPoint(app, () =>
-      app.progress.deleteSession(sessionIds[49]),
+      app.progress.deleteSession(sessionIds.at(-2)),
     );
     for (const recovered of apps) {
       const relaunched = await restartApp(recovered);
       await fillHistory(relaunched, 1);
       const historyIds = await loadHistoryIds(await restartApp(relaunched));
-      expect(historyIds.slice(0, 49)).toEqual(sessionIds.slice(0, 49));
+      expect(historyIds.slice(0, HISTORY_PAGE_SIZE - 1)).toEqual(
+        sessionIds.slice(0, -2),
+      );
     }
   });
 });
 
-describe('a kill during a reset', () => {
+const SEEN_COUNT = 2 * TASTER_QUESTION_COUNT + SPRINT_QUESTION_COUNT;
+
+describe.each([
+  ['the same user', false, SEEN_COUNT],
+  ['a new user', true, 0],
+])('a kill during a reset for %s', (_, isForNewUser, expectedSeenCount) => {
   let apps;
 
   beforeEach(async () => {
@@ -187,18 +223,20 @@ describe('a kill during a reset', () => {
     await completeSession(app, VR_TASTER);
     await completeSession(app, SPRINT);
     app.services.billing.setOutcome('offline');
-    apps = await restartAtEachKillPoint(app, app.resetAllProgress);
+    apps = await restartAtEachKillPoint(app, () =>
+      app.resetAllProgress({ isForNewUser }),
+    );
   });
 
   test('leaves all progress or none of it', async () => {
     const outcomes = await listOutcomes(apps, restarted => ({
       sessionCount: getSummary(restarted).completedSessionCount,
-      responseCount: countKeys(restarted, /^response:/),
-      seenCount: getQuestionLog(restarted).seenIds.size,
+      storedCount: countKeys(restarted, /^endedSession:/),
+      seenCount: countSeen(restarted),
     }));
     expect(outcomes).toEqual([
-      { sessionCount: 2, responseCount: 12 + 47, seenCount: 12 + 12 + 47 },
-      { sessionCount: 0, responseCount: 0, seenCount: 0 },
+      { sessionCount: 2, storedCount: 2, seenCount: SEEN_COUNT },
+      { sessionCount: 0, storedCount: 0, seenCount: expectedSeenCount },
     ]);
   });
 

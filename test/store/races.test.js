@@ -1,4 +1,6 @@
 import { bundledContent } from '../../src/content';
+import { getSection } from '../../src/content/sections';
+import { HISTORY_PAGE_SIZE } from '../../src/modules/history/historyPages';
 import {
   endSections,
   fillHistory,
@@ -15,9 +17,15 @@ import {
   flushPromises,
   installFakeTimers,
   launchPremiumApp,
+  listOutcomes,
   restartApp,
+  restartAtEachKillPoint,
 } from '../support/testApp';
-import { delayCall, findKeys } from '../support/testStorage';
+import { delayCall, findKeys, getStoredData } from '../support/testStorage';
+
+jest.setTimeout(60_000);
+
+const SJ_SECONDS = 7 * 60;
 
 let app;
 
@@ -36,7 +44,9 @@ beforeEach(async () => {
 test('a double tap on Start starts one mock', async () => {
   await Promise.all([openSession(app, SPRINT), openSession(app, SPRINT)]);
   await app.waitForWrites();
-  expect(findKeys(app.storage.records, /^session:/)).toHaveLength(1);
+  expect(findKeys(app.storage.records, /^(active|ended)Session:/)).toHaveLength(
+    1,
+  );
 });
 
 describe('in a mock', () => {
@@ -81,12 +91,16 @@ describe('in a mock', () => {
     await app.waitForWrites();
     endSections(app, 4);
     await app.waitForWrites();
-    expect(app.storage.writtenBatches.at(-1)[0][0]).toBe('overview');
+    expect(app.storage.records.has(`report:${mockId}`)).toBe(true);
+    expect(
+      getStoredData(app.storage.records, 'overview').activeSessionId,
+    ).toBeNull();
   });
 
-  test('a mock that replaces it uses the next paper', async () => {
+  test('a mock that replaces it uses another paper', async () => {
+    const { templateOrPackId } = getSession(app);
     await openSession(app, SPRINT);
-    expect(getSession(app).templateOrPackId).toBe('sprint-2');
+    expect(getSession(app).templateOrPackId).not.toBe(templateOrPackId);
   });
 
   test('a reset leaves nothing that its clock could write again', async () => {
@@ -102,14 +116,14 @@ test('a reset during a start also removes the new mock', async () => {
   await flushPromises();
   app.resetAllProgress();
   await advanceSeconds(10);
-  expect(findKeys(app.storage.records, /^(session|response):/)).toEqual([]);
+  expect(findKeys(app.storage.records, /^(active|ended)/)).toEqual([]);
 });
 
 test('a start during a reset survives it', async () => {
   app.storage.beforeListKeys = delayCall(1000);
   app.resetAllProgress();
   app.launcher.launchSession(SPRINT);
-  await advanceSeconds(1);
+  await advanceSeconds(5);
   expect(getSession(await restartApp(app)).status).toBe('inProgress');
 });
 
@@ -126,7 +140,7 @@ describe('while a missing history page is rebuilt', () => {
   let earlierIds;
 
   beforeEach(async () => {
-    earlierIds = await fillHistory(app, 51);
+    earlierIds = await fillHistory(app, HISTORY_PAGE_SIZE + 1);
     app.storage.records.delete('history:0');
     app = await restartApp(app);
   });
@@ -141,17 +155,28 @@ describe('while a missing history page is rebuilt', () => {
   });
 
   test.each([0, 1, 2, 3, 4, 5, 6])(
-    'a mock that ends after %d reads is recorded once',
+    'a mock that ends after %d reads is recorded once, wherever the app is killed',
     async readCount => {
       const mockId = await openSession(app, SPRINT);
+      endSections(app, 3);
       app.storage.beforeRead = delayCall(1000);
       app.progress.loadHistory();
       await advanceSeconds(readCount);
-      endSections(app, 4);
-      await advanceSeconds(120);
-      app = await restartApp(app);
-      expect(await loadHistoryIds(app)).toEqual([...earlierIds, mockId]);
-      expect(getSummary(app).skills['QR.accuracy'].evidenceCount).toBe(9);
+      const apps = await restartAtEachKillPoint(app, async () => {
+        endSections(app, 4);
+        await advanceSeconds(SJ_SECONDS);
+      });
+      const outcomes = await listOutcomes(apps, async restarted => ({
+        evidenceCount:
+          getSummary(restarted).skills['QR.accuracy'].evidenceCount,
+        historyIds: await loadHistoryIds(restarted),
+      }));
+      expect(outcomes).toEqual([
+        {
+          evidenceCount: getSection('QR').sprintQuestionCount,
+          historyIds: [...earlierIds, mockId],
+        },
+      ]);
     },
   );
 });

@@ -1,4 +1,3 @@
-import { getKey } from '../../src/modules/exam/marking';
 import {
   completeSession,
   endSections,
@@ -8,8 +7,10 @@ import {
   getSessionState,
   loadHistoryIds,
   openSession,
+  selectKey,
   selectOption,
   SPRINT,
+  SPRINT_QUESTION_COUNT,
   VR_TASTER,
 } from '../support/appActions';
 import {
@@ -21,7 +22,7 @@ import {
   launchApp,
   restartApp,
 } from '../support/testApp';
-import { delayCall, failCall } from '../support/testStorage';
+import { createTestStorage, delayCall, failCall } from '../support/testStorage';
 
 const VR_SECONDS = 6 * 60;
 
@@ -40,14 +41,15 @@ describe('an answer 100 ms before the deadline, with writes that take 2 s', () =
     await advanceSeconds(VR_SECONDS - 0.1);
     app.storage.beforeWrite = delayCall(2000);
     app.storage.writtenBatches = [];
-    selectOption(app, getKey(getSessionState(app).questions[0])[0]);
+    selectKey(app);
     await advanceSeconds(0.1);
   });
 
   test('is marked without waiting for storage', async () => {
-    app.session.dispatchEvent({ type: 'openNextSection' });
+    app.session.dispatchEvent({ type: 'endClosingReview' });
     endSections(app, 4);
-    expect((await app.progress.loadReport(sessionId)).marks).toBe(1);
+    const { report } = await app.progress.loadOutcome(sessionId);
+    expect(report.marks).toBe(1);
   });
 
   test('is stored before the expiry of its section', async () => {
@@ -57,9 +59,9 @@ describe('an answer 100 ms before the deadline, with writes that take 2 s', () =
       .map(([, value]) => JSON.parse(value).data);
     expect(writtenData).toMatchObject([
       { isCorrect: true, secondsSpent: VR_SECONDS - 0.1 },
-      { sectionStatus: 'open' },
+      { phase: 'questions' },
       { isCorrect: true, secondsSpent: VR_SECONDS },
-      { sectionStatus: 'expired' },
+      { phase: 'closingReview' },
     ]);
   });
 });
@@ -87,6 +89,16 @@ describe('when storage is full during a mock', () => {
     expect(app.status.getState().isWriteFailing).toBe(false);
   });
 
+  test('the failure is logged once, with its key and cause', async () => {
+    await advanceSeconds(60);
+    expect(app.services.logger.errors).toEqual([
+      {
+        message: `Writing "activeResponse:${sessionId}:0" failed`,
+        cause: new Error('Simulated failure'),
+      },
+    ]);
+  });
+
   test('the mock continues', async () => {
     await advanceSeconds(30);
     app.session.dispatchEvent({ type: 'next' });
@@ -97,7 +109,8 @@ describe('when storage is full during a mock', () => {
 
   test('the report opens', async () => {
     endSections(app, 4);
-    expect((await app.progress.loadReport(sessionId)).blankCount).toBe(46);
+    const { report } = await app.progress.loadOutcome(sessionId);
+    expect(report.blankCount).toBe(SPRINT_QUESTION_COUNT - 1);
   });
 
   test('the retry stores the answer', async () => {
@@ -122,15 +135,16 @@ test('a first launch does not wait for a full storage', async () => {
 });
 
 describe.each([
+  'formatVersion',
+  'pendingReset',
   'overview',
-  'questionLog',
-  'history',
-  'session',
-  'sections',
-  'response',
+  'seenQuestions',
+  'activeSession',
+  'activeSections',
+  'activeResponse',
   'settings',
   'entitlement',
-  'dailyDrill',
+  'dailyDrills',
 ])('when reading a %s record throws at launch', kind => {
   let sessionId;
   let records;
@@ -158,10 +172,10 @@ describe.each([
 });
 
 test('a deletion that cannot read the history deletes nothing', async () => {
-  const sessionIds = await fillHistory(app, 51);
+  const sessionIds = await fillHistory(app, 2);
   app = await restartApp(app);
   app.storage.beforeRead = failCall;
-  await expect(app.progress.deleteSession(sessionIds[50])).rejects.toThrow();
+  await expect(app.progress.deleteSession(sessionIds[1])).rejects.toThrow();
   await app.waitForWrites();
   expect(await loadHistoryIds(await restartApp(app))).toEqual(sessionIds);
 });
@@ -175,7 +189,7 @@ test('a reset that cannot list the keys deletes nothing', async () => {
 });
 
 test('a rebuild that cannot list the keys is repeated at the next read', async () => {
-  const sessionIds = await fillHistory(app, 51);
+  const sessionIds = await fillHistory(app, 2);
   app.storage.records.delete('history:0');
   app = await restartApp(app);
   app.storage.beforeListKeys = jest.fn().mockImplementationOnce(failCall);
@@ -191,4 +205,51 @@ test('a start whose questions cannot be loaded writes nothing', async () => {
   await expect(app.launcher.launchSession(SPRINT)).rejects.toThrow();
   await flushPromises();
   expect(app.storage.writtenBatches).toEqual([]);
+});
+
+describe('a session whose end could not be added to the history', () => {
+  let sessionId;
+
+  beforeEach(async () => {
+    await fillHistory(app, 1);
+    sessionId = await openSession(app, SPRINT);
+    app.storage.beforeRead = jest.fn().mockImplementationOnce(failCall);
+    endSections(app, 4);
+    await app.waitForWrites();
+  });
+
+  test('is logged with its cause', () => {
+    expect(app.services.logger.errors).toEqual([
+      {
+        message: 'Recording a session failed',
+        cause: new Error('Simulated failure'),
+      },
+    ]);
+  });
+
+  test('opens', async () => {
+    const { results } = await app.progress.loadOutcome(sessionId);
+    expect(results).toHaveLength(SPRINT_QUESTION_COUNT);
+  });
+
+  test('is added before the next session starts', async () => {
+    await openSession(app, VR_TASTER);
+    expect(await loadHistoryIds(app)).toContain(sessionId);
+  });
+
+  test('is added at the next launch', async () => {
+    expect(await loadHistoryIds(await restartApp(app))).toContain(sessionId);
+  });
+});
+
+test('a question log that cannot be read is logged with its cause, and the app starts', async () => {
+  const storage = createTestStorage(killApp(app));
+  storage.beforeRead = keys => keys[0].startsWith('attempts') && failCall();
+  app = await launchApp({ storage });
+  expect(app.services.logger.errors).toEqual([
+    {
+      message: 'Reading the question log failed',
+      cause: new Error('Simulated failure'),
+    },
+  ]);
 });

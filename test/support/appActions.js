@@ -3,7 +3,10 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import { playSession } from '../../dev/scenarios/playSession';
 import { CATALOGUE } from '../../src/content';
 import { getKey } from '../../src/modules/exam/marking';
-import { getCurrentQuestion } from '../../src/modules/exam/selectors';
+import {
+  getCurrentQuestion,
+  getQuestionIds,
+} from '../../src/modules/exam/selectors';
 import { getRules } from '../../src/modules/exam/sessionKinds';
 import { getRemainingMs } from '../../src/modules/exam/timing';
 import { createDailyDrillRequest } from '../../src/modules/planning/dailyDrill';
@@ -23,9 +26,16 @@ export const FULL_MOCK = { type: 'mock', kind: 'full' };
 export const VR_TASTER = createTasterRequest('VR');
 export const QR_TASTER = createTasterRequest('QR');
 
+export const TASTER_QUESTION_COUNT = getTaster('VR').questionIds.length;
+export const SPRINT_QUESTION_COUNT = getQuestionIds(
+  CATALOGUE.mocks.find(mock => mock.kind === 'sprint'),
+).length;
+
 export const getSessionState = app => app.session.getState().current;
 export const getSession = app => getSessionState(app)?.session ?? null;
 export const getSummary = app => app.progress.getState().summary;
+export const getEvidenceCount = (app, skillKey) =>
+  getSummary(app).skills[skillKey].evidenceCount;
 export const getQuestionLog = app => app.progress.getState().questionLog;
 export const getPracticeContext = app => app.practice.getState();
 /** Includes the questions of the session in progress. */
@@ -70,6 +80,14 @@ export function selectKey(app) {
   getKey(getCurrentQuestion(getSessionState(app))).forEach((value, slot) =>
     app.session.dispatchEvent({ type: 'select', slot, value }),
   );
+}
+
+/** Answers the next `questionCount` questions of the drill in progress correctly. */
+export function answerDrillQuestions(app, questionCount) {
+  for (let index = 0; index < questionCount; index++) {
+    selectKey(app);
+    app.session.dispatchEvent({ type: 'triage', action: 'answer' });
+  }
 }
 
 /** Ends the first `sectionCount` sections of the mock in progress, and shows the next one's first question. */

@@ -86,19 +86,28 @@ export function restartApp(app, options) {
   return launchApp({ services, content, records: killApp(app), ...options });
 }
 
-/** Runs `action`, then launches one app for each point at which a kill could have interrupted its writes. */
-export async function restartAtEachKillPoint(app, action) {
-  await app.waitForWrites();
-  const initialRecords = new Map(app.storage.records);
-  app.storage.writtenBatches = [];
-  await action();
-  await flushPromises();
+async function restartOnKillStates(app, initialRecords) {
   const killStates = listKillStates(initialRecords, app.storage.writtenBatches);
   const restartedApps = [];
   for (const records of killStates) {
     restartedApps.push(await restartApp(app, { records }));
   }
   return restartedApps;
+}
+
+/** Runs `action`, then launches one app for each point at which a kill could have interrupted its writes. */
+export async function restartAtEachKillPoint(app, action) {
+  await flushPromises();
+  const initialRecords = new Map(app.storage.records);
+  app.storage.writtenBatches = [];
+  await action();
+  await flushPromises();
+  return restartOnKillStates(app, initialRecords);
+}
+
+/** Launches on `records`, then launches one app for each point at which a kill could have interrupted that launch. */
+export async function relaunchAtEachKillPoint(records, options) {
+  return restartOnKillStates(await launchApp({ records, ...options }), records);
 }
 
 /** Returns the distinct results of `getOutcome`, in the order of their first appearance. */

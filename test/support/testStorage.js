@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { createMemoryStorage } from '../../dev/scenarios/memoryStorage';
 
 /** A batch is one storage call, as `[key, value]` pairs. A null value is a removal. */
@@ -51,12 +52,40 @@ export function failCall() {
   throw new Error('Simulated failure');
 }
 
+/** As `beforeWrite`, fails every write but a removal. */
+export function failUnlessRemoval([[, value]]) {
+  if (value !== null) {
+    failCall();
+  }
+}
+
 export function blockCall() {
   return new Promise(() => {});
 }
 
 export function delayCall(delayMs) {
   return () => new Promise(resolve => setTimeout(resolve, delayMs));
+}
+
+function countBytes(records) {
+  return sumBy([...records], ([key, value]) => Buffer.byteLength(key + value));
+}
+
+/** Makes `storage` refuse any write that would take it more than `freeBytes` past its present size. */
+export function setQuota(storage, freeBytes = 0) {
+  const quotaBytes = countBytes(storage.records) + freeBytes;
+  storage.beforeWrite = batch => {
+    if (countBytes(applyBatch(new Map(storage.records), batch)) > quotaBytes) {
+      throw new Error(`Quota of ${quotaBytes} bytes exceeded`);
+    }
+  };
+}
+
+/** Rewrites the record at `key`. `editEnvelope` mutates its parsed `{ version, scoringVersion, data }`. */
+export function editRecord(records, key, editEnvelope) {
+  const envelope = JSON.parse(records.get(key));
+  editEnvelope(envelope);
+  return records.set(key, JSON.stringify(envelope));
 }
 
 export function getStoredData(records, key) {

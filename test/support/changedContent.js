@@ -1,0 +1,41 @@
+import { bundledContent } from '../../src/content';
+
+function changeKey(question) {
+  const { kind, options, correct } = question;
+  const valueCount = kind === 'yesno' ? 2 : options.length;
+  return {
+    ...question,
+    correct:
+      kind === 'rating'
+        ? options[(options.indexOf(correct) + 2) % valueCount]
+        : correct.map(value => (value + 1) % valueCount),
+  };
+}
+
+/** What a later bank can do to a question, as `[name, changeQuestion]` pairs. */
+export const BANK_CHANGES = [
+  ['retired', question => ({ ...question, availability: 'retired' })],
+  ['re-keyed', changeKey],
+  [
+    're-targeted',
+    question => ({
+      ...question,
+      targetSeconds: 10 * question.targetSeconds,
+      workSeconds: 10 * question.workSeconds,
+    }),
+  ],
+  ['lost', () => []],
+];
+
+/** Creates the bundled content with `changeQuestion` applied to each question that `isChanged` selects. */
+export function createChangedContent(changeQuestion, isChanged = () => true) {
+  return {
+    ...bundledContent,
+    async loadQuestions(questionIds) {
+      const questions = await bundledContent.loadQuestions(questionIds);
+      return questions.flatMap(question =>
+        isChanged(question) ? changeQuestion(question) : question,
+      );
+    },
+  };
+}
