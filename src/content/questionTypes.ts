@@ -16,3 +16,13 @@ export const QUESTION_TYPES_BY_SECTION = {
 export const QUESTION_TYPES = Object.values(QUESTION_TYPES_BY_SECTION).flat();
 
 export type QuestionType = (typeof QUESTION_TYPES)[number];
+
+const SECTION_ID_BY_TYPE = Object.fromEntries(
+  Object.entries(QUESTION_TYPES_BY_SECTION).flatMap(([sectionId, types]) =>
+    types.map(type => [type, sectionId]),
+  ),
+) as Record<QuestionType, keyof typeof QUESTION_TYPES_BY_SECTION>;
+
+export function getTypeSectionId(questionType: QuestionType) {
+  return SECTION_ID_BY_TYPE[questionType];
+}

@@ -6,6 +6,7 @@ import {
 } from '../../src/modules/planning/dailyDrill';
 import {
   createDrillRequest,
+  createNextActionRequest,
   type DrillRequest,
   type MockRequest,
 } from '../../src/modules/planning/requests';
@@ -70,7 +71,7 @@ export function playScheduledDay(
   const nextAction = app.mocks.find(mock => mock.entry === entry)?.report
     .nextAction;
   if (nextAction) {
-    playRequest(createDrillRequest(nextAction, app.getContext()));
+    playRequest(createNextActionRequest(nextAction, app.getContext()));
   }
 }
 

@@ -6,6 +6,7 @@ import { localDateSchema, timestampSchema } from '../../utils/time';
 import { gradeSession } from '../exam/grading';
 import { sessionIdentityFields, type SessionRecord } from '../exam/records';
 import { extendFormatSchema, getSessionFormat } from '../exam/sessionKinds';
+import { tallyTypes, typeTalliesSchema } from '../questionTypes/tallies';
 import {
   comparableMockSchema,
   measureComparableMock,
@@ -37,6 +38,7 @@ export const historyEntrySchema = extendFormatSchema({
   comparableMock: v.nullable(comparableMockSchema),
   evidence: v.array(evidenceSchema),
   sectionHalves: v.array(sectionHalvesSchema),
+  typeTallies: typeTalliesSchema,
 });
 
 export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;
@@ -70,5 +72,6 @@ export function buildHistoryEntry(record: SessionRecord): HistoryEntry {
     comparableMock: measureComparableMock(session, results),
     evidence: measureEvidence(record),
     sectionHalves: measureSectionHalves(session, gradeCountedResponses(record)),
+    typeTallies: tallyTypes(session, results),
   };
 }

@@ -4,6 +4,10 @@ import { countSchema } from '../../utils/schemas';
 import { localDateSchema } from '../../utils/time';
 import { getRules } from '../exam/sessionKinds';
 import {
+  applyTypeTallies,
+  typeRecordsSchema,
+} from '../questionTypes/typeRecords';
+import {
   applyComparableMock,
   comparableMockSchema,
 } from '../reports/mockChange';
@@ -14,6 +18,7 @@ import {
 } from '../skills/fade';
 import { getReadiness, TREND_SESSION_COUNT } from '../skills/readiness';
 import { applyEvidence, INITIAL_SKILLS, skillsSchema } from '../skills/skills';
+import { extendSkillTrends, skillTrendsSchema } from '../skills/skillTrends';
 import { type HistoryEntry, historyEntrySchema } from './historyEntry';
 
 /** More than one, because a change of time zone can bring back an earlier date. */
@@ -24,6 +29,8 @@ export const progressSummarySchema = v.object({
   skills: skillsSchema,
   readinessValues: v.array(v.number()),
   hasReadinessMock: v.boolean(),
+  skillTrends: skillTrendsSchema,
+  typeRecords: typeRecordsSchema,
   fadeEvidence: fadeEvidenceSchema,
   completedSessionCount: countSchema,
   latestMock: v.nullable(historyEntrySchema),
@@ -42,6 +49,8 @@ export const EMPTY_SUMMARY: ProgressSummary = {
   skills: INITIAL_SKILLS,
   readinessValues: [],
   hasReadinessMock: false,
+  skillTrends: {},
+  typeRecords: {},
   fadeEvidence: EMPTY_FADE_EVIDENCE,
   completedSessionCount: 0,
   latestMock: null,
@@ -81,8 +90,19 @@ export function applyHistoryEntry(
   const { player, measures } = getRules(entry);
   const isCompleted = entry.status === 'completed';
   const hasGuess = entry.evidence.some(({ skillKey }) => skillKey === 'guess');
+  const readinessInputs = applyToReadiness(summary, entry);
   return {
-    ...applyToReadiness(summary, entry),
+    ...readinessInputs,
+    skillTrends: extendSkillTrends(
+      summary.skillTrends,
+      readinessInputs.skills,
+      entry.evidence,
+    ),
+    typeRecords: applyTypeTallies(
+      summary.typeRecords,
+      entry,
+      entry.typeTallies,
+    ),
     fadeEvidence: applyFadeEvidence(
       summary.fadeEvidence,
       entry,

@@ -7,7 +7,11 @@ import {
   createPracticeContext,
   createSkills,
 } from '../../../test/support/sessionFixtures';
-import { createDrillRequest, getSkillTarget } from './requests';
+import {
+  createDrillRequest,
+  createNextActionRequest,
+  getSkillTarget,
+} from './requests';
 
 describe('getSkillTarget', () => {
   const skills = createSkills({
@@ -82,5 +86,16 @@ describe('createDrillRequest', () => {
       mode: 'pack',
       packId,
     });
+  });
+});
+
+test.each([
+  ['DM.accuracy', { mode: 'type', questionType: 'puzzle' }],
+  ['triage', { mode: 'triage', sectionId: 'DM' }],
+])('a next action for %s opens %j', (skillKey, expected) => {
+  const action = { skillKey, sectionId: 'DM', questionType: 'puzzle' };
+  expect(createNextActionRequest(action, createPracticeContext())).toEqual({
+    type: 'drill',
+    ...expected,
   });
 });

@@ -3,6 +3,7 @@ import type { QuestionType } from '../../content/questionTypes';
 import type { Pack, SectionId } from '../../content/types';
 import type { DrillMode } from '../exam/sessionKinds';
 import { countUnseen, getLastSeenMs } from '../history/seenLog';
+import type { NextAction } from '../reports/nextAction';
 import {
   type BehaviourSkillKey,
   type DrillTarget,
@@ -83,4 +84,14 @@ export function createDrillRequest(
   return isAccuracySkillKey(skillKey)
     ? { type: 'drill', mode: 'pack', packId: choosePack(sectionId, context).id }
     : { type: 'drill', mode: BEHAVIOUR_MODES[skillKey], sectionId };
+}
+
+/** An accuracy action drills the question type that lost most. */
+export function createNextActionRequest(
+  action: NextAction,
+  context: PracticeContext,
+): DrillRequest {
+  return isAccuracySkillKey(action.skillKey)
+    ? { type: 'drill', mode: 'type', questionType: action.questionType }
+    : createDrillRequest(action, context);
 }

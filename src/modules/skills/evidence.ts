@@ -17,6 +17,12 @@ export function isSessionCounted(session: Session): boolean {
   return session.status === 'completed' && session.reopenedAt === null;
 }
 
+export function doesMeasureAccuracy(session: Session): boolean {
+  return (
+    isSessionCounted(session) && getRules(session).measures !== 'guessOnly'
+  );
+}
+
 /** An unplayed start would otherwise score 100, as accuracy cannot fall from zero. */
 function wasPlayedToEnd(
   { wasEndedEarly, sectionEndings }: Session,
@@ -47,10 +53,7 @@ export function gradeNewQuestions({
   session,
   responses,
 }: SessionRecord): GradedResponse[] {
-  if (
-    !isSessionCounted(session) ||
-    getRules(session).measures === 'guessOnly'
-  ) {
+  if (!doesMeasureAccuracy(session)) {
     return [];
   }
   return gradeSession({

@@ -44,16 +44,19 @@ export function getSampleMean({ count, total }: Sample): number {
   return count === 0 ? 0 : total / count;
 }
 
+export function getSampleVariance(sample: Sample): number {
+  const { squaredTotal } = shiftSample(sample, getSampleMean(sample));
+  // Rounding can leave the sum of squares of equal values just below 0.
+  return Math.max(0, squaredTotal) / (sample.count - 1);
+}
+
 /** Returns by how many standard errors the mean of `first` exceeds that of `second`, with their variance pooled. */
 export function countStandardErrors(first: Sample, second: Sample): number {
-  const pooled = mergeSamples([first, second]);
-  const variance =
-    shiftSample(pooled, getSampleMean(pooled)).squaredTotal /
-    (pooled.count - 1);
+  const variance = getSampleVariance(mergeSamples([first, second]));
   const standardError = Math.sqrt(
     variance * (1 / first.count + 1 / second.count),
   );
-  // The error is 0 or NaN if all values are equal, up to rounding, and infinite if a sample is empty.
+  // The error is 0 if all values are equal, up to rounding, and infinite or NaN if a sample is empty.
   return standardError > 1e-6
     ? (getSampleMean(first) - getSampleMean(second)) / standardError
     : 0;
