@@ -45,9 +45,7 @@ export const HistoryRow = memo(function HistoryRowView({
             <ListRow
               title={title}
               subtitle={date}
-              onPress={
-                isCompleted && !isEditing ? () => onOpen(entry) : undefined
-              }
+              onPress={isEditing ? undefined : () => onOpen(entry)}
             >
               <Chip
                 label={
