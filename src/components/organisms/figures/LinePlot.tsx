@@ -1,11 +1,5 @@
-import Svg, { G, Line, Rect } from 'react-native-svg';
-import {
-  type ColorRole,
-  seriesRoles,
-  spacing,
-  typography,
-  useTheme,
-} from '../../../theme';
+import Svg, { G, Line } from 'react-native-svg';
+import { seriesRoles, spacing, typography, useTheme } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { SvgLabel } from '../../atoms/SvgLabel';
 import { Figure, SWATCH_HEIGHT, SWATCH_WIDTH } from './Figure';
@@ -30,9 +24,7 @@ interface Props {
   series: { name: string; values: number[] }[];
   /** The value axis reaches at least this. */
   minAxisMax?: number;
-  /** Shaded ranges of value indexes, inclusive. */
-  bands?: { firstIndex: number; lastIndex: number; color: ColorRole }[];
-  points: 'hidden' | 'marked' | 'labelled';
+  points: 'marked' | 'labelled';
 }
 
 export function LinePlot({
@@ -44,7 +36,6 @@ export function LinePlot({
   xTicks,
   series,
   minAxisMax = 0,
-  bands = [],
   points,
 }: Props) {
   const { colors } = useTheme();
@@ -58,17 +49,14 @@ export function LinePlot({
   const getY = (value: number) =>
     PLOT_BOTTOM - (value / Math.max(...yTicks)) * (PLOT_BOTTOM - PLOT_TOP);
   const seriesYs = series.map(({ values }) => values.map(getY));
-  const markers =
-    points === 'hidden'
-      ? []
-      : series.flatMap(({ values }, seriesIndex) =>
-          values.map((value, index) => ({
-            id: `${seriesIndex}-${index}`,
-            seriesIndex,
-            index,
-            value,
-          })),
-        );
+  const markers = series.flatMap(({ values }, seriesIndex) =>
+    values.map((value, index) => ({
+      id: `${seriesIndex}-${index}`,
+      seriesIndex,
+      index,
+      value,
+    })),
+  );
   const valueLabels =
     points !== 'labelled'
       ? []
@@ -105,13 +93,11 @@ export function LinePlot({
             [SWATCH_WIDTH, swatchY],
           ]}
         />
-        {points !== 'hidden' && (
-          <SeriesMarker
-            seriesIndex={seriesIndex}
-            x={SWATCH_WIDTH / 2}
-            y={swatchY}
-          />
-        )}
+        <SeriesMarker
+          seriesIndex={seriesIndex}
+          x={SWATCH_WIDTH / 2}
+          y={swatchY}
+        />
       </>
     ),
   }));
@@ -119,16 +105,6 @@ export function LinePlot({
   return (
     <Figure title={title} description={description} legend={legend}>
       <Svg width={width} height={xLabelY + spacing.compact}>
-        {bands.map(({ firstIndex, lastIndex, color }) => (
-          <Rect
-            key={firstIndex}
-            x={getX(firstIndex - 0.5)}
-            y={PLOT_TOP}
-            width={(lastIndex - firstIndex + 1) * step}
-            height={PLOT_BOTTOM - PLOT_TOP}
-            fill={colors[color]}
-          />
-        ))}
         <SvgLabel x={0} y={lineHeight / 2} text={yLabel} anchor="start" />
         {yTicks.map(tick => (
           <G key={tick}>

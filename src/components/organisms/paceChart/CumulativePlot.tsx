@@ -59,7 +59,7 @@ function UnreachedBand({
   const { colors } = useTheme();
   const left = getX(reachedPosition);
   const width = getX(endPosition) - left;
-  const text = `${endPosition - reachedPosition} not reached`;
+  const lines = [`${endPosition - reachedPosition} not`, 'reached'];
   return (
     width > 0 && (
       <>
@@ -70,15 +70,17 @@ function UnreachedBand({
           height={PLOT_BOTTOM - PLOT_TOP}
           fill={colors.border}
         />
-        {estimateMaxWidth([text], fontSize) <= width && (
-          <SvgLabel
-            x={left + width / 2}
-            y={PLOT_BOTTOM - spacing.compact}
-            text={text}
-            color="text"
-            isBold
-          />
-        )}
+        {estimateMaxWidth(lines, fontSize) <= width &&
+          lines.map((text, index) => (
+            <SvgLabel
+              key={text}
+              x={left + width / 2}
+              y={PLOT_BOTTOM - (lines.length - index) * lineHeight}
+              text={text}
+              color="text"
+              isBold
+            />
+          ))}
       </>
     )
   );

@@ -11,6 +11,7 @@ import {
   GAP_SIDES,
   type GapSide,
   getGapSeconds,
+  listGapVertices,
   type Trace,
   type Vertex,
 } from './paceTraces';
@@ -108,6 +109,13 @@ export function GapPlot({ width, traces, gaps, getX }: PlotProps) {
         kind="ideal"
         coordinates={[0, traces.at(-1)!.endPosition].map(toBaseline)}
       />
+      {traces.map(trace => (
+        <ChartLine
+          key={trace.section.name}
+          kind="user"
+          coordinates={listGapVertices(trace).map(toCoordinate)}
+        />
+      ))}
       {gaps.map(gap => (
         <G key={gap.side}>
           <ChartLine

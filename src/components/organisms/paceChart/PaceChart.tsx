@@ -44,7 +44,7 @@ export function PaceChart({ width, description, sections }: Props) {
       swatch: <ChartLine kind="user" coordinates={SWATCH_LINE} />,
     },
     {
-      label: 'Ideal line',
+      label: 'Ideal',
       swatch: <ChartLine kind="ideal" coordinates={SWATCH_LINE} />,
     },
     traces.some(trace => trace.blankPoints.length > 0) && {

@@ -35,7 +35,7 @@ export interface PaceChartSection {
 
 export interface Vertex extends ChartPoint {
   idealSeconds: number;
-  /** True for a vertex that the expiry of the clock adds. */
+  /** True for the vertex that the expiry of the clock adds. */
   isExpiry?: boolean;
 }
 
@@ -66,18 +66,13 @@ function listVertices({
       seconds === null ? [] : { position, seconds, idealSeconds },
     ),
   ];
-  if (!ranOutOfTime || limitSeconds === undefined) {
-    return reached;
-  }
-  const expired = points
-    .filter(point => point.seconds === null || point === points.at(-1))
-    .map(({ position, idealSeconds }) => ({
-      position,
-      seconds: limitSeconds,
-      idealSeconds,
-      isExpiry: true,
-    }));
-  return [...reached, ...expired];
+  // The line stops at the last question reached: carried on level, it would read as catching up.
+  return ranOutOfTime && limitSeconds !== undefined
+    ? [
+        ...reached,
+        { ...reached.at(-1)!, seconds: limitSeconds, isExpiry: true },
+      ]
+    : reached;
 }
 
 function traceSection(section: PaceChartSection, origin: ChartPoint): Trace {
@@ -161,6 +156,13 @@ export function clipToSide(
     ...vertex,
     seconds: selectSeconds(vertex.seconds, vertex.idealSeconds),
   }));
+}
+
+/** Returns the user's line as the gap plot draws it: never under the ideal line, unless it can read as ahead. */
+export function listGapVertices(trace: Trace): Vertex[] {
+  return trace.section.canReadAsAhead
+    ? trace.vertices
+    : clipToSide(trace, 'behind');
 }
 
 export interface Gap {

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { View } from 'react-native';
-import { useFontScale } from '../../../hooks/useLayout';
+import { useFontScale, useLayout } from '../../../hooks/useLayout';
 import { RUSHING_THRESHOLD } from '../../../modules/exam/grading';
 import {
   createThemedStyles,
@@ -33,7 +33,8 @@ function describeBar(bar: QuestionTime): string {
     BAR_STATUSES[bar.outcome].name,
     bar.isParked && 'Parked',
     bar.isLate && 'Late',
-    `${formatDuration(bar.seconds)} against a target of ${formatDuration(bar.targetSeconds)}`,
+    bar.seconds > 0 &&
+      `${formatDuration(bar.seconds)} against a target of ${formatDuration(bar.targetSeconds)}`,
   ]).join('. ');
 }
 
@@ -45,6 +46,7 @@ function BarTrack({ bar, axisSeconds, hasWindow }: Props) {
   const windowStartSeconds = RUSHING_THRESHOLD * bar.targetSeconds;
   return (
     <View style={styles.track}>
+      <View style={[styles.bar, styles.background]} />
       {hasWindow && (
         <View
           style={[
@@ -83,6 +85,7 @@ function BarTrack({ bar, axisSeconds, hasWindow }: Props) {
 export function BarRow(props: Props) {
   const { bar } = props;
   const styles = useBarStyles();
+  const { isTextLarge } = useLayout();
   const numberWidth = NUMBER_WIDTH * useFontScale();
   const content = (
     <>
@@ -90,8 +93,12 @@ export function BarRow(props: Props) {
         {bar.number}
       </Text>
       <Column gap="none" fill>
-        <Row gap="none" wrap style={styles.labels}>
-          <Text variant="caption" style={styles.title}>
+        <Row gap="none" wrap={isTextLarge} style={styles.labels}>
+          <Text
+            variant="caption"
+            numberOfLines={isTextLarge ? undefined : 1}
+            style={styles.title}
+          >
             {bar.title}
           </Text>
           {bar.seconds > 0 && (
@@ -129,7 +136,13 @@ export const useBarStyles = createThemedStyles(({ colors }) => ({
   },
   labels: { justifyContent: 'space-between', columnGap: spacing.sm },
   title: { flexShrink: 1 },
-  track: { height: TRACK_HEIGHT, justifyContent: 'center' },
+  track: { height: TRACK_HEIGHT, marginTop: 2, justifyContent: 'center' },
+  background: {
+    position: 'absolute',
+    top: (TRACK_HEIGHT - BAR_HEIGHT) / 2,
+    width: '100%',
+    backgroundColor: colors.quietFill,
+  },
   overlay: { position: 'absolute', top: 0 },
   bar: { height: BAR_HEIGHT, borderRadius: radii.xs },
   target: { width: 2, height: TRACK_HEIGHT, backgroundColor: colors.target },

@@ -1,3 +1,4 @@
+import { joinSentences } from '../../../config/findingPhrases';
 import { QUESTION_TYPE_NAMES } from '../../../config/questionTypeNames';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenQuestion } from '../../../hooks/useOpenQuestion';
@@ -50,9 +51,13 @@ export function SessionTimeBars({ format, results }: Props) {
         initialNumber={initialResult?.number}
       />
       <Text variant="caption">
-        {hasWindow &&
-          'Aim to end each bar in its window. A quick right answer is no fault. '}
-        Tap a bar to open its question.
+        {joinSentences(
+          hasWindow &&
+            'Aim to end each bar in its window. A quick right answer is no fault.',
+          bars.some(bar => bar.isLate) &&
+            'A late answer keeps its marks, but counts as blank for your skills.',
+          'Tap a bar to open its question.',
+        )}
       </Text>
     </>
   );
