@@ -65,6 +65,12 @@ export function describeMeanTime({
   return `${formatCount(Math.round(secondsSpent / count), 'second')} an answer, against a target of ${Math.round(targetSeconds / count)}`;
 }
 
+export function describeRushedTime(rushed: QuestionGroup): string {
+  return rushed.count === 1
+    ? `You gave it ${describeDuration(rushed.secondsSpent)}, against a target of ${describeDuration(rushed.targetSeconds)}.`
+    : `On those you took ${describeMeanTime(rushed)}.`;
+}
+
 /** Formats a part of a whole that is plural: "3 of the 5", "both" or "all 5". */
 export function describePart(part: number, whole: number): string {
   if (part < whole) {

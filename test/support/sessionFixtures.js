@@ -11,8 +11,10 @@ import {
   logAttempts,
 } from '../../src/modules/history/questionLog';
 import { logSeenQuestions } from '../../src/modules/history/seenLog';
+import { buildOutcome } from '../../src/modules/history/sessionOutcome';
 import { DRILL_RECIPES } from '../../src/modules/planning/drillPlan';
 import { buildPracticeContext } from '../../src/modules/planning/practiceContext';
+import { buildReport } from '../../src/modules/reports/report';
 import { DEFAULT_SETTINGS } from '../../src/modules/settings/settings';
 import { INITIAL_SKILLS } from '../../src/modules/skills/skills';
 import { toLocalDate } from '../../src/utils/time';
@@ -267,6 +269,14 @@ export function createSkills(overrides = {}, defaults = {}) {
 /** Folds ended sessions, oldest first, into a progress summary. */
 export function summariseSessions(records) {
   return summariseHistory(records.map(buildHistoryEntry));
+}
+
+/** Builds what a result screen loads for the ended session `record`, after `earlierRecords`. */
+export function createOutcome(record, earlierRecords = []) {
+  return buildOutcome(record, buildReport(record), {
+    openingSummary: summariseSessions(earlierRecords),
+    entries: [buildHistoryEntry(record)],
+  });
 }
 
 /**

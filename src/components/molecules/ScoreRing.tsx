@@ -5,7 +5,7 @@ import { typography, useTheme } from '../../theme';
 import { formatMarks, formatScore } from '../../utils/format';
 import { SvgLabel } from '../atoms/SvgLabel';
 
-const SIZE = 96;
+const SIZE = 88;
 const STROKE_WIDTH = 7;
 const CENTRE = SIZE / 2;
 const RADIUS = CENTRE - STROKE_WIDTH / 2;
@@ -35,7 +35,7 @@ export function ScoreRing({ score }: { score: Score }) {
         />
         <SvgLabel
           x={CENTRE}
-          y={CENTRE - 11}
+          y={CENTRE - 8}
           text={formatMarks(score.marks)}
           size={typography.hero.fontSize}
           color="heading"
@@ -43,8 +43,8 @@ export function ScoreRing({ score }: { score: Score }) {
         />
         <SvgLabel
           x={CENTRE}
-          y={CENTRE + 11}
-          text={`of ${score.marksAvailable} marks`}
+          y={CENTRE + 15}
+          text={`of ${score.marksAvailable}`}
         />
       </Svg>
     </View>

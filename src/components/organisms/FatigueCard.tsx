@@ -13,14 +13,11 @@ interface Props {
   verdict?: string;
 }
 
-/** Accuracy by quarter, in paper order. Renders nothing for a session too short to have quarters. */
+/** Accuracy by quarter, in paper order. The session must satisfy `hasFatigueChart`. */
 export function FatigueCard({ title, report, verdict }: Props) {
   const { cardContentWidth } = useLayout();
   const { fatigueQuarters, quarterSectionIds } = report;
   const hasSeveralSections = report.pacing.length > 1;
-  if (fatigueQuarters.length === 0) {
-    return null;
-  }
   const descriptions = fatigueQuarters.map(
     (accuracy, index) =>
       `${QUARTER_NAMES[index]} quarter, ${formatList(quarterSectionIds[index])}: ${formatPercent(accuracy)}`,

@@ -43,9 +43,11 @@ export function ScoreCard({
           <Text role="heading" variant="header" color="heading">
             {getSessionTitle(entry)}
           </Text>
-          {totalledIds.length < entry.sectionScores.length && (
-            <Text>{`Total: ${totalledIds.join(' + ')}`}</Text>
-          )}
+          <Text>
+            {totalledIds.length < entry.sectionScores.length
+              ? `Marks in ${totalledIds.join(' + ')}`
+              : `Marks from ${formatCount(entry.questionCount, 'question')}`}
+          </Text>
           <Text variant="caption">{formatDateTime(entry.endedAt)}</Text>
           {qualifiers.length > 0 && (
             <Row gap="xs" wrap>

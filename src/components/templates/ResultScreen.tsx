@@ -29,7 +29,7 @@ export function ResultScreen({ title, sessionId, children }: Props) {
         <Message
           icon={InfoIcon}
           title="There is nothing to mark"
-          text="An update withdrew this session’s questions before you answered them. Go back to start another."
+          text="This session ended before any of its questions could be marked. Go back to start another."
         />
       </Screen>
     );

@@ -1,14 +1,18 @@
 import { countBy, sortBy } from 'es-toolkit';
 import { type GradedResponse, LATE_DECISION_THRESHOLD } from '../exam/grading';
 import type { SessionOutcome } from '../history/sessionOutcome';
-import { isOnPace, type Report } from '../reports/report';
+import { getCause } from '../reports/nextAction';
+import type { Report } from '../reports/report';
 import { splitIntoQuarters } from '../skills/metrics';
+import { hasFatigueChart } from './measurability';
 import { isBlank } from './questionGroups';
 
 /** The fall from the first quarter to the last, in right answers, from which a drill shows a fade. */
 const FADE_ANSWER_COUNT = 2;
+/** Under this accuracy in the first quarter, there was too little to fade from. */
+const MIN_INITIAL_ACCURACY = 0.5;
 
-export type PaceFault = 'overTarget' | 'rushed' | 'blank';
+export type PaceFault = 'late' | 'rushed' | 'blank';
 export type TriageFault = 'heldTooLong' | 'overParked' | 'unsolved' | 'blank';
 
 /** The faults that occurred, the commonest first. */
@@ -18,7 +22,8 @@ export type BehaviourFinding =
   | {
       kind: 'pace';
       questionCount: number;
-      onPaceCount: number;
+      overTargetCount: number;
+      /** The questions that the pace skill counts as lost. */
       faults: FaultCounts<PaceFault>;
     }
   | {
@@ -55,15 +60,15 @@ function countFaults<Fault extends string>(
   );
 }
 
-/** A quick right answer is no fault, and nor is a question that was parked within its target. */
+/** A quick right answer is no fault, and nor is a parked question, or an overrun that was made up. */
 function getPaceFault(result: GradedResponse): PaceFault | null {
   if (isBlank(result)) {
     return 'blank';
   }
-  if (result.response.secondsSpent > result.targetSeconds) {
-    return 'overTarget';
+  if (result.isOverBudget) {
+    return 'late';
   }
-  return isOnPace(result) || result.isParked ? null : 'rushed';
+  return getCause(result) === 'rushing' ? 'rushed' : null;
 }
 
 function getTriageFault(result: GradedResponse): TriageFault | null {
@@ -80,15 +85,21 @@ function getTriageFault(result: GradedResponse): TriageFault | null {
   return response.wasDeferredBeforeAnswer ? 'overParked' : 'unsolved';
 }
 
+/** Returns null for an unfinished drill, in which an overrun has yet to make any answer late. */
 export function measurePaceDrill({
   results,
-}: SessionOutcome): BehaviourFinding {
-  const faults = results.map(getPaceFault);
+  report,
+}: SessionOutcome): BehaviourFinding | null {
+  if (report.pacing[0].ending === 'unfinished') {
+    return null;
+  }
   return {
     kind: 'pace',
     questionCount: results.length,
-    onPaceCount: faults.filter(fault => fault === null).length,
-    faults: countFaults(faults),
+    overTargetCount: results.filter(
+      result => result.response.secondsSpent > result.targetSeconds,
+    ).length,
+    faults: countFaults(results.map(getPaceFault)),
   };
 }
 
@@ -113,16 +124,15 @@ export function measureGuessDrill({
   return { kind: 'guess', guessCounts, blankCount };
 }
 
-export function measureStaminaDrill({
-  session,
-  results,
-  report,
-}: SessionOutcome): BehaviourFinding | null {
-  const lastQuarter = splitIntoQuarters(session, results).at(-1);
-  if (!lastQuarter) {
+export function measureStaminaDrill(
+  outcome: SessionOutcome,
+): BehaviourFinding | null {
+  const { session, results, report } = outcome;
+  const [firstAccuracy, , , lastAccuracy] = report.fatigueQuarters;
+  if (!hasFatigueChart(outcome) || firstAccuracy < MIN_INITIAL_ACCURACY) {
     return null;
   }
-  const [firstAccuracy, , , lastAccuracy] = report.fatigueQuarters;
+  const [, , , lastQuarter] = splitIntoQuarters(session, results);
   const drop = firstAccuracy - lastAccuracy;
   const fallTrend =
     Math.round(drop * lastQuarter.length) >= FADE_ANSWER_COUNT

@@ -6,9 +6,11 @@ import { findLeadFinding } from './leadFinding';
 import { findWorstPace } from './paceVerdict';
 import {
   findAccurateWork,
+  findMinorStrength,
   findPromptParking,
   findSteadyPace,
   findStrongSection,
+  findStrongType,
   type Strength,
 } from './strengths';
 import type { Finding, FreeFigures } from './types';
@@ -16,10 +18,10 @@ import type { Finding, FreeFigures } from './types';
 /** What a mock's report leads with. */
 export interface Coaching {
   finding: Finding;
-  /** Null if nothing went well, or if it would only repeat the finding. */
+  /** Null if nothing went well, or if memory of the questions could explain it. */
   strength: Strength | null;
   change: MockChange | null;
-  /** The section on which the pacing curve opens. */
+  /** The section on which the pacing curve opens. If none fell behind, it is the one that the finding names. */
   worstSectionId: SectionId;
 }
 
@@ -29,21 +31,27 @@ function buildFreeCoaching(figures: FreeFigures): PaperCoaching {
   const finding = findFreeFinding(figures);
   const pace =
     'pace' in finding ? finding.pace : findWorstPace(figures.verdicts);
+  const worstSectionId = pace.sectionId;
+  if (finding.kind === 'fullMarks') {
+    return { finding, strength: findSteadyPace(figures, null), worstSectionId };
+  }
+  // If even the worst section was on pace, the finding has already said so.
   const strength =
     pace.kind === 'onPace'
       ? findStrongSection(figures, null)
-      : (findStrongSection(figures, pace.sectionId) ??
+      : (findStrongSection(figures, worstSectionId) ??
         findSteadyPace(figures, null));
   return {
     finding,
-    strength:
-      finding.kind === 'fullMarks' ? findSteadyPace(figures, null) : strength,
-    worstSectionId: pace.sectionId,
+    strength: strength ?? findMinorStrength(figures),
+    worstSectionId,
   };
 }
 
-function buildPremiumCoaching(outcome: SessionOutcome): PaperCoaching {
-  const figures = getFreeFigures(outcome);
+function buildPremiumCoaching(
+  outcome: SessionOutcome,
+  figures: FreeFigures,
+): PaperCoaching {
   const { nextAction } = outcome.report;
   if (!nextAction) {
     return buildFreeCoaching(figures);
@@ -51,17 +59,27 @@ function buildPremiumCoaching(outcome: SessionOutcome): PaperCoaching {
   const { cause, sectionId } = nextAction;
   const mistimedSectionId =
     cause === 'time' || cause === 'rushing' ? sectionId : null;
-  const finding = findLeadFinding(outcome);
+  const finding = findLeadFinding(outcome, figures);
   const isAboutParking = ['goodTriage', 'overParked'].includes(finding.kind);
+  const worstPace = findWorstPace(figures.verdicts, mistimedSectionId);
+  const findingSectionId =
+    finding.kind === 'goodTriage' && finding.spareTimePace
+      ? finding.spareTimePace.sectionId
+      : sectionId;
+  const wasEverBehind = !['onPace', 'finishedEarly'].includes(worstPace.kind);
   return {
     finding,
     strength:
       (isAboutParking ? null : findPromptParking(outcome)) ??
       findAccurateWork(outcome) ??
       findStrongSection(figures, sectionId) ??
-      findSteadyPace(figures, mistimedSectionId),
-    worstSectionId: findWorstPace(figures.verdicts, mistimedSectionId)
-      .sectionId,
+      // A curve can stay on the ideal line through rushed answers.
+      (cause === 'rushing'
+        ? null
+        : findSteadyPace(figures, mistimedSectionId)) ??
+      findStrongType(outcome) ??
+      findMinorStrength(figures),
+    worstSectionId: wasEverBehind ? worstPace.sectionId : findingSectionId,
   };
 }
 
@@ -70,10 +88,13 @@ export function buildCoaching(
   outcome: SessionOutcome,
   isPremium: boolean,
 ): Coaching {
+  const figures = getFreeFigures(outcome);
+  const coaching = isPremium
+    ? buildPremiumCoaching(outcome, figures)
+    : buildFreeCoaching(figures);
   return {
-    ...(isPremium
-      ? buildPremiumCoaching(outcome)
-      : buildFreeCoaching(getFreeFigures(outcome))),
+    ...coaching,
+    strength: figures.isMostlyRepeats ? null : coaching.strength,
     change: findMockChange(
       outcome.summaryBefore.comparableMocks,
       outcome.entry.comparableMock,

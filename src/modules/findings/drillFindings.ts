@@ -14,6 +14,7 @@ import {
   findTimeSinkGroup,
   isBlank,
   listAnswered,
+  listDeferredAnswers,
   listUnplannedLosses,
   MIN_PATTERN_COUNT,
   type QuestionGroup,
@@ -24,17 +25,17 @@ import type { ErrorPattern } from './types';
 /** The one thing to learn from a drill. */
 export type DrillFinding =
   | { kind: 'nothingAnswered' }
-  | { kind: 'expiredWhileAway'; answered: QuestionGroup }
+  | { kind: 'expiredWhileAway'; blankCount: number }
   | BehaviourFinding
   | { kind: 'review'; rightCount: number; questionCount: number }
   | { kind: 'slowThroughout'; answers: QuestionGroup }
   | { kind: 'timeSinks'; sinks: QuestionGroup }
+  | { kind: 'overBudget' }
   | { kind: 'tooFewAnswers'; answered: QuestionGroup }
   | { kind: 'leftBlank'; blankCount: number }
-  | { kind: 'overParked'; flaggedCount: number }
+  | { kind: 'overParked'; deferredCount: number }
   | { kind: 'rushed'; rushed: QuestionGroup }
   | ErrorPattern
-  | { kind: 'lateErrors'; marksLost: number }
   | { kind: 'parkedOnly' }
   | { kind: 'allRight'; answered: QuestionGroup };
 
@@ -50,28 +51,25 @@ function listBlanks({ session, results }: SessionOutcome): GradedResponse[] {
 function explainLosses(outcome: SessionOutcome): DrillFinding {
   const { results } = outcome;
   const rushedResults = listUnplannedLosses(results, 'rushing');
-  const [blanks, rushed, errors, lateErrors, answered] = [
+  const [blanks, rushed, errors, answered] = [
     listBlanks(outcome),
     rushedResults,
     listUnplannedLosses(results, 'accuracy'),
-    listAnswered(listUnplannedLosses(results, 'time')),
     listAnswered(results),
   ].map(summariseQuestions);
   if (blanks.marksLost >= Math.max(1, rushed.marksLost, errors.marksLost)) {
     return { kind: 'leftBlank', blankCount: blanks.count };
   }
   if (rushed.count > 0 && rushed.marksLost >= errors.marksLost) {
-    const countDeferred = (list: readonly GradedResponse[]) =>
-      list.filter(result => result.response.wasDeferredBeforeAnswer).length;
-    return countDeferred(rushedResults) > rushed.count / 2
-      ? { kind: 'overParked', flaggedCount: countDeferred(results) }
+    return listDeferredAnswers(rushedResults).length > rushed.count / 2
+      ? {
+          kind: 'overParked',
+          deferredCount: listDeferredAnswers(results).length,
+        }
       : { kind: 'rushed', rushed };
   }
   if (errors.count > 0) {
     return findErrorPattern(results);
-  }
-  if (lateErrors.count > 0) {
-    return { kind: 'lateErrors', marksLost: lateErrors.marksLost };
   }
   return answered.marksLost > 0
     ? { kind: 'parkedOnly' }
@@ -94,6 +92,9 @@ function explainPractice(outcome: SessionOutcome): DrillFinding {
   ) {
     return { kind: 'timeSinks', sinks };
   }
+  if (outcome.report.overBudgetCount > 0) {
+    return { kind: 'overBudget' };
+  }
   const answered = summariseQuestions(listAnswered(results));
   return answered.count + listBlanks(outcome).length < MIN_PATTERN_COUNT
     ? { kind: 'tooFewAnswers', answered }
@@ -108,7 +109,7 @@ function measureReviewDrill({ results }: SessionOutcome): DrillFinding {
   };
 }
 
-/** The drills that have a measure of their own. A measure returns null if the drill was too short for it. */
+/** The drills that have a measure of their own. A measure returns null if the drill does not suit it. */
 const DRILL_MEASURES: Partial<
   Record<SessionKind, (outcome: SessionOutcome) => DrillFinding | null>
 > = {
@@ -124,7 +125,7 @@ export function findDrillFinding(outcome: SessionOutcome): DrillFinding {
   const [{ ending, ranOutOfTime }] = outcome.report.pacing;
   const answered = summariseQuestions(listAnswered(outcome.results));
   if (ranOutOfTime && ending === 'expiredWhileAway') {
-    return { kind: 'expiredWhileAway', answered };
+    return { kind: 'expiredWhileAway', blankCount: outcome.report.blankCount };
   }
   if (answered.count === 0) {
     return { kind: 'nothingAnswered' };

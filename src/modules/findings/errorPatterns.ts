@@ -1,6 +1,10 @@
-import { groupBy, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import type { GradedResponse } from '../exam/grading';
-import { listUnplannedLosses, summariseQuestions } from './questionGroups';
+import {
+  listUnplannedLosses,
+  summariseQuestions,
+  summariseTypes,
+} from './questionGroups';
 import type { ErrorPattern } from './types';
 
 /** A type is named if its share of the lost marks is this many times its share of the marks available. */
@@ -12,12 +16,7 @@ export function findErrorPattern(
 ): ErrorPattern {
   const losses = listUnplannedLosses(results, 'accuracy');
   const errors = summariseQuestions(losses);
-  const typeErrors = maxBy(
-    Object.values(groupBy(losses, loss => loss.response.questionType)).map(
-      summariseQuestions,
-    ),
-    group => group.marksLost,
-  )!;
+  const typeErrors = maxBy(summariseTypes(losses), group => group.marksLost)!;
   const questionType = typeErrors.questionType!;
   const lossShare = typeErrors.marksLost / errors.marksLost;
   const availableShare =

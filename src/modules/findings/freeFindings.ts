@@ -12,6 +12,10 @@ import type { Finding, FreeFigures, PaperFinding, SectionMarks } from './types';
 
 /** The share of the marks from which a result is called strong. */
 export const STRONG_MARK_SHARE = 0.75;
+/** The share of the marks from which a result is never called low. */
+const HIGH_MARK_SHARE = 0.9;
+/** A high-scoring paper that loses at most this many marks shows no pattern. */
+const FEW_MARKS_LOST = 2;
 
 export function getFreeFigures({ entry, report }: SessionOutcome): FreeFigures {
   return {
@@ -20,6 +24,7 @@ export function getFreeFigures({ entry, report }: SessionOutcome): FreeFigures {
     ),
     verdicts: report.pacing.map(getPaceVerdict),
     isFinished: entry.status === 'completed' && !entry.wasEndedEarly,
+    isMostlyRepeats: report.repeatCount > entry.questionCount / 2,
   };
 }
 
@@ -32,39 +37,61 @@ export function listClosedScores({
   return scores.filter(score => !unfinishedIds.includes(score.sectionId));
 }
 
-/** Returns null if fewer than two sections closed, or if the lowest share is tied. */
+/** Returns null if fewer than two sections closed, or if the lowest share is tied or high. */
 export function findLowestScore(figures: FreeFigures): SectionMarks | null {
   const [lowest, next] = sortBy(listClosedScores(figures), [getMarkShare]);
-  return next && getMarkShare(lowest) < getMarkShare(next) ? lowest : null;
+  return next &&
+    getMarkShare(lowest) < Math.min(getMarkShare(next), HIGH_MARK_SHARE)
+    ? lowest
+    : null;
 }
 
 export function countAnswers({ verdicts }: FreeFigures): number {
   return sumBy(verdicts, pace => pace.questionCount - pace.blankCount);
 }
 
+function sumMarks({ scores }: FreeFigures) {
+  return {
+    marks: sumBy(scores, score => score.marks),
+    marksAvailable: sumBy(scores, score => score.marksAvailable),
+  };
+}
+
+export function findFewLosses(figures: FreeFigures): PaperFinding | null {
+  const total = sumMarks(figures);
+  const marksLost = total.marksAvailable - total.marks;
+  const blankCount = sumBy(figures.verdicts, pace => pace.blankCount);
+  return figures.isFinished &&
+    marksLost <= FEW_MARKS_LOST &&
+    getMarkShare(total) >= HIGH_MARK_SHARE
+    ? { kind: 'fewLosses', marksLost, blankCount }
+    : null;
+}
+
 /** Returns the finding of a paper that has nothing to diagnose, otherwise null. */
 export function findTrivialFinding(figures: FreeFigures): PaperFinding | null {
   const answeredCount = countAnswers(figures);
-  const hasFullMarks = figures.scores.every(score => getMarkShare(score) === 1);
+  const markShare = getMarkShare(sumMarks(figures));
   if (answeredCount === 0) {
     return { kind: 'nothingAnswered' };
   }
   if (
     !figures.isFinished &&
-    (answeredCount < MIN_PATTERN_COUNT || hasFullMarks)
+    (answeredCount < MIN_PATTERN_COUNT || markShare === 1)
   ) {
     return { kind: 'stoppedEarly', answeredCount };
   }
-  return hasFullMarks
-    ? { kind: 'fullMarks', questionCount: answeredCount }
-    : null;
+  if (figures.isMostlyRepeats && markShare >= HIGH_MARK_SHARE) {
+    return { kind: 'highScoreOnRepeats' };
+  }
+  return markShare === 1 ? { kind: 'fullMarks' } : null;
 }
 
 /** Returns the lead finding of a free user's report, from the score and the curve alone. */
 export function findFreeFinding(figures: FreeFigures): Finding {
-  const trivialFinding = findTrivialFinding(figures);
-  if (trivialFinding) {
-    return trivialFinding;
+  const paperFinding = findTrivialFinding(figures) ?? findFewLosses(figures);
+  if (paperFinding) {
+    return paperFinding;
   }
   const { scores, verdicts } = figures;
   const pace = findWorstPace(verdicts);
@@ -89,6 +116,10 @@ export function findFreeFinding(figures: FreeFigures): Finding {
     const sectionPace = findWorstPace(verdicts, score.sectionId);
     return { kind: 'unusedTime', pace: sectionPace, score };
   }
-  const lowestScore = findLowestScore(figures);
-  return { kind: 'curve', pace, sectionIds, lowestScore };
+  return {
+    kind: 'curve',
+    pace,
+    verdicts: verdicts.filter(({ kind }) => kind === pace.kind),
+    lowestScore: findLowestScore(figures),
+  };
 }

@@ -1,29 +1,15 @@
 import { maxBy } from 'es-toolkit';
 import type { SessionOutcome } from '../history/sessionOutcome';
-import { getMarkShare } from '../reports/score';
 import { findErrorPattern } from './errorPatterns';
 import {
   countAnswers,
+  findFewLosses,
   findLowestScore,
   findTrivialFinding,
-  getFreeFigures,
 } from './freeFindings';
 import { explainRushingLosses } from './rushingFindings';
 import { explainTimeLosses } from './timeFindings';
 import type { Finding, FreeFigures, PaperFinding } from './types';
-
-/** A paper with no blank that loses at most this many marks, and keeps this share, shows no pattern. */
-const FEW_MARKS_LOST = 2;
-const FEW_LOSSES_MARK_SHARE = 0.9;
-
-function findFewLosses({ report }: SessionOutcome): PaperFinding | null {
-  const marksLost = report.marksAvailable - report.marks;
-  return report.blankCount === 0 &&
-    marksLost <= FEW_MARKS_LOST &&
-    getMarkShare(report) >= FEW_LOSSES_MARK_SHARE
-    ? { kind: 'fewLosses', marksLost }
-    : null;
-}
 
 /** Applies if most lost marks were planned, nothing is blank, and the next action is not about timing. */
 function findGoodTriage(
@@ -75,19 +61,21 @@ function explainNextAction(
     pace: verdicts[index],
     verdicts,
   };
+  const isSectionUnfinished = section.pace.kind === 'unfinished';
   if (cause === 'time') {
     // Questions that were blank when the user stopped say nothing about pace.
-    return section.pace.kind === 'unfinished'
+    return isSectionUnfinished
       ? { kind: 'stoppedEarly', answeredCount: countAnswers(figures) }
       : explainTimeLosses(section);
   }
   if (cause === 'rushing') {
-    return explainRushingLosses(section);
+    return explainRushingLosses(section, outcome.results);
   }
   return {
     ...findErrorPattern(section.results),
     score: scores[index],
     isLowestSection: findLowestScore(figures)?.sectionId === sectionId,
+    isSectionUnfinished,
   };
 }
 
@@ -95,12 +83,14 @@ function explainNextAction(
  * Returns the lead finding of a full report. Findings about the whole paper rank first. Any other
  * explains the cause and the section of the next action, so that the two cannot disagree.
  */
-export function findLeadFinding(outcome: SessionOutcome): Finding {
-  const figures = getFreeFigures(outcome);
+export function findLeadFinding(
+  outcome: SessionOutcome,
+  figures: FreeFigures,
+): Finding {
   return (
     findTrivialFinding(figures) ??
     findGoodTriage(outcome, figures) ??
-    findFewLosses(outcome) ??
+    findFewLosses(figures) ??
     explainNextAction(outcome, figures)
   );
 }

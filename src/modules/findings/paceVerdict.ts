@@ -77,7 +77,7 @@ export function getPaceVerdict(pacing: SectionPacing): PaceVerdict {
 
 /**
  * Returns the section whose pacing went worst. Among those of the worst kind,
- * `preferredSectionId` wins, then the one with the most blanks, then the widest gap.
+ * `preferredSectionId` wins, then the largest share of blanks, then the widest gap.
  */
 export function findWorstPace(
   verdicts: readonly PaceVerdict[],
@@ -86,7 +86,7 @@ export function findWorstPace(
   return sortBy(verdicts, [
     verdict => PACE_KINDS.indexOf(verdict.kind),
     verdict => (verdict.sectionId === preferredSectionId ? 0 : 1),
-    verdict => -verdict.blankCount,
+    verdict => -verdict.blankCount / verdict.questionCount,
     verdict => -(verdict.lag?.seconds ?? 0),
   ])[0];
 }

@@ -6,7 +6,7 @@ import { listTimeSinks } from '../reports/timeSinks';
 
 /** Fewer questions than this show no pattern. */
 export const MIN_PATTERN_COUNT = 4;
-/** The most time sinks that a sentence or a list names. */
+/** The number of time sinks that a list names, and that a finding prefers. */
 export const MAX_TIME_SINK_COUNT = 3;
 /** A short question can exceed its target by half and still cost little time. */
 const MIN_OVERRUN_SECONDS = 20;
@@ -45,6 +45,15 @@ export function summariseQuestions(
   };
 }
 
+/** Returns one group for each question type. */
+export function summariseTypes(
+  results: readonly GradedResponse[],
+): QuestionGroup[] {
+  return Object.values(
+    groupBy(results, result => result.response.questionType),
+  ).map(summariseQuestions);
+}
+
 export function isBlank(result: GradedResponse): boolean {
   return result.outcome === 'blank';
 }
@@ -53,6 +62,20 @@ export function listAnswered(
   results: readonly GradedResponse[],
 ): GradedResponse[] {
   return results.filter(result => !isBlank(result));
+}
+
+/** Lists the answers that followed a flag or a skip, including those beyond the parking allowance. */
+export function listDeferredAnswers(
+  results: readonly GradedResponse[],
+): GradedResponse[] {
+  return listAnswered(results).filter(
+    result => result.response.wasDeferredBeforeAnswer,
+  );
+}
+
+/** True for a question that was parked before it became a time sink. */
+export function isPromptlyParked(result: GradedResponse): boolean {
+  return result.isParked && result.isGoodTriageCall;
 }
 
 /** Lists the questions that lost marks to `cause`. Time and rushing leave out parked questions. */
@@ -69,18 +92,29 @@ function sumOverruns(results: readonly GradedResponse[]): number {
   );
 }
 
-/** Lists the time sinks that are long enough to mention, those that earned least first. */
+/**
+ * Lists the time sinks that are long enough to mention, those that earned least first. A return to a
+ * promptly parked question is no sink, unless its section was short of time.
+ */
 export function listLongTimeSinks(
   results: readonly GradedResponse[],
 ): GradedResponse[] {
+  const wasShortOfTime = ({ sectionId }: GradedResponse) =>
+    results.some(
+      result =>
+        result.sectionId === sectionId &&
+        (result.isOverBudget || getCause(result) === 'time'),
+    );
   return listTimeSinks(results).filter(
-    result => sumOverruns([result]) >= MIN_OVERRUN_SECONDS,
+    sink =>
+      sumOverruns([sink]) >= MIN_OVERRUN_SECONDS &&
+      (!isPromptlyParked(sink) || wasShortOfTime(sink)),
   );
 }
 
 /**
- * Returns the few questions that hold at least half of all the time spent over target: those of
- * one type if possible. Returns null if the overrun is spread more widely.
+ * Returns time sinks that hold at least half of all the time spent over target: those of one type
+ * if possible, or else the fewest. Returns null if the overrun is spread more widely.
  */
 export function findTimeSinkGroup(
   results: readonly GradedResponse[],
@@ -95,6 +129,7 @@ export function findTimeSinkGroup(
     ) ?? [],
     sinks.slice(0, MAX_TIME_SINK_COUNT),
     longestFirst.slice(0, MAX_TIME_SINK_COUNT),
+    sinks,
   ].find(
     candidate =>
       candidate.length > 0 &&
@@ -103,10 +138,22 @@ export function findTimeSinkGroup(
   return group ? summariseQuestions(group) : null;
 }
 
-/** Returns the answered questions if both the typical one and their total were slow, otherwise null. */
+/** True if the answers outside the time sink group, of which there are several, kept to their target. */
+function isOnTargetButForSinks(results: readonly GradedResponse[]): boolean {
+  const sinkNumbers = findTimeSinkGroup(results)?.numbers ?? [];
+  const others = summariseQuestions(
+    listAnswered(results).filter(({ number }) => !sinkNumbers.includes(number)),
+  );
+  return others.count > 1 && others.secondsSpent <= others.targetSeconds;
+}
+
+/** Returns a section's answers if both the typical one and their total were slow, otherwise null. */
 export function findSlowAnswers(
   results: readonly GradedResponse[],
 ): QuestionGroup | null {
+  if (isOnTargetButForSinks(results)) {
+    return null;
+  }
   const answered = listAnswered(results);
   const group = summariseQuestions(answered);
   const medianRatio = medianBy(

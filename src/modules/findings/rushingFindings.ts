@@ -1,6 +1,7 @@
+import type { GradedResponse } from '../exam/grading';
 import { FINAL_WINDOW_FRACTION } from '../exam/timing';
 import {
-  listAnswered,
+  listDeferredAnswers,
   listUnplannedLosses,
   summariseQuestions,
 } from './questionGroups';
@@ -18,16 +19,23 @@ function listNumbersBegunBehind({ pacing }: SectionFigures): number[] {
 }
 
 /** Explains a section's unplanned rushing losses by the first kind that applies. */
-export function explainRushingLosses(section: SectionFigures): RushingFinding {
+export function explainRushingLosses(
+  section: SectionFigures,
+  paperResults: readonly GradedResponse[],
+): RushingFinding {
   const { results, pacing, pace } = section;
   const losses = listUnplannedLosses(results, 'rushing');
-  const figures = { pace, rushed: summariseQuestions(losses) };
-  const deferred = listAnswered(results).filter(
-    result => result.response.wasDeferredBeforeAnswer,
-  );
+  const figures = {
+    pace,
+    rushed: summariseQuestions(listUnplannedLosses(paperResults, 'rushing')),
+  };
+  const deferred = listDeferredAnswers(results);
   const deferredLosses = losses.filter(loss => deferred.includes(loss));
   if (deferredLosses.length > losses.length / 2) {
     return { kind: 'overParked', ...figures, deferredCount: deferred.length };
+  }
+  if (pace.kind === 'ranOutOfTime') {
+    return { kind: 'rushedAndExpired', ...figures };
   }
   const numbersBegunBehind = listNumbersBegunBehind(section);
   const catchUpLosses = losses.filter(loss =>

@@ -1,31 +1,38 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, orderBy } from 'es-toolkit';
 import type { SectionId } from '../../content/types';
 import type { SessionOutcome } from '../history/sessionOutcome';
 import { getMarkShare } from '../reports/score';
 import { listClosedScores, STRONG_MARK_SHARE } from './freeFindings';
 import { listSectionIdsOfKind } from './paceVerdict';
-import { type QuestionGroup, summariseQuestions } from './questionGroups';
+import {
+  isPromptlyParked,
+  type QuestionGroup,
+  summariseQuestions,
+  summariseTypes,
+} from './questionGroups';
 import type { FreeFigures, SectionMarks } from './types';
 
 const MIN_PARKED_COUNT = 2;
 const MIN_WORKED_COUNT = 8;
+const MIN_TYPE_COUNT = 5;
+/** Under this share of its marks, even the best section is not said to have gone well. */
+const MIN_BEST_MARK_SHARE = 0.6;
 
 /** Something that went well in a paper. */
 export type Strength =
   | { kind: 'promptParking'; parkedCount: number }
   | { kind: 'accurateWhenWorked'; worked: QuestionGroup }
-  | { kind: 'strongSection'; score: SectionMarks }
-  | { kind: 'steadyPace'; sectionIds: SectionId[] };
+  | { kind: 'strongSection' | 'bestSection'; score: SectionMarks }
+  | { kind: 'strongType'; questions: QuestionGroup }
+  | { kind: 'steadyPace'; sectionIds: SectionId[] }
+  | { kind: 'nothingBlank' };
 
-/** Counts the questions that were parked before they became time sinks. */
-export function countPromptlyParked({ results }: SessionOutcome): number {
-  return results.filter(result => result.isParked && result.isGoodTriageCall)
-    .length;
-}
-
-export function findPromptParking(outcome: SessionOutcome): Strength | null {
-  const parkedCount = countPromptlyParked(outcome);
-  return parkedCount >= MIN_PARKED_COUNT && outcome.report.blankCount === 0
+export function findPromptParking({
+  results,
+  report,
+}: SessionOutcome): Strength | null {
+  const parkedCount = results.filter(isPromptlyParked).length;
+  return parkedCount >= MIN_PARKED_COUNT && report.blankCount === 0
     ? { kind: 'promptParking', parkedCount }
     : null;
 }
@@ -59,6 +66,24 @@ export function findStrongSection(
     : null;
 }
 
+/** Leaves out the type that the next action names. */
+export function findStrongType({
+  results,
+  report,
+}: SessionOutcome): Strength | null {
+  const questions = maxBy(
+    summariseTypes(results).filter(
+      ({ count, questionType }) =>
+        count >= MIN_TYPE_COUNT &&
+        questionType !== report.nextAction?.questionType,
+    ),
+    getMarkShare,
+  );
+  return questions && getMarkShare(questions) >= STRONG_MARK_SHARE
+    ? { kind: 'strongType', questions }
+    : null;
+}
+
 export function findSteadyPace(
   { verdicts }: FreeFigures,
   excludedSectionId: SectionId | null,
@@ -67,4 +92,23 @@ export function findSteadyPace(
     sectionId => sectionId !== excludedSectionId,
   );
   return sectionIds.length > 0 ? { kind: 'steadyPace', sectionIds } : null;
+}
+
+/** Returns what can be said for a paper with no strong result: its one best section, or that it has no blank. */
+export function findMinorStrength(figures: FreeFigures): Strength | null {
+  const [best, next] = orderBy(
+    listClosedScores(figures),
+    [getMarkShare],
+    ['desc'],
+  );
+  if (
+    next &&
+    getMarkShare(best) > Math.max(getMarkShare(next), MIN_BEST_MARK_SHARE)
+  ) {
+    return { kind: 'bestSection', score: best };
+  }
+  return figures.isFinished &&
+    figures.verdicts.every(pace => pace.blankCount === 0)
+    ? { kind: 'nothingBlank' }
+    : null;
 }

@@ -6,6 +6,7 @@ import {
   isBlank,
   listAnswered,
   listUnplannedLosses,
+  MIN_PATTERN_COUNT,
   summariseQuestions,
 } from './questionGroups';
 import type { SectionFigures, TimeFinding, TimeShortage } from './types';
@@ -59,7 +60,17 @@ export function explainTimeLosses(section: SectionFigures): TimeFinding {
   const skippedCount = results.filter(
     result => isBlank(result) && result.response.wasDeferred,
   ).length;
-  return skippedCount > (pace.blankCount + shortage.lateLosses.count) / 2
-    ? { kind: 'skippedWithoutGuess', sectionId: pace.sectionId, skippedCount }
+  if (skippedCount > (pace.blankCount + shortage.lateLosses.count) / 2) {
+    return {
+      kind: 'skippedWithoutGuess',
+      sectionId: pace.sectionId,
+      skippedCount,
+    };
+  }
+  // With no clearer cause, a mean overrun of a second or more is the explanation.
+  const answered = summariseQuestions(listAnswered(results));
+  return answered.count >= MIN_PATTERN_COUNT &&
+    answered.secondsSpent - answered.targetSeconds >= answered.count
+    ? { kind: 'slowThroughout', answers: answered, shortage }
     : { kind: 'shortOfTime', shortage };
 }

@@ -17,6 +17,7 @@ export interface FreeFigures {
   verdicts: readonly PaceVerdict[];
   /** False if the paper was ended early or abandoned. */
   isFinished: boolean;
+  isMostlyRepeats: boolean;
 }
 
 /** The section that the next action names. */
@@ -40,8 +41,9 @@ export interface TimeShortage {
 export type PaperFinding =
   | { kind: 'nothingAnswered' }
   | { kind: 'stoppedEarly'; answeredCount: number }
-  | { kind: 'fullMarks'; questionCount: number }
-  | { kind: 'fewLosses'; marksLost: number }
+  | { kind: 'highScoreOnRepeats' }
+  | { kind: 'fullMarks' }
+  | { kind: 'fewLosses'; marksLost: number; blankCount: number }
   | {
       kind: 'goodTriage';
       plannedMarksLost: number;
@@ -58,10 +60,11 @@ export type TimeFinding =
   | { kind: 'skippedWithoutGuess'; sectionId: SectionId; skippedCount: number }
   | { kind: 'shortOfTime'; shortage: TimeShortage };
 
+/** `rushed` covers the whole paper, and `pace` the section that lost most that way. */
 export type RushingFinding = { pace: PaceVerdict; rushed: QuestionGroup } & (
   | { kind: 'overParked'; deferredCount: number }
   | { kind: 'rushedToCatchUp'; lagSeconds: number }
-  | { kind: 'rushedWithTimeLeft' | 'rushed' }
+  | { kind: 'rushedAndExpired' | 'rushedWithTimeLeft' | 'rushed' }
 );
 
 /** The pattern in the questions that lost marks although they had enough time. */
@@ -74,15 +77,16 @@ export type ErrorPattern = { errors: QuestionGroup } & (
 export type AccuracyFinding = ErrorPattern & {
   score: SectionMarks;
   isLowestSection: boolean;
+  isSectionUnfinished: boolean;
 };
 
 export type FreeFinding =
   | {
       kind: 'curve';
       pace: PaceVerdict;
-      /** The sections whose curve is of the same kind as that of `pace`, including it. */
-      sectionIds: SectionId[];
-      /** Null if there is one section, or a tie. */
+      /** The verdicts of the same kind as `pace`, including it. */
+      verdicts: PaceVerdict[];
+      /** Null if there is one section, a tie, or no low score. */
       lowestScore: SectionMarks | null;
     }
   | { kind: 'unusedTime'; pace: PaceVerdict; score: SectionMarks };

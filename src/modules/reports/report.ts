@@ -31,8 +31,6 @@ export const reportSchema = v.object({
   blankCount: countSchema,
   parkedCount: countSchema,
   goodTriageCallCount: countSchema,
-  /** Answers within the target time that were not rushed. A quick right answer is on pace. */
-  onPaceCount: countSchema,
   seenCount: countSchema,
   repeatCount: countSchema,
   overBudgetCount: countSchema,
@@ -40,13 +38,6 @@ export const reportSchema = v.object({
 });
 
 export type Report = v.InferOutput<typeof reportSchema>;
-
-export function isOnPace(result: GradedResponse): boolean {
-  return (
-    (result.isWorked || result.credit === 1) &&
-    result.response.secondsSpent <= result.targetSeconds
-  );
-}
 
 export function buildReport(record: SessionRecord): Report {
   const results = gradeSession(record);
@@ -68,7 +59,6 @@ export function buildReport(record: SessionRecord): Report {
     blankCount: countResults(result => result.outcome === 'blank'),
     parkedCount: countResults(result => result.isParked),
     goodTriageCallCount: countResults(result => result.isGoodTriageCall),
-    onPaceCount: countResults(isOnPace),
     seenCount: countResults(result => result.isSeen),
     repeatCount: countResults(result => !result.response.isFirstSight),
     overBudgetCount: countResults(result => result.isOverBudget),

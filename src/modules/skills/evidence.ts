@@ -24,7 +24,7 @@ export function doesMeasureAccuracy(session: Session): boolean {
 }
 
 /** An unplayed start would otherwise score 100, as accuracy cannot fall from zero. */
-function wasPlayedToEnd(
+export function wasPlayedToEnd(
   { wasEndedEarly, sectionEndings }: Session,
   results: readonly GradedResponse[],
   quarters: readonly GradedResponse[][],

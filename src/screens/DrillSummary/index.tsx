@@ -9,7 +9,7 @@ import { SessionNotices } from '../../components/organisms/SessionNotices';
 import { SessionTimeBars } from '../../components/organisms/timeBars/SessionTimeBars';
 import { ResultScreen } from '../../components/templates/ResultScreen';
 import type { ScreenProps } from '../../config/routes';
-import { getRules } from '../../modules/exam/sessionKinds';
+import { hasFatigueChart } from '../../modules/findings/measurability';
 import type { SessionOutcome } from '../../modules/history/sessionOutcome';
 import { SkillChangesCard } from './components/SkillChangesCard';
 import { describeDrill } from './wording/finding';
@@ -31,7 +31,7 @@ function DrillSummary({ outcome }: { outcome: SessionOutcome }) {
         <SessionTimeBars format={session} results={results} />
       </Card>
       <DeferredContent>
-        {getRules(session).measures === 'allSkills' && (
+        {hasFatigueChart(outcome) && (
           <FatigueCard title="Accuracy by quarter" report={report} />
         )}
         <SessionNotices outcome={outcome} />

@@ -1,28 +1,28 @@
 import { useMemo } from 'react';
 import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { Banner } from '../../components/molecules/Banner';
-import { FatigueCard } from '../../components/organisms/FatigueCard';
 import { ScoreCard } from '../../components/organisms/ScoreCard';
 import { SessionNotices } from '../../components/organisms/SessionNotices';
 import { ResultScreen } from '../../components/templates/ResultScreen';
 import type { ScreenProps } from '../../config/routes';
 import { useAccess } from '../../hooks/usePractice';
+import { getRules } from '../../modules/exam/sessionKinds';
 import { buildCoaching } from '../../modules/findings/coaching';
 import type { SessionOutcome } from '../../modules/history/sessionOutcome';
-import { getFadeVerdict } from '../../modules/skills/fade';
 import { FindingCard } from './components/FindingCard';
 import { GuessCard } from './components/GuessCard';
 import { LockedCoaching } from './components/LockedCoaching';
 import { LostMarksCard } from './components/LostMarksCard';
 import { NextActionCard } from './components/NextActionCard';
 import { PacingCard } from './components/PacingCard';
+import { PaperFatigueCard } from './components/PaperFatigueCard';
 import { QuestionTimesCard } from './components/QuestionTimesCard';
 import { SectionScores } from './components/SectionScores';
 import { TimeSinksCard } from './components/TimeSinksCard';
-import { describeFade } from './wording/losses';
 
 function MockReport({ outcome }: { outcome: SessionOutcome }) {
-  const { report, results, summaryAfter } = outcome;
+  const { session, report, results } = outcome;
+  const hasFatigue = getRules(session).measures === 'allSkills';
   const { isPremium } = useAccess();
   const coaching = useMemo(
     () => buildCoaching(outcome, isPremium),
@@ -46,15 +46,11 @@ function MockReport({ outcome }: { outcome: SessionOutcome }) {
             <QuestionTimesCard outcome={outcome} />
             <TimeSinksCard results={results} />
             <GuessCard report={report} />
-            <FatigueCard
-              title="Fatigue"
-              report={report}
-              verdict={describeFade(getFadeVerdict(summaryAfter.fadeEvidence))}
-            />
+            {hasFatigue && <PaperFatigueCard outcome={outcome} />}
             <NextActionCard outcome={outcome} finding={coaching.finding} />
           </>
         ) : (
-          <LockedCoaching />
+          <LockedCoaching hasFatigue={hasFatigue} />
         )}
       </DeferredContent>
     </>

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import type {
   BehaviourFinding,
   FaultCounts,
@@ -15,18 +15,21 @@ const FAULTS: Record<
   PaceFault | TriageFault,
   { describe(count: number): string; advice: string }
 > = {
-  overTarget: {
-    describe: count => `ran over the target on ${count}`,
+  late: {
+    describe: count => `answered ${count} after the time was up`,
     advice: ADVICE.moveOn,
   },
-  rushed: { describe: count => `rushed ${count}`, advice: ADVICE.slowDown },
+  rushed: {
+    describe: count => `lost marks on ${count} by rushing`,
+    advice: ADVICE.slowDown,
+  },
   blank: { describe: count => `left ${count} blank`, advice: ADVICE.guess },
   heldTooLong: {
     describe: count => `stayed too long on ${count}`,
     advice: ADVICE.parkEarly,
   },
   overParked: {
-    describe: count => `parked ${count} more than you could go back to`,
+    describe: count => `parked ${count} too many`,
     advice: ADVICE.parkLess,
   },
   unsolved: {
@@ -47,6 +50,26 @@ function describeFaults(
         detail: `You ${formatList(phrases)}.`,
         advice: FAULTS[faults[0].fault].advice,
       };
+}
+
+function describePace({
+  questionCount,
+  overTargetCount,
+  faults,
+}: FindingOf<'pace'>): Lesson {
+  if (faults.length > 0) {
+    return {
+      lead: `Timing let you down on ${sumBy(faults, ({ count }) => count)} of ${formatCount(questionCount, 'question')}.`,
+      ...describeFaults(faults),
+    };
+  }
+  return {
+    lead: 'Good pace: you lost nothing to the clock or to rushing.',
+    detail:
+      overTargetCount === 0
+        ? 'Every answer came within its target.'
+        : `You ran over the target on ${overTargetCount}, and still answered everything in time.`,
+  };
 }
 
 function describeGuessing({
@@ -89,7 +112,7 @@ function describeStamina(finding: FindingOf<'stamina'>): Lesson {
   const fadeAdvice = trend === 'faded' ? ADVICE.refocus : undefined;
   return {
     lead: `${lead}${ranOutOfTime ? ending : ''}.`,
-    detail: `It was ${formatPercent(firstAccuracy)} in the first quarter of what you did, and ${formatPercent(lastAccuracy)} in the last.`,
+    detail: `It was ${formatPercent(firstAccuracy)} in the first quarter, and ${formatPercent(lastAccuracy)} in the last.`,
     advice: ranOutOfTime ? ADVICE.paceFirst : fadeAdvice,
   };
 }
@@ -97,10 +120,7 @@ function describeStamina(finding: FindingOf<'stamina'>): Lesson {
 export function describeBehaviour(finding: BehaviourFinding): Lesson {
   switch (finding.kind) {
     case 'pace':
-      return {
-        lead: `You were on pace for ${finding.onPaceCount} of ${formatCount(finding.questionCount, 'question')}.`,
-        ...describeFaults(finding.faults),
-      };
+      return describePace(finding);
     case 'triage':
       return {
         lead: `You made a good call on ${finding.goodCallCount} of ${formatCount(finding.reachedCount, 'question')}${finding.ranOutOfTime ? ' before time ran out' : ''}.`,

@@ -3,6 +3,7 @@ import {
   describeDuration,
   describeEarnings,
   describeMeanTime,
+  describeRushedTime,
   QUESTION_TYPE_NOUNS,
   spellCount,
 } from '../../../config/findingPhrases';
@@ -10,6 +11,7 @@ import {
   type DrillFinding,
   findDrillFinding,
 } from '../../../modules/findings/drillFindings';
+import { listAnswered } from '../../../modules/findings/questionGroups';
 import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
 import {
   formatCount,
@@ -30,7 +32,7 @@ function describeFinding(finding: DrillFinding): Lesson {
     case 'expiredWhileAway':
       return {
         lead: 'The clock ran out while you were away.',
-        detail: `You had answered ${formatCount(finding.answered.count, 'question')}.`,
+        detail: `That left ${formatCount(finding.blankCount, 'question')} blank.`,
         advice: ADVICE.stayInApp,
       };
     case 'review':
@@ -51,6 +53,11 @@ function describeFinding(finding: DrillFinding): Lesson {
         advice: ADVICE.parkEarly,
       };
     }
+    case 'overBudget':
+      return {
+        lead: 'You ran over the time for this drill.',
+        advice: ADVICE.moveOn,
+      };
     case 'tooFewAnswers': {
       const { count, marks, marksAvailable } = finding.answered;
       return {
@@ -67,13 +74,13 @@ function describeFinding(finding: DrillFinding): Lesson {
       };
     case 'overParked':
       return {
-        lead: `You flagged or skipped ${formatCount(finding.flaggedCount, 'question')}, which is more than the test leaves time to go back to.`,
+        lead: `You flagged or skipped ${formatCount(finding.deferredCount, 'question')}, which is more than the test leaves time to go back to.`,
         advice: ADVICE.parkLess,
       };
     case 'rushed':
       return {
         lead: `${spellCount(finding.rushed.count, 'rushed answer')} cost you ${formatMarkCount(finding.rushed.marksLost)}.`,
-        detail: `There you took ${describeMeanTime(finding.rushed)}.`,
+        detail: describeRushedTime(finding.rushed),
         advice: ADVICE.slowDown,
       };
     case 'costlyType':
@@ -90,15 +97,9 @@ function describeFinding(finding: DrillFinding): Lesson {
         lead: `${spellCount(finding.errors.count, 'question')} that you worked through cost you ${formatMarkCount(finding.errors.marksLost)}.`,
         detail: 'That is a matter of method, not of timing.',
       };
-    case 'lateErrors':
-      return {
-        lead: `You lost ${formatMarkCount(finding.marksLost)} at the very end.`,
-        advice: ADVICE.moveOn,
-      };
     case 'parkedOnly':
       return {
         lead: 'Good triage: you lost marks only on what you chose to park.',
-        advice: ADVICE.reviewParked,
       };
     case 'allRight':
       return {
@@ -111,10 +112,11 @@ function describeFinding(finding: DrillFinding): Lesson {
 }
 
 function chooseDefaultAdvice({ results, report }: SessionOutcome): string {
-  if (
-    results.some(({ outcome }) => outcome === 'half' || outcome === 'wrong')
-  ) {
-    return ADVICE.review;
+  const errors = listAnswered(results).filter(result => result.credit < 1);
+  if (errors.length > 0) {
+    return errors.every(error => error.isParked)
+      ? ADVICE.reviewParked
+      : ADVICE.review;
   }
   return report.overBudgetCount > 0 ? ADVICE.moveOn : ADVICE.carryOn;
 }

@@ -14,7 +14,7 @@ export const ADVICE = {
   keepGuessing:
     'Do the same in your next mock: when a question looks long, guess, flag and move on.',
   moveOn:
-    'The test rewards good enough. Once one option fits, take it and move on without checking the others again.',
+    'Every extra second comes out of a later question. At the target time, take your best option and move on, without checking it again.',
   paceFirst:
     'Work on pace before stamina. When a question passes its target, pick your best option and move on.',
   parkEarly:

@@ -40,15 +40,17 @@ function describeEvidence(outcome: SessionOutcome, skill: SkillScore): string {
   const { report, results } = outcome;
   const { rawValue, count } = skill.recentResults.at(-1)!;
   const successes = formatMarks(Math.round((2 * rawValue * count) / 100) / 2);
-  const questions = formatCount(
-    count,
-    report.repeatCount > 0 ? 'new question' : 'question',
-  );
+  const noun = report.repeatCount > 0 ? 'new question' : 'question';
+  const questions = formatCount(count, noun);
   switch (skill.skillKey) {
-    case 'pace':
-      return `The clock or rushing cost you on ${countTimingLosses(outcome)} of ${questions}.`;
+    case 'pace': {
+      const lossCount = countTimingLosses(outcome);
+      return lossCount === 0
+        ? `No ${noun} was late, blank or rushed.`
+        : `${lossCount} of ${questions} ${lossCount === 1 ? 'was' : 'were'} late, blank or rushed.`;
+    }
     case 'triage':
-      return `You promptly solved or parked ${successes} of ${questions}.`;
+      return `You solved or parked ${successes} of ${questions} without getting stuck.`;
     case 'guess':
       return `You planned ${successes} of ${formatCount(count, 'guess', 'guesses')}.`;
     case 'fatigue':
@@ -77,7 +79,7 @@ function explainMove({ before, after }: SkillChange): string | null {
   if (change === 0) {
     return 'That was not enough to move the skill a whole point.';
   }
-  return `That rates ${result}, which is ${change > 0 ? 'still above' : 'below'} your earlier ${oldValue}.`;
+  return `That rates ${result}, ${change > 0 ? 'above' : 'below'} your earlier ${oldValue}.`;
 }
 
 export function explainSkillChange(

@@ -36,7 +36,7 @@ export function describeDrillTime(outcome: SessionOutcome): string {
   const { secondsSpent, targetSeconds } = summariseQuestions(results);
   const secondsAway = sumBy(results, ({ response }) => response.secondsAway);
   return joinSentences(
-    `You took ${formatDuration(secondsSpent)}, against a target of ${formatDuration(targetSeconds)}.`,
+    `You took ${formatDuration(secondsSpent)}. The target was ${formatDuration(targetSeconds)}.`,
     secondsAway >= 1 &&
       `Time away from the drill added ${formatDuration(secondsAway)}.`,
   );

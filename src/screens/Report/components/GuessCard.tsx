@@ -3,6 +3,7 @@ import { Card } from '../../../components/atoms/Card';
 import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { LabelledMeter } from '../../../components/molecules/LabelledMeter';
+import { hasGuesses } from '../../../modules/findings/measurability';
 import type { Report } from '../../../modules/reports/report';
 import { formatCount, formatPercent } from '../../../utils/format';
 import { describeGuesses } from '../wording/losses';
@@ -18,7 +19,7 @@ const GUESS_KINDS = [
     kind: 'workedLate',
     label: 'Worked late',
     color: 'blank',
-    definition: 'Given its time, in a section’s last tenth',
+    definition: 'Not a guess: worked in a section’s last tenth',
   },
   {
     kind: 'unplanned',
@@ -34,7 +35,7 @@ export function GuessCard({ report }: { report: Report }) {
   return (
     <Card testID="guesses" title="Guess discipline">
       <Text>{describeGuesses(report)}</Text>
-      {totalCount > 0 && (
+      {hasGuesses(report) && (
         <>
           <Text variant="label">
             {formatCount(totalCount, 'very quick or late answer')}

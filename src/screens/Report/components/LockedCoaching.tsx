@@ -16,8 +16,12 @@ const PANEL_DESCRIPTIONS = {
     'The habit that cost you most in this paper, and the drill that trains it.',
 };
 
-export function LockedCoaching() {
+/** `hasFatigue` is false for a one-section paper, whose full report has no such panel. */
+export function LockedCoaching({ hasFatigue }: { hasFatigue: boolean }) {
   const navigation = useNavigation();
+  const panels = Object.entries(PANEL_DESCRIPTIONS).filter(
+    ([title]) => hasFatigue || title !== 'Fatigue',
+  );
   return (
     <>
       <AdviceCard
@@ -29,7 +33,7 @@ export function LockedCoaching() {
           onPress={() => navigation.navigate('Paywall', {})}
         />
       </AdviceCard>
-      {Object.entries(PANEL_DESCRIPTIONS).map(([title, description]) => (
+      {panels.map(([title, description]) => (
         <LockedPanel key={title} title={title} description={description} />
       ))}
     </>

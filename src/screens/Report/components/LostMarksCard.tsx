@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact, difference } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/atoms/Card';
 import { Column } from '../../../components/atoms/Flex';
@@ -19,15 +19,14 @@ import { LOSS_CAUSES, type LossCause } from '../../../modules/exam/grading';
 import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
 import type { Report } from '../../../modules/reports/report';
 import {
-  getHeadlineSections,
   getMarksLost,
-  type SectionScore,
-  sumScores,
+  getPlannedLoss,
+  getUnplannedLoss,
 } from '../../../modules/reports/score';
 import { type ColorRole, radii, type Tone, useTheme } from '../../../theme';
 import { formatMarkCount } from '../../../utils/format';
 import {
-  describeMarkSum,
+  describeMarksLost,
   describeParking,
   describePlannedLoss,
 } from '../wording/losses';
@@ -56,32 +55,22 @@ const CAUSE_DETAILS: Record<
   },
 };
 
-/** Shows how the marks of `scores` add up, as a divided bar and as a sum. */
-function MarkSum({ scores }: { scores: SectionScore[] }) {
+/** A cause's share of all the lost marks, with its planned part set apart. The row above it gives the values. */
+function CauseBar({ report, cause }: { report: Report; cause: LossCause }) {
   const { colors } = useTheme();
-  const score = sumScores(scores);
-  const parts = [
-    { color: 'accent' as const, marks: score.marks },
-    ...LOSS_CAUSES.map(cause => ({
-      color: CAUSE_DETAILS[cause].color,
-      marks: getMarksLost(score, cause),
-    })),
-  ].filter(part => part.marks > 0);
+  const renderPart = (marks: number, color: ColorRole) => (
+    <View
+      style={{
+        width: `${(100 * marks) / (report.marksAvailable - report.marks)}%`,
+        backgroundColor: colors[color],
+      }}
+    />
+  );
   return (
-    <Column accessible gap="xs">
-      <Text variant="label">
-        {scores.map(({ sectionId }) => sectionId).join(' + ')}
-      </Text>
-      <View style={styles.bar}>
-        {parts.map(({ color, marks }) => (
-          <View
-            key={color}
-            style={{ flexGrow: marks, backgroundColor: colors[color] }}
-          />
-        ))}
-      </View>
-      <Text>{describeMarkSum(score)}</Text>
-    </Column>
+    <View style={[styles.bar, { backgroundColor: colors.quietFill }]}>
+      {renderPart(getUnplannedLoss(report, cause), CAUSE_DETAILS[cause].color)}
+      {renderPart(getPlannedLoss(report, cause), 'parked')}
+    </View>
   );
 }
 
@@ -89,6 +78,7 @@ function CauseRow({ report, cause }: { report: Report; cause: LossCause }) {
   const navigation = useNavigation();
   const { icon, tone, definition } = CAUSE_DETAILS[cause];
   const marksLost = getMarksLost(report, cause);
+  const isAllPlanned = marksLost > 0 && getUnplannedLoss(report, cause) === 0;
   const openQuestions = () =>
     navigation.navigate('QuestionReview', {
       sessionId: report.sessionId,
@@ -101,24 +91,27 @@ function CauseRow({ report, cause }: { report: Report; cause: LossCause }) {
         `${LOSS_CAUSE_NAMES[cause]}: ${formatMarkCount(marksLost)}`,
         describePlannedLoss(report, cause),
       ]).join(', ')}
-      subtitle={definition}
+      subtitle={
+        isAllPlanned ? 'On questions that you chose to park' : definition
+      }
       onPress={marksLost > 0 ? openQuestions : undefined}
     />
   );
 }
 
 export function LostMarksCard({ outcome }: { outcome: SessionOutcome }) {
-  const { entry, report } = outcome;
-  const headlineScores = getHeadlineSections(entry);
-  const otherScores = difference(entry.sectionScores, headlineScores);
+  const { report } = outcome;
   const parking = describeParking(outcome);
   return (
     <Card testID="lost-marks" title="Where your marks went">
-      <MarkSum scores={headlineScores} />
-      {otherScores.length > 0 && <MarkSum scores={otherScores} />}
-      {LOSS_CAUSES.map(cause => (
-        <CauseRow key={cause} report={report} cause={cause} />
-      ))}
+      <Text>{describeMarksLost(outcome)}</Text>
+      {report.marks < report.marksAvailable &&
+        LOSS_CAUSES.map(cause => (
+          <Column key={cause} gap="xs">
+            <CauseRow report={report} cause={cause} />
+            <CauseBar report={report} cause={cause} />
+          </Column>
+        ))}
       {parking && <Banner icon={FlagIcon} message={parking} />}
     </Card>
   );
@@ -127,9 +120,8 @@ export function LostMarksCard({ outcome }: { outcome: SessionOutcome }) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    gap: 2,
-    height: 12,
-    borderRadius: radii.chip,
+    height: 8,
+    borderRadius: radii.pill,
     overflow: 'hidden',
   },
 });

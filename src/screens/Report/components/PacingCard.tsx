@@ -32,10 +32,13 @@ export const PacingCard = memo(function PacingCardView({
     ({ sectionId }) => scope === 'paper' || scope === sectionId,
   );
   const verdicts = sections.map(getPaceVerdict);
+  const hasFullMarks = results.every(
+    result => result.sectionId !== scope || result.outcome === 'right',
+  );
   const sentence =
     scope === 'paper'
       ? describePaperPace(verdicts)
-      : describeSectionPace(verdicts[0]);
+      : describeSectionPace(verdicts[0], hasFullMarks);
   // Only version 1 stored an answer without its first visit.
   const isSummed = results.some(
     ({ response }) => response.answer !== null && response.firstVisit === null,

@@ -15,13 +15,13 @@ export function TimeSinksCard({ results }: { results: GradedResponse[] }) {
   const sinks = listLongTimeSinks(results).slice(0, MAX_TIME_SINK_COUNT);
   return (
     sinks.length > 0 && (
-      <Card testID="time-sinks" title="Costliest time sinks">
+      <Card testID="time-sinks" title="Time sinks">
         {sinks.map(sink => (
           <ListRow
             key={sink.response.orderInSession}
             leading={<SectionTile sectionId={sink.sectionId} />}
-            title={`${sink.sectionId} question ${sink.number} ${describeEarnings(sink.marks)}`}
-            subtitle={`${formatDuration(sink.response.secondsSpent)}, against a target of ${formatDuration(sink.targetSeconds)}`}
+            title={`${sink.sectionId} question ${sink.number}`}
+            subtitle={`Took ${formatDuration(sink.response.secondsSpent)} and ${describeEarnings(sink.marks)}. The target was ${formatDuration(sink.targetSeconds)}.`}
             onPress={() => openQuestion(sink)}
           />
         ))}

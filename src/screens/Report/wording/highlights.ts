@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { QUESTION_TYPE_NOUNS } from '../../../config/findingPhrases';
 import type { Strength } from '../../../modules/findings/strengths';
 import type { MockChange } from '../../../modules/reports/mockChange';
 import { getMarkShare } from '../../../modules/reports/score';
@@ -14,9 +15,15 @@ export function describeStrength(strength: Strength): string {
     case 'promptParking':
       return `You parked ${strength.parkedCount} questions before they could drain your time, and left nothing blank.`;
     case 'accurateWhenWorked':
-      return `The questions that you worked through earned ${formatScore(strength.worked)} marks.`;
+      return `Your method is sound: the questions that you worked through earned ${formatScore(strength.worked)} marks.`;
     case 'strongSection':
       return `You scored ${formatScore(strength.score)} in ${nameSection(strength.score)}.`;
+    case 'bestSection':
+      return `Your best section was ${nameSection(strength.score)}, at ${formatScore(strength.score)}.`;
+    case 'strongType':
+      return `You scored ${formatScore(strength.questions)} on ${QUESTION_TYPE_NOUNS[strength.questions.questionType!]}s.`;
+    case 'nothingBlank':
+      return 'You gave every question an answer. Keep doing that: a blank can never score.';
     case 'steadyPace':
       return `You kept a good pace in ${nameSections(strength.sectionIds)}, with nothing left blank.`;
   }
@@ -35,7 +42,7 @@ export function describeChange({
   if (direction === 'unclear') {
     return getMarkShare(before) === getMarkShare(after)
       ? `No change: you scored ${formatScore(before)} then too.`
-      : `No clear change. You scored ${formatScore(before)} then, and a gap of this size can be chance.`;
+      : `Your score went from ${formatScore(before)} to ${formatScore(after)}. A gap of that size can be chance.`;
   }
   return measure === 'score'
     ? `Your score ${direction} from ${formatScore(before)} to ${formatScore(after)}.`

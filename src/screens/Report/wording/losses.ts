@@ -1,42 +1,59 @@
-import { compact } from 'es-toolkit';
-import { joinSentences } from '../../../config/findingPhrases';
-import { LOSS_CAUSES, type LossCause } from '../../../modules/exam/grading';
-import { countPromptlyParked } from '../../../modules/findings/strengths';
+import { difference, sumBy } from 'es-toolkit';
+import { describePart, joinSentences } from '../../../config/findingPhrases';
+import type { LossCause } from '../../../modules/exam/grading';
+import { hasGuesses } from '../../../modules/findings/measurability';
+import {
+  isPromptlyParked,
+  listDeferredAnswers,
+} from '../../../modules/findings/questionGroups';
 import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
 import type { Report } from '../../../modules/reports/report';
 import {
+  getHeadlineSections,
   getMarksLost,
   getPlannedLoss,
-  type Score,
+  type SectionScore,
 } from '../../../modules/reports/score';
 import type { FadeVerdict } from '../../../modules/skills/fade';
 import {
   formatCount,
+  formatList,
   formatMarkCount,
   formatMarks,
 } from '../../../utils/format';
 
-/** Formats the marks scored and lost as a sum, such as "20 scored + 8 time + 5 accuracy = 33". */
-export function describeMarkSum(score: Score): string {
-  const terms = compact([
-    `${formatMarks(score.marks)} scored`,
-    ...LOSS_CAUSES.map(
-      cause =>
-        getMarksLost(score, cause) > 0 &&
-        `${formatMarks(getMarksLost(score, cause))} ${cause}`,
-    ),
-  ]);
-  return `${terms.join(' + ')} = ${score.marksAvailable}`;
+function summariseLosses(scores: readonly SectionScore[]) {
+  return {
+    marksLost: sumBy(scores, score => score.marksAvailable - score.marks),
+    names: formatList(scores.map(score => score.sectionId)),
+  };
 }
 
-/** Returns null for a cause that lost no marks, or that cannot be planned. */
+/** Gives the losses inside and outside the headline total, so that they can be checked against it. */
+export function describeMarksLost({ entry }: SessionOutcome): string {
+  const headlineScores = getHeadlineSections(entry);
+  const headline = summariseLosses(headlineScores);
+  const other = summariseLosses(
+    difference(entry.sectionScores, headlineScores),
+  );
+  const marksLost = headline.marksLost + other.marksLost;
+  const total = `You lost ${marksLost === 0 ? 'no marks' : formatMarkCount(marksLost)}`;
+  if (other.marksLost === 0) {
+    return `${total}.`;
+  }
+  return headline.marksLost === 0
+    ? `${total} in ${other.names}, and none elsewhere.`
+    : `${total}: ${formatMarks(headline.marksLost)} in ${headline.names}, and ${formatMarks(other.marksLost)} in ${other.names}.`;
+}
+
+/** Returns null if the cause lost no marks or cannot be planned, or if nothing was parked. */
 export function describePlannedLoss(
-  score: Score,
+  report: Report,
   cause: LossCause,
 ): string | null {
-  const marksLost = getMarksLost(score, cause);
-  const plannedMarks = getPlannedLoss(score, cause);
-  if (cause === 'accuracy' || marksLost === 0) {
+  const marksLost = getMarksLost(report, cause);
+  const plannedMarks = getPlannedLoss(report, cause);
+  if (cause === 'accuracy' || marksLost === 0 || report.parkedCount === 0) {
     return null;
   }
   if (plannedMarks === marksLost) {
@@ -45,38 +62,53 @@ export function describePlannedLoss(
   return `${plannedMarks === 0 ? 'none' : formatMarks(plannedMarks)} planned`;
 }
 
+function describeParkedCount({ results, report }: SessionOutcome): string {
+  const { parkedCount } = report;
+  const deferredCount = listDeferredAnswers(results).length;
+  if (deferredCount > parkedCount) {
+    return `You flagged or skipped ${deferredCount} of the questions that you answered. About a quarter of a section can count as parked: here, ${parkedCount}.`;
+  }
+  const lateCount = parkedCount - results.filter(isPromptlyParked).length;
+  const parking = `You parked ${formatCount(parkedCount, 'question')}`;
+  return lateCount === 0
+    ? `${parking} promptly, which is good triage.`
+    : `${parking}, ${lateCount === parkedCount ? 'but' : `${lateCount} of them`} only after running well over the target.`;
+}
+
 /** Returns null if no question was parked. */
 export function describeParking(outcome: SessionOutcome): string | null {
   const { parkedCount, plannedLostTime, plannedLostRushing } = outcome.report;
-  if (parkedCount === 0) {
-    return null;
-  }
   const plannedMarks = plannedLostTime + plannedLostRushing;
-  const lateCount = parkedCount - countPromptlyParked(outcome);
-  const parking = `You parked ${formatCount(parkedCount, 'question')}`;
-  return joinSentences(
-    lateCount === 0
-      ? `${parking} promptly, which is good triage.`
-      : `${parking}, ${lateCount === parkedCount ? 'but' : `${lateCount} of them`} only after running well over the target.`,
-    plannedMarks > 0 &&
-      `The planned loss of ${formatMarkCount(plannedMarks)} does not count against your pace.`,
-  );
+  return parkedCount === 0
+    ? null
+    : joinSentences(
+        describeParkedCount(outcome),
+        plannedMarks > 0 &&
+          `The planned loss of ${formatMarkCount(plannedMarks)} does not count against your pace.`,
+      );
+}
+
+function describePlannedGuesses({ guessCounts }: Report): string {
+  const { planned, unplanned } = guessCounts;
+  const guessCount = planned + unplanned;
+  if (guessCount === 1) {
+    return `Your one guess was ${planned === 1 ? 'planned' : 'not planned'}.`;
+  }
+  return planned === 0
+    ? `None of your ${guessCount} guesses was planned.`
+    : `You planned ${describePart(planned, guessCount)} guesses that you made.`;
 }
 
 /** Reads an answer that was worked late as a lack of spare time, never as a guess. */
-export function describeGuesses({ guessCounts, blankCount }: Report): string {
-  const { planned, workedLate, unplanned } = guessCounts;
-  const guessCount = planned + unplanned;
-  const guesses =
-    guessCount === 1
-      ? `Your one guess was ${planned === 1 ? 'planned' : 'not planned'}.`
-      : `You planned ${planned} of your ${guessCount} guesses.`;
+export function describeGuesses(report: Report): string {
+  const { blankCount, guessCounts } = report;
   return joinSentences(
-    guessCount > 0 && guesses,
-    guessCount + workedLate === 0 && 'You made no guesses.',
-    workedLate > 0 &&
-      `You worked through ${formatCount(workedLate, 'answer')} as a clock ran down, with no time in reserve.`,
+    hasGuesses(report)
+      ? describePlannedGuesses(report)
+      : 'You made no guesses.',
     `You left ${blankCount === 0 ? 'nothing' : formatCount(blankCount, 'question')} blank.`,
+    guessCounts.workedLate > 0 &&
+      `You finished ${formatCount(guessCounts.workedLate, 'answer')} as the clock ran down, with no time in reserve.`,
   );
 }
 

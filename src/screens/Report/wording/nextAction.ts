@@ -17,14 +17,14 @@ const ADVICE_BY_CAUSE: Record<NextAction['cause'], string> = {
   parked: 'Practise there, and you will need to park fewer.',
 };
 
-const SHORT_SESSION_ADVICE =
-  'Start with something shorter: one drill, with an answer for every question.';
-
+/** The whole advice for a paper whose losses say nothing about the user's habits. */
 const ADVICE_BY_FINDING: Partial<Record<Finding['kind'], string>> = {
-  nothingAnswered: SHORT_SESSION_ADVICE,
-  expiredWhileAway: SHORT_SESSION_ADVICE,
+  nothingAnswered:
+    'Start with something shorter: one drill, with an answer for every question.',
+  expiredWhileAway:
+    'Until you have time for a whole paper, practise reaching every question in a short drill.',
   stoppedEarly: 'If you are short of time today, a drill takes a few minutes.',
-  fewLosses: 'A short drill will keep you sharp.',
+  fewLosses: 'There is little to fix. A short drill will keep you sharp.',
 };
 
 function nameLosses({ results }: SessionOutcome, { cause }: NextAction) {
@@ -62,8 +62,12 @@ export function describeNextAction(
   if (action === null) {
     return 'You lost no marks. Keep your rhythm with today’s drill.';
   }
+  const advice = ADVICE_BY_FINDING[finding.kind];
+  if (advice) {
+    return advice;
+  }
   const hasPlannedLoss =
     action.cause !== 'parked' && getPlannedLoss(report, action.cause) > 0;
   const reason = `${hasPlannedLoss ? 'planned losses aside, ' : ''}${nameLosses(outcome, action)} cost you ${describeCost(outcome, action)}.`;
-  return `${upperFirst(reason)} ${ADVICE_BY_FINDING[finding.kind] ?? ADVICE_BY_CAUSE[action.cause]}`;
+  return `${upperFirst(reason)} ${ADVICE_BY_CAUSE[action.cause]}`;
 }

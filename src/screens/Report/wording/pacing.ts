@@ -23,7 +23,10 @@ function describeLag({ lag, sectionId }: PaceVerdict): string | null {
     : null;
 }
 
-export function describeSectionPace(pace: PaceVerdict): string {
+export function describeSectionPace(
+  pace: PaceVerdict,
+  hasFullMarks: boolean,
+): string {
   const name = nameSection(pace);
   const timeLeft = `${pace.secondsLeft < 1 ? 'no time' : formatDuration(pace.secondsLeft)} left`;
   switch (pace.kind) {
@@ -53,6 +56,7 @@ export function describeSectionPace(pace: PaceVerdict): string {
           (pace.lag
             ? 'You were never more than a few seconds behind the ideal line.'
             : 'You were on or ahead of the ideal line throughout.'),
+        hasFullMarks && describeLag(pace) && 'It cost you nothing this time.',
       );
   }
 }
