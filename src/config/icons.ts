@@ -28,6 +28,7 @@ export { default as HeartHandshakeIcon } from 'lucide-react-native/icons/heart-h
 export { default as HourglassIcon } from 'lucide-react-native/icons/hourglass';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as LayoutGridIcon } from 'lucide-react-native/icons/layout-grid';
+export { default as LightbulbIcon } from 'lucide-react-native/icons/lightbulb';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';

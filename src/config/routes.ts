@@ -1,4 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MethodCardId } from '../content/methods/cardIds';
+import type { SectionId } from '../content/types';
 import type { LossCause } from '../modules/exam/grading';
 import type { Session } from '../modules/exam/records';
 import { getRules } from '../modules/exam/sessionKinds';
@@ -14,6 +16,9 @@ export type RouteParams = {
   Onboarding: { stepIndex: number } | undefined;
   Home: undefined;
   Practice: Pick<BehaviourDrillRequest, 'sectionId'>;
+  /** Without `sectionId`, the list opens on the cards for every section. */
+  MethodCards: { sectionId?: SectionId } | undefined;
+  MethodCard: { cardId: MethodCardId };
   DrillIntro: { request: DrillRequest };
   Drill: undefined;
   DrillSummary: { sessionId: string };

@@ -11,6 +11,8 @@ import { DrillScreen } from '../screens/Drill';
 import { DrillIntroScreen } from '../screens/DrillIntro';
 import { DrillSummaryScreen } from '../screens/DrillSummary';
 import { HomeScreen } from '../screens/Home';
+import { MethodCardScreen } from '../screens/MethodCard';
+import { MethodCardsScreen } from '../screens/MethodCards';
 import { MockIntroScreen } from '../screens/MockIntro';
 import { MockPlayerScreen } from '../screens/MockPlayer';
 import { OnboardingScreen } from '../screens/Onboarding';
@@ -43,6 +45,14 @@ export function RootNavigator() {
               <Stack.Screen
                 name="Practice"
                 getComponent={() => PracticeScreen}
+              />
+              <Stack.Screen
+                name="MethodCards"
+                getComponent={() => MethodCardsScreen}
+              />
+              <Stack.Screen
+                name="MethodCard"
+                getComponent={() => MethodCardScreen}
               />
               <Stack.Screen
                 name="DrillIntro"
