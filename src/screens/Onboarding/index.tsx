@@ -1,5 +1,6 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StatusBar, View } from 'react-native';
-import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Column, Row } from '../../components/atoms/Flex';
@@ -15,24 +16,24 @@ import { useStores } from '../../context/StoresContext';
 import { useSettings } from '../../hooks/useStoreState';
 import { MAX_FIXED_FONT_SCALE } from '../../theme';
 import { Backdrop } from './components/Backdrop';
-import { type DrawingName, Illustration } from './components/Illustration';
+import { ReportSample, TimingSample, TriageSample } from './components/samples';
 import { useStyles } from './styles';
 
-const STEPS: { title: string; text: string; drawing?: DrawingName }[] = [
+const STEPS: { title: string; text: string; sample?: ReactNode }[] = [
   {
-    drawing: 'triage',
+    sample: <TriageSample />,
     title: 'Solve it, flag it or skip it',
-    text: 'The UCAT rewards knowing which questions to leave. Pacemark measures that call on every question, then helps you train it.',
+    text: 'The UCAT rewards knowing what to leave. Pacemark measures that call, and trains it.',
   },
   {
-    drawing: 'timing',
+    sample: <TimingSample />,
     title: 'Know where each second goes',
-    text: 'Sit mocks against the clock, in the real section order. See when you fell behind, and which questions ate your time.',
+    text: 'Sit mocks against the clock, and see which questions ate your time.',
   },
   {
-    drawing: 'reporting',
+    sample: <ReportSample />,
     title: 'Get an honest report',
-    text: 'Marks lost to time, to rushing and to accuracy, and one thing to do next. No made-up score, and no flattery.',
+    text: 'Where your marks went, and one thing to do next. No invented score, and no flattery.',
   },
   {
     title: 'About your test',
@@ -50,11 +51,10 @@ export function OnboardingScreen({
   const styles = useStyles();
   const { updateSettings } = useStores().settings;
   const region = useSettings(settings => settings.region);
-  const { height } = useSafeAreaFrame();
   const stepIndex = route.params?.stepIndex ?? 0;
   const openStep = (index: number) =>
     navigation.push('Onboarding', { stepIndex: index });
-  const { title, text, drawing } = STEPS[stepIndex];
+  const { title, text, sample } = STEPS[stepIndex];
   const isLastStep = stepIndex === LAST_STEP_INDEX;
 
   return (
@@ -88,15 +88,15 @@ export function OnboardingScreen({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          {drawing && (
-            <Illustration name={drawing} size={Math.min(320, 0.36 * height)} />
-          )}
-          <Text role="heading" variant="hero" color="onHero" isCentred>
-            {title}
-          </Text>
-          <Text variant="passage" color="onHeroMuted" isCentred>
-            {text}
-          </Text>
+          <Column style={styles.introduction}>
+            <Text role="heading" variant="hero" color="onHero" isCentred>
+              {title}
+            </Text>
+            <Text variant="passage" color="onHeroMuted" isCentred>
+              {text}
+            </Text>
+          </Column>
+          {sample}
           {isLastStep && (
             <>
               <Card>

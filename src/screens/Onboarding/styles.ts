@@ -17,9 +17,10 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
-  actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  introduction: { paddingHorizontal: spacing.xs },
+  actions: { padding: spacing.md },
   dots: { justifyContent: 'center' },
   dot: {
     width: 8,
