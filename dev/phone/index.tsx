@@ -24,6 +24,10 @@ async function loadServices(): Promise<Services> {
   DevSettings.addMenuItem('Store: remove the purchase', () =>
     billing.setAccountPlan(null),
   );
+  DevSettings.addMenuItem(
+    'Store: approve the pending purchase',
+    billing.approvePendingPurchase,
+  );
   BILLING_OUTCOMES.forEach(outcome =>
     DevSettings.addMenuItem(`Store outcome: ${outcome}`, () =>
       billing.setOutcome(outcome),

@@ -1,5 +1,5 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-import dayjs from 'dayjs';
+import { delay } from 'es-toolkit';
 import type { Entitlement, PlanId } from '../../src/modules/access/entitlement';
 import {
   type Billing,
@@ -8,15 +8,25 @@ import {
 } from '../../src/services/billing';
 import type { Clock } from '../../src/services/types';
 import { createPersistentStore } from './devStorage';
+import {
+  type AccountPurchase,
+  getAccountEntitlement,
+  TRIAL_DAYS,
+} from './localAccount';
 
-/** "noAnswer" never settles. "lateSuccess" takes effect at the store, but never settles either. */
 export const BILLING_OUTCOMES = [
   'success',
   'cancelled',
   'offline',
   'refused',
+  /** Never settles. */
   'noAnswer',
+  /** Succeeds after `LATE_ANSWER_MS`. */
   'lateSuccess',
+  /** Takes effect at the store, but never settles. */
+  'lostAnswer',
+  /** A purchase waits for `approvePendingPurchase`. Other calls succeed. */
+  'pending',
 ] as const;
 export const BILLING_CALLS = [
   'getPlans',
@@ -28,61 +38,58 @@ export const BILLING_CALLS = [
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 interface LocalBillingState {
-  purchase: { planId: PlanId; purchasedMs: number } | null;
+  purchases: AccountPurchase[];
+  pendingPlanId: PlanId | null;
   outcomes: Partial<Record<keyof Billing, BillingOutcome>>;
 }
 
-const TRIAL_DAYS = 7;
+const LATE_ANSWER_MS = 18_000;
 const PLANS: Plan[] = [
   { id: 'monthly', price: '£9.99', trialDays: TRIAL_DAYS },
   { id: 'block3', price: '£22.99', trialDays: 0 },
   { id: 'lifetime', price: '£39.99', trialDays: 0 },
 ];
-const NO_ENTITLEMENT: Entitlement = {
-  premium: false,
-  plan: 'none',
-  expiresAt: null,
-};
 
 /** A store with fixed plans and one account. */
 export function createLocalBilling(storage: AsyncStorage, clock: Clock) {
   const store = createPersistentStore<LocalBillingState>(storage, 'billing', {
-    purchase: null,
+    purchases: [],
+    pendingPlanId: null,
     outcomes: {},
   });
 
-  function getAccountEntitlement(): Entitlement {
-    const { purchase } = store.getState();
-    if (!purchase) {
-      return NO_ENTITLEMENT;
-    }
-    if (purchase.planId === 'lifetime') {
-      return { premium: true, plan: 'lifetime', expiresAt: null };
-    }
-    const now = dayjs(clock.getEpochMs());
-    const trialEnd = dayjs(purchase.purchasedMs).add(TRIAL_DAYS, 'day');
-    const nextRenewal = now.isBefore(trialEnd)
-      ? trialEnd
-      : trialEnd.add(now.diff(trialEnd, 'month') + 1, 'month');
-    const expiry =
-      purchase.planId === 'monthly'
-        ? nextRenewal
-        : dayjs(purchase.purchasedMs).add(3, 'month');
-    return now.isBefore(expiry)
-      ? {
-          premium: true,
-          plan: purchase.planId,
-          expiresAt: expiry.toISOString(),
-        }
-      : NO_ENTITLEMENT;
+  const getEntitlement = () =>
+    getAccountEntitlement(store.getState().purchases, clock.getEpochMs());
+
+  function addPurchase(planId: PlanId): void {
+    store.setState(({ purchases }) => ({
+      purchases: [...purchases, { planId, purchasedMs: clock.getEpochMs() }],
+    }));
   }
 
-  /** Pass null to cancel or refund the account's purchase. */
-  function setAccountPlan(planId: PlanId | null): Entitlement {
-    store.setState({
-      purchase: planId && { planId, purchasedMs: clock.getEpochMs() },
-    });
-    return getAccountEntitlement();
+  /** Replaces the account's purchases. Pass null to cancel or refund them all. */
+  function setAccountPlan(planId: PlanId | null): void {
+    store.setState({ purchases: [], pendingPlanId: null });
+    if (planId) {
+      addPurchase(planId);
+    }
+  }
+
+  function takePurchase(planId: PlanId): Entitlement {
+    if (store.getState().outcomes.purchase === 'pending') {
+      store.setState({ pendingPlanId: planId });
+    } else {
+      addPurchase(planId);
+    }
+    return getEntitlement();
+  }
+
+  function approvePendingPurchase(): void {
+    const { pendingPlanId } = store.getState();
+    if (pendingPlanId) {
+      store.setState({ pendingPlanId: null });
+      addPurchase(pendingPlanId);
+    }
   }
 
   function setOutcome(
@@ -97,15 +104,19 @@ export function createLocalBilling(storage: AsyncStorage, clock: Clock) {
     }));
   }
 
-  async function respond<Value>(
+  async function answerCall<Value>(
     call: keyof Billing,
     getValue: () => Value,
   ): Promise<Value> {
     const outcome = store.getState().outcomes[call] ?? 'success';
     switch (outcome) {
       case 'success':
+      case 'pending':
         return getValue();
       case 'lateSuccess':
+        await delay(LATE_ANSWER_MS);
+        return getValue();
+      case 'lostAnswer':
         getValue();
         return new Promise(() => {});
       case 'noAnswer':
@@ -116,10 +127,16 @@ export function createLocalBilling(storage: AsyncStorage, clock: Clock) {
   }
 
   const billing: Billing = {
-    getPlans: () => respond('getPlans', () => PLANS),
-    purchase: planId => respond('purchase', () => setAccountPlan(planId)),
-    restore: () => respond('restore', getAccountEntitlement),
-    getEntitlement: () => respond('getEntitlement', getAccountEntitlement),
+    getPlans: () => answerCall('getPlans', () => PLANS),
+    purchase: planId => answerCall('purchase', () => takePurchase(planId)),
+    restore: () => answerCall('restore', getEntitlement),
+    getEntitlement: () => answerCall('getEntitlement', getEntitlement),
   };
-  return { ...billing, store, setAccountPlan, setOutcome };
+  return {
+    ...billing,
+    store,
+    setAccountPlan,
+    approvePendingPurchase,
+    setOutcome,
+  };
 }

@@ -27,7 +27,7 @@ export function DevPanel({
   onReinstall,
 }: Props) {
   const { isForeground } = useStore(clock.foreground);
-  const { purchase, outcomes } = useStore(billing.store);
+  const { purchases, pendingPlanId, outcomes } = useStore(billing.store);
   const { isAllowed, scheduledTimesMs } = useStore(reminders.store);
   const { tapCount, warningCount } = useStore(haptics.store);
   const { isHeld } = useStore(wakeLock.store);
@@ -68,7 +68,10 @@ export function DevPanel({
         </button>
       </fieldset>
       <fieldset>
-        <legend>Store account: {purchase?.planId ?? 'no purchase'}</legend>
+        <legend>
+          Store account:{' '}
+          {purchases.map(({ planId }) => planId).join(', ') || 'no purchase'}
+        </legend>
         {BILLING_CALLS.map(call => (
           <label key={call}>
             {call}
@@ -84,6 +87,12 @@ export function DevPanel({
             </select>
           </label>
         ))}
+        <button
+          disabled={!pendingPlanId}
+          onClick={billing.approvePendingPurchase}
+        >
+          Approve the pending purchase
+        </button>
         <button onClick={() => billing.setAccountPlan(null)}>
           Remove the purchase
         </button>

@@ -1,6 +1,7 @@
 // Usage: npm run bundle:release
 import { execSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { PUBLISHER } from '../../src/config/publisher';
 import { checkSources, RELEASE_ENTRY_FILE } from './checkSources';
 import { compileBytecode, findHermesCompiler, HOST } from './hermes';
 
@@ -51,3 +52,8 @@ function buildBundle(platform: string): void {
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 PLATFORMS.forEach(buildBundle);
+if (PUBLISHER === null) {
+  console.warn(
+    'PUBLISHER in src/config/publisher.ts is null; set it before submitting to a store',
+  );
+}

@@ -9,6 +9,8 @@ interface Article {
   title: string;
   /** Paragraphs, keyed by heading. */
   parts: Record<string, string>;
+  /** Ends with the publisher's details, once they are set. */
+  namesPublisher?: boolean;
 }
 
 export const ARTICLES: Record<ArticleId, Article> = {
@@ -50,22 +52,26 @@ export const ARTICLES: Record<ArticleId, Article> = {
   },
   terms: {
     title: 'Terms of use',
+    namesPublisher: true,
     parts: {
       'What Pacemark is':
         'A practice tool for your personal study. It does not promise any test result or offer of a place, and its scenarios are not medical or professional advice. Please do not copy or resell its questions.',
       'Free and Premium':
-        'The tasters, one sprint mock and its basic report are free. Premium unlocks every pack, every mock and the full report.',
+        'These are free: the tasters, one sprint mock with its score and pacing curve, method cards, checkpoints, the pacer’s clock, the calculator and mental maths trainers, and redoing mistakes from free questions. Premium unlocks the rest.',
       Paying:
         'Your app store takes the payment, at the price shown before you confirm, and its terms and refund rules apply.',
       Renewal:
         'The monthly plan renews each month until you cancel it in your app store’s subscription settings. A free trial becomes a paid month unless you cancel at least 24 hours before it ends. Deleting the app does not cancel it. The 3-month and lifetime plans are single payments and do not renew.',
-      'Offline use': `If the store cannot be reached, Premium keeps working for ${GRACE_DAYS} days after the end of the period that you last paid for. Lifetime does not expire.`,
+      'Changing plan':
+        'Buying another plan does not cancel the monthly one, so cancel it yourself to avoid paying twice. A further 3 months is added to the end of your current 3 months. Lifetime starts at once, and unused time on another plan is not refunded. Settings links to your app store’s subscription page.',
+      'Offline use': `If the store cannot be reached, Premium keeps working for ${GRACE_DAYS} days after the end of the last period that the store confirmed. Lifetime does not expire.`,
       'Mistakes and your rights':
         'The questions are model-written and model-checked, and may contain errors. The real test can change, so check its format with the official source. Nothing here limits your rights under consumer law.',
     },
   },
   privacy: {
     title: 'Privacy',
+    namesPublisher: true,
     parts: {
       'Nothing is collected':
         'Pacemark has no account, server, analytics, advertising or crash reporting. Its developer receives no data about you from the app.',

@@ -2,7 +2,6 @@ import { CATALOGUE } from '../content';
 import type { QuestionType } from '../content/questionTypes';
 import { getSection } from '../content/sections';
 import type { MockKind, SectionId } from '../content/types';
-import type { PlanId } from '../modules/access/entitlement';
 import type { LossCause } from '../modules/exam/grading';
 import type { TimeMultiplier } from '../modules/exam/records';
 import type { SessionFormat } from '../modules/exam/sessionKinds';
@@ -17,7 +16,6 @@ import {
   type SkillKey,
   type SkillScore,
 } from '../modules/skills/skills';
-import type { PurchaseFailure } from '../store/entitlementStore';
 import { formatCount, formatDuration } from '../utils/format';
 import { BEHAVIOUR_DRILLS } from './behaviourDrills';
 import {
@@ -48,30 +46,10 @@ export const LOSS_CAUSE_NAMES: Record<LossCause, string> = {
   accuracy: 'Accuracy',
 };
 
-export const PLAN_NAMES: Record<PlanId, string> = {
-  monthly: 'Monthly',
-  block3: '3 months',
-  lifetime: 'Lifetime',
-};
-
 export const EXTRA_TIME_NAMES: Record<TimeMultiplier, string> = {
   1: 'Standard',
   1.25: '+25%',
   1.5: '+50%',
-};
-
-export const PURCHASE_FAILURE_MESSAGES: Record<PurchaseFailure, string> = {
-  offline:
-    'You seem to be offline, or the store is not answering. Check your connection and try again. A purchase that went through will unlock by itself.',
-  cancelled: 'You cancelled, so nothing has changed.',
-  refused:
-    'The store refused the request, so nothing has changed. Check your store account and try again.',
-  unavailable:
-    'The store is unavailable, so Premium cannot be bought or restored. Everything free still works.',
-  pending:
-    'The store has not confirmed your purchase yet. Premium will unlock when it does.',
-  nothingToRestore:
-    'This store account has no active Premium purchase to restore.',
 };
 
 export function getNonAffiliationNotice(region: Region): string {

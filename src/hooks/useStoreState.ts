@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { useStores } from '../context/StoresContext';
+import type { CurrentPlan } from '../modules/access/entitlement';
 import type { SessionState } from '../modules/exam/records';
 import type { Settings } from '../modules/settings/settings';
 import type { Progress } from '../store/progressStore';
@@ -20,6 +21,13 @@ export function useIsPremium(): boolean {
   return useStore(
     useStores().entitlement,
     entitlement => entitlement.isPremium,
+  );
+}
+
+export function useCurrentPlan(): CurrentPlan | null {
+  return useStore(
+    useStores().entitlement,
+    entitlement => entitlement.currentPlan,
   );
 }
 

@@ -1,42 +1,31 @@
-import pTimeout from 'p-timeout';
+import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import {
+  type CurrentPlan,
   type Entitlement,
   type EntitlementCache,
-  isPremiumAt,
-  type PlanId,
+  getCurrentPlan,
 } from '../modules/access/entitlement';
-import {
-  type Billing,
-  BillingError,
-  type BillingFailure,
-} from '../services/billing';
+import type { Billing } from '../services/billing';
+import { callBilling, type CallResult } from '../services/billingCalls';
 import type { Database } from '../services/storage/database';
 import type { Services } from '../services/types';
 import { toTimestamp } from '../utils/time';
 
-const BILLING_TIMEOUT_MS = 15_000;
-
-/** "pending": the store took the purchase but has not granted it, for example until a parent approves. */
-export type PurchaseFailure =
-  BillingFailure | 'unavailable' | 'pending' | 'nothingToRestore';
-export type PurchaseOutcome = PurchaseFailure | 'success';
-type BillingResult<Value> =
-  { value: Value; failure: null } | { value: null; failure: PurchaseFailure };
-
-export interface EntitlementState {
+interface EntitlementState {
   cache: EntitlementCache | null;
+  currentPlan: CurrentPlan | null;
   isPremium: boolean;
 }
 
 export type EntitlementStore = ReturnType<typeof createEntitlementStore>;
 
-export function createEntitlementStore(
-  database: Database,
-  { billing, clock, logger }: Services,
-) {
+/** Holds what the store last granted. An answer applies whenever it arrives, however late. */
+export function createEntitlementStore(database: Database, services: Services) {
+  const { billing, clock } = services;
   const store = createStore<EntitlementState>(() => ({
     cache: null,
+    currentPlan: null,
     isPremium: false,
   }));
   // Calls can overlap and finish in any order, so each answer carries a sequence number.
@@ -44,10 +33,16 @@ export function createEntitlementStore(
   let savedSequenceNumber = -1;
 
   function setCache(cache: EntitlementCache | null): void {
-    store.setState({
-      cache,
-      isPremium: billing !== null && isPremiumAt(cache, clock.getEpochMs()),
-    });
+    const currentPlan = billing && getCurrentPlan(cache, clock.getEpochMs());
+    const state = { cache, currentPlan, isPremium: currentPlan !== null };
+    if (!isEqual(state, store.getState())) {
+      store.setState(state);
+    }
+  }
+
+  /** Evaluates the cached entitlement at the current time. */
+  function applyExpiry(): void {
+    setCache(store.getState().cache);
   }
 
   /** Ignores an answer that is older than the saved one. */
@@ -65,53 +60,33 @@ export function createEntitlementStore(
       expiresAt,
       checkedAt: toTimestamp(clock.getEpochMs()),
     };
-    setCache(cache);
     database.writeRecord('entitlement', cache);
+    setCache(cache);
   }
 
-  async function callBilling<Value>(
-    call: (adapter: Billing) => Promise<Value>,
-  ): Promise<BillingResult<Value>> {
-    if (!billing) {
-      return { value: null, failure: 'unavailable' };
-    }
-    try {
-      const value = await pTimeout(call(billing), {
-        milliseconds: BILLING_TIMEOUT_MS,
-        message: new BillingError('offline'),
-      });
-      return { value, failure: null };
-    } catch (error) {
-      logger.logError('A billing call failed', error);
-      return {
-        value: null,
-        failure: error instanceof BillingError ? error.reason : 'unavailable',
-      };
-    }
-  }
-
+  /** Runs a purchase or a restore, and saves its answer. */
   async function runTransaction(
     call: (adapter: Billing) => Promise<Entitlement>,
-    notPremiumOutcome: PurchaseFailure,
-  ): Promise<PurchaseOutcome> {
+  ): Promise<CallResult<Entitlement>> {
     const sequenceNumber = nextSequenceNumber++;
-    const { value, failure } = await callBilling(call);
-    if (failure !== null) {
-      return failure;
+    const result = await callBilling(services, call);
+    if (result.value) {
+      // A grant is newer than every call that started while the transaction was open.
+      saveEntitlement(
+        result.value,
+        result.value.premium ? nextSequenceNumber++ : sequenceNumber,
+      );
     }
-    // A grant is newer than every call that started while the transaction was open.
-    saveEntitlement(
-      value,
-      value.premium ? nextSequenceNumber++ : sequenceNumber,
-    );
-    return store.getState().isPremium ? 'success' : notPremiumOutcome;
+    return result;
   }
 
   /** Applies the cache's expiry at once, then the store's answer if one arrives. */
   async function refreshEntitlement(): Promise<void> {
-    setCache(store.getState().cache);
+    applyExpiry();
     const sequenceNumber = nextSequenceNumber++;
-    const { value } = await callBilling(adapter => adapter.getEntitlement());
+    const { value } = await callBilling(services, adapter =>
+      adapter.getEntitlement(),
+    );
     if (value) {
       saveEntitlement(value, sequenceNumber);
     }
@@ -119,13 +94,10 @@ export function createEntitlementStore(
 
   return {
     ...store,
+    applyExpiry,
     refreshEntitlement,
+    runTransaction,
     loadEntitlement: async () =>
       setCache(await database.readRecord('entitlement')),
-    fetchPlans: () => callBilling(adapter => adapter.getPlans()),
-    purchasePlan: (planId: PlanId) =>
-      runTransaction(adapter => adapter.purchase(planId), 'pending'),
-    restorePurchases: () =>
-      runTransaction(adapter => adapter.restore(), 'nothingToRestore'),
   };
 }

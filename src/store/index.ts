@@ -4,10 +4,12 @@ import { migrateDatabase } from '../services/storage/migrations';
 import type { KeyValueStorage } from '../services/storage/writeQueue';
 import type { Services } from '../services/types';
 import { createDailyDrillStore } from './dailyDrillStore';
+import { createEntitlementPoller } from './entitlementPoller';
 import { createEntitlementStore } from './entitlementStore';
 import { createLauncher } from './launcher';
 import { createPracticeStore } from './practiceStore';
 import { createProgressStore } from './progressStore';
+import { createPurchaseStore } from './purchaseStore';
 import { createReminderStore } from './reminderStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
@@ -34,6 +36,8 @@ export function createStores(
   const today = createTodayStore(clock);
   const settings = createSettingsStore(database);
   const entitlement = createEntitlementStore(database, services);
+  const purchase = createPurchaseStore(database, entitlement, services);
+  const poller = createEntitlementPoller(entitlement, purchase, clock);
   const reminder = createReminderStore(settings, services);
   const progress = createProgressStore(database, content, logger);
   const session = createSessionStore(database, status, services, state =>
@@ -53,6 +57,7 @@ export function createStores(
     content,
     clock,
     settings,
+    entitlement,
     practice,
     progress,
     session,
@@ -82,6 +87,7 @@ export function createStores(
       ),
       settings.loadSettings(),
       entitlement.loadEntitlement(),
+      purchase.loadPendingPurchase(),
     ]);
     if (activeState) {
       // The session may end at once, and then counts towards the choice of the daily drill.
@@ -98,7 +104,7 @@ export function createStores(
 
   function refreshStores(): void {
     today.startRefreshing();
-    entitlement.refreshEntitlement();
+    poller.startPolling();
     reminder.syncReminders();
   }
 
@@ -109,6 +115,7 @@ export function createStores(
       refreshStores();
     } else {
       today.stopRefreshing();
+      poller.stopPolling();
     }
   }
 
@@ -128,6 +135,7 @@ export function createStores(
       unsubscribeFromForeground();
       unsubscribeFromSettings();
       today.stopRefreshing();
+      poller.stopPolling();
       session.stopTicking();
     };
   }
@@ -154,6 +162,7 @@ export function createStores(
     today,
     settings,
     entitlement,
+    purchase,
     reminder,
     progress,
     session,

@@ -15,6 +15,7 @@ import {
   startRequestedSession,
 } from '../modules/planning/sessionStart';
 import type { Clock } from '../services/types';
+import type { EntitlementStore } from './entitlementStore';
 import type { PracticeStore } from './practiceStore';
 import type { ProgressStore } from './progressStore';
 import type { SessionStore } from './sessionStore';
@@ -24,6 +25,7 @@ interface LauncherDependencies {
   content: Content;
   clock: Clock;
   settings: SettingsStore;
+  entitlement: EntitlementStore;
   practice: PracticeStore;
   progress: ProgressStore;
   session: SessionStore;
@@ -34,6 +36,7 @@ export function createLauncher({
   content,
   clock,
   settings,
+  entitlement,
   practice,
   progress,
   session,
@@ -41,8 +44,11 @@ export function createLauncher({
   const runInOrder = pLimit(1);
   let pendingLaunch: Promise<void> | null = null;
 
-  const getLaunchDecision = (request: SessionRequest) =>
-    decideLaunch(request, practice.getState());
+  function getLaunchDecision(request: SessionRequest) {
+    // Premium ends at its deadline, whether or not a timer has fired since.
+    entitlement.applyExpiry();
+    return decideLaunch(request, practice.getState());
+  }
 
   /** Resolves to the plan and the questions that `request` would start with now. */
   async function planSession(request: DrillRequest | MockRequest) {

@@ -20,25 +20,31 @@ test('opens on onboarding and hides the splash', async () => {
   expect(BootSplash.hide).toHaveBeenCalled();
 });
 
-test('says that the store is unavailable', async () => {
-  await renderHome();
+describe('with no store adapter', () => {
+  const NO_ADAPTER_TEXT = /Premium cannot be bought or restored/;
 
-  await pressButton('Start full mock, locked');
+  beforeEach(renderHome);
 
-  expect(screen.getByText(/The store is unavailable/)).toBeOnTheScreen();
-});
-
-test.each([/Lifetime/, 'Restore purchases'])(
-  'unlocks nothing through %s',
-  async buttonName => {
-    await renderHome();
+  test('the Paywall says that Premium cannot be bought', async () => {
     await pressButton('Start full mock, locked');
 
-    await pressButton(buttonName);
-    await pressButton('Back');
+    expect(screen.getByText(NO_ADAPTER_TEXT)).toBeOnTheScreen();
+  });
 
-    expect(
-      screen.getByRole('button', { name: 'Start full mock, locked' }),
-    ).toBeOnTheScreen();
-  },
-);
+  test('the Paywall offers no purchase and no retry', async () => {
+    await pressButton('Start full mock, locked');
+
+    expect(screen.queryAllByText(/again|Lifetime|Restore purchases/)).toEqual(
+      [],
+    );
+  });
+
+  test('a restore in Settings says so, and unlocks nothing', async () => {
+    await pressButton('Settings');
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText(NO_ADAPTER_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText('Free plan')).toBeOnTheScreen();
+  });
+});

@@ -19,6 +19,7 @@ import {
   startMock,
 } from './support/mock';
 import { resetProgress } from './support/progress';
+import { buyPlan } from './support/purchases';
 import { setAccountPlan, setBillingOutcome } from './support/services';
 
 test('a free user has one free taster in each section, and its other packs are locked', async ({
@@ -106,7 +107,7 @@ test('offline, premium lasts until 3 days after its expiry', async ({
 }) => {
   await openApp(page, 'free');
   await tapButton(page, 'Start full mock, locked');
-  await tapButton(page, /^Monthly/);
+  await buyPlan(page, 'Monthly');
   await expect(getHeading(page, 'Full mock 1')).toBeVisible();
   await setBillingOutcome(page, 'offline');
 

@@ -117,7 +117,7 @@ describe('set aside in its second section by a drill', () => {
   });
 
   describe('after buying Premium', () => {
-    beforeEach(() => app.entitlement.purchasePlan('lifetime'));
+    beforeEach(() => app.purchase.purchasePlan('lifetime'));
 
     test('can be resumed after another sprint and a restart', async () => {
       expect(await completeSession(app, SPRINT)).not.toBe(sprintId);

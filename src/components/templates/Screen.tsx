@@ -7,6 +7,7 @@ import { sizes, spacing } from '../../theme';
 import { IconButton } from '../atoms/IconButton';
 import { Footer } from '../molecules/Footer';
 import { Header } from '../molecules/Header';
+import { PurchaseBanner } from '../organisms/purchases/PurchaseBanner';
 import { StorageBanners } from '../organisms/StorageBanners';
 
 interface Props extends PropsWithChildren {
@@ -42,6 +43,7 @@ export function Screen({
     <View style={styles.screen}>
       <Header title={title} left={backButton} right={headerRight} />
       <StorageBanners />
+      <PurchaseBanner />
       {banner}
       {isScrollable ? (
         <ScrollingContent bottomInset={footer ? 0 : bottom}>

@@ -3,9 +3,12 @@ import { DAY_MS, timestampSchema } from '../../utils/time';
 
 export const GRACE_DAYS = 3;
 
+export const PLAN_IDS = ['monthly', 'block3', 'lifetime'] as const;
+export type PlanId = (typeof PLAN_IDS)[number];
+
 export const entitlementCacheSchema = v.object({
   premium: v.boolean(),
-  plan: v.picklist(['monthly', 'block3', 'lifetime', 'none']),
+  plan: v.picklist([...PLAN_IDS, 'none']),
   /** Null for the lifetime plan and for no plan. */
   expiresAt: v.nullable(timestampSchema),
   checkedAt: timestampSchema,
@@ -14,20 +17,32 @@ export const entitlementCacheSchema = v.object({
 /** The store's latest answer. Each new answer replaces it, so grace applies only while there is none. */
 export type EntitlementCache = v.InferOutput<typeof entitlementCacheSchema>;
 export type Entitlement = Omit<EntitlementCache, 'checkedAt'>;
-export type PlanId = Exclude<Entitlement['plan'], 'none'>;
 
-export function isPremiumAt(
+/** The plan that unlocks Premium at a given time. */
+export interface CurrentPlan {
+  planId: PlanId;
+  /** Null for the lifetime plan. */
+  expiresAt: string | null;
+  isInGrace: boolean;
+}
+
+export function getGraceEndMs(expiresAt: string): number {
+  return Date.parse(expiresAt) + GRACE_DAYS * DAY_MS;
+}
+
+/** Returns null if `cache` does not unlock Premium at `nowMs`. */
+export function getCurrentPlan(
   cache: EntitlementCache | null,
   nowMs: number,
-): boolean {
-  if (!cache?.premium) {
-    return false;
+): CurrentPlan | null {
+  if (!cache?.premium || cache.plan === 'none') {
+    return null;
   }
-  if (cache.plan === 'lifetime') {
-    return true;
+  const { plan: planId, expiresAt } = cache;
+  if (planId === 'lifetime') {
+    return { planId, expiresAt: null, isInGrace: false };
   }
-  return (
-    cache.expiresAt !== null &&
-    nowMs <= Date.parse(cache.expiresAt) + GRACE_DAYS * DAY_MS
-  );
+  return expiresAt !== null && nowMs <= getGraceEndMs(expiresAt)
+    ? { planId, expiresAt, isInGrace: nowMs > Date.parse(expiresAt) }
+    : null;
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { entitlementCacheSchema } from '../../modules/access/entitlement';
+import { openPurchaseSchema } from '../../modules/access/purchase';
 import {
   responseSchema,
   sessionHeaderSchema,
@@ -32,6 +33,11 @@ export const RECORDS = {
     role: 'cache',
     keptOnReset: 'always',
     schema: entitlementCacheSchema,
+  },
+  pendingPurchase: {
+    role: 'cache',
+    keptOnReset: 'always',
+    schema: v.nullable(openPurchaseSchema),
   },
   seenQuestions: {
     role: 'original',

@@ -1,13 +1,14 @@
-import { ActivityIndicator } from 'react-native';
 import { TouchableCard } from '../../../components/atoms/Card';
-import { Row } from '../../../components/atoms/Flex';
+import { Column, Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
-import { ChevronRightIcon } from '../../../config/icons';
-import { PLAN_NAMES } from '../../../config/labels';
+import { CircleCheckIcon, CircleIcon } from '../../../config/icons';
+import { PLAN_NAMES } from '../../../config/purchaseText';
+import { useLayout } from '../../../hooks/useLayout';
+import { useCurrentPlan } from '../../../hooks/useStoreState';
 import type { PlanId } from '../../../modules/access/entitlement';
 import type { Plan } from '../../../services/billing';
 import { useTheme } from '../../../theme';
-import { describePlan } from '../helpers';
+import { describeOffer } from '../offerText';
 import { useStyles } from '../styles';
 
 interface Props {
@@ -15,43 +16,66 @@ interface Props {
   /** Undefined until the store has returned this plan. */
   plan: Plan | undefined;
   isLoading: boolean;
+  isSelected: boolean;
   isDisabled: boolean;
-  onPress(): void;
+  onSelect(): void;
 }
 
 export function PlanCard({
   planId,
   plan,
   isLoading,
+  isSelected,
   isDisabled,
-  onPress,
+  onSelect,
 }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { isTextLarge } = useLayout();
+  const currentPlan = useCurrentPlan();
+  const offer = plan && describeOffer(plan, currentPlan);
   const missingPriceText = isLoading
     ? 'Loading the price…'
-    : 'No price from the store. Tap to try again.';
+    : 'No price from the store';
+  const RadioIcon = isSelected ? CircleCheckIcon : CircleIcon;
+  const Details = isTextLarge ? Column : Row;
   return (
     <TouchableCard
-      aria-busy={isLoading}
+      role="radio"
+      aria-checked={isSelected}
+      aria-busy={isLoading && !plan}
       disabled={isDisabled}
-      onPress={onPress}
-      style={styles.plan}
+      onPress={onSelect}
+      style={[
+        styles.plan,
+        isSelected && styles.selectedPlan,
+        isDisabled && !isSelected && styles.disabledPlan,
+      ]}
     >
-      <Row>
-        <Row wrap fill>
-          <Text variant="header" color="heading" style={styles.planName}>
+      <RadioIcon
+        size={22}
+        color={isSelected ? colors.selected : colors.outline}
+      />
+      <Details fill>
+        <Column gap="none" fill={!isTextLarge}>
+          <Text variant="cardTitle" color="heading">
             {PLAN_NAMES[planId]}
           </Text>
-          {plan && <Text variant="header">{plan.price}</Text>}
-        </Row>
-        {isLoading ? (
-          <ActivityIndicator color={colors.action} />
-        ) : (
-          <ChevronRightIcon size={20} color={colors.action} />
+          <Text variant="caption" color="textBody">
+            {offer?.summary ?? missingPriceText}
+          </Text>
+        </Column>
+        {offer && (
+          <Column gap="none" style={!isTextLarge && styles.price}>
+            <Text variant="cardTitle" color="heading">
+              {plan.price}
+            </Text>
+            <Text variant="caption" color="textBody">
+              {offer.period}
+            </Text>
+          </Column>
         )}
-      </Row>
-      <Text>{plan ? describePlan(plan) : missingPriceText}</Text>
+      </Details>
     </TouchableCard>
   );
 }

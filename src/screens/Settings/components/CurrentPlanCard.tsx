@@ -1,58 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { IconTile } from '../../../components/atoms/IconTile';
-import { Banner } from '../../../components/molecules/Banner';
 import { ListRow } from '../../../components/molecules/ListRow';
-import { CheckIcon, CrownIcon } from '../../../config/icons';
-import { PURCHASE_FAILURE_MESSAGES } from '../../../config/labels';
+import { CurrentPlanRow } from '../../../components/organisms/purchases/CurrentPlanRow';
+import { RestoreButton } from '../../../components/organisms/purchases/RestoreButton';
+import { SubscriptionsLink } from '../../../components/organisms/purchases/SubscriptionsLink';
+import { CalendarPlusIcon, CrownIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
-import type { PurchaseOutcome } from '../../../store/entitlementStore';
-import { describeCurrentPlan } from '../helpers';
+import { useCurrentPlan } from '../../../hooks/useStoreState';
+import { listOfferedPlanIds } from '../../../modules/access/purchase';
 
 export function CurrentPlanCard() {
   const navigation = useNavigation();
-  const { entitlement } = useStores();
-  const state = useStore(entitlement);
-  const [isRestoring, setIsRestoring] = useState(false);
-  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
-
-  async function handleRestore() {
-    setIsRestoring(true);
-    setOutcome(null);
-    setOutcome(await entitlement.restorePurchases());
-    setIsRestoring(false);
-  }
+  const { purchase } = useStores();
+  const plan = useCurrentPlan();
+  const openPurchase = useStore(purchase, state => state.openPurchase);
+  const waitingText = openPurchase && 'A purchase is waiting for the store';
+  const openPaywall = () => navigation.navigate('Paywall', {});
 
   return (
-    <Card title="Your plan">
-      <ListRow
-        leading={
-          <IconTile
-            icon={CrownIcon}
-            tone={state.isPremium ? 'brand' : 'quiet'}
-          />
-        }
-        {...describeCurrentPlan(state)}
-        onPress={
-          state.isPremium ? undefined : () => navigation.navigate('Paywall', {})
-        }
-      />
-      <Button
-        label="Restore purchases"
-        tone="quiet"
-        isLoading={isRestoring}
-        disabled={isRestoring}
-        onPress={handleRestore}
-      />
-      {outcome === 'success' && (
-        <Banner tone="good" icon={CheckIcon} message="Premium is restored." />
+    <Card title="Premium">
+      {plan ? (
+        <CurrentPlanRow plan={plan} />
+      ) : (
+        <ListRow
+          leading={<IconTile icon={CrownIcon} />}
+          title="Free plan"
+          subtitle={waitingText ?? 'See what Premium unlocks'}
+          onPress={openPaywall}
+        />
       )}
-      {outcome && outcome !== 'success' && (
-        <Banner tone="warning" message={PURCHASE_FAILURE_MESSAGES[outcome]} />
+      {plan && listOfferedPlanIds(plan).length > 0 && (
+        <ListRow
+          leading={<IconTile icon={CalendarPlusIcon} />}
+          title={plan.planId === 'monthly' ? 'Change plan' : 'Extend Premium'}
+          subtitle={waitingText ?? 'Pay once for 3 months or Lifetime'}
+          onPress={openPaywall}
+        />
       )}
+      {/* An entitlement names one plan, so any user may also have a subscription that still renews. */}
+      {purchase.hasAdapter && (
+        <SubscriptionsLink
+          title="Manage or cancel a subscription"
+          subtitle={
+            plan && plan.planId !== 'monthly'
+              ? 'If you also have Monthly, cancel it in your app store'
+              : 'Opens your app store'
+          }
+        />
+      )}
+      <RestoreButton />
     </Card>
   );
 }
