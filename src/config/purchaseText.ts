@@ -19,8 +19,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseOutcome, string> = {
   restored: 'Premium is restored.',
   nothingToRestore:
     'This store account has no active Premium purchase to restore.',
-  pending:
-    'Your purchase is waiting for approval or payment. Premium unlocks once the store confirms it.',
+  pending: 'Premium unlocks once the store confirms your purchase.',
   timedOut:
     'You seem to be offline, or the store is slow. If your purchase goes through, Premium unlocks by itself.',
   offline:

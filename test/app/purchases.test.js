@@ -1,8 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { advanceSeconds, pressButton } from './renderApp';
-import { App } from '../../App';
 import { createServices } from '../support/testApp';
+import {
+  advanceSeconds,
+  pressButton,
+  renderHomeWithServices,
+} from './renderApp';
 
 let mockPublisher;
 jest.mock('../../src/config/publisher', () => ({
@@ -18,10 +21,7 @@ let services;
 /** `planId` is what the store account owns. */
 async function renderSettings(planId = null) {
   services = await createServices(planId);
-  render(<App services={services} />);
-  await advanceSeconds(0);
-  await pressButton('Skip');
-  await pressButton('Start practising');
+  await renderHomeWithServices(services);
   await pressButton('Settings');
 }
 
@@ -100,7 +100,7 @@ describe('a free user', () => {
   test('can buy again after saying that an approval was declined', async () => {
     await startTrial('pending');
 
-    await pressButton('It was declined');
+    await pressButton('My request was declined');
     await advanceSeconds(1);
     await pressButton('Stop waiting');
     await advanceSeconds(1);

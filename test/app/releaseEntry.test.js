@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   pressButton,
   registeredName,
@@ -16,8 +16,23 @@ test('registers the component that the native projects start', () => {
 test('opens on onboarding and hides the splash', async () => {
   await renderReleaseApp();
 
-  expect(screen.getByText('Solve it, flag it or skip it')).toBeOnTheScreen();
+  expect(screen.getByText('Solve, flag or skip')).toBeOnTheScreen();
   expect(BootSplash.hide).toHaveBeenCalled();
+});
+
+test('each of the three onboarding cards shows a labelled sample', async () => {
+  await renderReleaseApp();
+
+  for (const text of [
+    /Question 2 looked slow/,
+    '3 min 15 s',
+    /Two logic puzzles/,
+  ]) {
+    const sample = within(screen.getByTestId('sample'));
+    expect(sample.getByText('Sample')).toBeOnTheScreen();
+    expect(sample.getByText(text)).toBeOnTheScreen();
+    await pressButton('Next');
+  }
 });
 
 describe('with no store adapter', () => {

@@ -5,6 +5,7 @@ import '@shopify/flash-list/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { App } from '../../App';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -51,10 +52,21 @@ export async function renderReleaseApp() {
   await advanceSeconds(0);
 }
 
-export async function renderHome() {
-  await renderReleaseApp();
+async function skipOnboarding() {
   await pressButton('Skip');
   await pressButton('Start practising');
+}
+
+export async function renderHome() {
+  await renderReleaseApp();
+  await skipOnboarding();
+}
+
+/** Passes `services` to the app, as a dev entry does. */
+export async function renderHomeWithServices(services) {
+  render(<App services={services} />);
+  await advanceSeconds(0);
+  await skipOnboarding();
 }
 
 export async function renderSprint() {

@@ -22,18 +22,18 @@ import { useStyles } from './styles';
 const STEPS: { title: string; text: string; sample?: ReactNode }[] = [
   {
     sample: <TriageSample />,
-    title: 'Solve it, flag it or skip it',
-    text: 'The UCAT rewards knowing what to leave. Pacemark measures that call, and trains it.',
+    title: 'Solve, flag or skip',
+    text: 'The UCAT rewards knowing what to leave. Pacemark trains that call.',
   },
   {
     sample: <TimingSample />,
-    title: 'Know where each second goes',
+    title: 'See where time goes',
     text: 'Sit mocks against the clock, and see which questions ate your time.',
   },
   {
     sample: <ReportSample />,
     title: 'Get an honest report',
-    text: 'Where your marks went, and one thing to do next. No invented score, and no flattery.',
+    text: 'Where your marks went, and what to do next. No invented score.',
   },
   {
     title: 'About your test',

@@ -3,8 +3,8 @@ import { defineFlow } from '../defineFlow';
 
 defineFlow('onboarding', 'new', async (page, inspect) => {
   for (const [stateName, text] of [
-    ['triage', 'Solve it'],
-    ['timing', 'each second'],
+    ['triage', 'flag or skip'],
+    ['timing', 'where time goes'],
     ['reporting', 'honest report'],
   ]) {
     await inspect(stateName, text);

@@ -15,8 +15,8 @@ defineFlow('paywall', 'free', async (page, inspect) => {
   await tapButton(page, 'Load prices again');
   await inspect('plans', '£9.99', 8);
   await startPurchase(page, 'Monthly');
-  await inspect('pending', 'It was declined');
-  await tapButton(page, 'It was declined');
+  await inspect('pending', 'My request was declined');
+  await tapButton(page, 'My request was declined');
   await tapModalButton(page, 'Stop waiting');
 
   await setBillingOutcome(page, 'success');

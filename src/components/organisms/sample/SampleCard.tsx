@@ -12,7 +12,7 @@ export function SampleCard({ children }: PropsWithChildren) {
       <Row accessible wrap>
         <Chip label="Sample" tone="brand" />
         <Text variant="caption" style={styles.caption}>
-          A made-up candidate’s report
+          Premium report, made-up data
         </Text>
       </Row>
       {children}

@@ -13,8 +13,7 @@ export function TriageSample() {
     <SampleCard>
       <SampleTimeBars firstNumber={1} lastNumber={3} />
       <Text>
-        Question 2 looked slow. Parking it, with a guess and a flag, cost only a
-        few seconds.
+        Question 2 looked slow. A guess and a flag saved a minute for the rest.
       </Text>
     </SampleCard>
   );

@@ -6,12 +6,12 @@ import { SampleTimeBars } from '../../../components/organisms/sample/SampleTimeB
 export function CoachingPreview() {
   return (
     <>
-      <Text role="heading" variant="hero" color="heading">
+      <Text role="heading" variant="title" color="heading">
         See where every mark goes
       </Text>
       <SampleCard>
         <SampleFinding />
-        <SampleTimeBars firstNumber={4} lastNumber={7} />
+        <SampleTimeBars firstNumber={4} lastNumber={6} />
       </SampleCard>
     </>
   );

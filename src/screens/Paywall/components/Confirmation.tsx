@@ -32,9 +32,6 @@ export function Confirmation({ plan, previousPlan, onContinue }: Props) {
             : 'Thank you. Every pack, paper and trainer is open, and so is the full report of any mock that you have sat.'
         }
       />
-      <Card>
-        <CurrentPlanRow plan={plan} />
-      </Card>
       {previousPlan?.planId === 'monthly' && plan.planId !== 'monthly' && (
         <Card>
           <Banner
@@ -47,6 +44,9 @@ export function Confirmation({ plan, previousPlan, onContinue }: Props) {
           />
         </Card>
       )}
+      <Card>
+        <CurrentPlanRow plan={plan} />
+      </Card>
     </Screen>
   );
 }

@@ -20,12 +20,12 @@ function CaptionedButton({
   const styles = useStyles();
   return (
     <Column fill style={styles.action}>
-      <Button {...buttonProps} />
       {caption && (
         <Text variant="caption" color="textBody" isCentred>
           {caption}
         </Text>
       )}
+      <Button {...buttonProps} />
     </Column>
   );
 }
@@ -37,7 +37,7 @@ function PendingPurchaseAction({ purchase }: { purchase: OpenPurchase }) {
   return (
     <>
       <CaptionedButton
-        label="It was declined"
+        label="My request was declined"
         tone="quiet"
         caption={describeOpenPurchase(purchase)}
         onPress={() => setIsConfirming(true)}
@@ -64,7 +64,7 @@ interface Props {
   onReload(): void;
 }
 
-/** The one button that buys, above the terms that it accepts. */
+/** The one button that buys, under the terms that it accepts. */
 export function PurchaseAction({ plan, isLoading, onReload }: Props) {
   const { purchase } = useStores();
   const state = useStore(purchase);
