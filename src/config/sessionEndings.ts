@@ -51,7 +51,10 @@ export function describeResumeDeadline(
   ) {
     return 'Resume before the clock runs out, or it is marked as it stands.';
   }
-  return `Resume by ${formatTimeAndDay(abandonMs + session.clockOffsetMs, today)}, or it is ${outcome}.`;
+  // "Resume by" would suggest that a running clock waits until then.
+  const verb =
+    hasTimeLimit(session) && isSectionOpen(session) ? 'Finish' : 'Resume';
+  return `${verb} by ${formatTimeAndDay(abandonMs + session.clockOffsetMs, today)}, or it is ${outcome}.`;
 }
 
 function describeClockWhileAway(session: Session): string {
@@ -125,7 +128,9 @@ export function describeEndingNow(record: SessionRecord): string {
   }
   const otherCount = responses.length - seenResponses.length;
   return compact([
-    `Ending it marks the ${formatCount(seenResponses.length, 'question')} that you have reached, blanks included.`,
+    seenResponses.length === 1
+      ? 'Ending it marks the one question that you have reached, even if it is blank.'
+      : `Ending it marks the ${seenResponses.length} questions that you have reached, blanks included.`,
     describeSkillEffect({ session, responses: seenResponses }),
     otherCount > 0 &&
       `The other ${otherCount === 1 ? 'one is' : `${otherCount} are`} left out.`,

@@ -38,3 +38,33 @@ test('an option diagram is a radio button named by its text alternative', () => 
   );
   expect(onSelect).toHaveBeenCalledWith(0, 2);
 });
+
+describe('a partly filled answer', () => {
+  test('has each blank statement named once the key is revealed', () => {
+    render(
+      <QuestionBody
+        question={createQuestion({ kind: 'yesno' })}
+        answer={[1, 0, null, 1, null]}
+        isKeyRevealed
+      />,
+    );
+
+    expect(screen.getAllByText('Left blank')).toHaveLength(2);
+    expect(screen.getByLabelText('Third')).toHaveTextContent(/Left blank/);
+    expect(screen.getByLabelText('Fifth')).toHaveTextContent(/Left blank/);
+  });
+
+  test('has a blank placement named once the key is revealed', () => {
+    render(
+      <QuestionBody
+        question={createQuestion({ kind: 'multi' })}
+        answer={[0, null]}
+        isKeyRevealed
+      />,
+    );
+
+    expect(screen.getByText(/left blank/)).toHaveTextContent(
+      '“Least” left blank',
+    );
+  });
+});

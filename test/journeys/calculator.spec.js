@@ -1,7 +1,7 @@
 import { getButton, getText, openApp, tapButton } from './support/app';
 import { findQuestion, hasBlock } from './support/bank';
-import { skipSeconds } from './support/clock';
-import { startTaster } from './support/drill';
+import { backgroundApp, skipSeconds } from './support/clock';
+import { startBehaviourDrill, startTaster } from './support/drill';
 import { expect, test } from './support/fixtures';
 import { scrollDown } from './support/gestures';
 import { goToQuestion, skipToSection, startMock } from './support/mock';
@@ -57,6 +57,42 @@ test.describe('in a mock', () => {
 
     await expect(dataPane.getByText(/\w/).last()).toBeInViewport();
     await expect(getButton(page, 'Equals')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test.describe('on a small phone with 200% text', () => {
+  /** Two lines of a stem at that size. */
+  const MIN_PANE_HEIGHT = 88;
+
+  async function expectUsablePanes(page) {
+    for (const testId of ['stimulus-pane', 'question-pane']) {
+      const { height } = await page.getByTestId(testId).boundingBox();
+      expect(height, testId).toBeGreaterThanOrEqual(MIN_PANE_HEIGHT);
+    }
+    await page.getByRole('radio').last().click();
+    await expect(page.getByRole('radio').last()).toBeChecked();
+    await expect(getButton(page, 'Equals')).toBeInViewport({ ratio: 1 });
+  }
+
+  test.use({ viewport: { width: 320, height: 568 } });
+  test.beforeEach(({ page }) => page.goto('/?scenario=free&largeText'));
+
+  test('both panes stay usable in a mock with a notice', async ({ page }) => {
+    await startMock(page, 'sprint');
+    await backgroundApp(page, 7 * 60);
+    await expect(page.getByRole('alert')).toContainText('while you were away');
+
+    await tapButton(page, 'Calculator');
+
+    await expectUsablePanes(page);
+  });
+
+  test('both panes stay usable in a drill', async ({ page }) => {
+    await startBehaviourDrill(page, 'Triage drill', 'QR');
+
+    await tapButton(page, 'Calculator');
+
+    await expectUsablePanes(page);
   });
 });
 

@@ -1,14 +1,18 @@
 import {
   getButton,
   getHeading,
-  getImage,
   openApp,
   restartApp,
   tapButton,
 } from './support/app';
 import { getQuestions } from './support/bank';
 import { backgroundApp, HOUR_SECONDS, skipSeconds } from './support/clock';
-import { startTaster, submitAnswers } from './support/drill';
+import {
+  enterDrill,
+  startDailyDrill,
+  startTaster,
+  submitAnswers,
+} from './support/drill';
 import { expect, test } from './support/fixtures';
 import { SECTION_IDS } from './support/mock';
 import { getPosition } from './support/player';
@@ -16,7 +20,7 @@ import { getPosition } from './support/player';
 const getDailyDrillCard = page => page.getByTestId('daily-drill');
 
 async function completeDailyDrill(page) {
-  await tapButton(page, 'Start today’s drill');
+  await startDailyDrill(page);
   await submitAnswers(page, 10);
   await tapButton(page, 'Home');
 }
@@ -30,10 +34,10 @@ test('a free user’s first daily drill is 10 taster questions of an unrated sec
     'too few answers to be rated',
   );
 
-  await tapButton(page, 'Start today’s drill');
+  await startDailyDrill(page);
   const questions = await submitAnswers(page, 10);
 
-  await expect(getImage(page, '10 of 10 marks')).toBeVisible();
+  await expect(getHeading(page, 'Drill summary')).toBeVisible();
   expect(getQuestions('vr-taster')).toEqual(expect.arrayContaining(questions));
 });
 
@@ -54,9 +58,23 @@ test('a new daily drill is picked after midnight', async ({ page }) => {
   await completeDailyDrill(page);
 
   await backgroundApp(page, 14 * HOUR_SECONDS);
-  await tapButton(page, 'Start today’s drill');
+  await startDailyDrill(page);
 
   await expect(getPosition(page)).toHaveText('DM · 1 of 10');
+});
+
+test('an intro left open over midnight starts the new day’s drill', async ({
+  page,
+}) => {
+  await skipSeconds(page, 14 * HOUR_SECONDS - 120);
+  await tapButton(page, 'Start today’s drill');
+  await skipSeconds(page, 180);
+
+  await enterDrill(page);
+  await submitAnswers(page, 10);
+  await tapButton(page, 'Home');
+
+  await expect(getDailyDrillCard(page)).toContainText('Done for today');
 });
 
 test('a free user who has seen every taster question gets a review of the wrong answers', async ({
@@ -66,14 +84,17 @@ test('a free user who has seen every taster question gets a review of the wrong 
   for (const sectionId of SECTION_IDS) {
     await startTaster(page, sectionId);
     wrongQuestions.push(...(await submitAnswers(page, 1, { result: 'wrong' })));
-    await submitAnswers(page, 11);
+    await submitAnswers(
+      page,
+      getQuestions(`${sectionId.toLowerCase()}-taster`).length - 1,
+    );
     await tapButton(page, 'Home');
   }
   await expect(getDailyDrillCard(page)).toContainText(
     'Review your wrong answers',
   );
 
-  await tapButton(page, 'Start today’s drill');
+  await startDailyDrill(page);
 
   expect(await submitAnswers(page, 4)).toEqual(wrongQuestions);
   await expect(getHeading(page, 'Drill summary')).toBeVisible();

@@ -1,7 +1,7 @@
-import { getButton, getImage, openApp, tapButton } from './support/app';
+import { getButton, openApp, tapButton } from './support/app';
 import { getQuestions } from './support/bank';
 import { expect, test } from './support/fixtures';
-import { SECTION_IDS, startMock } from './support/mock';
+import { getHeadlineScore, SECTION_IDS, startMock } from './support/mock';
 import { getChoice, getPosition } from './support/player';
 
 test.use({
@@ -25,7 +25,7 @@ test('the dev panel’s time controls take a sprint to its report', async ({
     await tapButton(page, 'Bring to foreground');
   }
 
-  await expect(getImage(page, '1 of 50 marks')).toBeVisible();
+  await expect(getHeadlineScore(page, 'sprint-1', 1)).toBeVisible();
 });
 
 test('the dev panel restarts the preview as another user', async ({ page }) => {

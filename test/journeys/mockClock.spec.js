@@ -113,6 +113,18 @@ test('expiry of the last section in the background opens the report with a notic
   );
 });
 
+test('Leave in the last section’s closing review opens the report', async ({
+  page,
+}) => {
+  await skipToSection(page, 'SJ');
+  await skipSeconds(page, 7 * 60);
+  await expect(page.getByRole('alert')).toContainText('Your report opens');
+
+  await tapButton(page, 'Leave');
+
+  await expect(getHeading(page, 'Report')).toBeVisible();
+});
+
 test.describe('expiry in the foreground', () => {
   test.beforeEach(async ({ page }) => {
     await pauseTimers(page);

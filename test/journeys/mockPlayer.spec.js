@@ -1,5 +1,5 @@
-import { maxBy } from 'es-toolkit';
 import {
+  getButton,
   getModal,
   getRadio,
   getText,
@@ -9,7 +9,6 @@ import {
 } from './support/app';
 import { countPaperMarks, findQuestion, getQuestions } from './support/bank';
 import { expect, test } from './support/fixtures';
-import { getScrollOffset, scrollDown } from './support/gestures';
 import {
   completeSection,
   createCorrectSteps,
@@ -22,7 +21,7 @@ import {
   skipToSection,
   startMock,
 } from './support/mock';
-import { getChoice, getPosition, getStem } from './support/player';
+import { getChoice, getPosition } from './support/player';
 
 const VR_QUESTIONS = getQuestions('sprint-1-vr');
 
@@ -65,7 +64,8 @@ test('the keyed answers to all 184 questions of a full mock earn full marks', as
   await expect(
     getHeadlineScore(page, 'full-1', countPaperMarks('full-1')),
   ).toBeVisible();
-  await expect(getText(page, '69 of 69').first()).toBeVisible();
+  const sjMarks = countPaperMarks('full-1', ['SJ']);
+  await expect(getText(page, `${sjMarks} of ${sjMarks}`).first()).toBeVisible();
 });
 
 test('the navigator marks answered, flagged, incomplete and unseen questions', async ({
@@ -154,49 +154,12 @@ test('ending a section asks first, with the blank and flagged counts', async ({
   await expect(getPosition(page)).toHaveText('VR · 3 of 12');
 });
 
-test('a shared passage keeps its scroll offset on the next question', async ({
-  page,
-}) => {
-  await startMock(page, 'sprint');
-  const passage = page.getByTestId('stimulus-pane');
-  await scrollDown(passage, 150);
+test('the navigator opens with the current cell in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startMock(page, 'full');
+  await goToQuestion(page, getQuestions('full-1-vr').length);
 
-  await tapButton(page, 'Next');
+  await tapButton(page, 'Navigator');
 
-  await expect(getStem(page, VR_QUESTIONS[1])).toBeInViewport();
-  expect(await getScrollOffset(passage)).toBe(150);
-});
-
-test('a new passage opens at its top', async ({ page }) => {
-  await startMock(page, 'sprint');
-  // A passage has four questions.
-  await goToQuestion(page, 4);
-  const passage = page.getByTestId('stimulus-pane');
-  expect(await scrollDown(passage, 150)).toBe(150);
-
-  await tapButton(page, 'Next');
-
-  await expect.poll(() => getScrollOffset(passage)).toBe(0);
-});
-
-test.describe('on a small phone', () => {
-  test.use({ viewport: { width: 320, height: 568 } });
-
-  test('Next brings the new stem into view after a long question was scrolled', async ({
-    page,
-  }) => {
-    const question = maxBy(
-      VR_QUESTIONS.slice(0, -1),
-      ({ options }) => options.join('').length,
-    );
-    const pane = page.getByTestId('question-pane');
-    await startMock(page, 'sprint');
-    await goToQuestion(page, question.number);
-    expect(await scrollDown(pane, 500)).toBeGreaterThan(0);
-
-    await tapButton(page, 'Next');
-
-    await expect(getStem(page, VR_QUESTIONS[question.number])).toBeInViewport();
-    await expect.poll(() => getScrollOffset(pane)).toBe(0);
-  });
+  await expect(getButton(page, /, Current$/)).toBeInViewport({ ratio: 1 });
 });

@@ -1,20 +1,41 @@
-import { getImage, getText, openApp, tapButton } from './support/app';
-import { getQuestions, getThemedPacks } from './support/bank';
-import { skipSeconds } from './support/clock';
-import { startPack, startTaster, submitAnswers } from './support/drill';
+import { getHeading, getText, openApp, tapButton } from './support/app';
+import { getQuestions, getThemedPacks, sumTargetSeconds } from './support/bank';
+import { backgroundApp, HOUR_SECONDS, skipSeconds } from './support/clock';
+import {
+  enterDrill,
+  openTaster,
+  readBudgetSeconds,
+  startPack,
+  startTaster,
+  submitAnswers,
+} from './support/drill';
 import { expect, test } from './support/fixtures';
-import { getStem } from './support/player';
-import { getSkillBar } from './support/progress';
+import {
+  getChoice,
+  getStem,
+  leavePlayer,
+  readClockSeconds,
+} from './support/player';
 import { getHapticCounts } from './support/services';
 
 const TASTER_QUESTIONS = getQuestions('vr-taster');
+const BUDGET_SECONDS = sumTargetSeconds(TASTER_QUESTIONS);
 
 test.beforeEach(({ page }) => openApp(page, 'premium'));
 
-test.describe('a pack drill', () => {
-  test('shows each question’s target time, and no shared clock', async ({
+test.describe('a taster’s budget', () => {
+  test('is stated first, with what happens to late answers', async ({
     page,
   }) => {
+    await openTaster(page, 'VR');
+
+    expect(await readBudgetSeconds(page)).toBe(BUDGET_SECONDS);
+    await expect(
+      getText(page, 'count as blank for your skills'),
+    ).toBeInViewport({ ratio: 1 });
+  });
+
+  test('counts down beside each question’s target time', async ({ page }) => {
     await startTaster(page, 'VR');
 
     await skipSeconds(page, 7);
@@ -22,9 +43,32 @@ test.describe('a pack drill', () => {
     await expect(page.getByTestId('target-time')).toHaveText(
       `7 s of ${TASTER_QUESTIONS[0].targetSeconds} s target`,
     );
-    await expect(page.getByRole('timer')).toBeHidden();
+    expect(await readClockSeconds(page)).toBe(BUDGET_SECONDS - 7);
   });
 
+  test('says that answers are late once it has run out', async ({ page }) => {
+    await startTaster(page, 'VR');
+
+    await skipSeconds(page, BUDGET_SECONDS + 12);
+
+    await expect(page.getByRole('timer')).toHaveText('0:12 over budget');
+    await expect(getText(page, 'Late: blank for skills')).toBeVisible();
+  });
+
+  test('is charged for time away, up to the question’s target', async ({
+    page,
+  }) => {
+    await startTaster(page, 'VR');
+
+    await backgroundApp(page, HOUR_SECONDS);
+
+    await expect
+      .poll(() => readClockSeconds(page))
+      .toBe(BUDGET_SECONDS - TASTER_QUESTIONS[0].targetSeconds);
+  });
+});
+
+test.describe('a pack drill', () => {
   test('serves 10 questions, unseen first', async ({ page }) => {
     const [pack] = getThemedPacks('VR');
     await startPack(page, pack);
@@ -37,21 +81,23 @@ test.describe('a pack drill', () => {
     expect(new Set([...seenQuestions, ...nextQuestions]).size).toBe(20);
   });
 
-  test('brings flagged and skipped questions back once, at the end', async ({
+  test('brings flagged and skipped questions back once, with any guess kept', async ({
     page,
   }) => {
+    const guess = getChoice(page, TASTER_QUESTIONS[0], 'wrong');
     await startTaster(page, 'VR');
+    await guess.click();
     await tapButton(page, 'Flag');
     await tapButton(page, 'Skip');
-    await submitAnswers(page, 10);
+    await submitAnswers(page, TASTER_QUESTIONS.length - 2);
 
-    await expect(getStem(page, TASTER_QUESTIONS[0])).toBeVisible();
     await expect(getText(page, 'Parked: 2 left')).toBeVisible();
-    await submitAnswers(page, 1);
+    await expect(guess).toBeChecked();
+    await tapButton(page, 'Answer');
     await expect(getStem(page, TASTER_QUESTIONS[1])).toBeVisible();
     await tapButton(page, 'Skip');
 
-    await expect(getImage(page, '11 of 12 marks')).toBeVisible();
+    await expect(getHeading(page, 'Drill summary')).toBeVisible();
   });
 
   test('plays a haptic for each of Answer, Flag and Skip', async ({ page }) => {
@@ -67,21 +113,34 @@ test.describe('a pack drill', () => {
     });
   });
 
-  test('marks repeats, but does not count them for skills', async ({
+  test('has an intro that counts the questions seen in a paused drill', async ({
+    page,
+  }) => {
+    const { length } = TASTER_QUESTIONS;
+    await startTaster(page, 'VR');
+    await submitAnswers(page, 2);
+    await leavePlayer(page);
+
+    await openTaster(page, 'VR');
+
+    await expect(page.getByTestId('budget')).toContainText(
+      `${length} questions · ${length - 3} unseen`,
+    );
+  });
+
+  test('labels repeats as not counted, before and during the drill', async ({
     page,
   }) => {
     await startTaster(page, 'VR');
-    await submitAnswers(page, 12);
+    await submitAnswers(page, TASTER_QUESTIONS.length);
     await tapButton(page, 'Home');
 
-    await startTaster(page, 'VR');
-    await submitAnswers(page, 12);
+    await openTaster(page, 'VR');
+    await expect(
+      getText(page, 'do not count towards your skills'),
+    ).toBeVisible();
+    await enterDrill(page);
 
-    await expect(getImage(page, '12 of 12 marks')).toBeVisible();
-    await expect(getText(page, 'Repeat questions: 12 of 12.')).toBeVisible();
-    await tapButton(page, 'Home');
-    await expect(getSkillBar(page, 'Verbal Reasoning')).toContainText(
-      'Unrated · 12 of 20',
-    );
+    await expect(getText(page, 'Repeat: not counted')).toBeVisible();
   });
 });

@@ -7,7 +7,7 @@ export function findLayoutFaults() {
   const faults = [];
   const queryVisible = selector =>
     [...document.body.querySelectorAll(selector)].filter(element =>
-      element.checkVisibility(),
+      element.checkVisibility({ opacityProperty: true }),
     );
 
   for (const control of queryVisible(

@@ -1,18 +1,19 @@
 import type { SectionId } from '../../content/types';
 import { isDecisionPrompted } from '../../modules/exam/drillFlow';
+import { isOverBudget } from '../../modules/exam/grading';
 import type { SessionState } from '../../modules/exam/records';
-import {
-  getCurrentResponse,
-  getCurrentSection,
-} from '../../modules/exam/selectors';
+import { getCurrentResponse } from '../../modules/exam/selectors';
 import { getRules } from '../../modules/exam/sessionKinds';
 import {
-  getFinalWindowSeconds,
   getRemainingSeconds,
   getSecondsAhead,
   hasTimeLimit,
 } from '../../modules/exam/timing';
 import { formatDuration } from '../../utils/format';
+
+// The warning about blanks comes when there is just time to read it and guess them all.
+const GUESS_WARNING_SECONDS = 6;
+const SECONDS_PER_GUESS = 2;
 
 export const SET_NOUNS: Record<SectionId, string> = {
   VR: 'passage',
@@ -43,7 +44,7 @@ export function getDrillPrompt(state: SessionState): string | null {
   ).length;
   const isClockNearlyOut =
     getRemainingSeconds(state) <=
-    getFinalWindowSeconds(getCurrentSection(session));
+    GUESS_WARNING_SECONDS + SECONDS_PER_GUESS * blankCount;
   if (isClockNearlyOut && blankCount > 0) {
     return `Guess now: ${blankCount} still blank`;
   }
@@ -54,14 +55,19 @@ export function getDrillPrompt(state: SessionState): string | null {
 export function getDrillHint(state: SessionState): string {
   const { session } = state;
   const { targetCue, measures } = getRules(session);
-  const { isFirstSight } = getCurrentResponse(state);
+  const response = getCurrentResponse(state);
+  const { isFirstSight } = response;
   const parkedCount = session.deferredIndexes.length;
   if (
     isFirstSight &&
     !hasTimeLimit(session) &&
     getRemainingSeconds(state) <= 0
   ) {
-    return 'Late: blank for skills';
+    const wasAnsweredInTime =
+      response.answer !== null && !isOverBudget(response);
+    return wasAnsweredInTime
+      ? 'A change now is late'
+      : 'Late: blank for skills';
   }
   if (targetCue === 'paceWindow') {
     return describePace(getSecondsAhead(state));

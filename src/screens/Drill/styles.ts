@@ -14,7 +14,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   promptStrip: { backgroundColor: colors.warning },
   // The same for the prompt and the time, so that a prompt moves nothing under the user's finger.
   line: { lineHeight: typography.label.lineHeight },
-  wideButton: { flex: 1.7 },
+  wideButton: { flex: 1.6 },
   bar: { overflow: 'hidden', borderRadius: radii.xs },
   paceWindow: {
     position: 'absolute',

@@ -11,7 +11,7 @@ import { LockIcon } from '../../config/icons';
 import { getSessionTitle } from '../../config/labels';
 import type { ScreenProps } from '../../config/routes';
 import { useLauncher } from '../../context/LauncherContext';
-import { usePracticeContext } from '../../hooks/usePractice';
+import { useIntroContext } from '../../hooks/usePractice';
 import { SESSION_RULES } from '../../modules/exam/sessionKinds';
 import {
   countDrillQuestions,
@@ -26,7 +26,7 @@ export function DrillIntroScreen({
 }: ScreenProps<'DrillIntro'>) {
   const { request } = route.params;
   const { startRequest } = useLauncher();
-  const context = usePracticeContext();
+  const context = useIntroContext();
   const isBehaviourDrill = 'sectionId' in request;
   const { icon, coaching, rules } = isBehaviourDrill
     ? BEHAVIOUR_DRILLS[request.mode]

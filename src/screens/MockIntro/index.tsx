@@ -16,20 +16,20 @@ import {
 import type { ScreenProps } from '../../config/routes';
 import { getSection } from '../../content/sections';
 import { useLauncher } from '../../context/LauncherContext';
-import { usePracticeContext } from '../../hooks/usePractice';
+import { useIntroContext } from '../../hooks/usePractice';
 import { measurePlan, planMock } from '../../modules/planning/mockPlan';
 import { formatCount, formatDuration } from '../../utils/format';
 
 const RULES = [
   'Each section has its own clock, which keeps running if you leave the app.',
-  'Flag a question to come back to it. A closed section never reopens.',
-  'A wrong answer costs no more than a blank, so answer everything.',
+  'Stuck? Guess, flag and move on. A wrong answer costs no more than a blank.',
+  'You can go back to any question while its section is open. A closed section never reopens.',
 ];
 
 export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
   const { request } = route.params;
   const { startRequest } = useLauncher();
-  const context = usePracticeContext();
+  const context = useIntroContext();
   const plan = planMock(request, context);
   const size = measurePlan(plan, context);
   return (

@@ -25,3 +25,11 @@ test('counts blank, partly answered and flagged questions separately', () => {
     'You have 2 blank questions, 1 partly answered and 1 flagged.',
   );
 });
+
+test('a withdrawn question is not counted as blank', () => {
+  const withdrawn = { ...RESPONSES.unseen, marksAvailable: 0 };
+
+  expect(describeOutstandingQuestions([withdrawn, RESPONSES.skipped])).toBe(
+    'You have 1 blank question and 0 flagged.',
+  );
+});

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { setForeground, skipSeconds } from './clock';
 import { waitForWrites } from './storage';
 
 // `scope` is a page or a locator. A string name must match in full.
@@ -48,8 +49,12 @@ export async function openApp(page, scenario) {
   await waitForFirstScreen(page);
 }
 
-/** Performs a cold start, after the pending writes have completed. */
-export async function restartApp(page) {
+/** Performs a cold start, after the pending writes have completed. The app does not run for `awaySeconds`. */
+export async function restartApp(page, awaySeconds = 0) {
+  if (awaySeconds > 0) {
+    await setForeground(page, false);
+    await skipSeconds(page, awaySeconds);
+  }
   await waitForWrites(page);
   await page.reload();
   await waitForFirstScreen(page);

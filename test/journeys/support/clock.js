@@ -40,7 +40,7 @@ export function shiftWallClock(page, seconds) {
   );
 }
 
-function setForeground(page, isForeground) {
+export function setForeground(page, isForeground) {
   return page.evaluate(
     value => window.pacemarkDev.clock.setForeground(value),
     isForeground,

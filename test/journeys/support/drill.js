@@ -3,7 +3,7 @@ import { escapeRegExp } from 'es-toolkit';
 import { getButton, getRadio, tapButton } from './app';
 import { answerQuestion, findDisplayedQuestion, getPosition } from './player';
 
-// `openPractice` and the `start…` functions begin on Home.
+// The `open…` and `start…` functions begin on Home.
 
 export async function openPractice(page, sectionId) {
   await tapButton(page, 'Practice');
@@ -32,17 +32,43 @@ export async function startPack(page, pack) {
   await enterDrill(page);
 }
 
-export async function startTaster(page, sectionId) {
+export async function openTaster(page, sectionId) {
   await openPractice(page, sectionId);
   await tapButton(page, / taster /);
+}
+
+export async function startTaster(page, sectionId) {
+  await openTaster(page, sectionId);
   await enterDrill(page);
 }
 
 /** `title` is the drill's name in the section picker, such as "Pace drill". */
-export async function startBehaviourDrill(page, title, sectionId) {
+export async function openBehaviourDrill(page, title, sectionId) {
   await openPractice(page, sectionId);
   await tapButton(page, new RegExp(`^${title}`));
+}
+
+export async function startBehaviourDrill(page, title, sectionId) {
+  await openBehaviourDrill(page, title, sectionId);
   await enterDrill(page);
+}
+
+/** Reads the budget that a drill's intro states. */
+export async function readBudgetSeconds(page) {
+  const text = await page
+    .getByTestId('budget-time')
+    .filter({ hasText: /\d/ })
+    .textContent();
+  const [, minutes = 0, seconds = 0] = text.match(
+    /^(?:(\d+) min)? ?(?:(\d+) s)?$/,
+  );
+  return 60 * Number(minutes) + Number(seconds);
+}
+
+/** Reads the current question's target, which includes any reading time that it carries. */
+export async function readTargetSeconds(page) {
+  const text = await page.getByTestId('target-time').textContent();
+  return Number(text.match(/of (\d+) s target/)[1]);
 }
 
 /** Submits the next `count` answers, with the `options` of `answerQuestion`. Resolves to their questions. */

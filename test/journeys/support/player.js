@@ -66,3 +66,10 @@ export async function leavePlayer(page) {
   await tapButton(page, 'Leave');
   await tapModalButton(page, /^Leave (mock|drill)$/);
 }
+
+/** Reads the m:ss at the start of the player's clock. */
+export async function readClockSeconds(page) {
+  const text = await page.getByRole('timer').textContent();
+  const [, minutes, seconds] = text.match(/^(\d+):(\d\d)/).map(Number);
+  return 60 * minutes + seconds;
+}

@@ -39,3 +39,22 @@ export async function failWrites(page) {
       IDBObjectStore.prototype.put = put;
     });
 }
+
+/** Renames a question in every stored record, so that the next launch finds it missing from the bank. */
+export async function withdrawQuestion(page, questionId) {
+  await waitForWrites(page);
+  await page.evaluate(async id => {
+    const { appStorage } = window.pacemarkDev;
+    const entries = await appStorage.getMany(await appStorage.getAllKeys());
+    await appStorage.setMany(
+      Object.fromEntries(
+        Object.entries(entries)
+          .filter(([, value]) => value.includes(`"${id}"`))
+          .map(([key, value]) => [
+            key,
+            value.replaceAll(`"${id}"`, `"${id}999"`),
+          ]),
+      ),
+    );
+  }, questionId);
+}

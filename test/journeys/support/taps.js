@@ -1,5 +1,6 @@
 const DELIBERATE_INTERVAL_MS = 60 * 60 * 1000;
 const QUICK_INTERVAL_MS = 150;
+const MIN_OVERLAP = 6;
 
 /**
  * Stamps each tap as long after the one before, so that the app's tap guard takes it as deliberate
@@ -36,18 +37,35 @@ export async function tapQuickly(page, makeTaps) {
   await setTapInterval(page, DELIBERATE_INTERVAL_MS);
 }
 
-export async function getCentre(locator) {
-  await locator.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await locator.boundingBox();
+function getBoxCentre({ x, y, width, height }) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Double-taps `point` as on a fast phone, which shows the locator `result` between the two taps. */
-export async function doubleTapPoint({ x, y }, result) {
+export async function getCentre(locator) {
+  await locator.scrollIntoViewIfNeeded();
+  return getBoxCentre(await locator.boundingBox());
+}
+
+function waitForControlAt(page, point) {
+  return page.waitForFunction(
+    ({ x, y }) =>
+      document
+        .elementFromPoint(x, y)
+        .closest('[tabindex]:not([aria-disabled=true])'),
+    point,
+  );
+}
+
+/**
+ * Double-taps `point` as on a fast phone, which shows the locator `result` between the two taps.
+ * It fails if the second tap would hit no control, since that would test nothing.
+ */
+export async function doubleTapPoint(point, result) {
   const page = result.page();
-  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(point.x, point.y);
   await result.waitFor();
-  await tapQuickly(page, () => page.touchscreen.tap(x, y));
+  await waitForControlAt(page, point);
+  await tapQuickly(page, () => page.touchscreen.tap(point.x, point.y));
 }
 
 export async function doubleTap(control, result) {
@@ -59,26 +77,26 @@ export async function getBoxes(locator) {
   return Promise.all((await locator.all()).map(item => item.boundingBox()));
 }
 
+function intersectBoxes(first, second) {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  return {
+    x,
+    y,
+    width: Math.min(first.x + first.width, second.x + second.width) - x,
+    height: Math.min(first.y + first.height, second.y + second.height) - y,
+  };
+}
+
 /** Returns a point that is inside one box of each list. */
-export function findSharedPoint(...boxLists) {
-  const containsPoint = (box, { x, y }) =>
-    x > box.x + 2 &&
-    x < box.x + box.width - 2 &&
-    y > box.y + 2 &&
-    y < box.y + box.height - 2;
-  const fractions = [0.5, 0.25, 0.75];
-  const point = boxLists[0]
-    .flatMap(({ x, y, width, height }) =>
-      fractions.map(fraction => ({
-        x: x + fraction * width,
-        y: y + fraction * height,
-      })),
-    )
-    .find(candidate =>
-      boxLists.every(boxes => boxes.some(box => containsPoint(box, candidate))),
+export function findSharedPoint(firstBoxes, secondBoxes) {
+  const sharedBox = firstBoxes
+    .flatMap(first => secondBoxes.map(second => intersectBoxes(first, second)))
+    .find(({ width, height }) => Math.min(width, height) >= MIN_OVERLAP);
+  if (!sharedBox) {
+    throw new Error(
+      `No box of ${JSON.stringify(firstBoxes)} overlaps one of ${JSON.stringify(secondBoxes)}`,
     );
-  if (!point) {
-    throw new Error(`No point is shared by ${JSON.stringify(boxLists)}`);
   }
-  return point;
+  return getBoxCentre(sharedBox);
 }

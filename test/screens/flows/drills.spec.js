@@ -1,25 +1,59 @@
-import { tapButton } from '../../journeys/support/app';
-import { skipSeconds } from '../../journeys/support/clock';
+import { tapButton, tapModalButton } from '../../journeys/support/app';
+import { getQuestions } from '../../journeys/support/bank';
+import { HOUR_SECONDS, skipSeconds } from '../../journeys/support/clock';
 import {
-  openPractice,
-  startBehaviourDrill,
+  enterDrill,
+  openBehaviourDrill,
+  openTaster,
+  readTargetSeconds,
+  submitAnswers,
 } from '../../journeys/support/drill';
+import { readClockSeconds } from '../../journeys/support/player';
 import { defineFlow } from '../defineFlow';
 
 defineFlow('drills', 'premium', async (page, inspect) => {
-  await openPractice(page, 'QR');
-  await tapButton(page, /^Pace drill/);
-  await inspect('intro', 'How it works', 2);
-  await tapButton(page, 'Start');
-  await tapButton(page, 'Calculator');
-  await skipSeconds(page, 140);
-  await inspect('pace', 'behind');
-  for (let skipCount = 0; skipCount < 20; skipCount++) {
-    await tapButton(page, 'Skip');
+  async function inspectIntro(stateName) {
+    await inspect(stateName, /^\d+ min/, 2);
+    await enterDrill(page);
   }
-  await inspect('summary', 'Skill changes', 3);
+
+  async function expireDrill() {
+    await skipSeconds(page, HOUR_SECONDS);
+    await tapButton(page, 'Home');
+  }
+
+  await openTaster(page, 'VR');
+  await inspectIntro('taster-intro');
+  await page.getByRole('radio').first().click();
+  await tapButton(page, 'Flag');
+  await tapButton(page, 'Leave');
+  await inspect('leave', 'comes out of its budget');
+  await tapModalButton(page, 'Stay');
+  await submitAnswers(page, getQuestions('vr-taster').length - 1, {
+    seconds: 40,
+  });
+  await inspect('late', 'over budget');
+  await tapButton(page, 'Answer');
   await tapButton(page, 'Home');
-  await startBehaviourDrill(page, 'Guess drill', 'VR');
-  await skipSeconds(page, 90);
+
+  await openBehaviourDrill(page, 'Triage drill', 'QR');
+  await inspectIntro('triage-intro');
+  await skipSeconds(page, 0.75 * (await readTargetSeconds(page)));
+  await inspect('triage', 'Solve, or guess and flag?');
+  await expireDrill();
+
+  await openBehaviourDrill(page, 'Guess drill', 'VR');
+  await inspectIntro('guess-intro');
+  await skipSeconds(page, await readTargetSeconds(page));
   await inspect('guess', 'Time to commit');
+  await skipSeconds(page, (await readClockSeconds(page)) - 15);
+  await tapButton(page, 'Guess and flag');
+  await inspect('guess-now', 'still blank');
+  await expireDrill();
+
+  await openBehaviourDrill(page, 'Pace drill', 'QR');
+  await inspectIntro('pace-intro');
+  await submitAnswers(page, 1);
+  await tapButton(page, 'Calculator');
+  await inspect('pace', / ahead$/);
 });

@@ -12,6 +12,9 @@ defineFlow('player', 'free', async (page, inspect) => {
   await inspect('intro', 'Before you start', 3);
   await tapButton(page, 'Start');
   await tapButton(page, 'Flag');
+  await tapButton(page, 'Show more');
+  await inspect('passage-expanded', 'Show both');
+  await tapButton(page, 'Show both');
   await page.getByRole('radio').first().click();
   await inspect('passage', 'VR · 1 of');
   await tapButton(page, 'Next');
@@ -28,6 +31,7 @@ defineFlow('player', 'free', async (page, inspect) => {
   await page.getByTestId('resume').scrollIntoViewIfNeeded();
   await inspect('resume', 'clock is running');
   await tapButton(page, 'Start today’s drill');
+  await tapButton(page, 'Start');
   await inspect('conflict', 'in progress');
   await tapModalButton(page, 'Resume it');
   await backgroundApp(page, 400);

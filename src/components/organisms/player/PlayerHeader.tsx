@@ -81,7 +81,7 @@ export function PlayerHeader({ areNoticesHidden, children }: Props) {
     <>
       <HeaderBar>
         <IconButton icon={XIcon} label="Leave" onPress={navigation.goBack} />
-        <Column gap="none" fill>
+        <Column gap="none" style={styles.clock}>
           <Countdown />
           <Position />
         </Column>
@@ -94,5 +94,6 @@ export function PlayerHeader({ areNoticesHidden, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  textButton: { maxWidth: 104, paddingHorizontal: spacing.sm },
+  clock: { flexGrow: 1 },
+  textButton: { flexShrink: 1, paddingHorizontal: spacing.sm },
 });

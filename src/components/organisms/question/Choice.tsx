@@ -113,7 +113,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'stretch',
     alignContent: 'space-between',
   },
-  third: { minWidth: '31.4%', gap: spacing.xs },
+  third: { minWidth: '31.4%', gap: spacing.xs, paddingRight: spacing.xs },
   fitted: { gap: spacing.xs },
   flexible: { flexGrow: 1, gap: spacing.xs },
   selected: {

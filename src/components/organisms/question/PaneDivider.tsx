@@ -18,6 +18,7 @@ import { Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
 import type { PaneName } from './paneLayout';
+import type { PaneOverflow } from './usePaneOverflow';
 
 export const FADE_HEIGHT = 24;
 /** How far the buttons' touch area reaches into the question pane. */
@@ -31,8 +32,8 @@ const EXPAND_LABELS: Record<PaneName, string> = {
 
 interface Props {
   /** Null if the stimulus cannot be expanded. */
-  isStimulusOverflowing: SharedValue<boolean> | null;
-  isQuestionOverflowing: SharedValue<boolean>;
+  stimulusOverflow: PaneOverflow | null;
+  questionOverflow: PaneOverflow;
   expandedPane: PaneName | null;
   onExpand(pane: PaneName | null): void;
 }
@@ -80,6 +81,25 @@ function PaneButton({
   );
 }
 
+/** An expanded passage that is cut at the end of a paragraph would otherwise look complete. */
+function ScrollHint({ isVisible }: { isVisible: SharedValue<boolean> }) {
+  const styles = useStyles();
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: isVisible.get() ? 1 : 0,
+  }));
+  return (
+    <Animated.View
+      testID="scroll-hint"
+      aria-hidden
+      style={[styles.trailing, styles.hint, visibilityStyle]}
+    >
+      <Text variant="captionBold" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+        Scroll for more
+      </Text>
+    </Animated.View>
+  );
+}
+
 function Fade() {
   const { colors } = useTheme();
   const gradientId = useId();
@@ -98,13 +118,13 @@ function Fade() {
 
 /** The line between stacked panes. Its fade and buttons float over them, so showing one moves nothing. */
 export const PaneDivider = memo(function PaneDividerView({
-  isStimulusOverflowing,
-  isQuestionOverflowing,
+  stimulusOverflow,
+  questionOverflow,
   expandedPane,
   onExpand,
 }: Props) {
   const styles = useStyles();
-  const renderButton = (pane: PaneName, isOverflowing: SharedValue<boolean>) =>
+  const renderButton = (pane: PaneName, { isOverflowing }: PaneOverflow) =>
     (expandedPane ?? pane) === pane && (
       <PaneButton
         pane={pane}
@@ -118,8 +138,11 @@ export const PaneDivider = memo(function PaneDividerView({
       <View aria-hidden style={styles.line}>
         <Fade />
       </View>
-      {isStimulusOverflowing && renderButton('stimulus', isStimulusOverflowing)}
-      {renderButton('question', isQuestionOverflowing)}
+      {stimulusOverflow && renderButton('stimulus', stimulusOverflow)}
+      {renderButton('question', questionOverflow)}
+      {stimulusOverflow && expandedPane === 'stimulus' && (
+        <ScrollHint isVisible={stimulusOverflow.hasMoreBelow} />
+      )}
     </View>
   );
 });
@@ -144,6 +167,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   trailing: { marginLeft: 'auto' },
+  hint: {
+    alignSelf: 'center',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.chip,
+    backgroundColor: colors.quietFill,
+    pointerEvents: 'none',
+  },
   pill: {
     paddingVertical: 3,
     paddingLeft: 10,

@@ -79,10 +79,8 @@ export function QuestionPanes({
         <View style={styles.columnDivider} />
       ) : (
         <PaneDivider
-          isStimulusOverflowing={
-            isStimulusLocked ? null : stimulusOverflow.isOverflowing
-          }
-          isQuestionOverflowing={questionOverflow.isOverflowing}
+          stimulusOverflow={isStimulusLocked ? null : stimulusOverflow}
+          questionOverflow={questionOverflow}
           expandedPane={expandedPane}
           onExpand={setExpandedPane}
         />

@@ -1,29 +1,41 @@
 import { useMemo } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { spacing } from '../../../theme';
 
 /** A pane that hides no more than this hides only its padding. */
 const OVERFLOW_TOLERANCE = spacing.compact;
 
+export type PaneOverflow = ReturnType<typeof usePaneOverflow>;
+
 /**
- * Tracks whether the content of the pane that takes `paneProps` is higher than the pane. The result
- * is a shared value, so that measuring a new question renders nothing.
+ * Tracks how the content of the pane that takes `paneProps` exceeds it. The results are shared
+ * values, so that measuring a new question renders nothing.
  */
 export function usePaneOverflow() {
   const isOverflowing = useSharedValue(false);
-  const paneProps = useMemo(() => {
-    const heights = { pane: Infinity, content: 0 };
-    function updateHeight(name: keyof typeof heights, height: number) {
-      heights[name] = height;
-      isOverflowing.set(heights.content > heights.pane + OVERFLOW_TOLERANCE);
+  const hasMoreBelow = useSharedValue(false);
+  return useMemo(() => {
+    const metrics = { paneHeight: Infinity, contentHeight: 0, offset: 0 };
+    function updateMetrics(changes: Partial<typeof metrics>) {
+      const { paneHeight, contentHeight, offset } = Object.assign(
+        metrics,
+        changes,
+      );
+      isOverflowing.set(contentHeight - paneHeight > OVERFLOW_TOLERANCE);
+      hasMoreBelow.set(
+        contentHeight - paneHeight - offset > OVERFLOW_TOLERANCE,
+      );
     }
-    return {
-      onLayout: (event: LayoutChangeEvent) =>
-        updateHeight('pane', event.nativeEvent.layout.height),
-      onContentSizeChange: (_width: number, height: number) =>
-        updateHeight('content', height),
-    };
-  }, [isOverflowing]);
-  return { isOverflowing, paneProps };
+    const paneProps = {
+      onLayout: ({ nativeEvent }) =>
+        updateMetrics({ paneHeight: nativeEvent.layout.height }),
+      onContentSizeChange: (_, contentHeight) =>
+        updateMetrics({ contentHeight }),
+      onScroll: ({ nativeEvent }) =>
+        updateMetrics({ offset: nativeEvent.contentOffset.y }),
+      scrollEventThrottle: 16,
+    } satisfies ScrollViewProps;
+    return { isOverflowing, hasMoreBelow, paneProps };
+  }, [hasMoreBelow, isOverflowing]);
 }

@@ -26,6 +26,7 @@ export function TargetTimeStrip() {
   const isOver = useSessionState(isOverTarget);
   const hint = useSessionState(getDrillHint);
   const prompt = useSessionState(getDrillPrompt);
+  const barColor = isOver ? 'warning' : 'timer';
   useAnnouncement(prompt);
   useAnnouncement(isOver ? 'Target time reached' : null);
   return (
@@ -72,7 +73,7 @@ export function TargetTimeStrip() {
       <View style={styles.bar}>
         <TimeBar
           fraction={Math.min(1, secondsSpent / targetSeconds)}
-          color={isOver && !prompt ? 'warning' : 'timer'}
+          color={prompt ? 'heading' : barColor}
           height={isPaceDrill ? 12 : 6}
           transitionMs={secondsSpent === 0 ? 0 : 1000}
         />

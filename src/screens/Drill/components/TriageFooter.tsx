@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { Button } from '../../../components/atoms/Button';
 import { Footer } from '../../../components/molecules/Footer';
-import { DicesIcon, FlagIcon } from '../../../config/icons';
+import { FlagIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
 import {
@@ -43,7 +43,6 @@ function GuessAndFlagButton() {
       action="flag"
       label={isSecondPass ? 'Guess' : 'Guess and flag'}
       tone={isSuggested ? 'warning' : 'quiet'}
-      icon={isSecondPass ? DicesIcon : FlagIcon}
       style={styles.wideButton}
     />
   );

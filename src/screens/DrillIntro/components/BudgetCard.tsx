@@ -4,9 +4,11 @@ import { IconTile } from '../../../components/atoms/IconTile';
 import { Text } from '../../../components/atoms/Text';
 import type { Icon } from '../../../config/icons';
 import { describeQuestionCounts } from '../../../config/labels';
+import { getSection } from '../../../content/sections';
 import { useLayout } from '../../../hooks/useLayout';
 import { SESSION_RULES } from '../../../modules/exam/sessionKinds';
 import type { DrillRequest } from '../../../modules/planning/requests';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme';
 import { formatDuration } from '../../../utils/format';
 import { describeLateAnswers } from '../helpers';
 import { useDrillBudget } from '../hooks/useDrillBudget';
@@ -31,9 +33,16 @@ export function BudgetCard({
       <Row>
         <Column gap="none" fill>
           <Text variant="captionBold" color="onHeroAccent">
-            Time budget
+            {'sectionId' in request
+              ? `Time budget · ${getSection(request.sectionId).name}`
+              : 'Time budget'}
           </Text>
-          <Text testID="budget-time" variant="hero" color="onHero">
+          <Text
+            testID="budget-time"
+            variant="hero"
+            color="onHero"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {budgetSeconds === null ? '…' : formatDuration(budgetSeconds)}
           </Text>
           <Text color="onHeroMuted">

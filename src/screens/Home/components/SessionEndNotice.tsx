@@ -6,6 +6,7 @@ import { Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { getResultRoute } from '../../../config/routes';
 import { describeUnattendedEnd } from '../../../config/sessionEndings';
+import { useLauncher } from '../../../context/LauncherContext';
 import { useStores } from '../../../context/StoresContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getSeenResponses } from '../../../modules/exam/selectors';
@@ -14,6 +15,7 @@ import { getSeenResponses } from '../../../modules/exam/selectors';
 export function SessionEndNotice() {
   const navigation = useNavigation();
   const { session } = useStores();
+  const { openRequest } = useLauncher();
   const record = useStore(session, ({ current, hasEndNotice }) =>
     hasEndNotice ? current : null,
   );
@@ -23,6 +25,8 @@ export function SessionEndNotice() {
     return null;
   }
 
+  const isSetAside =
+    record.session.isFreeSprint && record.session.status === 'abandoned';
   const openResults = () => {
     const { name, params } = getResultRoute(record.session);
     navigation.navigate(name, params);
@@ -38,8 +42,16 @@ export function SessionEndNotice() {
           shape="inline"
           onPress={session.dismissNotices}
         />
-        {getSeenResponses(record).length > 0 && (
-          <Button label="See results" shape="inline" onPress={openResults} />
+        {isSetAside ? (
+          <Button
+            label="Finish it"
+            shape="inline"
+            onPress={() => openRequest({ type: 'freeSprint' })}
+          />
+        ) : (
+          getSeenResponses(record).length > 0 && (
+            <Button label="See results" shape="inline" onPress={openResults} />
+          )
         )}
       </Row>
     </Card>

@@ -1,0 +1,28 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { createQuestions } from '../../../../test/support/questionFixtures';
+import { QuestionPanes } from './QuestionPanes';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+test('a new question is committed once, however its panes then measure', () => {
+  const onCommit = jest.fn();
+  const [firstPanes, secondPanes] = createQuestions('dm', 2).map(question => (
+    <Profiler id="panes" onRender={onCommit}>
+      <QuestionPanes question={question} stimulus={null} />
+    </Profiler>
+  ));
+  render(firstPanes);
+  onCommit.mockClear();
+
+  screen.rerender(secondPanes);
+  for (const pane of screen.getAllByTestId(/-pane$/)) {
+    fireEvent(pane, 'layout', { nativeEvent: { layout: { height: 200 } } });
+    fireEvent(pane, 'contentSizeChange', 390, 900);
+  }
+
+  expect(onCommit).toHaveBeenCalledTimes(1);
+});
