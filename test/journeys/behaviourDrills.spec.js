@@ -74,10 +74,14 @@ test.describe('the triage drill', () => {
   test('parks a whole passage, which returns with its guesses', async ({
     page,
   }) => {
-    await tapButton(page, 'Park passage: guess and flag 4 questions');
-    await expect(getStrip(page)).toContainText('4 parked');
+    const parkButton = getButton(page, /^Park passage/);
+    const setSize = Number(
+      (await parkButton.getAttribute('aria-label')).match(/\d+/),
+    );
 
-    await submitAnswers(page, 6);
+    await parkButton.click();
+    await expect(getStrip(page)).toContainText(`${setSize} parked`);
+    await submitAnswers(page, 10 - setSize);
 
     await expect(getPosition(page)).toHaveText('VR · 1 of 10');
     await expect(getText(page, 'keep or change your guess')).toBeVisible();

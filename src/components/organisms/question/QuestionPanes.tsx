@@ -42,7 +42,12 @@ export function QuestionPanes({
   const stimulusOverflow = usePaneOverflow();
   const questionOverflow = usePaneOverflow();
   const [expandedPane, setExpandedPane] = useState<PaneName | null>(null);
-  useLayoutEffect(() => setExpandedPane(null), [question.id, isStimulusLocked]);
+  // Each question opens with both panes. An unconditional reset would commit every question twice.
+  useLayoutEffect(() => {
+    if (expandedPane) {
+      return () => setExpandedPane(null);
+    }
+  }, [expandedPane, question.id, isStimulusLocked]);
   const fittedPane = chooseFittedPane(question.stimulus, layout, isCompact);
 
   function getPaneStyle(pane: PaneName) {
