@@ -9,6 +9,7 @@ import { SessionNotices } from '../../components/organisms/SessionNotices';
 import { SessionTimeBars } from '../../components/organisms/timeBars/SessionTimeBars';
 import { ResultScreen } from '../../components/templates/ResultScreen';
 import type { ScreenProps } from '../../config/routes';
+import { useLayout } from '../../hooks/useLayout';
 import { hasFatigueChart } from '../../modules/findings/measurability';
 import type { SessionOutcome } from '../../modules/history/sessionOutcome';
 import { SkillChangesCard } from './components/SkillChangesCard';
@@ -17,12 +18,13 @@ import { describeDrillTime } from './wording/timing';
 
 function DrillSummary({ outcome }: { outcome: SessionOutcome }) {
   const { session, report, results } = outcome;
+  const { isTextLarge } = useLayout();
   const { lead, detail, advice } = describeDrill(outcome);
   return (
     <>
       <ScoreCard outcome={outcome}>
         <Column testID="finding" gap="xs">
-          <Text variant="cardTitle">{lead}</Text>
+          <Text variant={isTextLarge ? 'label' : 'cardTitle'}>{lead}</Text>
           {detail && <Text>{detail}</Text>}
         </Column>
       </ScoreCard>

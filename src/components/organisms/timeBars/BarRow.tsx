@@ -102,7 +102,7 @@ export function BarRow(props: Props) {
             {bar.title}
           </Text>
           {bar.seconds > 0 && (
-            <Text variant="captionBold" color="text">
+            <Text variant="captionBold" color="text" style={styles.time}>
               {`${bar.isLate ? 'Late · ' : ''}${formatDuration(bar.seconds)}`}
             </Text>
           )}
@@ -136,6 +136,7 @@ export const useBarStyles = createThemedStyles(({ colors }) => ({
   },
   labels: { justifyContent: 'space-between', columnGap: spacing.sm },
   title: { flexShrink: 1 },
+  time: { flexShrink: 0, maxWidth: '100%' },
   track: { height: TRACK_HEIGHT, marginTop: 2, justifyContent: 'center' },
   background: {
     position: 'absolute',

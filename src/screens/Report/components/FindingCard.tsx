@@ -8,6 +8,7 @@ import {
   TrendingDownIcon,
   TrendingUpIcon,
 } from '../../../config/icons';
+import { useLayout } from '../../../hooks/useLayout';
 import type { Coaching } from '../../../modules/findings/coaching';
 import { createThemedStyles, spacing, useTheme } from '../../../theme';
 import { describeFinding } from '../wording/finding';
@@ -52,15 +53,17 @@ export function FindingCard({
 }: {
   coaching: Coaching;
 }) {
+  // At 200%, a long word in the larger variants would not fit a 320-point screen.
+  const { isTextLarge } = useLayout();
   const [lead, detail] = describeFinding(finding);
   return (
     <Card testID="finding" isHero>
       <Column gap="xs">
-        <Text variant="header" color="onHero">
+        <Text variant={isTextLarge ? 'label' : 'header'} color="onHero">
           {lead}
         </Text>
         {detail && (
-          <Text variant="passage" color="onHero">
+          <Text variant={isTextLarge ? 'body' : 'passage'} color="onHero">
             {detail}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/atoms/Button';
+import { Column } from '../../../components/atoms/Flex';
 import { AdviceCard } from '../../../components/molecules/AdviceCard';
 import { LockedPanel } from '../../../components/molecules/LockedPanel';
 
@@ -23,7 +24,7 @@ export function LockedCoaching({ hasFatigue }: { hasFatigue: boolean }) {
     ([title]) => hasFatigue || title !== 'Fatigue',
   );
   return (
-    <>
+    <Column testID="locked-coaching" gap="md">
       <AdviceCard
         title="The rest of this report"
         text="Premium shows where your time and marks went, and what to practise next, for this paper and every later one."
@@ -36,6 +37,6 @@ export function LockedCoaching({ hasFatigue }: { hasFatigue: boolean }) {
       {panels.map(([title, description]) => (
         <LockedPanel key={title} title={title} description={description} />
       ))}
-    </>
+    </Column>
   );
 }
