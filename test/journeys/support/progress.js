@@ -11,6 +11,15 @@ export function getHistoryRows(page) {
   return page.getByTestId('history-row');
 }
 
+/** Opens a result from Progress. Its row must be the first, or follow the one opened last, in order to be mounted. */
+export async function openSession(page, title) {
+  const row = getButton(getHistoryRows(page), new RegExp(`^${title}`));
+  if ((await row.count()) === 0) {
+    await getHeading(page, 'History').scrollIntoViewIfNeeded();
+  }
+  await row.click();
+}
+
 /** Starts and ends on Progress. `title` is the start of the row's title. */
 export async function deleteSession(page, title) {
   await tapButton(page, 'Edit');
