@@ -12,6 +12,7 @@ import {
   getSessionState,
   getSummary,
   loadHistoryIds,
+  loadOutcomes,
   openSession,
   QR_TASTER,
   selectOption,
@@ -46,9 +47,7 @@ let historyIds;
 let activeId;
 
 async function openEverySession(app) {
-  for (const sessionId of await loadHistoryIds(app)) {
-    await app.progress.loadOutcome(sessionId);
-  }
+  await loadOutcomes(app);
   await app.waitForWrites();
   return app;
 }

@@ -2,11 +2,13 @@ import { countUnseen } from '../../src/modules/history/seenLog';
 import { countDrillQuestions } from '../../src/modules/planning/drillPlan';
 import {
   answerDrillQuestions,
+  completeSession,
   createTasterRequest,
   endSections,
   FULL_MOCK,
   getEvidenceCount,
   getPracticeContext,
+  getSecondsLeft,
   getSeenIds,
   getSession,
   getSessionState,
@@ -19,6 +21,7 @@ import {
   SPRINT,
   TASTER_QUESTION_COUNT,
   VR_TASTER,
+  VR_TRIAGE_DRILL,
 } from '../support/appActions';
 import {
   advanceSeconds,
@@ -92,6 +95,33 @@ describe('a mock that another session ends', () => {
     await app.waitForWrites();
     expect(await loadHistoryIds(app)).toEqual([]);
     expect(findKeys(app.storage.records, mockId)).toEqual([]);
+  });
+});
+
+describe('a timed drill of repeats that runs out on its third question', () => {
+  let outcome;
+
+  beforeEach(async () => {
+    await completeSession(app, VR_TASTER);
+    const sessionId = await openSession(app, VR_TRIAGE_DRILL);
+    answerDrillQuestions(app, 2);
+    await advanceSeconds(getSecondsLeft(app));
+    outcome = await app.progress.loadOutcome(sessionId);
+  });
+
+  test('counts every question as a repeat, reached or not', () => {
+    expect(outcome.report).toMatchObject({
+      seenCount: 3,
+      repeatCount: outcome.session.sections[0].questionIds.length,
+    });
+  });
+
+  test('does not make the unreached questions unseen', () => {
+    expect(countUnseenInTaster('VR')).toBe(0);
+  });
+
+  test('moves no skill', () => {
+    expect(outcome.summaryAfter.skills).toEqual(outcome.summaryBefore.skills);
   });
 });
 

@@ -22,7 +22,12 @@ import {
   launchApp,
   restartApp,
 } from '../support/testApp';
-import { createTestStorage, delayCall, failCall } from '../support/testStorage';
+import {
+  createTestStorage,
+  delayCall,
+  failCall,
+  parseRecords,
+} from '../support/testStorage';
 
 const VR_SECONDS = 6 * 60;
 
@@ -161,7 +166,7 @@ describe.each([
 
   test('no record changes', async () => {
     await flushPromises();
-    expect(app.storage.records).toEqual(records);
+    expect(parseRecords(app.storage.records)).toEqual(parseRecords(records));
   });
 
   test('a retry resumes the mock', async () => {

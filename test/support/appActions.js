@@ -1,3 +1,4 @@
+import { difference, uniq } from 'es-toolkit';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
 import { playSession } from '../../dev/scenarios/playSession';
@@ -25,6 +26,11 @@ export const SPRINT = { type: 'mock', kind: 'sprint' };
 export const FULL_MOCK = { type: 'mock', kind: 'full' };
 export const VR_TASTER = createTasterRequest('VR');
 export const QR_TASTER = createTasterRequest('QR');
+export const VR_TRIAGE_DRILL = {
+  type: 'drill',
+  mode: 'triage',
+  sectionId: 'VR',
+};
 
 export const TASTER_QUESTION_COUNT = getTaster('VR').questionIds.length;
 export const SPRINT_QUESTION_COUNT = getQuestionIds(
@@ -150,4 +156,22 @@ export async function fillHistory(app, sessionCount, request = VR_TASTER) {
 export async function loadHistoryIds(app) {
   const entries = await app.progress.loadHistory();
   return entries.map(entry => entry.sessionId);
+}
+
+/** Opens every session in the history, oldest first. */
+export async function loadOutcomes(app) {
+  const sessionIds = await loadHistoryIds(app);
+  return Promise.all(sessionIds.map(id => app.progress.loadOutcome(id)));
+}
+
+/** Lists the questions of `outcomes` that the bank can no longer show. */
+export async function listMissingQuestionIds(app, outcomes) {
+  const questionIds = uniq(
+    outcomes.flatMap(({ session }) => getQuestionIds(session)),
+  );
+  const questions = await app.content.loadQuestions(questionIds);
+  return difference(
+    questionIds,
+    questions.map(({ id }) => id),
+  );
 }

@@ -1,4 +1,5 @@
 import { bundledContent } from '../../src/content';
+import { QUESTION_TYPES_BY_SECTION } from '../../src/content/questionTypes';
 
 function changeKey(question) {
   const { kind, options, correct } = question;
@@ -10,6 +11,11 @@ function changeKey(question) {
         ? options[(options.indexOf(correct) + 2) % valueCount]
         : correct.map(value => (value + 1) % valueCount),
   };
+}
+
+function changeType(question) {
+  const types = QUESTION_TYPES_BY_SECTION[question.sectionId];
+  return { ...question, type: types.find(type => type !== question.type) };
 }
 
 /** What a later bank can do to a question, as `[name, changeQuestion]` pairs. */
@@ -24,6 +30,7 @@ export const BANK_CHANGES = [
       workSeconds: 10 * question.workSeconds,
     }),
   ],
+  ['re-typed', changeType],
   ['lost', () => []],
 ];
 

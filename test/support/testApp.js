@@ -73,6 +73,12 @@ export function launchPremiumApp(options) {
   return launchApp({ planId: 'lifetime', ...options });
 }
 
+/** Launches a premium app on a `Fixture`, with fake timers set to the time at which it was saved. */
+export function launchOnFixture({ savedAt, records }, options) {
+  jest.useFakeTimers({ now: Date.parse(savedAt) });
+  return launchPremiumApp({ records: Object.entries(records), ...options });
+}
+
 /** Ends the process, and discards its queued writes. Returns what storage holds. */
 export function killApp(app) {
   app.storage.beforeWrite = blockCall;

@@ -92,6 +92,16 @@ export function getStoredData(records, key) {
   return JSON.parse(records.get(key)).data;
 }
 
+/** Returns the data of every record by key, for a comparison that ignores the order of fields. */
+export function parseRecords(records) {
+  return Object.fromEntries(
+    [...records].map(([key, value]) => [
+      key,
+      key.startsWith('damaged:') ? value : getStoredData(records, key),
+    ]),
+  );
+}
+
 export function findKeys(records, pattern) {
   return [...records.keys()].filter(key => key.match(pattern));
 }
