@@ -1,191 +1,214 @@
 import {
-  CORRECT_OPTION,
+  QUESTION_COUNT,
   QUESTIONS_PER_SECTION,
   SECTION_IDS,
   SECTION_MS,
 } from './content';
 
-// The rules of a mock, restated as pure functions that use nothing from the app.
+// The rules of a full mock, restated as pure functions that use nothing from the app.
 // A state is `{ wallMs, mock, history, seenCount }`. `mock` is the one in progress, or null.
 
 const DAY_MS = 24 * 3600 * 1000;
-const QUESTION_COUNT = SECTION_IDS.length * QUESTIONS_PER_SECTION;
+const INSTRUCTIONS_MS = [90_000, 90_000, 120_000, 90_000];
+const CLOSING_REVIEW_MS = 5000;
+
+const getSectionIndex = questionIndex =>
+  Math.floor(questionIndex / QUESTIONS_PER_SECTION);
+const isInLastSection = mock =>
+  getSectionIndex(mock.questionIndex) === SECTION_IDS.length - 1;
+const isSectionClosed = ({ phase }) =>
+  phase === 'closingReview' || phase === 'closed';
 
 const updateMock = (state, changes) => ({
   ...state,
   mock: { ...state.mock, ...changes },
 });
 
-function openSection(state, sectionIndex) {
+function updateResponse(state, changes) {
+  const { responses, questionIndex } = state.mock;
   return updateMock(state, {
-    sectionIndex,
-    sectionStatus: 'open',
-    remainingMs: SECTION_MS,
+    responses: responses.with(questionIndex, {
+      ...responses[questionIndex],
+      ...changes,
+    }),
+  });
+}
+
+function displayQuestion(state, questionIndex) {
+  return updateResponse(updateMock(state, { questionIndex }), {
+    wasDisplayed: true,
+  });
+}
+
+function beginInstructions(state, sectionIndex) {
+  return updateMock(state, {
+    phase: 'instructions',
+    remainingMs: INSTRUCTIONS_MS[sectionIndex],
     questionIndex: sectionIndex * QUESTIONS_PER_SECTION,
   });
 }
 
-function endMock(state, status) {
-  const { startedMs, answers, flags, sectionIndex } = state.mock;
+function beginQuestions(state) {
+  return displayQuestion(
+    updateMock(state, { phase: 'questions', remainingMs: SECTION_MS }),
+    state.mock.questionIndex,
+  );
+}
+
+/** Keeps the questions that were displayed or whose section closed. A mock with none leaves no record. */
+export function endMock(state, status) {
+  const { mock, history, seenCount } = state;
+  if (!mock) {
+    return state;
+  }
+  const closedSectionCount =
+    getSectionIndex(mock.questionIndex) + (isSectionClosed(mock) ? 1 : 0);
+  const responses = mock.responses.filter(
+    ({ index, wasDisplayed }) =>
+      wasDisplayed || getSectionIndex(index) < closedSectionCount,
+  );
+  const endedMock = {
+    id: mock.id,
+    status: closedSectionCount === SECTION_IDS.length ? 'completed' : status,
+    responses,
+  };
   return {
     ...state,
     mock: null,
-    history: [...state.history, { status, startedMs, answers, flags }],
-    seenCount: state.seenCount + (sectionIndex + 1) * QUESTIONS_PER_SECTION,
+    history: responses.length > 0 ? [...history, endedMock] : history,
+    seenCount: seenCount + responses.length,
   };
 }
 
-function closeSection(state, sectionStatus) {
-  return state.mock.sectionIndex === SECTION_IDS.length - 1
-    ? endMock(state, 'completed')
-    : updateMock(state, { sectionStatus, remainingMs: 0 });
+function leaveSection(state) {
+  return isInLastSection(state.mock)
+    ? endMock(updateMock(state, { phase: 'closed' }), 'completed')
+    : beginInstructions(state, getSectionIndex(state.mock.questionIndex) + 1);
 }
 
-export const isSectionOpen = state => state.mock?.sectionStatus === 'open';
-
-export function startMock(state) {
-  const mock = {
-    startedMs: state.wallMs,
-    answers: Array(QUESTION_COUNT).fill(null),
-    flags: Array(QUESTION_COUNT).fill(false),
-  };
-  return openSection({ ...state, mock }, 0);
-}
-
-export function abandonMock(state) {
-  return state.mock ? endMock(state, 'abandoned') : state;
-}
-
-function openNextSection(state) {
-  return state.mock && !isSectionOpen(state)
-    ? openSection(state, state.mock.sectionIndex + 1)
-    : state;
+export function startMock(state, id) {
+  const responses = Array.from({ length: QUESTION_COUNT }, (_, index) => ({
+    index,
+    answer: null,
+    flagged: false,
+    wasDisplayed: false,
+  }));
+  return beginInstructions({ ...state, mock: { id, ageMs: 0, responses } }, 0);
 }
 
 export function returnToMock(state) {
-  return state.mock?.sectionStatus === 'expiredWhileAway'
-    ? openNextSection(state)
-    : state;
+  return state.mock?.phase === 'closed' ? leaveSection(state) : state;
 }
 
 export function applyEvent(state, event) {
-  if (!isSectionOpen(state)) {
-    return event.type === 'openNextSection' ? openNextSection(state) : state;
-  }
-  const { answers, flags, questionIndex, sectionIndex } = state.mock;
-  switch (event.type) {
-    case 'select':
-      return updateMock(state, {
-        answers: answers.with(questionIndex, event.value),
+  const { phase, responses, questionIndex } = state.mock;
+  switch (`${phase} ${event.type}`) {
+    case 'instructions endInstructions':
+      return beginQuestions(state);
+    case 'questions select':
+      return updateResponse(state, { answer: event.value });
+    case 'questions toggleFlag':
+      return updateResponse(state, {
+        flagged: !responses[questionIndex].flagged,
       });
-    case 'toggleFlag':
-      return updateMock(state, {
-        flags: flags.with(questionIndex, !flags[questionIndex]),
-      });
-    case 'goTo':
-      return Math.floor(event.index / QUESTIONS_PER_SECTION) === sectionIndex
-        ? updateMock(state, { questionIndex: event.index })
+    case 'questions goTo':
+      return getSectionIndex(event.index) === getSectionIndex(questionIndex)
+        ? displayQuestion(state, event.index)
         : state;
-    case 'endSection':
-      return openNextSection(closeSection(state, 'ended'));
+    case 'questions endSection':
+    case 'closingReview endClosingReview':
+      return leaveSection(state);
     default:
       return state;
   }
 }
 
-/** Moves the wall clock to `wallMs`, and takes `chargedMs` off the open section. */
-export function passTime(state, { wallMs, chargedMs, isVisible }) {
-  let next = { ...state, wallMs };
-  if (isSectionOpen(next)) {
-    const remainingMs = next.mock.remainingMs - chargedMs;
-    const deadlineMs = wallMs + remainingMs;
-    next =
-      remainingMs <= 0 && deadlineMs <= next.mock.startedMs + DAY_MS
-        ? closeSection(next, isVisible ? 'expired' : 'expiredWhileAway')
-        : updateMock(next, { remainingMs });
+export function shiftWallClock(state, shiftMs) {
+  return { ...state, wallMs: state.wallMs + shiftMs };
+}
+
+/** `durationMs` must not exceed the time left in the mock's phase. */
+export function passTimeOnScreen(state, durationMs) {
+  if (!state.mock) {
+    return state;
   }
-  return next.mock && wallMs > next.mock.startedMs + DAY_MS
-    ? abandonMock(next)
-    : next;
-}
-
-export function deleteSession(state, historyIndex) {
-  return { ...state, history: state.history.toSpliced(historyIndex, 1) };
-}
-
-export function resetProgress(state) {
-  return { ...state, history: [], seenCount: 0 };
-}
-
-const countCorrect = answers =>
-  answers.filter(answer => answer === CORRECT_OPTION).length;
-
-/** Applies one skill update for each completed mock. */
-function computeAccuracySkill(completedMocks, sectionIndex) {
-  const weight = QUESTIONS_PER_SECTION / 20;
-  const start = sectionIndex * QUESTIONS_PER_SECTION;
-  let value = 50;
-  for (const { answers } of completedMocks) {
-    const sectionAnswers = answers.slice(start, start + QUESTIONS_PER_SECTION);
-    const raw = (100 * countCorrect(sectionAnswers)) / QUESTIONS_PER_SECTION;
-    value = 0.7 * value + 0.3 * (weight * raw + (1 - weight) * value);
+  const { phase, ageMs, remainingMs } = state.mock;
+  const next = updateMock(state, {
+    ageMs: ageMs + durationMs,
+    remainingMs: remainingMs - durationMs,
+  });
+  if (durationMs < remainingMs) {
+    return next;
   }
+  if (phase === 'questions') {
+    return updateMock(next, {
+      phase: 'closingReview',
+      remainingMs: CLOSING_REVIEW_MS,
+    });
+  }
+  return phase === 'instructions' ? beginQuestions(next) : leaveSection(next);
+}
+
+/** Only the questions' clock runs off screen, and only until the mock is 24 hours old. */
+export function passTimeOffScreen(state, durationMs) {
+  if (!state.mock) {
+    return state;
+  }
+  const { phase, ageMs, remainingMs } = state.mock;
+  let next = updateMock(state, { ageMs: ageMs + durationMs });
+  if (phase === 'questions') {
+    const hasExpired = remainingMs <= Math.min(durationMs, DAY_MS - ageMs);
+    next = updateMock(
+      next,
+      hasExpired
+        ? { phase: 'closed', remainingMs: 0 }
+        : { remainingMs: remainingMs - durationMs },
+    );
+  }
+  const isOver = isSectionClosed(next.mock) && isInLastSection(next.mock);
+  if (isOver) {
+    return endMock(next, 'completed');
+  }
+  return next.mock.ageMs > DAY_MS ? endMock(next, 'abandoned') : next;
+}
+
+/** Also removes the mock from an earlier state, in which it was still in progress. */
+export function deleteSession(state, id) {
   return {
-    value,
-    evidenceCount: completedMocks.length * QUESTIONS_PER_SECTION,
+    ...state,
+    mock: state.mock?.id === id ? null : state.mock,
+    history: state.history.filter(mock => mock.id !== id),
   };
 }
 
-/** Returns what must be derived from `history`. An abandoned mock has no report. */
-export function deriveResults({ history }) {
-  const isCompleted = mock => mock.status === 'completed';
+export function resetProgress(state, isForNewUser) {
   return {
-    reportMarks: history.map(mock =>
-      isCompleted(mock) ? countCorrect(mock.answers) : null,
-    ),
-    accuracySkills: SECTION_IDS.map((_, sectionIndex) =>
-      computeAccuracySkill(history.filter(isCompleted), sectionIndex),
-    ),
+    ...state,
+    mock: null,
+    history: [],
+    seenCount: isForNewUser ? 0 : state.seenCount,
   };
 }
-
-const isInSameSection = (first, second) =>
-  isSectionOpen(second) &&
-  first.mock.startedMs === second.mock.startedMs &&
-  first.mock.sectionIndex === second.mock.sectionIndex;
 
 /**
- * Returns the states that a launch at `wallMs` may find. `recentStates` runs from the last state
- * whose writes all finished up to the kill.
- *
- * An answer and the clock are separate writes, so the clock may come from any recent state of the
- * same section. `observedRemainingMs` is clamped to that range, which is a single value unless the
- * wall clock was changed.
+ * Returns the states that a launch at `wallMs` may find. `recentStates` runs from the last state whose
+ * writes all finished up to the kill. Responses are stored before the clock and the position, so they
+ * can come from a later state.
  */
-export function listRecoverableStates(
-  recentStates,
-  wallMs,
-  observedRemainingMs,
-) {
-  const getRemainingMs = state =>
-    state.mock.remainingMs - Math.max(0, wallMs - state.wallMs);
-
-  function getChargedMs(state) {
-    const range = recentStates
-      .filter(other => isInSameSection(state, other))
-      .map(getRemainingMs);
-    const remainingMs = Math.min(
-      Math.max(...range),
-      Math.max(Math.min(...range), observedRemainingMs),
+export function listRecoverableStates(recentStates, wallMs) {
+  const storedStates = recentStates.flatMap((state, index) => {
+    if (!state.mock) {
+      return state;
+    }
+    const laterResponses = recentStates
+      .slice(index)
+      .filter(({ mock }) => mock?.id === state.mock.id)
+      .map(({ mock }) => mock.responses);
+    return [...new Set(laterResponses)].map(responses =>
+      updateMock(state, { responses }),
     );
-    return state.mock.remainingMs - remainingMs;
-  }
-
-  return recentStates.map(state =>
-    passTime(state, {
-      wallMs,
-      chargedMs: isSectionOpen(state) ? getChargedMs(state) : 0,
-      isVisible: false,
-    }),
+  });
+  return storedStates.map(state =>
+    passTimeOffScreen({ ...state, wallMs }, Math.max(0, wallMs - state.wallMs)),
   );
 }

@@ -1,19 +1,14 @@
 import fc from 'fast-check';
-import { fillHistory, FULL_MOCK } from '../../support/appActions';
-import {
-  installFakeTimers,
-  killApp,
-  launchPremiumApp,
-} from '../../support/testApp';
-import { SECTION_MS, SHORT_PAPER_CONTENT } from './content';
-import { observeRecords } from './observations';
+import { installFakeTimers } from '../../support/testApp';
+import { QUESTION_COUNT, SECTION_MS } from './content';
 import { SequenceRunner } from './sequenceRunner';
+import { upgradeFromVersion1 } from './upgrade';
 import { NO_FAULT } from './writeFaults';
 
 const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 50);
 const SEED = Number(process.env.MODEL_SEED ?? 20270301);
 const TIMEOUT_MS = 120000 + 1000 * SEQUENCE_COUNT;
-const MAX_STEP_COUNT = 50;
+const MAX_STEP_COUNT = 80;
 const HOUR_MS = 3600 * 1000;
 
 /** Takes `[weight, arbitrary]` pairs. */
@@ -34,10 +29,11 @@ const actionArbitrary = chooseWeighted(
     createActionArbitrary('goTo', { offset: fc.integer({ min: -1, max: 2 }) }),
   ],
   [25, createActionArbitrary('endSection')],
-  [12, createActionArbitrary('openNextSection')],
-  [4, createActionArbitrary('start')],
+  [30, createActionArbitrary('endInstructions')],
+  [4, createActionArbitrary('endClosingReview')],
+  [2, createActionArbitrary('start')],
   [6, createActionArbitrary('delete', { offsetFromNewest: fc.nat(2) })],
-  [1, createActionArbitrary('reset')],
+  [1, createActionArbitrary('reset', { isForNewUser: fc.boolean() })],
 );
 
 const clockShiftArbitrary = chooseWeighted(
@@ -67,7 +63,7 @@ const createIntervalArbitrary = (kind, durationMs) =>
 const faultArbitrary = fc.record({
   allowedWriteCount: fc.nat(8),
   keyMask: fc.array(fc.boolean(), { minLength: 1, maxLength: 8 }),
-  isThrowing: fc.boolean(),
+  isDeviceFull: fc.boolean(),
 });
 
 /** In a step, time passes, the wall clock may be changed, and the user acts. `fault` applies throughout. */
@@ -81,44 +77,47 @@ const stepArbitrary = fc.record({
   fault: fc.oneof(fc.constant(NO_FAULT), faultArbitrary),
 });
 
-/** Keeps only the 48th of 48 mocks, so that a sequence's third mock opens a second history page. */
-async function createInitialRecords() {
+const createQuestionList = arbitrary =>
+  fc.array(arbitrary, { minLength: QUESTION_COUNT, maxLength: QUESTION_COUNT });
+
+const version1MockFields = {
+  answers: createQuestionList(fc.option(fc.nat(2))),
+  flags: createQuestionList(fc.boolean()),
+};
+
+/** What version 1 left on the device. Each of `faults` interrupts one launch of the new release. */
+const upgradeArbitrary = fc.record({
+  completedMocks: fc.array(fc.record(version1MockFields), { maxLength: 3 }),
+  activeMock: fc.option(
+    fc.record({
+      ...version1MockFields,
+      questionIndex: fc.nat(QUESTION_COUNT - 1),
+      remainingMs: fc.integer({ min: 1, max: SECTION_MS }),
+    }),
+  ),
+  faults: fc.array(faultArbitrary, { maxLength: 4 }),
+});
+
+async function runSequence(upgrade, steps) {
   installFakeTimers();
-  const app = await launchPremiumApp({ content: SHORT_PAPER_CONTENT });
-  const mockIds = await fillHistory(app, 48, FULL_MOCK);
-  for (const mockId of mockIds.slice(0, -1)) {
-    await app.progress.deleteSession(mockId);
+  const { app, state } = await upgradeFromVersion1(upgrade);
+  const runner = new SequenceRunner(app, state);
+  for (const step of steps) {
+    await runner.runStep(step);
   }
-  await app.waitForWrites();
-  const records = killApp(app);
-  const { state } = await observeRecords(app, records);
-  return { records, state };
+  await runner.finishSequence();
 }
 
 test(
-  `${SEQUENCE_COUNT} random sequences lose no stored answer, gain no time, and count each mock once`,
-  async () => {
-    const { records, state } = await createInitialRecords();
-
-    async function runSequence(steps) {
-      installFakeTimers();
-      const runner = new SequenceRunner(
-        await launchPremiumApp({ records, content: SHORT_PAPER_CONTENT }),
-        state,
-      );
-      for (const step of steps) {
-        await runner.runStep(step);
-      }
-      await runner.finishSequence();
-    }
-
-    await fc.assert(
+  `${SEQUENCE_COUNT} random upgrades and sequences lose no stored answer, gain no time, and count each mock once`,
+  () =>
+    fc.assert(
       fc.asyncProperty(
+        upgradeArbitrary,
         fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' }),
         runSequence,
       ),
       { seed: SEED, numRuns: SEQUENCE_COUNT, includeErrorInReport: true },
-    );
-  },
+    ),
   TIMEOUT_MS,
 );

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { isDeepStrictEqual } from 'node:util';
-import { loadHistoryIds, FULL_MOCK } from '../../support/appActions';
+import { FULL_MOCK, getSession } from '../../support/appActions';
 import {
   advanceSeconds,
   flushPromises,
@@ -10,14 +9,10 @@ import {
 import { createTestStorage } from '../../support/testStorage';
 import { QUESTIONS_PER_SECTION } from './content';
 import * as model from './model';
-import {
-  observeAccuracySkills,
-  observeMock,
-  observeRecords,
-} from './observations';
+import { checkLiveState, checkRecords } from './observations';
 import { injectWriteFaults, NO_FAULT } from './writeFaults';
 
-const SKILL_TOLERANCE = 1e-9;
+const TICK_MS = 1000;
 /** Long enough for the retry of a failed write. */
 const RETRY_INTERVAL = { kind: 'visible', durationMs: 2000, clockShiftMs: 0 };
 const INSTANT_KILL = { kind: 'killed', durationMs: 0, clockShiftMs: 0 };
@@ -30,7 +25,7 @@ export class SequenceRunner {
     this.faults = injectWriteFaults(app.storage);
     /** From the last model state whose writes have all finished, to the current one. */
     this.recentStates = [initialState];
-    app.session.setScreenVisibility('question');
+    this.showMock();
   }
 
   get state() {
@@ -41,11 +36,21 @@ export class SequenceRunner {
     this.recentStates.push(transition(this.state, argument));
   }
 
+  showMock() {
+    this.app.session.setScreenVisibility('question');
+    this.updateModel(model.returnToMock);
+  }
+
+  hideMock() {
+    this.app.session.setScreenVisibility('hidden');
+    this.updateModel(model.passTimeOffScreen, 0);
+  }
+
   async runStep({ interval, action, fault }) {
     await this.runInterval(interval, fault);
     await this.runAction(action);
     await flushPromises();
-    this.checkLiveState();
+    checkLiveState(this.app, this.state);
     if (!this.faults.hasUnfinishedWrite()) {
       this.recentStates = [this.state];
     }
@@ -59,7 +64,7 @@ export class SequenceRunner {
       fault: NO_FAULT,
     });
     assert.equal(this.recentStates.length, 1, 'A write was never retried');
-    await this.runInterval(INSTANT_KILL, NO_FAULT);
+    await this.killAndRelaunch(INSTANT_KILL, NO_FAULT);
   }
 
   async runInterval(interval, fault) {
@@ -75,38 +80,35 @@ export class SequenceRunner {
     }
   }
 
+  /** Any tick can store a checkpoint, so the model stops at each. A change of the clock has no effect. */
   async waitInForeground({ durationMs, clockShiftMs }) {
     await advanceSeconds(durationMs / 1000);
-    // A checkpoint can be stored at any time up to the deadline, so the model stops there first.
-    const openMs = model.isSectionOpen(this.state)
-      ? Math.min(durationMs, this.state.mock.remainingMs - 1)
-      : 0;
-    for (const partMs of [openMs, durationMs - openMs]) {
-      this.passModelTime({
-        durationMs: partMs,
-        clockShiftMs: 0,
-        isVisible: true,
-      });
+    const endMs = this.state.wallMs + durationMs;
+    while (this.state.wallMs < endMs) {
+      const untilTickMs =
+        (this.state.mock?.remainingMs ?? 0) % TICK_MS || TICK_MS;
+      const stepMs = Math.min(untilTickMs, endMs - this.state.wallMs);
+      this.updateModel(state =>
+        model.passTimeOnScreen(model.shiftWallClock(state, stepMs), stepMs),
+      );
     }
     this.clock.shiftWallClock(clockShiftMs / 1000);
-    this.passModelTime({ durationMs: 0, clockShiftMs, isVisible: true });
-  }
-
-  waitInBackground(interval) {
-    this.clock.setForeground(false);
-    this.skipTime(interval);
-    this.clock.setForeground(true);
-    this.passModelTime({ ...interval, isVisible: false });
-    this.updateModel(model.returnToMock);
+    this.updateModel(model.shiftWallClock, clockShiftMs);
   }
 
   /** A running app must charge all elapsed time, however far the clock is set back. */
-  passModelTime({ durationMs, clockShiftMs, isVisible }) {
-    this.updateModel(model.passTime, {
-      wallMs: this.state.wallMs + durationMs + clockShiftMs,
-      chargedMs: durationMs + Math.max(0, clockShiftMs),
-      isVisible,
-    });
+  waitInBackground({ durationMs, clockShiftMs }) {
+    this.clock.setForeground(false);
+    this.updateModel(model.passTimeOffScreen, 0);
+    this.skipTime({ durationMs, clockShiftMs });
+    this.clock.setForeground(true);
+    this.updateModel(state =>
+      model.passTimeOffScreen(
+        model.shiftWallClock(state, durationMs + clockShiftMs),
+        durationMs + Math.max(0, clockShiftMs),
+      ),
+    );
+    this.updateModel(model.returnToMock);
   }
 
   skipTime({ durationMs, clockShiftMs }) {
@@ -117,29 +119,30 @@ export class SequenceRunner {
   async killAndRelaunch(interval, fault) {
     const records = killApp(this.app);
     this.skipTime(interval);
-    const observed = await observeRecords(this.app, records);
-    this.checkRecovery(observed);
-    this.recentStates.push(observed.state);
+    const allowedStates = model.listRecoverableStates(
+      this.recentStates,
+      this.clock.getEpochMs(),
+    );
+    this.recentStates.push(
+      await checkRecords(this.app, records, allowedStates),
+    );
 
     const storage = createTestStorage(records);
     this.faults = injectWriteFaults(storage);
     this.faults.setFault(fault);
     this.app = await restartApp(this.app, { storage });
-    this.app.session.setScreenVisibility('question');
-    this.updateModel(model.returnToMock);
+    this.showMock();
   }
 
   async runAction(action) {
     if (action.type === 'delete') {
       await this.deleteSession(action.offsetFromNewest);
     } else if (action.type === 'reset') {
-      await this.app.resetAllProgress();
-      this.updateModel(model.abandonMock);
-      this.updateModel(model.resetProgress);
+      await this.resetProgress(action.isForNewUser);
     } else if (action.type === 'start' || !this.state.mock) {
       await this.app.launcher.launchSession(FULL_MOCK);
-      this.updateModel(model.abandonMock);
-      this.updateModel(model.startMock);
+      this.updateModel(model.endMock, 'completed');
+      this.updateModel(model.startMock, getSession(this.app).id);
     } else {
       const event = this.createEvent(action);
       this.app.session.dispatchEvent(event);
@@ -148,7 +151,9 @@ export class SequenceRunner {
   }
 
   createEvent(action) {
-    const { sectionIndex } = this.state.mock;
+    const sectionIndex = Math.floor(
+      this.state.mock.questionIndex / QUESTIONS_PER_SECTION,
+    );
     switch (action.type) {
       case 'goTo':
         return {
@@ -162,48 +167,41 @@ export class SequenceRunner {
     }
   }
 
-  /** Leaves the mock for the history list, and returns to it. */
   async deleteSession(offsetFromNewest) {
-    const historyIndex = this.state.history.length - 1 - offsetFromNewest;
-    this.app.session.setScreenVisibility('hidden');
-    if (historyIndex >= 0) {
-      const sessionIds = await loadHistoryIds(this.app);
-      await this.app.progress.deleteSession(sessionIds[historyIndex]);
-      this.updateModel(model.deleteSession, historyIndex);
-    }
-    this.app.session.setScreenVisibility('question');
-  }
-
-  checkLiveState() {
-    assert.deepEqual(observeMock(this.app), this.state.mock);
-    const { accuracySkills } = model.deriveResults(this.state);
-    observeAccuracySkills(this.app).forEach((skill, index) => {
-      const expected = accuracySkills[index];
-      assert.equal(skill.evidenceCount, expected.evidenceCount);
-      assert.ok(
-        Math.abs(skill.value - expected.value) < SKILL_TOLERANCE,
-        `${skill.skillKey} is ${skill.value}, expected ${expected.value}`,
+    this.hideMock();
+    const id = this.state.history.at(-1 - offsetFromNewest)?.id;
+    if (id) {
+      await this.runRemoval(this.app.progress.deleteSession(id), state =>
+        model.deleteSession(state, id),
       );
-    });
+    }
+    this.showMock();
   }
 
-  checkRecovery({ state, reportMarks, storedSessionCount, hasDamagedRecord }) {
-    const allowedStates = model.listRecoverableStates(
-      this.recentStates,
-      state.wallMs,
-      state.mock?.remainingMs ?? 0,
+  async resetProgress(isForNewUser) {
+    this.hideMock();
+    this.updateModel(model.endMock, 'abandoned');
+    await this.runRemoval(this.app.resetAllProgress({ isForNewUser }), state =>
+      model.resetProgress(state, isForNewUser),
     );
-    // With no match, the comparison with the latest state gives a readable difference.
-    assert.deepEqual(
-      state,
-      allowedStates.find(allowed => isDeepStrictEqual(allowed, state)) ??
-        allowedStates.at(-1),
-    );
-    assert.deepEqual(reportMarks, model.deriveResults(state).reportMarks);
-    assert.equal(
-      storedSessionCount,
-      state.history.length + (state.mock ? 1 : 0),
-    );
-    assert.equal(hasDamagedRecord, false);
+    this.showMock();
+  }
+
+  /**
+   * A removal overtakes failing writes, so it applies to every recent state. Once it resolves, no kill
+   * may undo it. If it stalls, the user kills the app, and must find all of it done or none.
+   */
+  async runRemoval(removal, transition) {
+    const hasResolved = await Promise.race([
+      removal.then(() => true),
+      flushPromises().then(() => false),
+    ]);
+    const statesAfter = this.recentStates.map(transition);
+    if (hasResolved) {
+      this.recentStates = statesAfter;
+    } else {
+      this.recentStates.push(...statesAfter);
+      await this.killAndRelaunch(INSTANT_KILL, NO_FAULT);
+    }
   }
 }

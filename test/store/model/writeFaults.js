@@ -4,7 +4,8 @@ export const NO_FAULT = { allowedWriteCount: Infinity };
 
 /**
  * Injects faults into a test storage. Under a fault, `allowedWriteCount` calls succeed. The next
- * writes only the keys that `keyMask` selects, then throws or stalls until the next fault.
+ * writes only the keys that `keyMask` selects, then stalls until the next fault. With `isDeviceFull`
+ * it throws instead, and removals succeed.
  */
 export function injectWriteFaults(storage) {
   let fault = { ...NO_FAULT };
@@ -12,14 +13,15 @@ export function injectWriteFaults(storage) {
   let resumeWrite = () => {};
 
   storage.beforeWrite = async batch => {
+    const isRemoval = batch[0][1] === null;
     hasUnfinishedWrite = true;
-    while (fault.allowedWriteCount === 0) {
-      const { keyMask, isThrowing } = fault;
+    while (fault.allowedWriteCount <= 0 && !(fault.isDeviceFull && isRemoval)) {
+      const { keyMask, isDeviceFull } = fault;
       applyBatch(
         storage.records,
         batch.filter((_, index) => keyMask[index % keyMask.length]),
       );
-      if (isThrowing) {
+      if (isDeviceFull) {
         failCall();
       }
       await new Promise(resolve => (resumeWrite = resolve));
