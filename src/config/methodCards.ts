@@ -1,4 +1,6 @@
-import type { MethodCardId } from '../content/methods/cardIds';
+import type { MethodCardId, TechniqueId } from '../content/methods/cardIds';
+import { BEHAVIOUR_DRILLS } from './behaviourDrills';
+import { CalculatorIcon, type Icon } from './icons';
 import { QUESTION_TYPE_NAMES } from './questionTypeNames';
 
 export const METHOD_CARD_TITLES: Record<MethodCardId, string> = {
@@ -8,4 +10,12 @@ export const METHOD_CARD_TITLES: Record<MethodCardId, string> = {
   guessing: 'Guessing',
   stamina: 'Stamina',
   calculator: 'The calculator',
+};
+
+export const TECHNIQUE_ICONS: Record<TechniqueId, Icon> = {
+  pacing: BEHAVIOUR_DRILLS.pace.icon,
+  triage: BEHAVIOUR_DRILLS.triage.icon,
+  guessing: BEHAVIOUR_DRILLS.guess.icon,
+  stamina: BEHAVIOUR_DRILLS.stamina.icon,
+  calculator: CalculatorIcon,
 };

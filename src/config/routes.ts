@@ -19,6 +19,7 @@ export type RouteParams = {
   /** Without `sectionId`, the list opens on the cards for every section. */
   MethodCards: { sectionId?: SectionId } | undefined;
   MethodCard: { cardId: MethodCardId };
+  WorkedExample: { cardId: MethodCardId };
   DrillIntro: { request: DrillRequest };
   Drill: undefined;
   DrillSummary: { sessionId: string };

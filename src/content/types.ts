@@ -20,6 +20,16 @@ export type QuestionSet = InferOutput<typeof questionSetSchema>;
 /** A question as a bank file stores it. */
 export type QuestionRecord = InferOutput<typeof questionSchema>;
 
+type OmitFromEach<Union, Key extends string> = Union extends unknown
+  ? Omit<Union, Key>
+  : never;
+
+/** The part of a question that is displayed and marked. */
+export type QuestionForm = OmitFromEach<
+  QuestionRecord,
+  'id' | 'stimulusId' | 'type' | 'targetSeconds' | 'explanation'
+>;
+
 /** A loaded question, with its section and stimulus resolved. */
 export type Question = QuestionRecord & {
   sectionId: SectionId;

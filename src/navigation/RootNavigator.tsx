@@ -22,6 +22,7 @@ import { ProgressScreen } from '../screens/Progress';
 import { QuestionReviewScreen } from '../screens/QuestionReview';
 import { ReportScreen } from '../screens/Report';
 import { SettingsScreen } from '../screens/Settings';
+import { WorkedExampleScreen } from '../screens/WorkedExample';
 import { LauncherProvider } from './LauncherProvider';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -53,6 +54,10 @@ export function RootNavigator() {
               <Stack.Screen
                 name="MethodCard"
                 getComponent={() => MethodCardScreen}
+              />
+              <Stack.Screen
+                name="WorkedExample"
+                getComponent={() => WorkedExampleScreen}
               />
               <Stack.Screen
                 name="DrillIntro"

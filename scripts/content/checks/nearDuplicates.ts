@@ -46,17 +46,22 @@ function getSimilarity(first: Set<string>, second: Set<string>): number {
   return sharedCount / (first.size + second.size - sharedCount);
 }
 
-/** Compares every two documents that differ in `groupId`. */
+const createStimulusDocument = (stimulus: Stimulus) =>
+  createDocument(stimulus.id, stimulus.id, getStimulusText(stimulus));
+
+/** Compares `first` with each of `others` that differs from it in `groupId`. */
+function compareDocument(first: Document, others: Document[]): string[] {
+  return others
+    .filter(second => first.groupId !== second.groupId)
+    .filter(
+      second => getSimilarity(first.shingles, second.shingles) > MAX_SIMILARITY,
+    )
+    .map(second => `${first.id}: near-duplicate of ${second.id}`);
+}
+
 function compareDocuments(documents: Document[]): string[] {
   return documents.flatMap((first, index) =>
-    documents
-      .slice(index + 1)
-      .filter(second => first.groupId !== second.groupId)
-      .filter(
-        second =>
-          getSimilarity(first.shingles, second.shingles) > MAX_SIMILARITY,
-      )
-      .map(second => `${first.id}: near-duplicate of ${second.id}`),
+    compareDocument(first, documents.slice(index + 1)),
   );
 }
 
@@ -74,11 +79,7 @@ function compareQuestionsWithinStimuli({ questions }: QuestionSet): string[] {
 }
 
 export function checkNearDuplicates(sets: QuestionSet[]): string[] {
-  const stimuli = sets
-    .flatMap(set => set.stimuli)
-    .map(stimulus =>
-      createDocument(stimulus.id, stimulus.id, getStimulusText(stimulus)),
-    );
+  const stimuli = sets.flatMap(set => set.stimuli).map(createStimulusDocument);
   const questions = sets.flatMap(set =>
     set.questions.map(question =>
       createDocument(
@@ -97,4 +98,15 @@ export function checkNearDuplicates(sets: QuestionSet[]): string[] {
     ...compareDocuments(questions),
     ...sets.flatMap(compareQuestionsWithinStimuli),
   ];
+}
+
+/** Compares `stimuli`, which are outside the bank, with `bankStimuli`. */
+export function findSimilarStimuli(
+  stimuli: Stimulus[],
+  bankStimuli: Stimulus[],
+): string[] {
+  const bankDocuments = bankStimuli.map(createStimulusDocument);
+  return stimuli.flatMap(stimulus =>
+    compareDocument(createStimulusDocument(stimulus), bankDocuments),
+  );
 }

@@ -1,23 +1,23 @@
-import type { QuestionRecord } from '../../content/types';
+import type { QuestionForm } from '../../content/types';
 import type { Answer, Credit } from './records';
 
 /**
  * Returns the correct value of each answer slot: an option index (single, rating), 1 or 0 for each
  * statement (yesno), or the indexes of the most and the least appropriate action (multi).
  */
-export function getKey(question: QuestionRecord): readonly number[] {
+export function getKey(question: QuestionForm): readonly number[] {
   return question.kind === 'rating'
     ? [question.options.indexOf(question.correct)]
     : question.correct;
 }
 
-export function getMarksAvailable(kind: QuestionRecord['kind']): number {
+export function getMarksAvailable(kind: QuestionForm['kind']): number {
   return kind === 'yesno' ? 2 : 1;
 }
 
 /** Returns the fraction of a question's marks that `answer` earns against `key`. */
 export function getCredit(
-  kind: QuestionRecord['kind'],
+  kind: QuestionForm['kind'],
   key: readonly number[],
   answer: Answer,
 ): Credit {
@@ -47,7 +47,7 @@ export function isAnswerComplete(answer: Answer): boolean {
 
 /** Returns `answer` with `value` in `slot`. One action cannot be both the most and the least appropriate. */
 export function fillSlot(
-  question: QuestionRecord,
+  question: QuestionForm,
   answer: Answer,
   slot: number,
   value: number,

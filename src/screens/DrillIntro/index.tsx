@@ -19,6 +19,7 @@ import {
 } from '../../modules/planning/drillPlan';
 import { canStart } from '../../modules/planning/launch';
 import { BudgetCard } from './components/BudgetCard';
+import { DrillMethodLink } from './components/DrillMethodLink';
 
 export function DrillIntroScreen({
   navigation,
@@ -63,6 +64,7 @@ export function DrillIntroScreen({
       <Card title="How it works">
         <Text variant="stem">{coaching}</Text>
         <BulletList items={rules} />
+        <DrillMethodLink request={request} />
       </Card>
       {SESSION_RULES[request.mode].measures !== 'guessOnly' && (
         <RepeatNotice

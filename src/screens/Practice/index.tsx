@@ -3,6 +3,7 @@ import { IconTile } from '../../components/atoms/IconTile';
 import { Text } from '../../components/atoms/Text';
 import { ListRow } from '../../components/molecules/ListRow';
 import { SectionPills } from '../../components/molecules/SectionPills';
+import { MethodCardListLink } from '../../components/organisms/MethodCardLink';
 import { Screen } from '../../components/templates/Screen';
 import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
 import type { ScreenProps } from '../../config/routes';
@@ -29,6 +30,9 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
       <Text role="heading" variant="title" color="heading">
         {getSection(sectionId).name}
       </Text>
+      <Card>
+        <MethodCardListLink sectionId={sectionId} />
+      </Card>
       {getSectionPacks(CATALOGUE.packs, sectionId).map(pack => {
         const request = {
           type: 'drill',

@@ -17,6 +17,7 @@ export interface ChoiceProps {
   isSelected: boolean;
   /** Undefined until the key is revealed. */
   isKey?: boolean;
+  isRuledOut?: boolean;
   onSelect?: SelectHandler;
   /** Drawn below the label. `spokenLabel` must describe it. */
   figure?: ReactNode;
@@ -52,15 +53,17 @@ export const Choice = memo(function ChoiceView(props: ChoiceProps) {
     slot,
     value,
     isSelected,
+    isRuledOut,
     onSelect,
     figure,
   } = props;
   const verdict = getVerdict(props);
+  const status = verdict?.text ?? (isRuledOut && 'Ruled out');
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={verdict ? `${spokenLabel}. ${verdict.text}` : spokenLabel}
+      aria-label={status ? `${spokenLabel}. ${status}` : spokenLabel}
       disabled={!onSelect}
       onPress={() => onSelect?.(slot, value)}
       style={[
@@ -78,7 +81,13 @@ export const Choice = memo(function ChoiceView(props: ChoiceProps) {
         />
       )}
       <Text color="text" style={styles.label}>
-        {label}
+        {isRuledOut ? (
+          <Text color="textMuted" style={styles.ruledOut}>
+            {label}
+          </Text>
+        ) : (
+          label
+        )}
         {verdict && (
           <Text
             variant="captionBold"
@@ -131,4 +140,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   selectedIndicator: { borderWidth: 6, borderColor: colors.selected },
   label: { flexShrink: 1 },
+  ruledOut: { textDecorationLine: 'line-through' },
 }));

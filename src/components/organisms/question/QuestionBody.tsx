@@ -1,5 +1,5 @@
 import { isNil } from 'es-toolkit';
-import type { Question } from '../../../content/types';
+import type { QuestionForm } from '../../../content/types';
 import { getKey } from '../../../modules/exam/marking';
 import type { Answer } from '../../../modules/exam/records';
 import { createThemedStyles, spacing } from '../../../theme';
@@ -15,9 +15,13 @@ const MAX_THIRD_WIDTH_LENGTH = 10;
 const MAX_HALF_WIDTH_LENGTH = 14;
 
 interface Props {
-  question: Question;
+  question: QuestionForm;
   answer: Answer;
+  /** Marks the whole answer, including its blank slots. */
   isKeyRevealed?: boolean;
+  /** A worked example's progress: the slots whose key is shown, and the options that are struck out. */
+  revealedSlots?: readonly number[];
+  ruledOutIndexes?: readonly number[];
   /** Omit to make the answer read-only. */
   onSelect?: SelectHandler;
 }
@@ -60,11 +64,15 @@ export function QuestionBody({
   question,
   answer,
   isKeyRevealed,
+  revealedSlots,
+  ruledOutIndexes,
   onSelect,
 }: Props) {
   const styles = useStyles();
   const { kind, options } = question;
   const { leadIn, prompt } = splitStem(question.stem);
+  const isSlotRevealed = ({ slot }: { slot: number }) =>
+    isKeyRevealed || revealedSlots?.includes(slot);
 
   function renderChoice(
     choice: Pick<
@@ -73,7 +81,7 @@ export function QuestionBody({
     >,
     index: number,
   ) {
-    const isKey = isKeyRevealed
+    const isKey = isSlotRevealed(choice)
       ? getKey(question)[choice.slot] === choice.value
       : undefined;
     return (
@@ -82,6 +90,7 @@ export function QuestionBody({
         {...choice}
         isSelected={answer?.[choice.slot] === choice.value}
         isKey={isKey}
+        isRuledOut={ruledOutIndexes?.includes(index)}
         onSelect={onSelect}
       />
     );
@@ -122,7 +131,7 @@ export function QuestionBody({
       );
     }
     if (kind === 'single' || kind === 'rating') {
-      const layout = getOptionLayout(options, isKeyRevealed);
+      const layout = getOptionLayout(options, isSlotRevealed({ slot: 0 }));
       return (
         <Row role="radiogroup" aria-label="Answer options" wrap>
           {options.map((label, index) =>
@@ -131,47 +140,51 @@ export function QuestionBody({
         </Row>
       );
     }
-    return options.map((option, optionIndex) => (
-      <Row
-        key={optionIndex}
-        role="radiogroup"
-        aria-label={option}
-        wrap
-        style={styles.statement}
-      >
-        <Text
-          color="text"
-          style={[styles.statementText, isKeyRevealed && styles.fullWidth]}
-        >
-          {option}
-        </Text>
-        {kind === 'yesno' && renderBlankLabel(optionIndex, 'Left blank')}
+    return options.map((option, optionIndex) => {
+      const toggles = getToggles(kind, optionIndex);
+      const isMarked = toggles.some(isSlotRevealed);
+      return (
         <Row
-          gap="xs"
+          key={optionIndex}
+          role="radiogroup"
+          aria-label={option}
           wrap
-          style={[styles.toggles, isKeyRevealed && styles.fullWidth]}
+          style={styles.statement}
         >
-          {getToggles(kind, optionIndex).map((toggle, index) =>
-            renderChoice(
-              {
-                ...toggle,
-                spokenLabel: `${toggle.label}: ${option}`,
-                layout: isKeyRevealed ? 'half' : 'fitted',
-              },
-              index,
-            ),
+          <Text
+            color="text"
+            style={[styles.statementText, isMarked && styles.fullWidth]}
+          >
+            {option}
+          </Text>
+          {kind === 'yesno' && renderBlankLabel(optionIndex, 'Left blank')}
+          <Row
+            gap="xs"
+            wrap
+            style={[styles.toggles, isMarked && styles.fullWidth]}
+          >
+            {toggles.map((toggle, index) =>
+              renderChoice(
+                {
+                  ...toggle,
+                  spokenLabel: `${toggle.label}: ${option}`,
+                  layout: isMarked ? 'half' : 'fitted',
+                },
+                index,
+              ),
+            )}
+          </Row>
+          {isKeyRevealed && kind === 'yesno' && question.verdicts && (
+            <Text style={styles.fullWidth}>
+              <Text variant="label">
+                {question.correct[optionIndex] ? 'Yes. ' : 'No. '}
+              </Text>
+              {question.verdicts[optionIndex]}
+            </Text>
           )}
         </Row>
-        {isKeyRevealed && kind === 'yesno' && question.verdicts && (
-          <Text style={styles.fullWidth}>
-            <Text variant="label">
-              {question.correct[optionIndex] ? 'Yes. ' : 'No. '}
-            </Text>
-            {question.verdicts[optionIndex]}
-          </Text>
-        )}
-      </Row>
-    ));
+      );
+    });
   }
 
   return (

@@ -1,0 +1,56 @@
+import { invert, uniq } from 'es-toolkit';
+import {
+  isTechniqueId,
+  type MethodCardId,
+} from '../../content/methods/cardIds';
+import type { Catalogue, SectionId } from '../../content/types';
+import {
+  findWeakestOpenSection,
+  type PracticeContext,
+} from './practiceContext';
+import type { DrillRequest } from './requests';
+
+const DRILL_MODES = {
+  pacing: 'pace',
+  triage: 'triage',
+  guessing: 'guess',
+  stamina: 'stamina',
+} as const;
+
+/** Returns the drill that practises a method card. */
+export function createMethodDrillRequest(
+  cardId: MethodCardId,
+  context: PracticeContext,
+): DrillRequest {
+  if (cardId === 'calculator') {
+    return { type: 'drill', mode: 'pace', sectionId: 'QR' };
+  }
+  return isTechniqueId(cardId)
+    ? {
+        type: 'drill',
+        mode: DRILL_MODES[cardId],
+        sectionId: findWeakestOpenSection(context),
+      }
+    : { type: 'drill', mode: 'type', questionType: cardId };
+}
+
+/** Returns the card that teaches a drill, or the section of a pack that mixes question types. */
+export function findDrillMethod(
+  request: DrillRequest,
+  catalogue: Catalogue,
+): { cardId: MethodCardId } | { sectionId: SectionId } | null {
+  switch (request.mode) {
+    case 'review':
+      return null;
+    case 'type':
+      return { cardId: request.questionType };
+    case 'pack': {
+      const pack = catalogue.packs.find(({ id }) => id === request.packId)!;
+      return uniq(pack.questionTypes).length === 1
+        ? { cardId: pack.questionTypes[0] }
+        : { sectionId: pack.sectionId };
+    }
+    default:
+      return { cardId: invert(DRILL_MODES)[request.mode] };
+  }
+}
