@@ -23,6 +23,12 @@ const COLOR_LITERAL_PATTERN = /^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\(|white$|black$)/i;
 const THEME_MESSAGE =
   'Import from src/theme only, and read colours with useTheme() or createThemedStyles().';
 
+const DISCARDED_ERROR_SELECTORS = [
+  'CatchClause[param=null]',
+  'CallExpression[callee.property.name="catch"][arguments.0.params.length=0]',
+  'CallExpression[callee.property.name="then"][arguments.1.params.length=0]',
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -82,6 +88,10 @@ module.exports = {
           {
             selector: `Literal[value=${COLOR_LITERAL_PATTERN}]`,
             message: THEME_MESSAGE,
+          },
+          {
+            selector: DISCARDED_ERROR_SELECTORS.join(', '),
+            message: 'Take the error, and pass it to logger.logError.',
           },
         ],
       },

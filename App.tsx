@@ -1,14 +1,16 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import { AppFrame } from './src/components/templates/AppFrame';
-import { FailureScreen } from './src/components/templates/FailureScreen';
 import { bundledContent } from './src/content';
 import { StoresContext } from './src/context/StoresContext';
 import { useStartup } from './src/hooks/useStartup';
 import { useWakeLock } from './src/hooks/useWakeLock';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { CrashBoundary } from './src/screens/Startup/CrashBoundary';
+import { LaunchFailureScreen } from './src/screens/Startup/LaunchFailureScreen';
+import { UpdateRequiredScreen } from './src/screens/Startup/UpdateRequiredScreen';
+import { UpgradeScreen } from './src/screens/Startup/UpgradeScreen';
 import { DATABASE_NAME } from './src/services/storage/keys';
 import type { Services } from './src/services/types';
 import { createStores } from './src/store';
@@ -20,19 +22,15 @@ interface Props {
   onReady?(): void;
 }
 
-/** A constant element, so that a render of `App` does not render the screens. */
-const NAVIGATOR = <RootNavigator />;
+/** The splash covers an upgrade that ends sooner, so that its screen does not flash. */
+const UPGRADE_SPLASH_MS = 500;
 
-function CrashScreen({ resetErrorBoundary }: FallbackProps) {
-  return (
-    <FailureScreen
-      title="Something went wrong"
-      text="Your answers are safe. If a mock was running, its clock still is, and you can resume it from Home."
-      actionLabel="Back to Home"
-      onAction={resetErrorBoundary}
-    />
-  );
-}
+/** A constant element, so that a render of `App` does not render the screens. */
+const NAVIGATOR = (
+  <CrashBoundary>
+    <RootNavigator />
+  </CrashBoundary>
+);
 
 export function App({ services, onReady }: Props) {
   // The stores live outside the error boundary, so a crashed screen does not end a running session.
@@ -44,6 +42,10 @@ export function App({ services, onReady }: Props) {
   useWakeLock(stores.session, services.wakeLock);
 
   useEffect(() => {
+    if (status === 'upgrading') {
+      const timer = setTimeout(() => onReady?.(), UPGRADE_SPLASH_MS);
+      return () => clearTimeout(timer);
+    }
     if (status !== 'loading') {
       onReady?.();
     }
@@ -53,18 +55,13 @@ export function App({ services, onReady }: Props) {
     <ThemeProvider appearance={appearance}>
       <AppFrame>
         <StoresContext value={stores}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            {status === 'ready' && NAVIGATOR}
-          </ErrorBoundary>
+          {status === 'ready' && NAVIGATOR}
+          {status === 'upgrading' && <UpgradeScreen />}
+          {status === 'updateRequired' && <UpdateRequiredScreen />}
+          {status === 'failed' && (
+            <LaunchFailureScreen onRetry={retryStartup} />
+          )}
         </StoresContext>
-        {status === 'failed' && (
-          <FailureScreen
-            title="Your progress couldn’t be read"
-            text="Nothing has been changed. Try again, or restart your phone if this keeps happening."
-            actionLabel="Try again"
-            onAction={retryStartup}
-          />
-        )}
       </AppFrame>
     </ThemeProvider>
   );

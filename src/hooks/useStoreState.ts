@@ -4,6 +4,7 @@ import type { CurrentPlan } from '../modules/access/entitlement';
 import type { SessionState } from '../modules/exam/records';
 import type { Settings } from '../modules/settings/settings';
 import type { Progress } from '../store/progressStore';
+import type { Status } from '../store/statusStore';
 
 export function useSettings<Value>(
   selector: (settings: Settings) => Value,
@@ -15,6 +16,10 @@ export function useProgress<Value>(
   selector: (progress: Progress) => Value,
 ): Value {
   return useStore(useStores().progress, selector);
+}
+
+export function useStatus<Value>(selector: (status: Status) => Value): Value {
+  return useStore(useStores().status, selector);
 }
 
 export function useIsPremium(): boolean {

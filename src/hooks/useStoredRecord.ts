@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStores } from '../context/StoresContext';
 
 export type LoadResult<Value> =
   { status: 'loading' | 'failed' } | { status: 'loaded'; value: Value };
@@ -8,6 +9,7 @@ export function useStoredRecord<Id, Value>(
   load: (id: Id) => Promise<Value | null>,
   id: Id,
 ): LoadResult<Value> {
+  const { logger } = useStores();
   const [result, setResult] = useState<LoadResult<Value>>({
     status: 'loading',
   });
@@ -17,8 +19,11 @@ export function useStoredRecord<Id, Value>(
         setResult(
           value === null ? { status: 'failed' } : { status: 'loaded', value },
         ),
-      () => setResult({ status: 'failed' }),
+      error => {
+        logger.logError(`Loading record "${id}" failed`, error);
+        setResult({ status: 'failed' });
+      },
     );
-  }, [load, id]);
+  }, [load, logger, id]);
   return result;
 }

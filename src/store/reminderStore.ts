@@ -61,6 +61,11 @@ export function createReminderStore(
     ...store,
     syncReminders,
     setReminderOn,
-    openSystemSettings: () => reminders.openSystemSettings(),
+    openSystemSettings: () =>
+      reminders
+        .openSystemSettings()
+        .catch(error =>
+          logger.logError('Opening the system settings failed', error),
+        ),
   };
 }

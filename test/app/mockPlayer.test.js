@@ -2,7 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import * as questionBodyModule from '../../src/components/organisms/question/QuestionBody';
-import { advanceSeconds, pressButton, renderSprint } from './renderApp';
+import {
+  advanceSeconds,
+  leaveMock,
+  pressButton,
+  renderSprint,
+} from './renderApp';
 
 // An import would load these before `renderApp` has mocked them.
 const { activateKeepAwake, deactivateKeepAwake } = jest.requireMock(
@@ -103,9 +108,7 @@ describe('the clock', () => {
     await renderSprint();
     deactivateKeepAwake.mockClear();
 
-    await pressButton('Leave');
-    await pressButton('Leave mock');
-    await advanceSeconds(1);
+    await leaveMock();
 
     expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });

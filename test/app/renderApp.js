@@ -1,11 +1,15 @@
 /* eslint-env jest */
 // Renders the app with the native renderer, on the Jest mocks that its native libraries publish.
-import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import {
+  clearAllMockStorages,
+  createAsyncStorage,
+} from '@react-native-async-storage/async-storage/jest';
 import '@shopify/flash-list/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { App } from '../../App';
+import { DATABASE_NAME } from '../../src/services/storage/keys';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -46,6 +50,17 @@ export async function pressButton(name) {
   await advanceSeconds(0);
 }
 
+/** Also waits for the dialog to close, which is when its action runs. */
+export async function pressDialogButton(name) {
+  await pressButton(name);
+  await advanceSeconds(1);
+}
+
+/** The in-memory database that the app opens. Each test has a new one. */
+export function getAppStorage() {
+  return createAsyncStorage(DATABASE_NAME);
+}
+
 export async function renderReleaseApp() {
   const RootComponent = getRootComponent();
   render(<RootComponent />);
@@ -73,4 +88,20 @@ export async function renderSprint() {
   await renderHome();
   await pressButton('Start sprint mock');
   await pressButton('Start');
+}
+
+export async function leaveMock() {
+  await pressButton('Leave');
+  await pressDialogButton('Leave mock');
+}
+
+export async function resetProgress({ isForNewUser = false } = {}) {
+  await pressButton('Reset all progress');
+  if (isForNewUser) {
+    fireEvent.press(
+      screen.getByRole('checkbox', { name: 'Someone else will use this app' }),
+    );
+  }
+  fireEvent.changeText(screen.getByLabelText('Type RESET to confirm'), 'RESET');
+  await pressDialogButton('Reset');
 }

@@ -1,16 +1,26 @@
 import {
   getButton,
   getHeading,
+  getImage,
   getModal,
+  getText,
   openApp,
   tapButton,
   tapModalButton,
 } from './support/app';
-import { DAY_SECONDS, START_TIME } from './support/clock';
+import {
+  backgroundApp,
+  DAY_SECONDS,
+  HOUR_SECONDS,
+  START_TIME,
+} from './support/clock';
+import { openTaster, startTaster, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/gestures';
+import { leavePlayer } from './support/player';
 import { getHistoryRows } from './support/progress';
 import { seedHistory } from './support/seedHistory';
+import { readVersion1Records, replaceRecords } from './support/storage';
 
 /** One session a day for 50 days, newest first. */
 const SESSIONS = Array.from({ length: 50 }, (_, index) => {
@@ -46,60 +56,114 @@ async function expectRowClosed(page, index) {
     .toMatchObject({ x: CLOSED_ROW_X });
 }
 
-test.beforeEach(async ({ page }) => {
-  await openApp(page, 'free');
-  await seedHistory(page, SESSIONS.map(({ startMs }) => startMs).reverse());
+test.describe('a history of 50 sessions', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, 'free');
+    await seedHistory(page, SESSIONS.map(({ startMs }) => startMs).reverse());
+    await tapButton(page, 'Progress');
+    for (let index = 0; index <= SWIPED_INDEX; index++) {
+      await scrollToRow(page, index);
+    }
+  });
+
+  test('a swipe deletes only its own row of 50, and leaves no recycled row open', async ({
+    page,
+  }) => {
+    await swipeLeft(getRow(page, SWIPED_INDEX), LONG_SWIPE_DISTANCE);
+    await tapModalButton(page, 'Delete');
+
+    await expect(getRow(page, SWIPED_INDEX)).toHaveCount(0);
+    const remainingIndexes = [...SESSIONS.keys()].filter(
+      index => index !== SWIPED_INDEX,
+    );
+    for (const index of remainingIndexes) {
+      await scrollToRow(page, index);
+      await expectRowClosed(page, index);
+    }
+  });
+
+  test('cancelling after a swipe keeps the row, and closes it', async ({
+    page,
+  }) => {
+    await swipeLeft(getRow(page, SWIPED_INDEX), LONG_SWIPE_DISTANCE);
+
+    await tapModalButton(page, 'Cancel');
+
+    await expectRowClosed(page, SWIPED_INDEX);
+  });
+
+  test('a short swipe neither deletes nor opens the session', async ({
+    page,
+  }) => {
+    await swipeLeft(getRow(page, SWIPED_INDEX), SHORT_SWIPE_DISTANCE);
+
+    await expectRowClosed(page, SWIPED_INDEX);
+    await expect(getModal(page)).toBeHidden();
+    await expect(getHeading(page, 'Progress')).toBeVisible();
+  });
+
+  test('rows have a delete button only between Edit and Done', async ({
+    page,
+  }) => {
+    const deleteButton = getButton(getRow(page, 0), /^Delete/);
+    await expect(deleteButton).toBeHidden();
+
+    await tapButton(page, 'Edit');
+    await expect(deleteButton).toBeVisible();
+
+    await tapButton(page, 'Done');
+    await expect(deleteButton).toBeHidden();
+  });
+});
+
+test.describe('a taster left on its third question, with two right answers', () => {
+  async function expectMarksAndReview(page, statusLabel) {
+    await tapButton(page, 'Progress');
+    await tapButton(
+      getHistoryRows(page),
+      new RegExp(`${statusLabel} .* 2 of 3$`),
+    );
+    await expect(getImage(page, '2 of 3 marks')).toBeVisible();
+    await tapButton(page, 'Review questions');
+    await expect(getText(page, 'Explanation')).toBeVisible();
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, 'free');
+    await startTaster(page, 'QR');
+    await submitAnswers(page, 2);
+    await leavePlayer(page);
+  });
+
+  test('opens its marks and review once it is abandoned', async ({ page }) => {
+    await backgroundApp(page, 25 * HOUR_SECONDS);
+
+    await expectMarksAndReview(page, 'Abandoned');
+  });
+
+  test('opens its marks and review once it is ended early', async ({
+    page,
+  }) => {
+    await openTaster(page, 'VR');
+    await tapButton(page, 'Start');
+    await tapModalButton(page, 'End it now');
+    await leavePlayer(page);
+
+    await expectMarksAndReview(page, 'Ended early');
+  });
+});
+
+test('a history that version 1 stored opens, down to a question’s review', async ({
+  page,
+}) => {
+  await openApp(page, 'premium');
+  await replaceRecords(page, readVersion1Records());
+  await page.reload();
+
   await tapButton(page, 'Progress');
-  for (let index = 0; index <= SWIPED_INDEX; index++) {
-    await scrollToRow(page, index);
-  }
-});
+  await expect(getHistoryRows(page)).toHaveCount(2);
+  await tapButton(getHistoryRows(page), /^Sprint mock 1/);
+  await tapButton(page, 'Review questions');
 
-test('a swipe deletes only its own row of 50, and leaves no recycled row open', async ({
-  page,
-}) => {
-  await swipeLeft(getRow(page, SWIPED_INDEX), LONG_SWIPE_DISTANCE);
-  await tapModalButton(page, 'Delete');
-
-  await expect(getRow(page, SWIPED_INDEX)).toHaveCount(0);
-  const remainingIndexes = [...SESSIONS.keys()].filter(
-    index => index !== SWIPED_INDEX,
-  );
-  for (const index of remainingIndexes) {
-    await scrollToRow(page, index);
-    await expectRowClosed(page, index);
-  }
-});
-
-test('cancelling after a swipe keeps the row, and closes it', async ({
-  page,
-}) => {
-  await swipeLeft(getRow(page, SWIPED_INDEX), LONG_SWIPE_DISTANCE);
-
-  await tapModalButton(page, 'Cancel');
-
-  await expectRowClosed(page, SWIPED_INDEX);
-});
-
-test('a short swipe neither deletes nor opens the session', async ({
-  page,
-}) => {
-  await swipeLeft(getRow(page, SWIPED_INDEX), SHORT_SWIPE_DISTANCE);
-
-  await expectRowClosed(page, SWIPED_INDEX);
-  await expect(getModal(page)).toBeHidden();
-  await expect(getHeading(page, 'Progress')).toBeVisible();
-});
-
-test('rows have a delete button only between Edit and Done', async ({
-  page,
-}) => {
-  const deleteButton = getButton(getRow(page, 0), /^Delete/);
-  await expect(deleteButton).toBeHidden();
-
-  await tapButton(page, 'Edit');
-  await expect(deleteButton).toBeVisible();
-
-  await tapButton(page, 'Done');
-  await expect(deleteButton).toBeHidden();
+  await expect(getText(page, 'Explanation')).toBeVisible();
 });

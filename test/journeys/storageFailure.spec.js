@@ -1,4 +1,11 @@
-import { getButton, openApp, restartApp, tapButton } from './support/app';
+import {
+  getButton,
+  getModal,
+  getText,
+  openApp,
+  restartApp,
+  tapButton,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   createCorrectSteps,
@@ -7,7 +14,13 @@ import {
   playQuestions,
   startMock,
 } from './support/mock';
-import { failWrites } from './support/storage';
+import { resetProgress } from './support/progress';
+import {
+  failWrites,
+  readVersion1Records,
+  replaceRecords,
+  waitForWrites,
+} from './support/storage';
 
 test.beforeEach(({ page }) => openApp(page, 'premium'));
 
@@ -43,5 +56,32 @@ test.describe('when storage is full', () => {
       '1',
       '2',
     ]);
+  });
+
+  test('the Leave dialog does not say that the answers are saved', async ({
+    page,
+  }) => {
+    await startMock(page, 'sprint');
+    await failWrites(page);
+    await tapButton(page, 'Next');
+
+    await tapButton(page, 'Leave');
+
+    await expect(getModal(page)).toContainText('not stored yet');
+    await expect(getModal(page)).not.toContainText('saved');
+  });
+
+  test('a reset goes ahead, and holds after a restart', async ({ page }) => {
+    await replaceRecords(page, readVersion1Records());
+    await page.reload();
+    await getButton(page, 'Resume').waitFor();
+    await waitForWrites(page);
+    await failWrites(page);
+
+    await resetProgress(page);
+    await page.reload();
+
+    await tapButton(page, 'Progress');
+    await expect(getText(page, 'No sessions yet.')).toBeVisible();
   });
 });

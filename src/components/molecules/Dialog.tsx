@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -68,6 +68,15 @@ export function Dialog(props: Props) {
   const { isAccidental } = useTapGuard();
   const makeChoice = (nextChoice: typeof choice) =>
     setChoice(firstChoice => firstChoice ?? nextChoice);
+  const scrollView = useRef<ScrollView>(null);
+
+  // A text field comes last in a dialog, and iOS does not keep it in view as the keyboard shrinks the content.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollView.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function handleHidden() {
     props.onClose();
@@ -137,6 +146,7 @@ export function Dialog(props: Props) {
           <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
             {isScrollable ? (
               <ScrollView
+                ref={scrollView}
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
                 contentContainerStyle={styles.content}

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useStore } from 'zustand';
 import { useStores } from '../../context/StoresContext';
+import { useStatus } from '../../hooks/useStoreState';
 import { Banner } from '../molecules/Banner';
 
 export function StorageBanners() {
   const { status } = useStores();
-  const isWriteFailing = useStore(status, state => state.isWriteFailing);
-  const hasDamagedRecord = useStore(status, state => state.hasDamagedRecord);
+  const isWriteFailing = useStatus(state => state.isWriteFailing);
+  const hasDamagedRecord = useStatus(state => state.hasDamagedRecord);
   if (!useIsFocused()) {
     return null;
   }

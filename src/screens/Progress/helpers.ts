@@ -1,4 +1,5 @@
 import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
+import { joinSentences } from '../../config/findingPhrases';
 import { getSessionTitle } from '../../config/labels';
 import type { LossCause } from '../../modules/exam/grading';
 import { getRules, getSessionKind } from '../../modules/exam/sessionKinds';
@@ -15,11 +16,24 @@ export function getEntryTitle(entry: HistoryEntry): string {
     : getSessionTitle(entry);
 }
 
+/** Names the way in which a session fell short of its end. Returns null for one that reached it. */
+export function getEntryStatusLabel(entry: HistoryEntry): string | null {
+  if (entry.status === 'abandoned') {
+    return entry.isFreeSprint ? 'Set aside' : 'Abandoned';
+  }
+  return entry.wasEndedEarly ? 'Ended early' : null;
+}
+
 export function describeDeletion(entry: HistoryEntry): string {
-  const freeSprintWarning = entry.isFreeSprint
-    ? ' You will not be able to continue or restart your free sprint.'
-    : '';
-  return `“${getEntryTitle(entry)}” from ${formatDateTime(entry.endedAt)} will be removed for good, and your skills worked out again without it. Its questions still count as seen.${freeSprintWarning}`;
+  return joinSentences(
+    `“${getEntryTitle(entry)}” from ${formatDateTime(entry.endedAt)} will be removed for good.`,
+    entry.evidence.length > 0
+      ? 'Your skills will be worked out again without it.'
+      : 'Your skills will not change.',
+    'Its questions still count as seen.',
+    entry.isFreeSprint &&
+      'You will not be able to continue or restart your free sprint.',
+  );
 }
 
 export function getRecentMocks(

@@ -67,24 +67,43 @@ const EMPTY_LIST = (
   />
 );
 
+const FAILURE_MESSAGES = {
+  read: 'Your history couldn’t be read in full. Go back and try again.',
+  deletion: 'That session couldn’t be deleted. Please try again.',
+};
+
 const getEntryKey = (entry: HistoryEntry) => entry.sessionId;
 
 export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
   const { loadHistory, deleteSession } = useStores().progress;
   const { dismissNotices } = useStores().session;
+  const { logger } = useStores();
   const { bottom } = useSafeAreaInsets();
   const entries = useProgress(progress => progress.entries);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
   const [isEditing, setIsEditing] = useState(false);
-  const [hasReadFailed, setHasReadFailed] = useState(false);
+  const [failure, setFailure] = useState<keyof typeof FAILURE_MESSAGES | null>(
+    null,
+  );
 
   // Home's notice of an ended session points here, so it has been acted on.
   useEffect(dismissNotices, [dismissNotices]);
 
   useEffect(() => {
-    loadHistory().catch(() => setHasReadFailed(true));
-  }, [loadHistory]);
+    loadHistory().catch(error => {
+      logger.logError('Reading the history failed', error);
+      setFailure('read');
+    });
+  }, [loadHistory, logger]);
+
+  function deleteEntry({ sessionId }: HistoryEntry) {
+    setFailure(null);
+    deleteSession(sessionId).then(dismissNotices, error => {
+      logger.logError(`Deleting session "${sessionId}" failed`, error);
+      setFailure('deletion');
+    });
+  }
 
   const openEntry = useCallback(
     (entry: HistoryEntry) =>
@@ -119,12 +138,8 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
         />
       }
     >
-      {hasReadFailed && (
-        <Banner
-          isFixed
-          tone="danger"
-          message="Your older sessions couldn’t be read, and nothing was changed. Go back and try again."
-        />
+      {failure && (
+        <Banner isFixed tone="danger" message={FAILURE_MESSAGES[failure]} />
       )}
       <FlashList
         testID="history-list"
@@ -153,11 +168,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
           title="Delete this session?"
           message={describeDeletion(entryToDelete)}
           confirmLabel="Delete"
-          onConfirm={() =>
-            deleteSession(entryToDelete.sessionId).catch(() =>
-              setHasReadFailed(true),
-            )
-          }
+          onConfirm={() => deleteEntry(entryToDelete)}
           onClose={() => setEntryToDelete(null)}
         />
       )}

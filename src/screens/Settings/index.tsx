@@ -1,11 +1,9 @@
-import { useState } from 'react';
-import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { IconTile } from '../../components/atoms/IconTile';
 import { Text } from '../../components/atoms/Text';
-import { Banner } from '../../components/molecules/Banner';
 import { ListRow } from '../../components/molecules/ListRow';
 import { PillGroup } from '../../components/molecules/PillGroup';
+import { ResetButton } from '../../components/organisms/reset/ResetButton';
 import { TestDetails } from '../../components/organisms/TestDetails';
 import { Screen } from '../../components/templates/Screen';
 import { ARTICLES } from '../../config/articles';
@@ -15,7 +13,6 @@ import {
   HourglassIcon,
   InfoIcon,
   ShieldCheckIcon,
-  TrashIcon,
 } from '../../config/icons';
 import { EXTRA_TIME_NAMES, getNonAffiliationNotice } from '../../config/labels';
 import type { ScreenProps } from '../../config/routes';
@@ -25,7 +22,6 @@ import { timeMultiplierSchema } from '../../modules/exam/records';
 import { AppearanceCard } from './components/AppearanceCard';
 import { CurrentPlanCard } from './components/CurrentPlanCard';
 import { ReminderCard } from './components/ReminderCard';
-import { ResetDialog } from './components/ResetDialog';
 
 const EXTRA_TIME_OPTIONS = timeMultiplierSchema.options.map(value => ({
   value,
@@ -40,32 +36,12 @@ const ARTICLE_LINKS = [
 ] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { settings, resetAllProgress } = useStores();
+  const { settings } = useStores();
   const region = useSettings(state => state.region);
   const timeMultiplier = useSettings(state => state.timeMultiplier);
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-  const [hasResetFailed, setHasResetFailed] = useState(false);
-
-  function handleReset() {
-    resetAllProgress().then(
-      () => navigation.popToTop(),
-      () => setHasResetFailed(true),
-    );
-  }
 
   return (
-    <Screen
-      title="Settings"
-      banner={
-        hasResetFailed && (
-          <Banner
-            isFixed
-            tone="danger"
-            message="Your progress couldn’t be reset. Please try again."
-          />
-        )
-      }
-    >
+    <Screen title="Settings">
       <Card title="Your test">
         <TestDetails />
         <ListRow
@@ -94,18 +70,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         ))}
         <Text variant="caption">{getNonAffiliationNotice(region)}</Text>
       </Card>
-      <Button
-        label="Reset all progress"
-        icon={TrashIcon}
-        tone="danger"
-        onPress={() => setIsConfirmingReset(true)}
-      />
-      {isConfirmingReset && (
-        <ResetDialog
-          onConfirm={handleReset}
-          onClose={() => setIsConfirmingReset(false)}
-        />
-      )}
+      <ResetButton onReset={navigation.popToTop} />
     </Screen>
   );
 }

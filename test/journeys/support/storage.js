@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { DATABASE_NAME } from '../../../src/services/storage/keys';
 
 /** Counts the page's open IndexedDB transactions, for `waitForWrites`. Call before navigating. */
@@ -21,18 +22,43 @@ export function waitForWrites(page) {
   return page.waitForFunction(() => window.openTransactionCount === 0);
 }
 
-/** Makes every write to the app's database throw. Resolves to the function that undoes this. */
+export function readVersion1Records() {
+  return JSON.parse(
+    readFileSync(
+      require.resolve('../../fixtures/recordsVersion1.json'),
+      'utf8',
+    ),
+  );
+}
+
+/** Replaces the app's database. Reload the page to open it. */
+export async function replaceRecords(page, records) {
+  await waitForWrites(page);
+  await page.evaluate(async values => {
+    await window.pacemarkDev.appStorage.clear();
+    await window.pacemarkDev.appStorage.setMany(values);
+  }, records);
+}
+
+/** Runs in the page. Returns the original method. */
+function replacePut(databaseName) {
+  const { put } = IDBObjectStore.prototype;
+  IDBObjectStore.prototype.put = function (...args) {
+    if (this.transaction.db.name === databaseName) {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    }
+    return put.apply(this, args);
+  };
+  return put;
+}
+
+export function failWritesAfterReload(page) {
+  return page.addInitScript(replacePut, DATABASE_NAME);
+}
+
+/** Makes every write but a removal throw in the app's database. Resolves to the function that undoes this. */
 export async function failWrites(page) {
-  const originalPut = await page.evaluateHandle(databaseName => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function (...args) {
-      if (this.transaction.db.name === databaseName) {
-        throw new DOMException('The storage is full', 'QuotaExceededError');
-      }
-      return put.apply(this, args);
-    };
-    return put;
-  }, DATABASE_NAME);
+  const originalPut = await page.evaluateHandle(replacePut, DATABASE_NAME);
 
   return () =>
     originalPut.evaluate(put => {

@@ -28,5 +28,5 @@ defineFlow('errors', 'premium', async (page, inspect) => {
   await inspect('session', 'couldn’t be opened');
   await page.addInitScript(failAppReads);
   await page.reload();
-  await inspect('launch', 'couldn’t be read');
+  await inspect('launch', 'couldn’t be read', 2);
 });

@@ -1,11 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { LogOutIcon } from '../../../config/icons';
 import { describeLeaving } from '../../../config/sessionEndings';
-import { useStores } from '../../../context/StoresContext';
 import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
-import { useSessionState, useToday } from '../../../hooks/useStoreState';
+import {
+  useSessionState,
+  useStatus,
+  useToday,
+} from '../../../hooks/useStoreState';
 import { getRules } from '../../../modules/exam/sessionKinds';
 import { BulletList } from '../../molecules/BulletList';
 import { Dialog } from '../../molecules/Dialog';
@@ -13,10 +15,7 @@ import { Dialog } from '../../molecules/Dialog';
 function LeaveDialog({ onClose }: { onClose(): void }) {
   const navigation = useNavigation();
   const today = useToday();
-  const isWriteFailing = useStore(
-    useStores().status,
-    status => status.isWriteFailing,
-  );
+  const isWriteFailing = useStatus(status => status.isWriteFailing);
   const session = useSessionState(state => state.session);
   const noun = getRules(session).player;
   return (

@@ -10,7 +10,7 @@ import { getRules } from '../../../modules/exam/sessionKinds';
 import type { HistoryEntry } from '../../../modules/history/historyEntry';
 import { getHeadlineScore } from '../../../modules/reports/score';
 import { formatDateTime, formatScore } from '../../../utils/format';
-import { getEntryTitle } from '../helpers';
+import { getEntryStatusLabel, getEntryTitle } from '../helpers';
 import { useStyles } from '../styles';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -31,7 +31,8 @@ export const HistoryRow = memo(function HistoryRowView({
   const styles = useStyles();
   const title = getEntryTitle(entry);
   const date = formatDateTime(entry.endedAt);
-  const isCompleted = entry.status === 'completed';
+  const statusLabel = getEntryStatusLabel(entry);
+  const isWholeMock = !statusLabel && getRules(entry).player === 'mock';
   const handleDelete = useCallback(() => onDelete(entry), [entry, onDelete]);
   return (
     <View style={[contentStyles.column, styles.rowSlot]}>
@@ -44,20 +45,12 @@ export const HistoryRow = memo(function HistoryRowView({
           <Column fill>
             <ListRow
               title={title}
-              subtitle={date}
+              subtitle={statusLabel ? `${statusLabel} · ${date}` : date}
               onPress={isEditing ? undefined : () => onOpen(entry)}
             >
               <Chip
-                label={
-                  isCompleted
-                    ? formatScore(getHeadlineScore(entry))
-                    : 'Abandoned'
-                }
-                tone={
-                  isCompleted && getRules(entry).player === 'mock'
-                    ? 'brand'
-                    : 'neutral'
-                }
+                label={formatScore(getHeadlineScore(entry))}
+                tone={isWholeMock ? 'brand' : 'neutral'}
               />
             </ListRow>
           </Column>

@@ -4,7 +4,7 @@ import { Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { Dialog } from '../../../components/molecules/Dialog';
 import { Wheel } from '../../../components/molecules/Wheel';
-import { useStyles } from '../styles';
+import { styles } from '../styles';
 
 const toOption = (value: number) => ({ value: String(value).padStart(2, '0') });
 
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function ReminderTimeDialog({ time, onChange, onClose }: Props) {
-  const styles = useStyles();
   const [initialHour, initialMinute] = time.split(':');
   const [hour, setHour] = useState(initialHour);
   const [minute, setMinute] = useState(initialMinute);
