@@ -50,8 +50,9 @@ export async function pressButton(name) {
   await advanceSeconds(0);
 }
 
-/** Also waits for the dialog to close, which is when its action runs. */
+/** Waits for the dialog to open, and then to close, which is when its action runs. */
 export async function pressDialogButton(name) {
+  await advanceSeconds(1);
   await pressButton(name);
   await advanceSeconds(1);
 }

@@ -33,7 +33,7 @@ test('the dialog says whether the seen questions are kept', async () => {
   fireEvent.press(screen.getByRole('checkbox'));
 
   expect(screen.queryByText(/have seen stay seen/)).not.toBeOnTheScreen();
-  expect(screen.getByText(/counts as new again/)).toBeOnTheScreen();
+  expect(screen.getByText(/have seen are forgotten/)).toBeOnTheScreen();
 });
 
 test('the dialog scrolls to its field when the keyboard opens', async () => {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Card } from '../../components/atoms/Card';
 import { Banner } from '../../components/molecules/Banner';
 import { LabelledMeter } from '../../components/molecules/LabelledMeter';
 import { StandaloneScreen } from '../../components/templates/StandaloneScreen';
@@ -17,7 +17,7 @@ export function UpgradeScreen() {
       title={TITLE}
       text="Your sessions are being brought up to date. Nothing is lost if you close the app."
     >
-      <View
+      <Card
         accessible
         role="progressbar"
         aria-label={TITLE}
@@ -30,7 +30,7 @@ export function UpgradeScreen() {
           valueText={`${percentage}%`}
           fraction={fraction}
         />
-      </View>
+      </Card>
       {isWriteFailing && (
         <Banner
           tone="danger"

@@ -20,7 +20,7 @@ export function describeReset(
       : deletion,
     'Your settings and any purchase are kept. A used free sprint stays used.',
     isForNewUser
-      ? 'Every question counts as new again.'
+      ? 'Questions that you have seen are forgotten, so they count as new for the next person.'
       : 'Questions that you have seen stay seen, so remembered answers cannot earn “Ready”.',
   ];
 }
