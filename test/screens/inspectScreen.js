@@ -1,10 +1,13 @@
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { setSystemScheme, waitForTheme } from '../journeys/support/theme';
 import { findAxeViolations } from './findAxeViolations';
 import { findLayoutFaults } from './findLayoutFaults';
 
 const OUTPUT_DIRECTORY = 'build/screens';
 const LAYOUT_TIMEOUT_MS = 5000;
+
+/** Screenshots are for people to look at. No check reads them, so `--ignore-snapshots` skips them. */
+const isSavingScreenshots = () => !test.info().project.ignoreSnapshots;
 
 /** Runs in the page. Falls back to the body, which does not scroll. */
 function findFrontScrollView() {
@@ -56,10 +59,12 @@ async function inspectSchemes(page, display, screenName, pageNumber) {
       const ruleIds = isFirstRun ? undefined : ['color-contrast'];
       expect.soft(await findAxeViolations(page, ruleIds), fileName).toEqual([]);
     }
-    await page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
-      animations: 'disabled',
-    });
+    if (isSavingScreenshots()) {
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
+        animations: 'disabled',
+      });
+    }
   }
 }
 
@@ -78,6 +83,9 @@ export async function inspectScreen(page, display, screenName, maxPageCount) {
       timeout: LAYOUT_TIMEOUT_MS,
     })
     .toEqual([]);
+  if (!display.hasAxe && !isSavingScreenshots()) {
+    return;
+  }
 
   const scrollView = await page.evaluateHandle(findFrontScrollView);
   const startOffset = await scrollView.evaluate(view => view.scrollTop);
