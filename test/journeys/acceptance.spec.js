@@ -233,6 +233,7 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
 
     await tapButton(page, 'Restore purchases');
 
+    await tapButton(page, 'Continue');
     await tapButton(page, 'Start');
     await enterSection(page, 'VR');
     await expect(getPosition(page)).toHaveText('VR · 1 of 44');
