@@ -25,8 +25,8 @@ export const SAMPLE_QUESTIONS: readonly SampleQuestion[] = [
 ];
 
 export const SAMPLE_FINDING = {
-  lead: 'Two logic puzzles in Decision Making took 6 minutes and earned nothing.',
-  detail: 'The clock ran out with 3 questions blank.',
+  lead: 'Two logic puzzles took 6 minutes and earned nothing.',
+  detail: 'The clock ran out with 3 Decision Making questions blank.',
 };
 
 export const SAMPLE_MARKS_LOST: Record<LossCause, number> = {

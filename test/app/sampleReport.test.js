@@ -5,14 +5,11 @@ import {
   SAMPLE_MARKS_LOST,
   SAMPLE_QUESTIONS,
 } from '../../src/config/sampleReport';
-import { gradeSession } from '../../src/modules/exam/grading';
-import { findLeadFinding } from '../../src/modules/findings/leadFinding';
-import { buildHistoryEntry } from '../../src/modules/history/historyEntry';
-import { buildReport } from '../../src/modules/reports/report';
+import { buildCoaching } from '../../src/modules/findings/coaching';
 import { getMarksLost } from '../../src/modules/reports/score';
 import { describeFinding } from '../../src/screens/Report/wording/finding';
 import { describeNextAction } from '../../src/screens/Report/wording/nextAction';
-import { completeMock } from '../support/sessionFixtures';
+import { completeMock, createOutcome } from '../support/sessionFixtures';
 
 const attempts = SAMPLE_QUESTIONS.map(({ outcome, isParked, ...question }) => ({
   ...question,
@@ -23,13 +20,8 @@ const record = completeMock(
   { DM: attempts },
   { durationSeconds: sumBy(attempts, attempt => attempt.seconds) },
 );
-const sessionOutcome = {
-  session: record.session,
-  results: gradeSession(record),
-  report: buildReport(record),
-  entry: buildHistoryEntry(record),
-};
-const finding = findLeadFinding(sessionOutcome);
+const sessionOutcome = createOutcome(record);
+const { finding } = buildCoaching(sessionOutcome, true);
 
 test('the sample finding is what a report says about the sample section', () => {
   expect(describeFinding(finding)).toEqual([
