@@ -224,7 +224,6 @@ test('a double tap on Next on onboarding’s third card stops at the region step
 test('a double tap on a locked pack starts no purchase', async ({ page }) => {
   const lockedPacks = getButton(page, /Locked$/);
   const buyButtons = getButton(page, /£|free trial/);
-  await page.setViewportSize({ width: 390, height: 844 });
   await openApp(page, 'free');
   await openPractice(page, 'VR');
   const packBoxes = await getBoxes(lockedPacks);
