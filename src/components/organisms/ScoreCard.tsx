@@ -40,7 +40,11 @@ export function ScoreCard({
       <Layout gap="md">
         <ScoreRing score={getHeadlineScore(entry)} />
         <Column gap="xs" fill={!isTextLarge}>
-          <Text role="heading" variant="header" color="heading">
+          <Text
+            role="heading"
+            variant={isTextLarge ? 'label' : 'header'}
+            color="heading"
+          >
             {getSessionTitle(entry)}
           </Text>
           <Text>

@@ -16,7 +16,7 @@ import { Touchable } from '../../atoms/Touchable';
 import { getBarColor, type QuestionTime } from './barLayout';
 import { BAR_STATUSES, StatusBadge } from './StatusBadge';
 
-const NUMBER_WIDTH = 20;
+const NUMBER_WIDTH = 18;
 const TRACK_HEIGHT = 14;
 const BAR_HEIGHT = 8;
 
@@ -115,7 +115,10 @@ export function BarRow(props: Props) {
       </Column>
     </>
   );
-  const rowProps = { 'aria-label': describeBar(bar), style: styles.row };
+  const rowProps = {
+    'aria-label': describeBar(bar),
+    style: [styles.row, isTextLarge && styles.largeTextRow],
+  };
   return bar.onPress ? (
     <Touchable {...rowProps} onPress={bar.onPress}>
       {content}
@@ -134,6 +137,7 @@ export const useBarStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
+  largeTextRow: { gap: spacing.xs, paddingVertical: spacing.xs },
   labels: { justifyContent: 'space-between', columnGap: spacing.sm },
   title: { flexShrink: 1 },
   time: { flexShrink: 0, maxWidth: '100%' },
