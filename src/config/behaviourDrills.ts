@@ -27,7 +27,7 @@ interface BehaviourDrill extends DrillCoaching {
 const FLAG_RULE =
   'Stuck? Choose your best guess, then tap Flag. It keeps the guess, and the question comes back once at the end.';
 
-/** For a pack, a taster, a question type and the review of wrong answers. */
+/** For a pack, a taster and a question type. */
 export const QUESTION_DRILL: DrillCoaching = {
   icon: TimerIcon,
   coaching:

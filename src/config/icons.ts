@@ -4,6 +4,7 @@ export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right
 export { default as BatteryMediumIcon } from 'lucide-react-native/icons/battery-medium';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
 export { default as BookOpenIcon } from 'lucide-react-native/icons/book-open';
+export { default as BookmarkIcon } from 'lucide-react-native/icons/bookmark';
 export { default as CalculatorIcon } from 'lucide-react-native/icons/calculator';
 export { default as CalendarIcon } from 'lucide-react-native/icons/calendar';
 export { default as CalendarPlusIcon } from 'lucide-react-native/icons/calendar-plus';

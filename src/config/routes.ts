@@ -32,6 +32,9 @@ export type RouteParams = {
     lossCause?: LossCause;
     startIndex?: number;
   };
+  Mistakes: undefined;
+  /** Without `questionId`, it serves the questions that are due today. */
+  Redo: { questionId: string } | undefined;
   Progress: undefined;
   /** `request` is opened after a purchase. */
   Paywall: { request?: SessionRequest };

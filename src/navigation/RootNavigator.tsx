@@ -13,6 +13,7 @@ import { DrillSummaryScreen } from '../screens/DrillSummary';
 import { HomeScreen } from '../screens/Home';
 import { MethodCardScreen } from '../screens/MethodCard';
 import { MethodCardsScreen } from '../screens/MethodCards';
+import { MistakesScreen } from '../screens/Mistakes';
 import { MockIntroScreen } from '../screens/MockIntro';
 import { MockPlayerScreen } from '../screens/MockPlayer';
 import { OnboardingScreen } from '../screens/Onboarding';
@@ -20,6 +21,7 @@ import { PaywallScreen } from '../screens/Paywall';
 import { PracticeScreen } from '../screens/Practice';
 import { ProgressScreen } from '../screens/Progress';
 import { QuestionReviewScreen } from '../screens/QuestionReview';
+import { RedoScreen } from '../screens/Redo';
 import { ReportScreen } from '../screens/Report';
 import { SettingsScreen } from '../screens/Settings';
 import { WorkedExampleScreen } from '../screens/WorkedExample';
@@ -86,6 +88,11 @@ export function RootNavigator() {
                 name="QuestionReview"
                 getComponent={() => QuestionReviewScreen}
               />
+              <Stack.Screen
+                name="Mistakes"
+                getComponent={() => MistakesScreen}
+              />
+              <Stack.Screen name="Redo" getComponent={() => RedoScreen} />
               <Stack.Screen
                 name="Progress"
                 getComponent={() => ProgressScreen}

@@ -7,6 +7,7 @@ import { createDailyDrillStore } from './dailyDrillStore';
 import { createEntitlementPoller } from './entitlementPoller';
 import { createEntitlementStore } from './entitlementStore';
 import { createLauncher } from './launcher';
+import { createMistakesStore } from './mistakesStore';
 import { createPracticeStore } from './practiceStore';
 import { createProgressStore } from './progressStore';
 import { createPurchaseStore } from './purchaseStore';
@@ -53,6 +54,14 @@ export function createStores(
     session,
   });
   const dailyDrill = createDailyDrillStore(database, practice, progress);
+  const mistakes = createMistakesStore({
+    database,
+    content,
+    clock,
+    today,
+    practice,
+    progress,
+  });
   const launcher = createLauncher({
     content,
     clock,
@@ -98,7 +107,7 @@ export function createStores(
     await loadResettableStores();
     if (!dailyDrill.getState().pick) {
       // The first screen offers the review of wrong answers.
-      await progress.loadQuestionLog();
+      await mistakes.loadMistakes();
     }
   }
 
@@ -126,11 +135,9 @@ export function createStores(
     );
     const unsubscribeFromSettings = settings.subscribe(reminder.syncReminders);
     refreshStores();
-    progress
-      .loadQuestionLog()
-      .catch(error =>
-        logger.logError('Reading the question log failed', error),
-      );
+    mistakes
+      .loadMistakes()
+      .catch(error => logger.logError('Reading the mistakes failed', error));
     return () => {
       unsubscribeFromForeground();
       unsubscribeFromSettings();
@@ -146,7 +153,7 @@ export function createStores(
     try {
       await progress.resetProgress(isForNewUser);
     } finally {
-      await loadResettableStores();
+      await Promise.all([loadResettableStores(), mistakes.reloadMistakes()]);
     }
   }
 
@@ -168,6 +175,7 @@ export function createStores(
     session,
     practice,
     dailyDrill,
+    mistakes,
     launcher,
     loadStores,
     startSync,

@@ -16,3 +16,8 @@ export function toTimestamp(epochMs: number): string {
 export function toLocalDate(instant: dayjs.ConfigType): string {
   return dayjs(instant).format('YYYY-MM-DD');
 }
+
+/** `date` is a calendar date. The arithmetic is in UTC, where every day has 24 hours. */
+export function addDays(date: string, dayCount: number): string {
+  return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+}

@@ -6,7 +6,12 @@ import {
   tapButton,
 } from './support/app';
 import { getQuestions } from './support/bank';
-import { backgroundApp, HOUR_SECONDS, skipSeconds } from './support/clock';
+import {
+  backgroundApp,
+  DAY_SECONDS,
+  HOUR_SECONDS,
+  skipSeconds,
+} from './support/clock';
 import {
   enterDrill,
   startDailyDrill,
@@ -14,6 +19,7 @@ import {
   submitAnswers,
 } from './support/drill';
 import { expect, test } from './support/fixtures';
+import { redoDueQuestions } from './support/mistakes';
 import { SECTION_IDS } from './support/mock';
 import { getPosition } from './support/player';
 
@@ -94,8 +100,14 @@ test('a free user who has seen every taster question gets a review of the wrong 
     'Review your wrong answers',
   );
 
-  await startDailyDrill(page);
+  await backgroundApp(page, DAY_SECONDS);
+  await tapButton(page, 'Open Mistakes');
+  const redoneQuestions = await redoDueQuestions(
+    page,
+    Array(4).fill('correct'),
+  );
+  await tapButton(page, 'Back');
 
-  expect(await submitAnswers(page, 4)).toEqual(wrongQuestions);
-  await expect(getHeading(page, 'Drill summary')).toBeVisible();
+  expect(new Set(redoneQuestions)).toEqual(new Set(wrongQuestions));
+  await expect(getDailyDrillCard(page)).toContainText('Done for today');
 });

@@ -1,5 +1,4 @@
 import { HISTORY_PAGE_SIZE } from '../../src/modules/history/historyPages';
-import { wasMissed } from '../../src/modules/history/questionLog';
 import {
   completeSession,
   endSections,
@@ -185,8 +184,10 @@ describe('a kill during a deletion', () => {
     );
     expect(
       await listOutcomes(apps, restarted =>
-        getTaster('VR').questionIds.filter(id =>
-          wasMissed(getQuestionLog(restarted), 'VR', id),
+        getTaster('VR').questionIds.filter(
+          id =>
+            getQuestionLog(restarted).VR[id].attempts.at(-1).outcome !==
+            'right',
         ),
       ),
     ).toEqual([[]]);

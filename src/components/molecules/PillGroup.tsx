@@ -6,7 +6,7 @@ import { Touchable } from '../atoms/Touchable';
 interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; spokenLabel?: string }[];
-  value: Value;
+  value: Value | null;
   onChange(value: NoInfer<Value>): void;
 }
 

@@ -72,6 +72,14 @@ export function getOutcome({
   return ({ 0: 'wrong', 0.5: 'half', 1: 'right' } as const)[credit];
 }
 
+/** An answer that was worked late is no guess, and neither is a blank. */
+export function wasGuessed({ guessKind, outcome }: GradedResponse): boolean {
+  return (
+    outcome !== 'blank' &&
+    (guessKind === 'planned' || guessKind === 'unplanned')
+  );
+}
+
 /** Version 1 stored no visits. Its first action stands in for a deferral, and its totals otherwise. */
 function getFirstVisit(response: Response) {
   const { firstVisit, firstAction, firstActionSeconds } = response;

@@ -41,6 +41,17 @@ export function getCredit(
   }
 }
 
+/** Marks an answer that belongs to no session. */
+export function markAnswer(question: QuestionForm, answer: Answer) {
+  const key = [...getKey(question)];
+  return {
+    answer,
+    key,
+    credit: getCredit(question.kind, key, answer),
+    marksAvailable: getMarksAvailable(question.kind),
+  };
+}
+
 export function isAnswerComplete(answer: Answer): boolean {
   return answer !== null && !answer.includes(null);
 }

@@ -81,6 +81,7 @@ export const SESSION_RULES: Record<SessionKind, SessionRules> = {
   },
   pack: DRILL_RULES,
   type: DRILL_RULES,
+  /** No longer started. Stored histories still hold it. */
   review: DRILL_RULES,
   pace: { ...DRILL_RULES, targetCue: 'paceWindow' },
   triage: {

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { questionTypeSchema } from '../../content/schema';
 import type { SectionId } from '../../content/types';
 import { countSchema } from '../../utils/schemas';
-import { gradeSession, LOSS_CAUSES, OUTCOMES } from '../exam/grading';
+import { localDateSchema } from '../../utils/time';
+import { gradeSession, OUTCOMES, wasGuessed } from '../exam/grading';
 import type { SessionRecord } from '../exam/records';
 
 const RETAINED_ATTEMPT_COUNT = 4;
@@ -12,8 +13,10 @@ const attemptSchema = v.object({
   /** Identifies the session. */
   sequenceNumber: countSchema,
   endedMs: v.number(),
+  endedOn: localDateSchema,
   outcome: v.picklist(OUTCOMES),
-  cause: v.nullable(v.picklist(LOSS_CAUSES)),
+  /** True for a guess, and for a flagged answer, which may be one. */
+  wasGuess: v.boolean(),
 });
 
 /** One section's displayed questions by id, each with its latest attempts, oldest first. */
@@ -36,22 +39,30 @@ export const EMPTY_QUESTION_LOG: QuestionLog = {
   SJ: {},
 };
 
+/** The free sprint can still be resumed, so its questions are logged once it is finished. */
+function isSetAside({ session }: SessionRecord): boolean {
+  return session.isFreeSprint && session.status === 'abandoned';
+}
+
 /** Adds an attempt for each displayed question of `records`, in any order. Untouched sections keep their identity. */
 export function logAttempts(
   log: QuestionLog,
   records: readonly SessionRecord[],
 ): QuestionLog {
   const updatedSections: Partial<QuestionLog> = {};
-  for (const record of records) {
+  for (const record of records.filter(ended => !isSetAside(ended))) {
     const { sequenceNumber, lastTickMs: endedMs } = record.session;
+    const endedOn = record.session.endedOn!;
     const results = gradeSession(record).filter(
       result => result.response.wasDisplayed,
     );
-    for (const { response, sectionId, outcome, lossCause: cause } of results) {
+    for (const result of results) {
+      const { response, sectionId, outcome } = result;
+      const wasGuess = wasGuessed(result) || response.flagged;
       const section = (updatedSections[sectionId] ??= { ...log[sectionId] });
       const attempts = [
         ...(section[response.questionId]?.attempts ?? []),
-        { sequenceNumber, endedMs, outcome, cause },
+        { sequenceNumber, endedMs, endedOn, outcome, wasGuess },
       ];
       section[response.questionId] = {
         questionType: response.questionType,
@@ -80,14 +91,4 @@ export function removeAttempts(
       ({ attempts }) => attempts.length > 0,
     ) as SectionLog;
   });
-}
-
-/** True if the question lost marks at its latest attempt. */
-export function wasMissed(
-  log: QuestionLog,
-  sectionId: SectionId,
-  questionId: string,
-): boolean {
-  const attempt = log[sectionId][questionId]?.attempts.at(-1);
-  return attempt !== undefined && attempt.outcome !== 'right';
 }

@@ -4,14 +4,13 @@ import {
   TASTER_PACKS,
 } from '../../../test/support/questionFixtures';
 import {
-  completeDrill,
   createPracticeContext,
   createSkills,
   startDrill,
 } from '../../../test/support/sessionFixtures';
 import {
   chooseDailyDrill,
-  createDailyDrillRequest,
+  getDailyTask,
   isDailyDrillDone,
   isDailyDrillOutdated,
 } from './dailyDrill';
@@ -117,31 +116,52 @@ describe('chooseDailyDrill', () => {
   });
 });
 
-describe('createDailyDrillRequest', () => {
-  const missedDrill = completeDrill('pack', [
-    { id: 'dm-taster-1', outcome: 'wrong' },
-  ]);
+describe('getDailyTask', () => {
+  const DUE_MISTAKE = { questionId: 'dm-taster-1', dueDate: '2027-01-01' };
 
-  test.each([
-    ['the drill of the chosen skill', { mode: 'stamina', sectionId: 'QR' }, {}],
-    [
-      'the review, when nothing can move',
-      { mode: 'review' },
-      { seenIds: TASTER_IDS, records: [missedDrill] },
-    ],
-    [
-      'the guess drill, when there is nothing to review either',
-      { mode: 'guess', sectionId: 'QR' },
-      { seenIds: TASTER_IDS },
-    ],
-  ])('opens %s', (_, expected, inputs) => {
+  function getTask(inputs, listFields) {
     const context = createContext(
       { fatigue: { value: 30 }, 'QR.accuracy': { value: 40 } },
       inputs,
     );
+    return getDailyTask(chooseDailyDrill(context), context, {
+      today: context.today,
+      mistakes: [],
+      redoneTodayCount: 0,
+      ...listFields,
+    });
+  }
+
+  test('is the drill of the chosen skill, whatever has been redone', () => {
     expect(
-      createDailyDrillRequest(chooseDailyDrill(context), context),
-    ).toMatchObject({ ...expected, isDailyDrill: true });
+      getTask({}, { mistakes: [DUE_MISTAKE], redoneTodayCount: 5 }),
+    ).toMatchObject({
+      request: { mode: 'stamina', sectionId: 'QR', isDailyDrill: true },
+      isDone: false,
+    });
+  });
+
+  test('is the redos, when nothing can move', () => {
+    expect(
+      getTask({ seenIds: TASTER_IDS }, { mistakes: [DUE_MISTAKE] }),
+    ).toEqual({ request: null, isDone: false });
+  });
+
+  test('is done once half of the redos are answered', () => {
+    expect(
+      getTask(
+        { seenIds: TASTER_IDS },
+        { mistakes: [DUE_MISTAKE], redoneTodayCount: 1 },
+      ).isDone,
+    ).toBe(true);
+  });
+
+  test('is the guess drill, when there is nothing to redo either', () => {
+    expect(getTask({ seenIds: TASTER_IDS }).request).toMatchObject({
+      mode: 'guess',
+      sectionId: 'QR',
+      isDailyDrill: true,
+    });
   });
 });
 

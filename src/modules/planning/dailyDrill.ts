@@ -1,6 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { localDateSchema } from '../../utils/time';
+import { getDailyRedoStatus } from '../mistakes/dueMistakes';
+import type { MistakeList } from '../mistakes/mistakeList';
 import {
   ACCURACY_SKILL_KEYS,
   type DrillTarget,
@@ -9,7 +11,6 @@ import {
   skillKeySchema,
   type SkillScore,
 } from '../skills/skills';
-import { listCandidateIds } from './drillPlan';
 import { listOpenSections, type PracticeContext } from './practiceContext';
 import {
   createDrillRequest,
@@ -89,18 +90,30 @@ export function isDailyDrillOutdated(
     : listOpenSections(context).length > 0;
 }
 
-/** When nothing can move, it is the review of wrong answers or, if there are none, the guess drill. */
+/** When nothing can move, it is the guess drill, which counts repeats. */
 export function createDailyDrillRequest(
   { pick }: DailyDrill,
   context: PracticeContext,
 ): DrillRequest {
-  const reviewRequest: DrillRequest = { type: 'drill', mode: 'review' };
-  const request =
-    !pick && listCandidateIds(reviewRequest, context).length > 0
-      ? reviewRequest
-      : createDrillRequest(
-          pick?.target ?? getSkillTarget('guess', context),
-          context,
-        );
-  return { ...request, isDailyDrill: true };
+  const target = pick?.target ?? getSkillTarget('guess', context);
+  return { ...createDrillRequest(target, context), isDailyDrill: true };
+}
+
+/** When nothing can move, any redos take the drill's place, and `request` is null. */
+export function getDailyTask(
+  dailyDrill: DailyDrill,
+  context: PracticeContext,
+  mistakeList: MistakeList,
+): { request: DrillRequest | null; isDone: boolean } {
+  const redoStatus =
+    dailyDrill.pick || context.activeSession?.isDailyDrill
+      ? 'none'
+      : getDailyRedoStatus(mistakeList);
+  return {
+    request:
+      redoStatus === 'none'
+        ? createDailyDrillRequest(dailyDrill, context)
+        : null,
+    isDone: isDailyDrillDone(context) || redoStatus === 'done',
+  };
 }

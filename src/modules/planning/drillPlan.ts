@@ -2,8 +2,6 @@ import { partition, sortBy, sum, sumBy } from 'es-toolkit';
 import type { Pack, Question } from '../../content/types';
 import type { SessionPlan } from '../exam/lifecycle';
 import { getInitialTargets } from '../exam/readingTime';
-import type { DrillMode } from '../exam/sessionKinds';
-import { wasMissed } from '../history/questionLog';
 import { countUnseen, getLastSeenMs } from '../history/seenLog';
 import { getSectionPacks, type PracticeContext } from './practiceContext';
 import {
@@ -36,42 +34,29 @@ const DEFAULT_RECIPE: DrillRecipe = {
   orderQuestions: keepSetsTogether,
 };
 
-export const DRILL_RECIPES: Record<DrillMode, DrillRecipe> = {
+export const DRILL_RECIPES: Record<DrillRequest['mode'], DrillRecipe> = {
   pack: { ...DEFAULT_RECIPE, tasterQuestionLimit: Infinity },
   type: DEFAULT_RECIPE,
-  review: DEFAULT_RECIPE,
   pace: DEFAULT_RECIPE,
   triage: { ...DEFAULT_RECIPE, orderQuestions: putLongQuestionsEarly },
   guess: { ...DEFAULT_RECIPE, servesFirst: 'seen', clockFraction: 0.6 },
   stamina: { ...DEFAULT_RECIPE, questionLimit: 20, tasterQuestionLimit: 20 },
 };
 
-function filterPacks(
-  packs: readonly Pack[],
-  predicate: (pack: Pack, questionIndex: number) => boolean,
-): QuestionSource[] {
-  return packs.map(pack => ({
-    isTaster: pack.isTaster,
-    questionIds: pack.questionIds.filter((_, index) => predicate(pack, index)),
-  }));
-}
-
 function getSources(
   request: DrillRequest,
-  { access: { unlockedPacks }, questionLog }: PracticeContext,
+  { access: { unlockedPacks } }: PracticeContext,
 ): QuestionSource[] {
   switch (request.mode) {
     case 'pack':
       return unlockedPacks.filter(pack => pack.id === request.packId);
     case 'type':
-      return filterPacks(
-        unlockedPacks,
-        (pack, index) => pack.questionTypes[index] === request.questionType,
-      );
-    case 'review':
-      return filterPacks(unlockedPacks, (pack, index) =>
-        wasMissed(questionLog, pack.sectionId, pack.questionIds[index]),
-      );
+      return unlockedPacks.map(pack => ({
+        isTaster: pack.isTaster,
+        questionIds: pack.questionIds.filter(
+          (_, index) => pack.questionTypes[index] === request.questionType,
+        ),
+      }));
     default:
       return getSectionPacks(unlockedPacks, request.sectionId);
   }

@@ -38,10 +38,8 @@ export function createMethodDrillRequest(
 export function findDrillMethod(
   request: DrillRequest,
   catalogue: Catalogue,
-): { cardId: MethodCardId } | { sectionId: SectionId } | null {
+): { cardId: MethodCardId } | { sectionId: SectionId } {
   switch (request.mode) {
-    case 'review':
-      return null;
     case 'type':
       return { cardId: request.questionType };
     case 'pack': {

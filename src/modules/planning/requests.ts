@@ -35,7 +35,6 @@ export type DrillRequest =
       (
         | { mode: 'pack'; packId: string }
         | { mode: 'type'; questionType: QuestionType }
-        | { mode: 'review' }
       ));
 
 export type MockRequest = { type: 'mock' } & (

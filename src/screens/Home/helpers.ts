@@ -52,14 +52,13 @@ export function explainReadiness(readiness: Readiness): string {
 
 export function describeDailyDrill(
   { pick }: DailyDrill,
-  request: DrillRequest,
+  request: DrillRequest | null,
 ) {
-  if (pick === null) {
+  if (pick === null || request === null) {
     return {
-      title:
-        request.mode === 'review'
-          ? 'Review your wrong answers'
-          : BEHAVIOUR_DRILLS.guess.title,
+      title: request
+        ? BEHAVIOUR_DRILLS.guess.title
+        : 'Review your wrong answers',
       reason: 'You have seen every question in your packs.',
     };
   }

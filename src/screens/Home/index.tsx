@@ -1,6 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { Card } from '../../components/atoms/Card';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Banner } from '../../components/molecules/Banner';
+import { MistakesLink } from '../../components/organisms/mistakes/MistakesLink';
 import { Screen } from '../../components/templates/Screen';
 import { SettingsIcon, TargetIcon } from '../../config/icons';
 import type { ScreenProps } from '../../config/routes';
@@ -21,6 +23,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const hasPractised = useProgress(
     progress => progress.summary.completedSessionCount > 0,
   );
+  const hasHistory = useProgress(progress => progress.historyPageCount > 0);
   const hasSprint = canStart(
     { type: 'mock', kind: 'sprint' },
     usePracticeContext(),
@@ -49,6 +52,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         />
       )}
       <DailyDrillCard />
+      {hasHistory && (
+        <Card>
+          <MistakesLink />
+        </Card>
+      )}
       <MocksCard />
       <SetAsideSprintCard />
       <LatestReportCard />

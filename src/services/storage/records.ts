@@ -9,6 +9,7 @@ import {
 import { historyPageSchema } from '../../modules/history/historyPages';
 import { progressSummarySchema } from '../../modules/history/progressSummary';
 import { sectionLogSchema } from '../../modules/history/questionLog';
+import { questionNotesSchema } from '../../modules/mistakes/notes';
 import { dailyDrillSchema } from '../../modules/planning/dailyDrill';
 import { reportSchema } from '../../modules/reports/report';
 import { settingsSchema } from '../../modules/settings/settings';
@@ -46,6 +47,7 @@ export const RECORDS = {
       v.object({ seenMs: v.number(), questionIds: v.array(v.string()) }),
     ),
   },
+  questionNotes: { role: 'original', schema: questionNotesSchema },
 
   // The session in progress is split up, so that an answer writes two small values.
   activeSession: { role: 'original', hasId: true, schema: sessionHeaderSchema },

@@ -18,6 +18,7 @@ const METHOD_ROUTE_NAMES = ['MethodCards', 'MethodCard', 'WorkedExample'];
 /** The screens on which the user has already chosen their practice. */
 const RETURN_LABELS: Record<string, string | undefined> = {
   DrillIntro: 'Back to the drill',
+  Redo: 'Back to the redo',
 };
 
 /** A method card's main action: its own drill, or the way back to the practice that opened the card. */

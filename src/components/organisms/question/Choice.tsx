@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { CheckIcon, XIcon } from '../../../config/icons';
+import { ArrowRightIcon, CheckIcon, XIcon } from '../../../config/icons';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
@@ -17,13 +17,23 @@ export interface ChoiceProps {
   isSelected: boolean;
   /** Undefined until the key is revealed. */
   isKey?: boolean;
+  /** Set on a statement that was left blank, where a green tick would read as a right answer. */
+  isSlotBlank?: boolean;
   isRuledOut?: boolean;
   onSelect?: SelectHandler;
   /** Drawn below the label. `spokenLabel` must describe it. */
   figure?: ReactNode;
 }
 
-function getVerdict({ isKey, isSelected }: ChoiceProps) {
+function getVerdict({ isKey, isSelected, isSlotBlank }: ChoiceProps) {
+  if (isKey && isSlotBlank) {
+    return {
+      icon: ArrowRightIcon,
+      color: 'warning',
+      styleName: 'missed',
+      text: 'Correct answer',
+    } as const;
+  }
   if (isKey) {
     return {
       icon: CheckIcon,
@@ -130,6 +140,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.selectedFill,
   },
   correct: { borderColor: colors.good, backgroundColor: colors.goodFill },
+  missed: { borderColor: colors.warning },
   wrong: { borderColor: colors.danger, backgroundColor: colors.dangerFill },
   indicator: {
     width: INDICATOR_SIZE,

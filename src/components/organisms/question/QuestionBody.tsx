@@ -90,13 +90,17 @@ export function QuestionBody({
         {...choice}
         isSelected={answer?.[choice.slot] === choice.value}
         isKey={isKey}
+        isSlotBlank={
+          isKeyRevealed &&
+          getKey(question).length > 1 &&
+          isNil(answer?.[choice.slot])
+        }
         isRuledOut={ruledOutIndexes?.includes(index)}
         onSelect={onSelect}
       />
     );
   }
 
-  /** Without it, the tick on a blank slot's key reads as a right answer. */
   function renderBlankLabel(slot: number, label: string) {
     return (
       isKeyRevealed &&

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { Block, Stimulus } from '../../../content/types';
-import { createThemedStyles } from '../../../theme';
+import { createThemedStyles, type TextVariant } from '../../../theme';
 import { Column } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { BulletList } from '../../molecules/BulletList';
@@ -19,19 +19,28 @@ interface Props {
   quotes?: readonly string[];
 }
 
-function Paragraph({ text, quotes }: { text: string } & Pick<Props, 'quotes'>) {
+export function Paragraph({
+  text,
+  quotes,
+  variant = 'passage',
+}: { text: string; variant?: TextVariant } & Pick<Props, 'quotes'>) {
   const styles = useStyles();
   if (!quotes) {
-    return <Text variant="passage">{text}</Text>;
+    return (
+      <Text variant={variant} color="text">
+        {text}
+      </Text>
+    );
   }
   return (
-    <Text variant="passage">
+    <Text variant={variant} color="text">
       {splitByQuotes(text, quotes).map((segment, index) =>
         segment.isHighlighted ? (
           <Text
             key={index}
             testID="highlight"
-            variant="passage"
+            variant={variant}
+            color="text"
             style={styles.highlight}
           >
             {segment.text}

@@ -1,4 +1,6 @@
 import { uniq } from 'es-toolkit';
+import type { Stimulus } from '../../../content/types';
+import { splitSentences } from '../../../modules/trainers/scanning/sentences';
 
 export interface TextSegment {
   text: string;
@@ -27,4 +29,27 @@ export function splitByQuotes(
       ({ start, end }) => offset >= start && offset < end,
     ),
   }));
+}
+
+/** Returns the sentences of `stimulus` that hold `quotes`, in its order. A quote that spans sentences stands for itself. */
+export function findQuotedSentences(
+  { blocks }: Pick<Stimulus, 'blocks'>,
+  quotes: readonly string[],
+): string[] {
+  const paragraphs = blocks.flatMap(block =>
+    block.type === 'paragraph' ? block.text : [],
+  );
+  return paragraphs.flatMap(paragraph =>
+    uniq(
+      quotes
+        .filter(quote => paragraph.includes(quote))
+        .sort((a, b) => paragraph.indexOf(a) - paragraph.indexOf(b))
+        .map(
+          quote =>
+            splitSentences(paragraph).find(sentence =>
+              sentence.includes(quote),
+            ) ?? quote,
+        ),
+    ),
+  );
 }

@@ -8,12 +8,9 @@ import type { DrillRequest } from '../../../modules/planning/requests';
 
 export function DrillMethodLink({ request }: { request: DrillRequest }) {
   const method = findDrillMethod(request, CATALOGUE);
-  return (
-    method &&
-    ('cardId' in method ? (
-      <MethodCardLink {...method} />
-    ) : (
-      <MethodCardListLink {...method} />
-    ))
+  return 'cardId' in method ? (
+    <MethodCardLink {...method} />
+  ) : (
+    <MethodCardListLink {...method} />
   );
 }

@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { IconTile, SectionTile } from '../../../components/atoms/IconTile';
@@ -6,25 +5,21 @@ import { Text } from '../../../components/atoms/Text';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { CheckIcon, RotateCcwIcon } from '../../../config/icons';
 import { describeQuestionCounts } from '../../../config/labels';
-import { useLauncher } from '../../../context/LauncherContext';
-import { useStores } from '../../../context/StoresContext';
+import { describeNextDue } from '../../../config/mistakePhrases';
+import { useDailyDrill } from '../../../hooks/useDailyDrill';
+import { useMistakes } from '../../../hooks/useMistakes';
 import { usePracticeContext } from '../../../hooks/usePractice';
-import {
-  createDailyDrillRequest,
-  isDailyDrillDone,
-} from '../../../modules/planning/dailyDrill';
 import { countDrillQuestions } from '../../../modules/planning/drillPlan';
 import { describeDailyDrill } from '../helpers';
 
 function DailyDrillContent() {
-  const { openRequest } = useLauncher();
-  const dailyDrill = useStore(useStores().dailyDrill);
+  const { dailyDrill, request, isDone, openDailyDrill } = useDailyDrill();
   const context = usePracticeContext();
-  const request = createDailyDrillRequest(dailyDrill, context);
-  const { questionCount, unseenCount } = countDrillQuestions(request, context);
+  const mistakeList = useMistakes();
+  const counts = request && countDrillQuestions(request, context);
   const { title, reason } = describeDailyDrill(dailyDrill, request);
 
-  if (isDailyDrillDone(context)) {
+  if (isDone) {
     return (
       <ListRow
         leading={<IconTile icon={CheckIcon} tone="good" />}
@@ -44,13 +39,17 @@ function DailyDrillContent() {
           )
         }
         title={title}
-        subtitle={describeQuestionCounts(questionCount, unseenCount)}
+        subtitle={
+          counts
+            ? describeQuestionCounts(counts.questionCount, counts.unseenCount)
+            : describeNextDue(mistakeList)
+        }
       />
       <Text>{reason}</Text>
       <Button
-        label="Start today’s drill"
+        label={request ? 'Start today’s drill' : 'Open Mistakes'}
         tone="accent"
-        onPress={() => openRequest(request)}
+        onPress={openDailyDrill}
       />
     </>
   );

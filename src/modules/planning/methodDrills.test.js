@@ -1,0 +1,44 @@
+import { createPracticeContext } from '../../../test/support/sessionFixtures';
+import { CATALOGUE } from '../../content';
+import { METHOD_CARD_IDS, TECHNIQUE_IDS } from '../../content/methods/cardIds';
+import { canStart } from './launch';
+import { createMethodDrillRequest, findDrillMethod } from './methodDrills';
+
+function listDrillableCards(isPremium) {
+  const context = createPracticeContext({ catalogue: CATALOGUE, isPremium });
+  return METHOD_CARD_IDS.filter(cardId =>
+    canStart(createMethodDrillRequest(cardId, context), context),
+  );
+}
+
+test('a premium user can start the drill of every card', () => {
+  expect(listDrillableCards(true)).toEqual(METHOD_CARD_IDS);
+});
+
+test('a free user can start the drills of the technique cards only', () => {
+  expect(listDrillableCards(false)).toEqual(TECHNIQUE_IDS);
+});
+
+test.each(['venn', 'pacing', 'triage', 'guessing', 'stamina'])(
+  'the drill of the %s card links back to it',
+  cardId => {
+    expect(
+      findDrillMethod(
+        createMethodDrillRequest(cardId, createPracticeContext()),
+        CATALOGUE,
+      ),
+    ).toEqual({ cardId });
+  },
+);
+
+test.each([
+  [['venn', 'venn'], { cardId: 'venn' }],
+  [['venn', 'puzzle'], { sectionId: 'DM' }],
+])('a pack of the types %j links to %j', (questionTypes, expected) => {
+  const catalogue = {
+    packs: [{ id: 'dm-pack', sectionId: 'DM', questionTypes }],
+  };
+  expect(
+    findDrillMethod({ mode: 'pack', packId: 'dm-pack' }, catalogue),
+  ).toEqual(expected);
+});

@@ -1,0 +1,77 @@
+import { BANK_CHANGES } from '../../../test/support/changedContent';
+import {
+  completeDrill,
+  completeMock,
+} from '../../../test/support/sessionFixtures';
+import { arrangeQuestions } from '../../modules/exam/bankChanges';
+import { gradeSession } from '../../modules/exam/grading';
+import {
+  describeBankChange,
+  describeTiming,
+  describeUnseen,
+  listBehaviourChips,
+} from './helpers';
+
+const gradeInMock = attempt => gradeSession(completeMock({ DM: [attempt] }))[0];
+const gradeInDrill = attempt =>
+  gradeSession(completeDrill('pack', [attempt]))[0];
+const listLabels = (result, hasCoaching = true) =>
+  listBehaviourChips(result, hasCoaching).map(chip => chip.label);
+
+describe('a wrong guess with a flag', () => {
+  const result = gradeInMock({
+    outcome: 'wrong',
+    seconds: 3,
+    firstAction: 'flag',
+  });
+
+  test('is shown as planned, not as rushing', () => {
+    expect(listLabels(result)).toEqual([
+      'Flagged',
+      'Planned guess',
+      'Parked: a planned loss',
+    ]);
+  });
+
+  test('shows a free user nothing that the report locks', () => {
+    expect(listLabels(result, false)).toEqual(['Flagged', 'Guess']);
+  });
+});
+
+describe('a drill answer after the budget', () => {
+  test('is marked as late, not as a loss to accuracy', () => {
+    expect(listLabels(gradeInDrill({ outcome: 'wrong', seconds: 78 }))).toEqual(
+      ['Late', 'Lost to time'],
+    );
+  });
+
+  test('says that a right one counts as blank for skills', () => {
+    expect(describeTiming(gradeInDrill({ seconds: 78 }))).toContain(
+      'keeps its marks, but counts as blank',
+    );
+  });
+});
+
+test.each([
+  ['retired', expect.stringContaining('has been retired')],
+  ['re-keyed', expect.stringContaining('has been corrected')],
+  ['lost', expect.stringContaining('An update removed')],
+  ['re-targeted', null],
+])('the note on a question that was %s', (changeName, expected) => {
+  const state = completeMock({ DM: [{}] });
+  const [question] = arrangeQuestions(
+    state.session,
+    state.questions.flatMap(new Map(BANK_CHANGES).get(changeName)),
+  );
+  expect(describeBankChange(gradeSession(state)[0], question)).toEqual(
+    expected,
+  );
+});
+
+test('the map accounts for the marks of unreached questions', () => {
+  expect(
+    describeUnseen([
+      { ...gradeInDrill({ kind: 'yesno', outcome: 'blank' }), isSeen: false },
+    ]),
+  ).toBe('Not shown: 1 question that you did not reach, worth 2 marks.');
+});
