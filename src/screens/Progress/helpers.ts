@@ -1,6 +1,7 @@
 import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
 import { joinSentences } from '../../config/findingPhrases';
 import { getSessionTitle } from '../../config/labels';
+import { CATALOGUE } from '../../content';
 import type { LossCause } from '../../modules/exam/grading';
 import { getRules, getSessionKind } from '../../modules/exam/sessionKinds';
 import type { HistoryEntry } from '../../modules/history/historyEntry';
@@ -9,9 +10,16 @@ import { formatDateTime } from '../../utils/format';
 
 const MAX_CHARTED_MOCK_COUNT = 10;
 
-/** A behaviour drill's title gains its section, which a pack's title already implies. */
+function isRetiredPack(entry: HistoryEntry): boolean {
+  return (
+    getSessionKind(entry) === 'pack' &&
+    !CATALOGUE.packs.some(pack => pack.id === entry.templateOrPackId)
+  );
+}
+
+/** Adds the section to a title that does not imply it. */
 export function getEntryTitle(entry: HistoryEntry): string {
-  return getSessionKind(entry) in BEHAVIOUR_DRILLS
+  return getSessionKind(entry) in BEHAVIOUR_DRILLS || isRetiredPack(entry)
     ? `${getSessionTitle(entry)}: ${entry.sectionId}`
     : getSessionTitle(entry);
 }
