@@ -1,3 +1,6 @@
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+import type { QuestionType } from '../../src/content/questionTypes';
 import { isDrillActionAllowed } from '../../src/modules/exam/drillFlow';
 import { getKey } from '../../src/modules/exam/marking';
 import type { SessionState } from '../../src/modules/exam/records';
@@ -8,6 +11,7 @@ import {
 } from '../../src/modules/exam/selectors';
 import { getRules } from '../../src/modules/exam/sessionKinds';
 import type { Stores } from '../../src/store';
+import type { Simulation } from './generateRecords';
 
 /** An invented candidate. The three rates are probabilities per question. */
 export interface Candidate {
@@ -16,9 +20,23 @@ export interface Candidate {
   deferRate: number;
   /** Mean time per question, as a multiple of its target. */
   timeFactor: number;
+  typeOverrides?: Partial<
+    Record<QuestionType, Pick<Candidate, 'accuracy' | 'timeFactor'>>
+  >;
   /** Returns a number from 0 up to 1. */
   getRandom(): number;
   spendSeconds(seconds: number): void;
+}
+
+export function createCandidateControls(
+  seed: number,
+  time: Simulation['time'],
+): Pick<Candidate, 'getRandom' | 'spendSeconds'> {
+  const generator = mersenne(seed);
+  return {
+    getRandom: () => uniformFloat64(generator),
+    spendSeconds: seconds => (time.nowMs += Math.round(seconds * 1000)),
+  };
 }
 
 function playQuestion(
@@ -83,7 +101,11 @@ export function playSession(stores: Stores, candidate: Candidate): void {
   while (getState().session.status === 'inProgress') {
     stores.session.dispatchEvent({ type: 'endClosingReview' });
     stores.session.dispatchEvent({ type: 'endInstructions' });
-    playQuestion(stores, getState(), candidate);
+    const { type } = getCurrentQuestion(getState());
+    playQuestion(stores, getState(), {
+      ...candidate,
+      ...candidate.typeOverrides?.[type],
+    });
     if (getRules(getState().session).player === 'mock') {
       advanceMock(stores, getState());
     }

@@ -1,11 +1,13 @@
 import dayjs from 'dayjs';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
 import { createDailyDrillRequest } from '../../src/modules/planning/dailyDrill';
 import type { SessionRequest } from '../../src/modules/planning/requests';
 import { toLocalDate } from '../../src/utils/time';
 import type { Simulation } from './generateRecords';
-import { type Candidate, playSession } from './playSession';
+import {
+  type Candidate,
+  createCandidateControls,
+  playSession,
+} from './playSession';
 
 export const VETERAN_DAY_COUNT = 21;
 const SEED = 7;
@@ -22,7 +24,7 @@ export async function simulateVeteran({
   stores,
   time,
 }: Simulation): Promise<void> {
-  const generator = mersenne(SEED);
+  const controls = createCandidateControls(SEED, time);
   const firstEvening = dayjs(time.nowMs).startOf('day').add(18, 'hour');
   stores.settings.updateSettings({
     testDate: toLocalDate(firstEvening.add(VETERAN_DAY_COUNT + 24, 'day')),
@@ -35,8 +37,7 @@ export async function simulateVeteran({
       rushRate: 0.16 - 0.08 * improvement,
       deferRate: 0.05 + 0.08 * improvement,
       timeFactor: 1.4 - 0.38 * improvement,
-      getRandom: () => uniformFloat64(generator),
-      spendSeconds: seconds => (time.nowMs += Math.round(seconds * 1000)),
+      ...controls,
     };
     time.nowMs = firstEvening.add(dayIndex, 'day').valueOf();
     stores.today.refreshToday();

@@ -1,9 +1,12 @@
 import { GRACE_DAYS } from '../modules/access/entitlement';
 import { SEEN_DAY_COUNT } from '../modules/history/seenLog';
+import { MIN_TESTED_ANSWER_COUNT } from '../modules/questionTypes/faults';
+import { HALF_LIFE_ANSWER_COUNT } from '../modules/questionTypes/typeRecords';
 import { CLOSE_THRESHOLD, READY_THRESHOLD } from '../modules/skills/readiness';
 import { RATED_EVIDENCE_COUNT } from '../modules/skills/skills';
 
-export type ArticleId = 'measures' | 'questions' | 'terms' | 'privacy';
+export type ArticleId =
+  'measures' | 'questionTypes' | 'questions' | 'terms' | 'privacy';
 
 interface Article {
   title: string;
@@ -37,6 +40,20 @@ export const ARTICLES: Record<ArticleId, Article> = {
         'How well your accuracy holds from the first quarter of a sprint, full mock or stamina drill to the last. Quarters also differ because sections do, so a report says that you fade only if your latest full mocks show a clear drop against your own usual level.',
       'A drill’s time budget':
         'It is the total of the questions’ target times. An answer after it keeps its marks, but counts as blank for your skills. Time away from a paused drill uses the budget too, up to the target of the question that you left.',
+    },
+  },
+  questionTypes: {
+    title: 'How types are measured',
+    parts: {
+      'Answers counted':
+        'New questions that you worked on, even if you gave up or answered after a drill’s budget. Instant guesses, questions parked without work and those that you never reached say nothing about a type, so they are left out. Your section skill does count them, so it can be lower.',
+      'Recent answers matter most': `An answer counts half as much once you have given ${HALF_LIFE_ANSWER_COUNT} more of its type, so the figures move when you improve.`,
+      Time: 'Your average for one question, beside its target. The first read of a shared passage, data set or scenario is left out, so that no type looks slow because it came first.',
+      'Marks a minute':
+        'The marks that a type earns you for each minute that you spend on it. Five-statement questions carry two marks, so they often pay best.',
+      'Weak and slow': `Weak means clearly less accurate than the rest of the section. Slow means clearly over target. Either needs at least ${MIN_TESTED_ANSWER_COUNT} answers, and a gap that chance would rarely give. Until then, it is too early to tell.`,
+      'Your order of attack':
+        'Once a type clearly earns fewer marks a minute than the rest, it goes last: guess, flag, and come back if there is time. Only one type goes last, as there is no time to come back to more. Your next mock’s report says whether you followed the order. Situational Judgement is always best done as it comes.',
     },
   },
   questions: {

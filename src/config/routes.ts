@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MethodCardId } from '../content/methods/cardIds';
+import type { QuestionType } from '../content/questionTypes';
 import type { SectionId } from '../content/types';
 import type { LossCause } from '../modules/exam/grading';
 import type { Session } from '../modules/exam/records';
@@ -36,6 +37,8 @@ export type RouteParams = {
   /** Without `questionId`, it serves the questions that are due today. */
   Redo: { questionId: string } | undefined;
   Progress: undefined;
+  SectionDetail: { sectionId: SectionId };
+  QuestionType: { questionType: QuestionType };
   /** `request` is opened after a purchase. */
   Paywall: { request?: SessionRequest };
   Settings: undefined;

@@ -21,8 +21,10 @@ import { PaywallScreen } from '../screens/Paywall';
 import { PracticeScreen } from '../screens/Practice';
 import { ProgressScreen } from '../screens/Progress';
 import { QuestionReviewScreen } from '../screens/QuestionReview';
+import { QuestionTypeScreen } from '../screens/QuestionType';
 import { RedoScreen } from '../screens/Redo';
 import { ReportScreen } from '../screens/Report';
+import { SectionDetailScreen } from '../screens/SectionDetail';
 import { SettingsScreen } from '../screens/Settings';
 import { WorkedExampleScreen } from '../screens/WorkedExample';
 import { LauncherProvider } from './LauncherProvider';
@@ -96,6 +98,14 @@ export function RootNavigator() {
               <Stack.Screen
                 name="Progress"
                 getComponent={() => ProgressScreen}
+              />
+              <Stack.Screen
+                name="SectionDetail"
+                getComponent={() => SectionDetailScreen}
+              />
+              <Stack.Screen
+                name="QuestionType"
+                getComponent={() => QuestionTypeScreen}
               />
               <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
               <Stack.Screen

@@ -213,6 +213,18 @@ describe('the next action', () => {
     ).toBe('Rushing cost you 4 marks, 3 of them in Decision Making');
   });
 
+  test('names the type that lost most to accuracy', () => {
+    const mistakes = ['venn', 'puzzle', 'puzzle'].map(type => ({
+      type,
+      outcome: 'wrong',
+    }));
+    const outcome = createPaperOutcome({ DM: fillSection(mistakes) });
+    const { finding } = buildCoaching(outcome, true);
+    expect(describeNextAction(outcome, finding)).toContain(
+      'Start with logic puzzles',
+    );
+  });
+
   test('names no section in a one-section paper', () => {
     expect(getReason({ VR: SLOW_SECTION })).toBe('Blanks cost you 3 marks');
   });

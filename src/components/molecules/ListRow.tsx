@@ -25,7 +25,7 @@ export function ListRow({
   const { colors } = useTheme();
   const { isTextLarge } = useLayout();
   const content = (
-    <Row gap="compact" style={styles.row}>
+    <Row gap={isTextLarge ? 'none' : 'compact'} style={styles.row}>
       {!isTextLarge && leading}
       <Row wrap fill>
         <Column gap="none" style={isTextLarge ? styles.largeText : styles.text}>

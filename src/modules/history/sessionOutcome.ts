@@ -1,5 +1,8 @@
+import { getTypeSectionId, QUESTION_TYPES } from '../../content/questionTypes';
 import { type GradedResponse, gradeSession } from '../exam/grading';
 import type { Session, SessionRecord } from '../exam/records';
+import { getSessionKind } from '../exam/sessionKinds';
+import { computeFigures } from '../questionTypes/typeFigures';
 import type { Report } from '../reports/report';
 import type { SkillScore } from '../skills/skills';
 import type { HistoryEntry } from './historyEntry';
@@ -55,4 +58,23 @@ export function listSkillChanges({
     before: summaryBefore.skills[skillKey],
     after: summaryAfter.skills[skillKey],
   }));
+}
+
+/** Returns null unless the session is a type drill with a counted answer. `before` is null if those were the type's first. */
+export function getTypeDrillChange({
+  entry,
+  summaryBefore,
+  summaryAfter,
+}: SessionOutcome) {
+  const questionType = QUESTION_TYPES.find(type => type in entry.typeTallies);
+  if (getSessionKind(entry) !== 'type' || !questionType) {
+    return null;
+  }
+  return {
+    questionType,
+    sectionId: getTypeSectionId(questionType),
+    addedCount: entry.typeTallies[questionType]!.answerCount,
+    before: computeFigures(summaryBefore.typeRecords[questionType]?.tally),
+    after: computeFigures(summaryAfter.typeRecords[questionType]?.tally)!,
+  };
 }

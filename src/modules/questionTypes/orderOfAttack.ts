@@ -4,7 +4,6 @@ import { assessSectionTypes, type TypeAssessment } from './typeAssessment';
 import type { TypeRecords } from './typeRecords';
 
 export type OrderOfAttack =
-  /** "paperOrder": the section's questions are short and follow their scenario, so no other order helps. */
   | { kind: 'paperOrder' | 'tooEarly' | 'evenYield' }
   | {
       kind: 'ranked';
@@ -14,6 +13,11 @@ export type OrderOfAttack =
       /** One type only, because two would exceed the quarter of a section that can be parked. */
       last: TypeAssessment;
     };
+
+/** Situational Judgement's questions are short and follow their scenario, so no other order helps. */
+export function isDoneInPaperOrder(sectionId: SectionId): boolean {
+  return sectionId === 'SJ';
+}
 
 function isHighYield({ lowYield, figures, restFigures }: TypeAssessment) {
   return (
@@ -27,7 +31,7 @@ export function getOrderOfAttack(
   records: TypeRecords,
   sectionId: SectionId,
 ): OrderOfAttack {
-  if (sectionId === 'SJ') {
+  if (isDoneInPaperOrder(sectionId)) {
     return { kind: 'paperOrder' };
   }
   const ranked = sortBy(assessSectionTypes(records, sectionId), [

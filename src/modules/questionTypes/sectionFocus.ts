@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import type { TypeAssessment, TypeVerdict } from './typeAssessment';
 
 /** From the most urgent. */
@@ -9,10 +9,10 @@ const MIN_SLOW_THROUGHOUT_COUNT = 3;
 /** What to work on in one section. */
 export type SectionFocus =
   | { kind: 'noAnswers' | 'tooEarly' | 'noFault' | 'slowThroughout' }
-  | { kind: 'type'; assessment: TypeAssessment };
+  | { kind: 'type' | 'improvedType'; assessment: TypeAssessment };
 
 /** Lists the weak or slow types, from the most urgent. */
-export function listFaultyTypes(
+function listFaultyTypes(
   assessments: readonly TypeAssessment[],
 ): TypeAssessment[] {
   return sortBy(
@@ -22,6 +22,17 @@ export function listFaultyTypes(
       ({ figures }) => figures!.accuracy / figures!.timeRatio,
     ],
   );
+}
+
+/** Puts the weak or slow types first, then those that a drill has just changed. */
+export function sortByUrgency(
+  assessments: readonly TypeAssessment[],
+): TypeAssessment[] {
+  return uniq([
+    ...listFaultyTypes(assessments),
+    ...assessments.filter(({ figuresBeforeDrill }) => figuresBeforeDrill),
+    ...assessments,
+  ]);
 }
 
 export function findSectionFocus(
@@ -37,6 +48,10 @@ export function findSectionFocus(
     return isSlowThroughout
       ? { kind: 'slowThroughout' }
       : { kind: 'type', assessment };
+  }
+  const improved = assessments.find(({ verdict }) => verdict === 'improved');
+  if (improved) {
+    return { kind: 'improvedType', assessment: improved };
   }
   if (assessments.every(({ figures }) => figures === null)) {
     return { kind: 'noAnswers' };

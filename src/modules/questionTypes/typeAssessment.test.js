@@ -1,4 +1,7 @@
+import { summariseSessions } from '../../../test/support/sessionFixtures';
 import {
+  completeTypeDrill,
+  completeTypeMock,
   createTypeAttempts,
   createTypeRecords,
 } from '../../../test/support/typeFixtures';
@@ -70,4 +73,40 @@ test('a type with no answers has no figures', () => {
     figures: null,
     verdict: 'tooEarly',
   });
+});
+
+test.each([
+  [90, 'mentalMaths'],
+  [60, undefined],
+])('for percentages at %d s each, the trainer is %s', (seconds, expected) => {
+  const records = createTypeRecords(
+    createTypeAttempts('percentage', 10, 10, { seconds }),
+  );
+  expect(assessType(records, 'percentage').trainerId).toBe(expected);
+});
+
+test.each([
+  ['a weak type, then a perfect drill', [8, 20, {}], [10, 10, {}], 'improved'],
+  [
+    'a weak type, then a slightly better drill',
+    [4, 20, {}],
+    [4, 10, {}],
+    'weak',
+  ],
+  [
+    'a slow type, then a quick drill',
+    [16, 20, { seconds: 75 }],
+    [8, 10, { seconds: 45 }],
+    'improved',
+  ],
+  ['a sound type, then a perfect drill', [16, 20, {}], [10, 10, {}], 'noFault'],
+])('%s (%j, %j) is %s', (_, mock, drill, expected) => {
+  const { typeRecords } = summariseSessions([
+    completeTypeMock(
+      createPuzzles(...mock),
+      createTypeAttempts('venn', 48, 60),
+    ),
+    completeTypeDrill('puzzle', ...drill),
+  ]);
+  expect(assessType(typeRecords, 'puzzle').verdict).toBe(expected);
 });

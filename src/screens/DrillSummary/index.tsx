@@ -13,6 +13,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { hasFatigueChart } from '../../modules/findings/measurability';
 import type { SessionOutcome } from '../../modules/history/sessionOutcome';
 import { SkillChangesCard } from './components/SkillChangesCard';
+import { TypeChangeCard } from './components/TypeChangeCard';
 import { describeDrill } from './wording/finding';
 import { describeDrillTime } from './wording/timing';
 
@@ -28,6 +29,7 @@ function DrillSummary({ outcome }: { outcome: SessionOutcome }) {
           {detail && <Text>{detail}</Text>}
         </Column>
       </ScoreCard>
+      <TypeChangeCard outcome={outcome} />
       <Card testID="time-bars" title="Time on each question">
         <Text>{describeDrillTime(outcome)}</Text>
         <SessionTimeBars format={session} results={results} />

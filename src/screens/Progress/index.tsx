@@ -8,18 +8,14 @@ import {
 } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '../../components/atoms/Flex';
-import { IconButton } from '../../components/atoms/IconButton';
 import { Link } from '../../components/atoms/Link';
 import { Text } from '../../components/atoms/Text';
 import { Banner } from '../../components/molecules/Banner';
 import { Dialog } from '../../components/molecules/Dialog';
 import { Message } from '../../components/molecules/Message';
+import { MeasuresButton } from '../../components/organisms/MeasuresButton';
 import { contentStyles, Screen } from '../../components/templates/Screen';
-import {
-  CircleQuestionMarkIcon,
-  ClockIcon,
-  TrashIcon,
-} from '../../config/icons';
+import { ClockIcon, TrashIcon } from '../../config/icons';
 import { LIST_OVERRIDE_PROPS } from '../../config/lists';
 import { RESULT_ROUTES, type ScreenProps } from '../../config/routes';
 import { useStores } from '../../context/StoresContext';
@@ -63,7 +59,7 @@ function ListHeader({ children }: PropsWithChildren) {
 const EMPTY_LIST = (
   <Message
     icon={ClockIcon}
-    text="No sessions yet. Tap a skill above to start its drill."
+    text="No sessions yet. Your drills and mocks will be listed here."
   />
 );
 
@@ -128,15 +124,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
     <Screen
       title="Progress"
       isScrollable={false}
-      headerRight={
-        <IconButton
-          icon={CircleQuestionMarkIcon}
-          label="How this is measured"
-          onPress={() =>
-            navigation.navigate('Article', { articleId: 'measures' })
-          }
-        />
-      }
+      headerRight={<MeasuresButton articleId="measures" />}
     >
       {failure && (
         <Banner isFixed tone="danger" message={FAILURE_MESSAGES[failure]} />

@@ -14,6 +14,7 @@ import { GuessCard } from './components/GuessCard';
 import { LockedCoaching } from './components/LockedCoaching';
 import { LostMarksCard } from './components/LostMarksCard';
 import { NextActionCard } from './components/NextActionCard';
+import { OrderAdherenceCard } from './components/OrderAdherenceCard';
 import { PacingCard } from './components/PacingCard';
 import { PaperFatigueCard } from './components/PaperFatigueCard';
 import { QuestionTimesCard } from './components/QuestionTimesCard';
@@ -45,6 +46,7 @@ function MockReport({ outcome }: { outcome: SessionOutcome }) {
             <LostMarksCard outcome={outcome} />
             <QuestionTimesCard outcome={outcome} />
             <TimeSinksCard results={results} />
+            <OrderAdherenceCard outcome={outcome} />
             <GuessCard report={report} />
             {hasFatigue && <PaperFatigueCard outcome={outcome} />}
             <NextActionCard outcome={outcome} finding={coaching.finding} />

@@ -18,6 +18,8 @@ interface Props {
   description: string;
   xLabel: string;
   yLabel: string;
+  /** Named, adjoining ranges that cover the value axis from 0. Their bounds replace its ticks. */
+  yBands?: { label: string; min: number; max: number }[];
   /** `index` is a position among the values, and may be fractional. */
   xTicks: { index: number; label: string }[];
   /** One or two series of equal length. The second is dashed. */
@@ -33,18 +35,28 @@ export function LinePlot({
   description,
   xLabel,
   yLabel,
+  yBands,
   xTicks,
   series,
   minAxisMax = 0,
   points,
 }: Props) {
   const { colors } = useTheme();
-  const yTicks = getAxisTicks(
-    Math.max(minAxisMax, ...series.flatMap(({ values }) => values)),
-  );
+  const yTicks = yBands
+    ? [0, ...yBands.map(band => band.max)]
+    : getAxisTicks(
+        Math.max(minAxisMax, ...series.flatMap(({ values }) => values)),
+      );
   const left =
     estimateMaxWidth(yTicks.map(formatNumber), fontSize) + spacing.xs;
-  const step = (width - left) / series[0].values.length;
+  const right = yBands
+    ? width -
+      estimateMaxWidth(
+        yBands.map(band => band.label),
+        fontSize,
+      )
+    : width;
+  const step = (right - left) / series[0].values.length;
   const getX = (index: number) => left + (index + 0.5) * step;
   const getY = (value: number) =>
     PLOT_BOTTOM - (value / Math.max(...yTicks)) * (PLOT_BOTTOM - PLOT_TOP);
@@ -122,6 +134,15 @@ export function LinePlot({
               anchor="end"
             />
           </G>
+        ))}
+        {yBands?.map(({ label, min, max }) => (
+          <SvgLabel
+            key={label}
+            x={width}
+            y={getY((min + max) / 2)}
+            text={label}
+            anchor="end"
+          />
         ))}
         {xTicks.map(({ index, label }) => (
           <SvgLabel

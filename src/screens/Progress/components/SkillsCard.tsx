@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/atoms/Card';
 import { Column, Row } from '../../../components/atoms/Flex';
 import { Touchable } from '../../../components/atoms/Touchable';
@@ -9,7 +10,10 @@ import {
   createDrillRequest,
   getSkillTarget,
 } from '../../../modules/planning/requests';
-import type { SkillKey } from '../../../modules/skills/skills';
+import {
+  isAccuracySkillKey,
+  type SkillKey,
+} from '../../../modules/skills/skills';
 import { useTheme } from '../../../theme';
 
 export function SkillsCard({
@@ -19,21 +23,32 @@ export function SkillsCard({
   title: string;
   skillKeys: readonly SkillKey[];
 }) {
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const { openRequest } = useLauncher();
   const context = usePracticeContext();
+
+  function openSkill(skillKey: SkillKey): void {
+    const target = getSkillTarget(skillKey, context);
+    if (isAccuracySkillKey(skillKey)) {
+      navigation.navigate('SectionDetail', { sectionId: target.sectionId });
+    } else {
+      openRequest(createDrillRequest(target, context));
+    }
+  }
+
   return (
     <Card title={title} gap="sm">
       {skillKeys.map(skillKey => (
         <Touchable
           key={skillKey}
           testID={`skill-${skillKey}`}
-          accessibilityHint="Opens this skill’s drill"
-          onPress={() =>
-            openRequest(
-              createDrillRequest(getSkillTarget(skillKey, context), context),
-            )
+          accessibilityHint={
+            isAccuracySkillKey(skillKey)
+              ? 'Opens this section’s detail'
+              : 'Opens this skill’s drill'
           }
+          onPress={() => openSkill(skillKey)}
         >
           <Row>
             <Column fill>

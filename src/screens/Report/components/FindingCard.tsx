@@ -1,6 +1,6 @@
-import { Card } from '../../../components/atoms/Card';
 import { Column, Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
+import { LeadCard } from '../../../components/molecules/LeadCard';
 import {
   EqualIcon,
   type Icon,
@@ -8,7 +8,6 @@ import {
   TrendingDownIcon,
   TrendingUpIcon,
 } from '../../../config/icons';
-import { useLayout } from '../../../hooks/useLayout';
 import type { Coaching } from '../../../modules/findings/coaching';
 import { createThemedStyles, spacing, useTheme } from '../../../theme';
 import { describeFinding } from '../wording/finding';
@@ -53,21 +52,8 @@ export function FindingCard({
 }: {
   coaching: Coaching;
 }) {
-  // At 200%, a long word in the larger variants would not fit a 320-point screen.
-  const { isTextLarge } = useLayout();
-  const [lead, detail] = describeFinding(finding);
   return (
-    <Card testID="finding" isHero>
-      <Column gap="xs">
-        <Text variant={isTextLarge ? 'label' : 'header'} color="onHero">
-          {lead}
-        </Text>
-        {detail && (
-          <Text variant={isTextLarge ? 'body' : 'passage'} color="onHero">
-            {detail}
-          </Text>
-        )}
-      </Column>
+    <LeadCard testID="finding" sentences={describeFinding(finding)}>
       {strength && (
         <Highlight
           icon={ThumbsUpIcon}
@@ -82,7 +68,7 @@ export function FindingCard({
           text={describeChange(change)}
         />
       )}
-    </Card>
+    </LeadCard>
   );
 }
 

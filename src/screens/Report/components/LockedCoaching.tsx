@@ -1,8 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/atoms/Button';
-import { Column } from '../../../components/atoms/Flex';
-import { AdviceCard } from '../../../components/molecules/AdviceCard';
-import { LockedPanel } from '../../../components/molecules/LockedPanel';
+import { omit } from 'es-toolkit';
+import { LockedPanels } from '../../../components/organisms/LockedPanels';
 
 /** What each panel of the full report would tell, by its title. */
 const PANEL_DESCRIPTIONS = {
@@ -19,24 +16,15 @@ const PANEL_DESCRIPTIONS = {
 
 /** `hasFatigue` is false for a one-section paper, whose full report has no such panel. */
 export function LockedCoaching({ hasFatigue }: { hasFatigue: boolean }) {
-  const navigation = useNavigation();
-  const panels = Object.entries(PANEL_DESCRIPTIONS).filter(
-    ([title]) => hasFatigue || title !== 'Fatigue',
-  );
   return (
-    <Column testID="locked-coaching" gap="md">
-      <AdviceCard
-        title="The rest of this report"
-        text="Premium shows where your time and marks went, and what to practise next, for this paper and every later one."
-      >
-        <Button
-          label="Unlock the full report"
-          onPress={() => navigation.navigate('Paywall', {})}
-        />
-      </AdviceCard>
-      {panels.map(([title, description]) => (
-        <LockedPanel key={title} title={title} description={description} />
-      ))}
-    </Column>
+    <LockedPanels
+      testID="locked-coaching"
+      title="The rest of this report"
+      text="Premium shows where your time and marks went, and what to practise next, for this paper and every later one."
+      buttonLabel="Unlock the full report"
+      descriptions={
+        hasFatigue ? PANEL_DESCRIPTIONS : omit(PANEL_DESCRIPTIONS, ['Fatigue'])
+      }
+    />
   );
 }

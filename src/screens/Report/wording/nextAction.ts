@@ -1,4 +1,5 @@
 import { compact, upperFirst } from 'es-toolkit';
+import { getTypePlural } from '../../../config/questionTypePhrases';
 import {
   isBlank,
   listUnplannedLosses,
@@ -10,12 +11,15 @@ import { getPlannedLoss } from '../../../modules/reports/score';
 import { formatMarkCount, formatMarks } from '../../../utils/format';
 import { nameSection } from './sectionNames';
 
-const ADVICE_BY_CAUSE: Record<NextAction['cause'], string> = {
-  time: 'Practise the habit that reaches every question: guess, flag, move on.',
-  rushing: 'Practise giving each question the time that it needs.',
-  accuracy: 'Read those explanations, then use their methods in a drill.',
-  parked: 'Practise there, and you will need to park fewer.',
-};
+function describeAdvice({ cause, questionType }: NextAction): string {
+  const typePlural = getTypePlural(questionType);
+  return {
+    time: 'Practise the habit that reaches every question: guess, flag, move on.',
+    rushing: 'Practise giving each question the time that it needs.',
+    accuracy: `Start with ${typePlural}, which cost most: read the method, then drill them.`,
+    parked: `Practise ${typePlural}, and you will need to park fewer.`,
+  }[cause];
+}
 
 /** The whole advice for a paper whose losses say nothing about the user's habits. */
 const ADVICE_BY_FINDING: Partial<Record<Finding['kind'], string>> = {
@@ -69,5 +73,5 @@ export function describeNextAction(
   const hasPlannedLoss =
     action.cause !== 'parked' && getPlannedLoss(report, action.cause) > 0;
   const reason = `${hasPlannedLoss ? 'planned losses aside, ' : ''}${nameLosses(outcome, action)} cost you ${describeCost(outcome, action)}.`;
-  return `${upperFirst(reason)} ${ADVICE_BY_CAUSE[action.cause]}`;
+  return `${upperFirst(reason)} ${describeAdvice(action)}`;
 }
