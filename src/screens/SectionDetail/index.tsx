@@ -1,6 +1,7 @@
 import { Button } from '../../components/atoms/Button';
 import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { MeasuresButton } from '../../components/organisms/MeasuresButton';
+import { CommonestReasonCard } from '../../components/organisms/mistakes/CommonestReasonCard';
 import { Screen } from '../../components/templates/Screen';
 import type { ScreenProps } from '../../config/routes';
 import { getSection } from '../../content/sections';
@@ -25,6 +26,7 @@ function SectionDetail({ sectionId }: { sectionId: SectionId }) {
       <TypesCard assessments={assessments} />
       <DeferredContent>
         <OrderOfAttackCard order={getOrderOfAttack(typeRecords, sectionId)} />
+        <CommonestReasonCard sectionId={sectionId} />
         <SkillTrendCard sectionId={sectionId} />
       </DeferredContent>
     </>
