@@ -1,4 +1,10 @@
-import { getHeading, openApp, tapButton } from './support/app';
+import {
+  getHeading,
+  getRadio,
+  openApp,
+  restartApp,
+  tapButton,
+} from './support/app';
 import { getQuestions } from './support/bank';
 import { enterDrill, startTaster, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
@@ -54,4 +60,24 @@ test('a free user’s section detail renders no figures', async ({ page }) => {
   await getSkillBar(page, 'Quantitative Reasoning').click();
   await expect(getHeading(page, 'Find what to fix')).toBeVisible();
   await expect(page.getByText(/answers? counted|100%/)).toHaveCount(0);
+});
+
+test('the section detail shows the commonest reason for its mistakes, also after a restart', async ({
+  page,
+}) => {
+  await openApp(page, 'premium');
+  await startTaster(page, 'QR');
+  await submitAnswers(page, getQuestions('qr-taster').length, {
+    result: 'wrong',
+  });
+  await tapButton(page, 'Review questions');
+  await getRadio(page, 'Misread').click();
+  await tapButton(page, 'Next');
+  await getRadio(page, 'Misread').click();
+  await restartApp(page);
+  await tapButton(page, 'Progress');
+  await getSkillBar(page, 'Quantitative Reasoning').click();
+  await expect(page.getByTestId('commonest-reason')).toContainText(
+    'Misread: 2',
+  );
 });
