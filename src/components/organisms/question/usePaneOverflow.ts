@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -5,6 +6,8 @@ import { spacing } from '../../../theme';
 
 /** A pane that hides no more than this hides only its padding. */
 const OVERFLOW_TOLERANCE = spacing.compact;
+/** The two heights arrive separately, and a pane can seem to overflow in between. */
+const DEBOUNCE_MS = 20;
 
 export type PaneOverflow = ReturnType<typeof usePaneOverflow>;
 
@@ -17,15 +20,14 @@ export function usePaneOverflow() {
   const hasMoreBelow = useSharedValue(false);
   return useMemo(() => {
     const metrics = { paneHeight: Infinity, contentHeight: 0, offset: 0 };
+    const publishOverflow = debounce(() => {
+      const hiddenHeight = metrics.contentHeight - metrics.paneHeight;
+      isOverflowing.set(hiddenHeight > OVERFLOW_TOLERANCE);
+      hasMoreBelow.set(hiddenHeight - metrics.offset > OVERFLOW_TOLERANCE);
+    }, DEBOUNCE_MS);
     function updateMetrics(changes: Partial<typeof metrics>) {
-      const { paneHeight, contentHeight, offset } = Object.assign(
-        metrics,
-        changes,
-      );
-      isOverflowing.set(contentHeight - paneHeight > OVERFLOW_TOLERANCE);
-      hasMoreBelow.set(
-        contentHeight - paneHeight - offset > OVERFLOW_TOLERANCE,
-      );
+      Object.assign(metrics, changes);
+      publishOverflow();
     }
     const paneProps = {
       onLayout: ({ nativeEvent }) =>
