@@ -39,7 +39,7 @@ export function App({ services, onReady }: Props) {
   );
   const { status, retryStartup } = useStartup(stores);
   const appearance = useStore(stores.settings, state => state.appearance);
-  useWakeLock(stores.session, services.wakeLock);
+  useWakeLock(stores, services.wakeLock);
 
   useEffect(() => {
     if (status === 'upgrading') {

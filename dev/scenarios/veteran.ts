@@ -3,6 +3,7 @@ import { createDailyDrillRequest } from '../../src/modules/planning/dailyDrill';
 import type { SessionRequest } from '../../src/modules/planning/requests';
 import { toLocalDate } from '../../src/utils/time';
 import type { Simulation } from './generateRecords';
+import { playRound } from './playRound';
 import {
   type Candidate,
   createCandidateControls,
@@ -18,13 +19,15 @@ const MOCKS_BY_DAY: Record<number, 'sprint' | 'full'> = {
   15: 'sprint',
   20: 'full',
 };
+const TRAINER_ROTATION = ['mentalMaths', 'calculator', 'dataLookup'] as const;
 
-/** Plays three weeks of daily drills and mocks, as a candidate who starts slow and improves. */
+/** Plays three weeks of daily drills, mocks and trainers, as a candidate who starts slow and improves. */
 export async function simulateVeteran({
   stores,
   time,
 }: Simulation): Promise<void> {
   const controls = createCandidateControls(SEED, time);
+  const roundControls = createCandidateControls(SEED, time);
   const firstEvening = dayjs(time.nowMs).startOf('day').add(18, 'hour');
   stores.settings.updateSettings({
     testDate: toLocalDate(firstEvening.add(VETERAN_DAY_COUNT + 24, 'day')),
@@ -55,5 +58,9 @@ export async function simulateVeteran({
       playSession(stores, candidate);
       await stores.waitForWrites();
     }
+    playRound(stores, TRAINER_ROTATION[dayIndex % TRAINER_ROTATION.length], {
+      ...candidate,
+      ...roundControls,
+    });
   }
 }

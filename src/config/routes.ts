@@ -11,6 +11,7 @@ import type {
   MockRequest,
   SessionRequest,
 } from '../modules/planning/requests';
+import type { TrainerId } from '../modules/trainers/trainers';
 import type { ArticleId } from './articles';
 
 export type RouteParams = {
@@ -33,6 +34,13 @@ export type RouteParams = {
     lossCause?: LossCause;
     startIndex?: number;
   };
+  Trainers: undefined;
+  /** Opens any trainer. A locked one offers Premium in place of Start. */
+  TrainerIntro: { trainerId: TrainerId };
+  TrainerRound: undefined;
+  TrainerResult: undefined;
+  /** `index` is a position among the misses of the latest result. */
+  TrainerMiss: { index: number };
   Mistakes: undefined;
   /** Without `questionId`, it serves the questions that are due today. */
   Redo: { questionId: string } | undefined;

@@ -3,8 +3,10 @@ import { useStore } from 'zustand';
 import type { SessionState } from '../modules/exam/records';
 import { getCurrentResponse } from '../modules/exam/selectors';
 import { getRemainingMs } from '../modules/exam/timing';
+import { isRoundActive } from '../modules/trainers/round';
 import type { WakeLock } from '../services/types';
-import type { SessionStore, SessionStoreState } from '../store/sessionStore';
+import type { Stores } from '../store';
+import type { SessionStoreState } from '../store/sessionStore';
 
 /** This many target times on one question, in a drill that is over its budget, mean that nobody is there. */
 const UNATTENDED_THRESHOLD = 3;
@@ -26,8 +28,16 @@ function isWorkingAgainstClock({ current }: SessionStoreState): boolean {
 }
 
 /** Reading one question can outlast the auto-lock timeout, and the deadline would keep running. */
-export function useWakeLock(session: SessionStore, wakeLock: WakeLock): void {
-  const isNeeded = useStore(session, isWorkingAgainstClock);
+export function useWakeLock(
+  { session, round }: Stores,
+  wakeLock: WakeLock,
+): void {
+  const isInSession = useStore(session, isWorkingAgainstClock);
+  const isInRound = useStore(
+    round,
+    ({ current }) => current !== null && isRoundActive(current),
+  );
+  const isNeeded = isInSession || isInRound;
   useEffect(() => {
     if (isNeeded) {
       wakeLock.acquire();

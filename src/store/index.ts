@@ -12,10 +12,12 @@ import { createPracticeStore } from './practiceStore';
 import { createProgressStore } from './progressStore';
 import { createPurchaseStore } from './purchaseStore';
 import { createReminderStore } from './reminderStore';
+import { createRoundStore } from './roundStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createStatusStore } from './statusStore';
 import { createTodayStore } from './todayStore';
+import { createTrainerStore } from './trainerStore';
 
 /** The migration's share of the upgrade's progress bar. The replay that follows it takes the rest. */
 const MIGRATION_SHARE = 0.7;
@@ -62,6 +64,14 @@ export function createStores(
     practice,
     progress,
   });
+  const trainers = createTrainerStore(database, clock);
+  const round = createRoundStore(services, {
+    content,
+    status,
+    entitlement,
+    practice,
+    trainers,
+  });
   const launcher = createLauncher({
     content,
     clock,
@@ -77,7 +87,7 @@ export function createStores(
 
   /** Loads the stores whose records a reset removes, other than the progress store. */
   async function loadResettableStores(): Promise<void> {
-    await dailyDrill.loadDailyDrill();
+    await Promise.all([dailyDrill.loadDailyDrill(), trainers.loadTrainers()]);
   }
 
   /** Reads what the first screen needs. Rejects if storage cannot be read, or holds a newer format. */
@@ -123,6 +133,7 @@ export function createStores(
     if (isForeground) {
       refreshStores();
     } else {
+      round.pauseRound();
       today.stopRefreshing();
       poller.stopPolling();
     }
@@ -144,6 +155,7 @@ export function createStores(
       today.stopRefreshing();
       poller.stopPolling();
       session.stopTicking();
+      round.pauseRound();
     };
   }
 
@@ -176,6 +188,8 @@ export function createStores(
     practice,
     dailyDrill,
     mistakes,
+    trainers,
+    round,
     launcher,
     loadStores,
     startSync,

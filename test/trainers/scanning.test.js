@@ -9,10 +9,8 @@ import {
   createScanningGenerator,
   getScanningCounts,
 } from '../../src/modules/trainers/scanning/generator';
-import {
-  preparePassages,
-  selectScannableQuestions,
-} from '../../src/modules/trainers/scanning/passages';
+import { preparePassages } from '../../src/modules/trainers/scanning/passages';
+import { selectScannableQuestions } from '../../src/modules/trainers/scanning/scannableQuestions';
 import { listFailures, listItems } from './support/properties';
 import {
   createRound,
@@ -222,14 +220,48 @@ describe('the choice of passage', () => {
       levelItemCount: 0,
     });
   });
+});
 
-  test('a passage with one unseen question is not scannable', () => {
-    const unseen = { ...questions[0], id: 'first-02' };
-    expect(
-      selectScannableQuestions(
-        [...questions, unseen],
-        question => question === unseen,
-      ),
-    ).toEqual(questions.slice(1));
+describe('scannable questions', () => {
+  const createVerbalQuestion = (id, availability, stimulusId = 'vr-s1') =>
+    createQuestion(stimulusId, 'It opened in 1901.', { id, availability });
+  const served = ['vr-01', 'vr-02'].map(id =>
+    createVerbalQuestion(id, 'served'),
+  );
+  const listScannableIds = (questions, seenIds, activeSession = null) =>
+    selectScannableQuestions(questions, {
+      seenIds: new Set(seenIds),
+      activeSession,
+    }).map(question => question.id);
+
+  test('include a passage whose questions are all seen', () => {
+    expect(listScannableIds(served, ['vr-01', 'vr-02'])).toEqual([
+      'vr-01',
+      'vr-02',
+    ]);
   });
+
+  test('exclude a passage with one unseen question', () => {
+    expect(listScannableIds(served, ['vr-01'])).toEqual([]);
+  });
+
+  test('exclude a seen passage that is in the session in progress', () => {
+    const activeSession = { sections: [{ questionIds: ['vr-02'] }] };
+    expect(listScannableIds(served, ['vr-01', 'vr-02'], activeSession)).toEqual(
+      [],
+    );
+  });
+
+  test('include a retired passage that was never seen', () => {
+    const retired = createVerbalQuestion('vr-03', 'retired', 'vr-s2');
+    expect(listScannableIds([...served, retired], [])).toEqual(['vr-03']);
+  });
+
+  test.each(['vr-s1', 'vr-s1v2'])(
+    'exclude %s, a retired copy of a served passage',
+    stimulusId => {
+      const retired = createVerbalQuestion('vr-03', 'retired', stimulusId);
+      expect(listScannableIds([...served, retired], [])).toEqual([]);
+    },
+  );
 });

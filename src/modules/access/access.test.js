@@ -3,6 +3,7 @@ import {
   TASTER_PACKS,
   THEMED_PACKS,
 } from '../../../test/support/questionFixtures';
+import { TRAINER_IDS } from '../trainers/trainers';
 import { getAccess } from './access';
 
 const catalogue = {
@@ -31,10 +32,15 @@ describe('getAccess', () => {
     expect(sprintUsed.unlockedMocks).toEqual([]);
   });
 
+  test('a free user has the calculator and mental maths trainers only', () => {
+    expect(newUser.unlockedTrainerIds).toEqual(['calculator', 'mentalMaths']);
+  });
+
   test('premium opens everything', () => {
     expect(premium).toMatchObject({
       unlockedPacks: catalogue.packs,
       unlockedMocks: catalogue.mocks,
+      unlockedTrainerIds: TRAINER_IDS,
       isPremium: true,
     });
   });

@@ -1,10 +1,14 @@
 import type { Catalogue, MockTemplate, Pack } from '../../content/types';
+import { TRAINER_IDS, type TrainerId } from '../trainers/trainers';
+
+const FREE_TRAINER_IDS: readonly TrainerId[] = ['calculator', 'mentalMaths'];
 
 /** Everything that the user may open. Screens and stores read this and nothing else. */
 export interface Access {
   isPremium: boolean;
   unlockedPacks: Pack[];
   unlockedMocks: MockTemplate[];
+  unlockedTrainerIds: readonly TrainerId[];
 }
 
 export function getAccess(
@@ -17,6 +21,7 @@ export function getAccess(
       isPremium,
       unlockedPacks: catalogue.packs,
       unlockedMocks: catalogue.mocks,
+      unlockedTrainerIds: TRAINER_IDS,
     };
   }
   return {
@@ -25,6 +30,7 @@ export function getAccess(
     unlockedMocks: freeSprintUsed
       ? []
       : catalogue.mocks.filter(mock => mock.kind === 'sprint').slice(0, 1),
+    unlockedTrainerIds: FREE_TRAINER_IDS,
   };
 }
 

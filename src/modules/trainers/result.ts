@@ -22,6 +22,9 @@ export interface Trend {
 }
 
 export interface RoundResult extends RoundScore {
+  trainerId: TrainerId;
+  /** Time on the round's clock. */
+  elapsedSeconds: number;
   level: Level;
   nextLevel: Level;
   /** The score that completes `level`. Null at the last level. */
@@ -70,6 +73,8 @@ export function finishRound(
     record,
     result: {
       ...roundScore,
+      trainerId,
+      elapsedSeconds: round.elapsedMs / 1000,
       level,
       nextLevel: record.level,
       promotionScore: TRAINERS[trainerId].promotionScores[level] ?? null,

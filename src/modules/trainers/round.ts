@@ -58,6 +58,11 @@ export function getRemainingMs(round: Round): number {
   return getDurationMs(round) - round.elapsedMs;
 }
 
+/** True while the user is answering or reading feedback. */
+export function isRoundActive(round: Round): boolean {
+  return round.phase !== 'ended' && !round.isPaused;
+}
+
 function isClockRunning(round: Round): boolean {
   return round.phase === 'item' && !round.isPaused;
 }

@@ -14,7 +14,6 @@ export type Level = (typeof LEVELS)[number];
 
 export interface Trainer {
   name: string;
-  isFree: boolean;
   roundSeconds: number;
   /** The right answers that one miss cancels. It exceeds the odds of a guess, so guessing loses. */
   missPenalty: number;
@@ -25,35 +24,30 @@ export interface Trainer {
 export const TRAINERS: Record<TrainerId, Trainer> = {
   calculator: {
     name: 'Calculator',
-    isFree: true,
     roundSeconds: 90,
     missPenalty: 1,
     promotionScores: { 1: 5, 2: 4, 3: 3, 4: 2.5 },
   },
   mentalMaths: {
     name: 'Mental maths',
-    isFree: true,
     roundSeconds: 120,
     missPenalty: 1,
     promotionScores: { 1: 5.5, 2: 4.5, 3: 4, 4: 3.5 },
   },
   dataLookup: {
     name: 'Data lookup',
-    isFree: false,
     roundSeconds: 120,
     missPenalty: 1,
     promotionScores: { 1: 5, 2: 4, 3: 3.5, 4: 3 },
   },
   syllogisms: {
     name: 'Syllogisms',
-    isFree: false,
     roundSeconds: 120,
     missPenalty: 2,
     promotionScores: { 1: 6, 2: 5.5, 3: 5.5, 4: 5.5 },
   },
   scanning: {
     name: 'Passage scanning',
-    isFree: false,
     roundSeconds: 120,
     missPenalty: 1,
     promotionScores: { 1: 7, 2: 5, 3: 3, 4: 2.5 },

@@ -5,7 +5,6 @@ import {
   getAccess,
   listUnlockedSets,
 } from '../../modules/access/access';
-import { TRAINERS } from '../../modules/trainers/trainers';
 import { formatNumber } from '../../utils/format';
 
 /** Included, not included, or the part that is. */
@@ -60,8 +59,7 @@ const PRACTICE_COUNTERS: Record<string, (access: Access) => number> = {
   'Full mocks': countMocks('full'),
   'Section papers': countMocks('section'),
   'Sprint mocks': countMocks('sprint'),
-  'Speed trainers': ({ isPremium }) =>
-    Object.values(TRAINERS).filter(({ isFree }) => isPremium || isFree).length,
+  'Speed trainers': access => access.unlockedTrainerIds.length,
   'Packs, with tasters': access => access.unlockedPacks.length,
   Questions: access =>
     sumBy(listUnlockedSets(access), set => set.questionIds.length),

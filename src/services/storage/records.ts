@@ -13,6 +13,7 @@ import { questionNotesSchema } from '../../modules/mistakes/notes';
 import { dailyDrillSchema } from '../../modules/planning/dailyDrill';
 import { reportSchema } from '../../modules/reports/report';
 import { settingsSchema } from '../../modules/settings/settings';
+import { trainerProgressSchema } from '../../modules/trainers/progress';
 import { countSchema } from '../../utils/schemas';
 import type { RecordTable } from './recordAccess';
 
@@ -48,6 +49,7 @@ export const RECORDS = {
     ),
   },
   questionNotes: { role: 'original', schema: questionNotesSchema },
+  trainers: { role: 'original', schema: trainerProgressSchema },
 
   // The session in progress is split up, so that an answer writes two small values.
   activeSession: { role: 'original', hasId: true, schema: sessionHeaderSchema },

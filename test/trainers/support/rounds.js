@@ -1,4 +1,5 @@
 import { memoize, once, range } from 'es-toolkit';
+import { getRightAnswer } from '../../../dev/scenarios/playRound';
 import { readVerbalQuestions } from '../../../scripts/trainers/verbalQuestions';
 import { getItemGenerator } from '../../../src/modules/trainers/generators';
 import { INITIAL_TRAINER_RECORD } from '../../../src/modules/trainers/record';
@@ -39,9 +40,7 @@ export function createRound({ trainerId = 'mentalMaths', ...options } = {}) {
   );
 }
 
-export function getRightAnswer(item) {
-  return item.kind === 'calculator' ? item.keys : item.correctIndex;
-}
+export { getRightAnswer };
 
 /** Applies `event`, `delayMs` after the round's last event. */
 export function applyAfter(round, delayMs, event) {

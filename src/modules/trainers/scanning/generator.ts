@@ -106,6 +106,7 @@ export function createScanningGenerator(
           paragraphs: passage.paragraphs,
           sharesStimulus: passage.id === sentenceItems.at(-1)?.passageId,
           correctIndex: target.sentenceIndex,
+          quotes: target.quotes,
         };
       }
     }

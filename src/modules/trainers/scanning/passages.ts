@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, keyBy, uniqBy } from 'es-toolkit';
 import type { Question, Stimulus } from '../../../content/types';
 import type { Sentence } from '../items';
 import { listPhrases, type PhraseKind } from './phrases';
@@ -13,6 +13,8 @@ export interface Target {
   stem: string;
   explanation: string;
   sentenceIndex: number;
+  /** The words of the sentence that make it the answer. */
+  quotes: string[];
 }
 
 export interface Passage {
@@ -65,6 +67,7 @@ function listPhraseTargets(sentences: Sentence[]): TargetDraft[] {
         stem: `Tap the sentence with “${text}”.`,
         explanation: TIPS[kind],
         sentenceIndex: sentence.index,
+        quotes: [text],
       })),
   );
 }
@@ -109,40 +112,33 @@ function createQuestionTarget(
     stem: describeQuestion(question, answer),
     explanation: `The deciding words are ${quotes.map(quote => `“${quote}”`).join(' and ')}.`,
     sentenceIndex: sentence.index,
+    quotes,
   };
 }
 
-/** Keeps the VR questions of passages that have no unseen question, which scanning would spoil. */
-export function selectScannableQuestions(
-  questions: readonly Question[],
-  isUnseen: (question: Question) => boolean,
-): Question[] {
-  const reservedIds = new Set(
-    questions.filter(isUnseen).map(question => question.stimulusId),
-  );
-  return questions.filter(
-    ({ sectionId, stimulusId }) =>
-      sectionId === 'VR' && !reservedIds.has(stimulusId),
-  );
+function preparePassage(id: string, questions: Question[]): Passage {
+  const paragraphs = splitPassage(questions[0].stimulus);
+  const sentences = paragraphs.flat();
+  const drafts = [
+    ...listPhraseTargets(sentences),
+    ...questions.flatMap(
+      question => createQuestionTarget(question, sentences) ?? [],
+    ),
+  ];
+  const targets = drafts.map(draft => ({
+    ...draft,
+    id: `${id} ${draft.stem}`,
+  }));
+  return { id, paragraphs, targets: uniqBy(targets, target => target.id) };
 }
 
-/** Reads every passage of `questions`, so call it once, before a round. */
-export function preparePassages(questions: readonly Question[]): Passage[] {
+/** Parses every passage of `questions` that is not among `cachedPassages`. */
+export function preparePassages(
+  questions: readonly Question[],
+  cachedPassages: readonly Passage[] = [],
+): Passage[] {
+  const cachedById = keyBy(cachedPassages, passage => passage.id);
   return Object.entries(groupBy(questions, question => question.stimulusId))
-    .map(([id, passageQuestions]) => {
-      const paragraphs = splitPassage(passageQuestions[0].stimulus);
-      const sentences = paragraphs.flat();
-      const drafts = [
-        ...listPhraseTargets(sentences),
-        ...passageQuestions.flatMap(
-          question => createQuestionTarget(question, sentences) ?? [],
-        ),
-      ];
-      const targets = drafts.map(draft => ({
-        ...draft,
-        id: `${id} ${draft.stem}`,
-      }));
-      return { id, paragraphs, targets: uniqBy(targets, target => target.id) };
-    })
+    .map(([id, group]) => cachedById[id] ?? preparePassage(id, group))
     .filter(passage => passage.targets.length > 0);
 }
