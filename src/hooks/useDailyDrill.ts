@@ -20,6 +20,7 @@ export function useDailyDrill() {
     dailyDrill,
     request,
     isDone,
+    actionLabel: request ? 'Start today’s drill' : 'Open Mistakes',
     openDailyDrill: () =>
       request ? openRequest(request) : navigation.navigate('Mistakes'),
   };

@@ -3,6 +3,7 @@ import {
   getRadio,
   getText,
   openApp,
+  restartApp,
   tapButton,
 } from './support/app';
 import { getChoiceNames, getQuestions } from './support/bank';
@@ -17,6 +18,7 @@ import {
   startMock,
 } from './support/mock';
 import { getStem } from './support/player';
+import { withdrawQuestion } from './support/storage';
 
 const VR_QUESTIONS = getQuestions('sprint-1-vr');
 
@@ -123,12 +125,40 @@ test('a filter of the map also applies to Next', async ({ page }) => {
   await tapButton(page, 'Review questions');
   await tapButton(page, /^Map/);
 
-  await getRadio(page, 'Flagged 2').click();
+  await getRadio(page, 'Flagged (2)').click();
   await expect(page.getByTestId('map-summary')).toHaveText(
-    '2 questions, with 1 mark lost',
+    'You lost 1 mark on these 2 questions.',
   );
   await tapButton(page, 'Review 2 questions');
   await tapButton(page, 'Next');
 
   await expect(getStem(page, VR_QUESTIONS[2])).toBeVisible();
+});
+
+test('Back closes the map, and keeps the question', async ({ page }) => {
+  await finishMock(page);
+  await tapButton(page, 'Review questions');
+  await tapButton(page, 'Next');
+  await tapButton(page, /^Map/);
+
+  await tapButton(page, 'Back');
+
+  await expect(getStem(page, VR_QUESTIONS[1])).toBeVisible();
+});
+
+test('a question that an update removed opens with the marks that it had', async ({
+  page,
+}) => {
+  await playQuestions(page, 'sprint-1-vr', createCorrectSteps(1));
+  await finishMock(page);
+  await withdrawQuestion(page, VR_QUESTIONS[0].id);
+  await restartApp(page);
+  await tapButton(page, /^Sprint mock 1/);
+  await tapButton(page, 'Review questions');
+
+  await tapButton(page, 'Previous');
+
+  await expect(page.getByTestId('question-result')).toContainText(
+    /Right · 1 of 1 mark.*An update removed this question/,
+  );
 });

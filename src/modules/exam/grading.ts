@@ -80,6 +80,16 @@ export function wasGuessed({ guessKind, outcome }: GradedResponse): boolean {
   );
 }
 
+/** The guess drill credits every planned guess, however many there are. */
+export function isShownAsParked(
+  result: GradedResponse,
+  { measures }: SessionRules,
+): boolean {
+  return measures === 'guessOnly'
+    ? result.guessKind === 'planned'
+    : result.isParked;
+}
+
 /** Version 1 stored no visits. Its first action stands in for a deferral, and its totals otherwise. */
 function getFirstVisit(response: Response) {
   const { firstVisit, firstAction, firstActionSeconds } = response;

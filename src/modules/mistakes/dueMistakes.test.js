@@ -56,6 +56,21 @@ test('yesterday’s mistake comes before a backlog', () => {
   ).toBe(latest);
 });
 
+test.each([0, 4, 12])(
+  'countDueOn agrees with today’s list after %d redos',
+  redoneCount => {
+    const list = createList(
+      [
+        ...createMistakes(5, -2),
+        ...createMistakes(3, 0, { rightCount: 1 }),
+        ...createMistakes(4, 1),
+      ],
+      redoneCount,
+    );
+    expect(countDueOn(list, TODAY)).toBe(listDueMistakes(list).length);
+  },
+);
+
 test('countDueOn spreads a backlog over the next days, and brings each question back once', () => {
   const list = createList(createMistakes(23, 0));
   expect(

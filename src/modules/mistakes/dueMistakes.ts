@@ -1,9 +1,13 @@
-import { orderBy } from 'es-toolkit';
+import { countBy, orderBy, partition } from 'es-toolkit';
 import { addDays } from '../../utils/time';
-import { createStage, type Mistake } from './mistake';
+import { type Mistake, SECOND_INTERVAL_DAYS } from './mistake';
 import type { MistakeList } from './mistakeList';
 
 export const DAILY_REDO_LIMIT = 10;
+
+function getRemainingLimit(redoneCount: number): number {
+  return Math.max(0, DAILY_REDO_LIMIT - redoneCount);
+}
 
 /**
  * Lists what is still due today. Within the daily limit, saved and started questions come first, so
@@ -23,39 +27,40 @@ export function listDueMistakes({
       'questionId',
     ],
     ['desc', 'desc', 'asc'],
-  ).slice(0, Math.max(0, DAILY_REDO_LIMIT - redoneTodayCount));
-}
-
-function projectNextDay(list: MistakeList): MistakeList {
-  const dueMistakes = listDueMistakes(list);
-  return {
-    ...list,
-    today: addDays(list.today, 1),
-    redoneTodayCount: 0,
-    mistakes: list.mistakes.flatMap(mistake => {
-      if (!dueMistakes.includes(mistake)) {
-        return mistake;
-      }
-      const stage = createStage(
-        list.today,
-        mistake.rightCount + 1,
-        mistake.isSaved,
-      );
-      return stage ? { ...mistake, ...stage } : [];
-    }),
-  };
+  ).slice(0, getRemainingLimit(redoneTodayCount));
 }
 
 /**
  * Counts the questions due on the local date `date`. For today, that is those still to do. A later
  * day assumes that every redo before it is done and right. An earlier day has none.
  */
-export function countDueOn(list: MistakeList, date: string): number {
-  let projectedList = list;
-  while (projectedList.today < date && projectedList.mistakes.length > 0) {
-    projectedList = projectNextDay(projectedList);
+export function countDueOn(
+  { mistakes, today, redoneTodayCount }: MistakeList,
+  date: string,
+): number {
+  const [firstRedosByDate, secondRedosByDate] = partition(
+    mistakes,
+    mistake => mistake.rightCount === 0,
+  ).map(group =>
+    countBy(group, ({ dueDate }) => (dueDate > today ? dueDate : today)),
+  );
+  let firstBacklog = 0;
+  let secondBacklog = 0;
+  let dueCount = 0;
+  for (let day = today; day <= date; day = addDays(day, 1)) {
+    const limit = getRemainingLimit(day === today ? redoneTodayCount : 0);
+    firstBacklog += firstRedosByDate[day] ?? 0;
+    secondBacklog += secondRedosByDate[day] ?? 0;
+    const secondCount = Math.min(secondBacklog, limit);
+    const firstCount = Math.min(firstBacklog, limit - secondCount);
+    firstBacklog -= firstCount;
+    secondBacklog -= secondCount;
+    const returnDate = addDays(day, SECOND_INTERVAL_DAYS);
+    secondRedosByDate[returnDate] =
+      (secondRedosByDate[returnDate] ?? 0) + firstCount;
+    dueCount = firstCount + secondCount;
   }
-  return date < list.today ? 0 : listDueMistakes(projectedList).length;
+  return dueCount;
 }
 
 /** Returns the next date on which a question is due. None may be due today. */

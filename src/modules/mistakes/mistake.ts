@@ -32,7 +32,7 @@ interface MistakeEvent extends EventTime {
 }
 
 /** Returns the stage after `rightCount` right answers in a row, as of `date`. Null means cleared. */
-export function createStage(
+function createStage(
   date: string,
   rightCount: number,
   isSaved = false,

@@ -5,6 +5,7 @@ import {
 } from '../../../test/support/sessionFixtures';
 import { arrangeQuestions } from '../../modules/exam/bankChanges';
 import { gradeSession } from '../../modules/exam/grading';
+import { SESSION_RULES } from '../../modules/exam/sessionKinds';
 import {
   describeBankChange,
   describeTiming,
@@ -15,8 +16,10 @@ import {
 const gradeInMock = attempt => gradeSession(completeMock({ DM: [attempt] }))[0];
 const gradeInDrill = attempt =>
   gradeSession(completeDrill('pack', [attempt]))[0];
-const listLabels = (result, hasCoaching = true) =>
-  listBehaviourChips(result, hasCoaching).map(chip => chip.label);
+const listLabels = (result, sessionKind, isPremium = true) =>
+  listBehaviourChips(result, SESSION_RULES[sessionKind], isPremium).map(
+    chip => chip.label,
+  );
 
 describe('a wrong guess with a flag', () => {
   const result = gradeInMock({
@@ -26,23 +29,29 @@ describe('a wrong guess with a flag', () => {
   });
 
   test('is shown as planned, not as rushing', () => {
-    expect(listLabels(result)).toEqual([
+    expect(listLabels(result, 'sprint')).toEqual([
       'Flagged',
       'Planned guess',
       'Parked: a planned loss',
     ]);
   });
 
+  test('is planned in a guess drill, even beyond the parking allowance', () => {
+    expect(listLabels({ ...result, isParked: false }, 'guess')).toContain(
+      'Parked: a planned loss',
+    );
+  });
+
   test('shows a free user nothing that the report locks', () => {
-    expect(listLabels(result, false)).toEqual(['Flagged', 'Guess']);
+    expect(listLabels(result, 'sprint', false)).toEqual(['Flagged', 'Guess']);
   });
 });
 
 describe('a drill answer after the budget', () => {
   test('is marked as late, not as a loss to accuracy', () => {
-    expect(listLabels(gradeInDrill({ outcome: 'wrong', seconds: 78 }))).toEqual(
-      ['Late', 'Lost to time'],
-    );
+    expect(
+      listLabels(gradeInDrill({ outcome: 'wrong', seconds: 78 }), 'pack'),
+    ).toEqual(['Late', 'Lost to time']);
   });
 
   test('says that a right one counts as blank for skills', () => {

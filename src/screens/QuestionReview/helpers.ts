@@ -8,7 +8,12 @@ import {
 } from '../../config/icons';
 import type { Question } from '../../content/types';
 import { hasKeyChanged } from '../../modules/exam/bankChanges';
-import { type GradedResponse, wasGuessed } from '../../modules/exam/grading';
+import {
+  type GradedResponse,
+  isShownAsParked,
+  wasGuessed,
+} from '../../modules/exam/grading';
+import type { SessionRules } from '../../modules/exam/sessionKinds';
 import {
   type ReviewFilter,
   wasFlagged,
@@ -41,11 +46,13 @@ const FIRST_ACTION_TEXTS = {
   skip: 'Your first move was to skip it.',
 };
 
-/** `hasCoaching` is false if the report locks the causes of lost marks and the kinds of guess. */
+/** Leaves out the cause of a lost mark and the kind of a guess where the report locks them. */
 export function listBehaviourChips(
   result: GradedResponse,
-  hasCoaching: boolean,
+  rules: SessionRules,
+  isPremium: boolean,
 ): ChipProps[] {
+  const hasCoaching = isPremium || rules.player === 'drill';
   const { lossCause, guessKind, isOverBudget, response } = result;
   const guessLabel =
     hasCoaching && guessKind === 'planned' ? 'Planned guess' : 'Guess';
@@ -61,7 +68,7 @@ export function listBehaviourChips(
     hasCoaching &&
       lossCause && {
         label:
-          result.isParked && lossCause !== 'accuracy'
+          isShownAsParked(result, rules) && lossCause !== 'accuracy'
             ? 'Parked: a planned loss'
             : FILTER_NAMES[lossCause],
       },
@@ -112,13 +119,11 @@ export function describeBankChange(
 
 export function describeSelection(results: readonly GradedResponse[]): string {
   const { marks, marksAvailable } = computeScore(results);
-  const lostText =
-    marks === marksAvailable
-      ? 'no marks'
-      : formatMarkCount(marksAvailable - marks);
-  return results.length === 0
-    ? 'No questions match this filter.'
-    : `${formatCount(results.length, 'question')}, with ${lostText} lost`;
+  const lostMarks = marksAvailable - marks;
+  if (results.length === 0) {
+    return 'No questions match this filter.';
+  }
+  return `You lost ${lostMarks === 0 ? 'no marks' : formatMarkCount(lostMarks)} on ${results.length === 1 ? 'this question' : `these ${results.length} questions`}.`;
 }
 
 /** Accounts for the difference between the review and the summary of a drill whose clock ran out. */

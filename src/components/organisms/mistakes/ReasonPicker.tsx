@@ -34,7 +34,7 @@ export function ReasonPicker({ question }: { question: QuestionReference }) {
       <Text variant="caption">
         {reason
           ? REASON_PHRASES[reason].meaning
-          : 'Optional. Your commonest reason shows in Progress, under each section.'}
+          : 'Optional. Over time, your reasons show a pattern.'}
       </Text>
     </Column>
   );

@@ -2,7 +2,10 @@ import { joinSentences } from '../../../config/findingPhrases';
 import { QUESTION_TYPE_NAMES } from '../../../config/questionTypeNames';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenQuestion } from '../../../hooks/useOpenQuestion';
-import type { GradedResponse } from '../../../modules/exam/grading';
+import {
+  type GradedResponse,
+  isShownAsParked,
+} from '../../../modules/exam/grading';
 import {
   getRules,
   type SessionFormat,
@@ -21,7 +24,7 @@ interface Props {
 export function SessionTimeBars({ format, results }: Props) {
   const { cardContentWidth } = useLayout();
   const openQuestion = useOpenQuestion();
-  const { targetCue, measures } = getRules(format);
+  const rules = getRules(format);
   const initialResult =
     listLongTimeSinks(results).at(0) ??
     results.find(result => result.lossCause !== null);
@@ -33,15 +36,11 @@ export function SessionTimeBars({ format, results }: Props) {
     seconds: result.response.secondsSpent,
     targetSeconds: result.targetSeconds,
     outcome: result.outcome,
-    // The guess drill credits every planned guess, however many there are.
-    isParked:
-      measures === 'guessOnly'
-        ? result.guessKind === 'planned'
-        : result.isParked,
+    isParked: isShownAsParked(result, rules),
     isLate: result.isOverBudget,
     onPress: result.isSeen ? () => openQuestion(result) : undefined,
   }));
-  const hasWindow = targetCue === 'paceWindow';
+  const hasWindow = rules.targetCue === 'paceWindow';
   return (
     <>
       <TimeBars

@@ -99,7 +99,7 @@ export const QR_MEASURE_CARDS = {
       'Decide whether you need a length, an area or a volume.',
       'Sketch the shape, with every length in the same unit.',
       'Split it into simple shapes, or take a small one from a big one.',
-      'Know the formulas. A triangle is ½ × base × height. A circle’s area is πr², and its circumference 2πr. A prism’s volume is end area × length.',
+      'Know the formulas. A triangle is ½ × base × height. A circle’s area is π × radius², and its circumference is π × diameter. A prism’s volume is end area × length.',
     ],
     usualTrap:
       'Using the diameter as the radius, or adding a border to one side only. Doubling every length makes the area four times as big.',

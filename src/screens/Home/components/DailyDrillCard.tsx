@@ -13,7 +13,8 @@ import { countDrillQuestions } from '../../../modules/planning/drillPlan';
 import { describeDailyDrill } from '../helpers';
 
 function DailyDrillContent() {
-  const { dailyDrill, request, isDone, openDailyDrill } = useDailyDrill();
+  const { dailyDrill, request, isDone, actionLabel, openDailyDrill } =
+    useDailyDrill();
   const context = usePracticeContext();
   const mistakeList = useMistakes();
   const counts = request && countDrillQuestions(request, context);
@@ -46,11 +47,7 @@ function DailyDrillContent() {
         }
       />
       <Text>{reason}</Text>
-      <Button
-        label={request ? 'Start today’s drill' : 'Open Mistakes'}
-        tone="accent"
-        onPress={openDailyDrill}
-      />
+      <Button label={actionLabel} tone="accent" onPress={openDailyDrill} />
     </>
   );
 }

@@ -22,11 +22,19 @@ export function MistakeRows({ mistakes }: { mistakes: readonly Mistake[] }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const list = useMistakes();
-  const dueMistakes = listDueMistakes(list);
+  const dueIds = useMemo(
+    () => new Set(listDueMistakes(list).map(mistake => mistake.questionId)),
+    [list],
+  );
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const visibleMistakes = useMemo(
-    () => sortBy(mistakes, ['dueDate', 'questionId']).slice(0, rowCount),
-    [mistakes, rowCount],
+    () =>
+      sortBy(mistakes, [
+        ({ questionId }) => !dueIds.has(questionId),
+        'dueDate',
+        'questionId',
+      ]).slice(0, rowCount),
+    [mistakes, dueIds, rowCount],
   );
   const result = useStoredRecord(
     useStores().mistakes.loadQuestions,
@@ -56,13 +64,7 @@ export function MistakeRows({ mistakes }: { mistakes: readonly Mistake[] }) {
                 {getQuestionPreview(question)}
               </Text>
               <Text variant="captionBold">
-                {describeMistake(
-                  mistake,
-                  list.today,
-                  dueMistakes.some(
-                    ({ questionId }) => questionId === question.id,
-                  ),
-                )}
+                {describeMistake(mistake, list.today, dueIds.has(question.id))}
               </Text>
             </Column>
             <ChevronRightIcon size={18} color={colors.outline} />

@@ -52,7 +52,7 @@ export function PaperMap({
   const unseenText = describeUnseen(results);
   const options = uniq([...MAP_FILTERS, initialFilter]).map(value => ({
     value,
-    label: `${FILTER_NAMES[value]} ${filterResults(results, value, savedIds).length}`,
+    label: `${FILTER_NAMES[value]} (${filterResults(results, value, savedIds).length})`,
   }));
   const sections = computeSectionScores(results)
     .map(score => ({

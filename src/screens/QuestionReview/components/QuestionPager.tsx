@@ -7,7 +7,6 @@ import type { RouteParams } from '../../../config/routes';
 import type { Question } from '../../../content/types';
 import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { useMistakes } from '../../../hooks/useMistakes';
-import { useAccess } from '../../../hooks/usePractice';
 import { getRules } from '../../../modules/exam/sessionKinds';
 import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
 import {
@@ -34,7 +33,6 @@ export function QuestionPager({
   startIndex,
 }: Props) {
   const navigation = useNavigation();
-  const { isPremium } = useAccess();
   const { savedIds } = useMistakes();
 
   // The results are fixed when a filter is chosen, so that unsaving a question does not remove it from view.
@@ -108,7 +106,7 @@ export function QuestionPager({
       <ReviewedQuestion
         question={question}
         result={result}
-        hasCoaching={isPremium || getRules(outcome.session).player === 'drill'}
+        rules={getRules(outcome.session)}
       />
     </Screen>
   );

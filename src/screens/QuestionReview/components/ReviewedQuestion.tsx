@@ -7,7 +7,9 @@ import { MarkedQuestion } from '../../../components/organisms/question/MarkedQue
 import { ResultHeader } from '../../../components/organisms/question/ResultHeader';
 import { ScrollingContent } from '../../../components/templates/Screen';
 import type { Question } from '../../../content/types';
+import { useAccess } from '../../../hooks/usePractice';
 import type { GradedResponse } from '../../../modules/exam/grading';
+import type { SessionRules } from '../../../modules/exam/sessionKinds';
 import {
   describeBankChange,
   describeTiming,
@@ -17,12 +19,13 @@ import {
 interface Props {
   question: Question;
   result: GradedResponse;
-  hasCoaching: boolean;
+  rules: SessionRules;
 }
 
-export function ReviewedQuestion({ question, result, hasCoaching }: Props) {
+export function ReviewedQuestion({ question, result, rules }: Props) {
+  const { isPremium } = useAccess();
   const { response } = result;
-  const chips = listBehaviourChips(result, hasCoaching);
+  const chips = listBehaviourChips(result, rules, isPremium);
   const bankChange = describeBankChange(result, question);
   const header = (
     <ResultHeader

@@ -94,7 +94,7 @@ export function RedoQuestion({
   const footer = (
     <>
       <Button
-        label="I’m not sure"
+        label="Show answer"
         tone="quiet"
         shape="footer"
         onPress={() => submitAnswer(null)}
