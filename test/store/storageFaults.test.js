@@ -253,7 +253,7 @@ test('a question log that cannot be read is logged with its cause, and the app s
   app = await launchApp({ storage });
   expect(app.services.logger.errors).toEqual([
     {
-      message: 'Reading the question log failed',
+      message: 'Reading the mistakes failed',
       cause: new Error('Simulated failure'),
     },
   ]);

@@ -39,6 +39,7 @@ export function describeDeletion(entry: HistoryEntry): string {
       ? 'Your skills will be worked out again without it.'
       : 'Your skills will not change.',
     'Its questions still count as seen.',
+    'Its mistakes leave your list, unless you saved them.',
     entry.isFreeSprint &&
       'You will not be able to continue or restart your free sprint.',
   );
