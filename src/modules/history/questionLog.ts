@@ -4,7 +4,12 @@ import { questionTypeSchema } from '../../content/schema';
 import type { SectionId } from '../../content/types';
 import { countSchema } from '../../utils/schemas';
 import { localDateSchema } from '../../utils/time';
-import { gradeSession, OUTCOMES, wasGuessed } from '../exam/grading';
+import {
+  gradeSession,
+  LOSS_CAUSES,
+  OUTCOMES,
+  wasGuessed,
+} from '../exam/grading';
 import type { SessionRecord } from '../exam/records';
 
 const RETAINED_ATTEMPT_COUNT = 4;
@@ -15,6 +20,7 @@ const attemptSchema = v.object({
   endedMs: v.number(),
   endedOn: localDateSchema,
   outcome: v.picklist(OUTCOMES),
+  cause: v.nullable(v.picklist(LOSS_CAUSES)),
   /** True for a guess, and for a flagged answer, which may be one. */
   wasGuess: v.boolean(),
 });
@@ -57,12 +63,12 @@ export function logAttempts(
       result => result.response.wasDisplayed,
     );
     for (const result of results) {
-      const { response, sectionId, outcome } = result;
+      const { response, sectionId, outcome, lossCause: cause } = result;
       const wasGuess = wasGuessed(result) || response.flagged;
       const section = (updatedSections[sectionId] ??= { ...log[sectionId] });
       const attempts = [
         ...(section[response.questionId]?.attempts ?? []),
-        { sequenceNumber, endedMs, endedOn, outcome, wasGuess },
+        { sequenceNumber, endedMs, endedOn, outcome, cause, wasGuess },
       ];
       section[response.questionId] = {
         questionType: response.questionType,
