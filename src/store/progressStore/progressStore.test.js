@@ -143,11 +143,11 @@ describe('a full mock with 4 questions displayed', () => {
     const attempts = Object.values(getQuestionLog(app))
       .flatMap(Object.values)
       .flatMap(question => question.attempts);
-    expect(attempts.map(({ outcome }) => outcome)).toEqual([
-      'right',
-      'blank',
-      'blank',
-      'blank',
+    expect(attempts.map(({ outcome, cause }) => [outcome, cause])).toEqual([
+      ['right', null],
+      ['blank', 'time'],
+      ['blank', 'time'],
+      ['blank', 'time'],
     ]);
   });
 
