@@ -52,6 +52,9 @@ export interface Section {
   calculator: boolean;
   /** The length of the timed instructions that precede the section. */
   instructionSeconds: number;
+  /** The questions that end at a checkpoint. In VR and QR, each must end a set in every paper. */
+  checkpointQuestions: number[];
+  sprintCheckpointQuestions: number[];
   /** False for a section that is reported apart from the headline total. */
   isInTotal: boolean;
 }

@@ -17,7 +17,7 @@ import type { StatusStore } from './statusStore';
 
 const TICK_INTERVAL_MS = 1000;
 /** Bounds the question time that a crash can lose. */
-const CHECKPOINT_INTERVAL_MS = 5000;
+const SAVE_INTERVAL_MS = 5000;
 /** A smaller difference between the wall clock and the monotonic clock is jitter. */
 const MIN_CLOCK_CHANGE_MS = 1000;
 
@@ -94,12 +94,12 @@ export function createSessionStore(
     }
   }
 
-  function isCheckpointDue({ session }: SessionState): boolean {
+  function isSaveDue({ session }: SessionState): boolean {
     const saved = savedState!.session;
     return (
       session.phase !== saved.phase ||
       session.clockOffsetMs !== saved.clockOffsetMs ||
-      (session.lastTickMs - saved.lastTickMs >= CHECKPOINT_INTERVAL_MS &&
+      (session.lastTickMs - saved.lastTickMs >= SAVE_INTERVAL_MS &&
         database.isIdle())
     );
   }
@@ -125,7 +125,7 @@ export function createSessionStore(
     if (hasEnded) {
       archiveSession(database, next);
       onSessionEnd(next);
-    } else if (event.type !== 'tick' || isCheckpointDue(next)) {
+    } else if (event.type !== 'tick' || isSaveDue(next)) {
       writeActiveSession(database, next, savedState);
       savedState = next;
     }

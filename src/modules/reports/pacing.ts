@@ -1,7 +1,9 @@
-import { maxBy, round, sortBy, sumBy } from 'es-toolkit';
+import { maxBy, round, sortBy, union } from 'es-toolkit';
 import * as v from 'valibot';
 import { sectionIdSchema } from '../../content/schema';
 import { countSchema } from '../../utils/schemas';
+import { listSessionCheckpoints } from '../checkpoints/checkpoints';
+import { buildIdealLine } from '../checkpoints/idealLine';
 import type { GradedResponse } from '../exam/grading';
 import type { SessionRecord } from '../exam/records';
 import { getSectionResponses } from '../exam/selectors';
@@ -66,7 +68,6 @@ function listDepartures(
   return sortBy(departures, [({ seconds }) => seconds ?? Infinity]);
 }
 
-/** The ideal line shares out the time before the final 10% in proportion to the questions' targets. */
 function buildSectionPacing(
   record: SessionRecord,
   sectionIndex: number,
@@ -79,25 +80,22 @@ function buildSectionPacing(
   const idealFraction = getRules(session).hasFinalWindow
     ? 1 - FINAL_WINDOW_FRACTION
     : 1;
-  const idealScale =
-    (idealFraction * durationSeconds) /
-    sumBy(
+  const departures = listDepartures(results, usedSeconds);
+  const idealLine = buildIdealLine(
+    union(
+      departures.map(({ result }) => result.response),
       getSectionResponses(record, sectionIndex),
-      response => response.targetSeconds,
-    );
-  let idealSeconds = 0;
-  const pacePoints = listDepartures(results, usedSeconds).map(
-    ({ result, seconds }) => {
-      idealSeconds += idealScale * result.targetSeconds;
-      return {
-        index: result.response.orderInSession,
-        number: result.number,
-        status: getPointStatus(result),
-        cumSeconds: seconds,
-        idealSeconds: round(idealSeconds, 1),
-      };
-    },
+    ).map(response => response.targetSeconds),
+    listSessionCheckpoints(session, sectionId),
+    idealFraction * durationSeconds,
   );
+  const pacePoints = departures.map(({ result, seconds }, position) => ({
+    index: result.response.orderInSession,
+    number: result.number,
+    status: getPointStatus(result),
+    cumSeconds: seconds,
+    idealSeconds: round(idealLine[position], 1),
+  }));
   return {
     sectionId,
     durationSeconds,
