@@ -3,7 +3,11 @@ import {
   createTypeRecords,
 } from '../../test/support/typeFixtures';
 import { assessType } from '../modules/questionTypes/typeAssessment';
-import { describeAssessment, formatTimeRatio } from './questionTypePhrases';
+import {
+  describeAssessment,
+  describeOrderInSets,
+  formatTimeRatio,
+} from './questionTypePhrases';
 
 const REST = createTypeAttempts('venn', 48, 60);
 const createPuzzles = (rightCount, count, seconds = 60) =>
@@ -53,3 +57,16 @@ test.each([
 ])('a time ratio of %d is "%s"', (timeRatio, expected) => {
   expect(formatTimeRatio({ timeRatio })).toBe(expected);
 });
+
+test.each([
+  ['VR', 'inference', 'within each passage'],
+  ['VR', 'true-false', 'whole passages'],
+  ['QR', 'tariff', 'within each data set'],
+])(
+  'in %s, leaving %s until last applies to "%s"',
+  (sectionId, questionType, expected) => {
+    expect(describeOrderInSets({ sectionId, questionType })).toContain(
+      expected,
+    );
+  },
+);

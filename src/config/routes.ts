@@ -25,6 +25,14 @@ export type RouteParams = {
   DrillIntro: { request: DrillRequest };
   Drill: undefined;
   DrillSummary: { sessionId: string };
+  SectionPapers: undefined;
+  TestDayPlan: undefined;
+  /** While a pacer is running or unsaved, this leads back to it. */
+  PacerSetup: { sectionId?: SectionId } | undefined;
+  Pacer: undefined;
+  /** `paperId` is that of the finished run, or of a saved paper. */
+  PacerMarks: { paperId: string };
+  PacerResult: { paperId: string };
   MockIntro: { request: MockRequest };
   MockPlayer: undefined;
   Report: { sessionId: string; hasExpiredWhileAway?: boolean };

@@ -3,6 +3,7 @@ import { useStores } from '../context/StoresContext';
 import type { CurrentPlan } from '../modules/access/entitlement';
 import type { SessionState } from '../modules/exam/records';
 import type { Settings } from '../modules/settings/settings';
+import type { PacerState } from '../store/pacerStore';
 import type { Progress } from '../store/progressStore';
 import type { Status } from '../store/statusStore';
 
@@ -20,6 +21,10 @@ export function useProgress<Value>(
 
 export function useStatus<Value>(selector: (status: Status) => Value): Value {
   return useStore(useStores().status, selector);
+}
+
+export function usePacer<Value>(selector: (pacer: PacerState) => Value): Value {
+  return useStore(useStores().pacer, selector);
 }
 
 export function useIsPremium(): boolean {

@@ -27,9 +27,9 @@ function isWorkingAgainstClock({ current }: SessionStoreState): boolean {
   );
 }
 
-/** Reading one question can outlast the auto-lock timeout, and the deadline would keep running. */
+/** Reading one question can outlast the auto-lock timeout, and the pacer gets no taps at all. */
 export function useWakeLock(
-  { session, round }: Stores,
+  { session, round, pacer }: Stores,
   wakeLock: WakeLock,
 ): void {
   const isInSession = useStore(session, isWorkingAgainstClock);
@@ -37,7 +37,8 @@ export function useWakeLock(
     round,
     ({ current }) => current !== null && isRoundActive(current),
   );
-  const isNeeded = isInSession || isInRound;
+  const isPacerOpen = useStore(pacer, state => state.isScreenOpen);
+  const isNeeded = isInSession || isInRound || isPacerOpen;
   useEffect(() => {
     if (isNeeded) {
       wakeLock.acquire();

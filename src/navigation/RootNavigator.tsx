@@ -17,6 +17,10 @@ import { MistakesScreen } from '../screens/Mistakes';
 import { MockIntroScreen } from '../screens/MockIntro';
 import { MockPlayerScreen } from '../screens/MockPlayer';
 import { OnboardingScreen } from '../screens/Onboarding';
+import { PacerScreen } from '../screens/Pacer';
+import { PacerMarksScreen } from '../screens/PacerMarks';
+import { PacerResultScreen } from '../screens/PacerResult';
+import { PacerSetupScreen } from '../screens/PacerSetup';
 import { PaywallScreen } from '../screens/Paywall';
 import { PracticeScreen } from '../screens/Practice';
 import { ProgressScreen } from '../screens/Progress';
@@ -25,7 +29,9 @@ import { QuestionTypeScreen } from '../screens/QuestionType';
 import { RedoScreen } from '../screens/Redo';
 import { ReportScreen } from '../screens/Report';
 import { SectionDetailScreen } from '../screens/SectionDetail';
+import { SectionPapersScreen } from '../screens/SectionPapers';
 import { SettingsScreen } from '../screens/Settings';
+import { TestDayPlanScreen } from '../screens/TestDayPlan';
 import { WorkedExampleScreen } from '../screens/WorkedExample';
 import { LauncherProvider } from './LauncherProvider';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -75,6 +81,32 @@ export function RootNavigator() {
               <Stack.Screen
                 name="DrillSummary"
                 getComponent={() => DrillSummaryScreen}
+              />
+              <Stack.Screen
+                name="SectionPapers"
+                getComponent={() => SectionPapersScreen}
+              />
+              <Stack.Screen
+                name="TestDayPlan"
+                getComponent={() => TestDayPlanScreen}
+              />
+              <Stack.Screen
+                name="PacerSetup"
+                getComponent={() => PacerSetupScreen}
+              />
+              <Stack.Screen
+                name="Pacer"
+                getComponent={() => PacerScreen}
+                options={PLAYER_OPTIONS}
+              />
+              <Stack.Screen
+                name="PacerMarks"
+                getComponent={() => PacerMarksScreen}
+                options={PLAYER_OPTIONS}
+              />
+              <Stack.Screen
+                name="PacerResult"
+                getComponent={() => PacerResultScreen}
               />
               <Stack.Screen
                 name="MockIntro"

@@ -8,6 +8,7 @@ import { createEntitlementPoller } from './entitlementPoller';
 import { createEntitlementStore } from './entitlementStore';
 import { createLauncher } from './launcher';
 import { createMistakesStore } from './mistakesStore';
+import { createPacerStore } from './pacerStore';
 import { createPracticeStore } from './practiceStore';
 import { createProgressStore } from './progressStore';
 import { createPurchaseStore } from './purchaseStore';
@@ -72,6 +73,7 @@ export function createStores(
     practice,
     trainers,
   });
+  const pacer = createPacerStore(database, status, services);
   const launcher = createLauncher({
     content,
     clock,
@@ -87,7 +89,11 @@ export function createStores(
 
   /** Loads the stores whose records a reset removes, other than the progress store. */
   async function loadResettableStores(): Promise<void> {
-    await Promise.all([dailyDrill.loadDailyDrill(), trainers.loadTrainers()]);
+    await Promise.all([
+      dailyDrill.loadDailyDrill(),
+      trainers.loadTrainers(),
+      pacer.loadPacer(),
+    ]);
   }
 
   /** Reads what the first screen needs. Rejects if storage cannot be read, or holds a newer format. */
@@ -130,6 +136,7 @@ export function createStores(
   function handleForegroundChange(isForeground: boolean): void {
     status.setState({ isForeground });
     session.syncVisibility();
+    pacer.syncClock();
     if (isForeground) {
       refreshStores();
     } else {
@@ -156,12 +163,14 @@ export function createStores(
       poller.stopPolling();
       session.stopTicking();
       round.pauseRound();
+      pacer.stopTicking();
     };
   }
 
   /** Keeps the settings, the entitlement, the use of the free sprint and, for the same user, the seen questions. */
   async function resetAllProgress(isForNewUser: boolean): Promise<void> {
     session.discardSession();
+    pacer.discardRun();
     try {
       await progress.resetProgress(isForNewUser);
     } finally {
@@ -190,6 +199,7 @@ export function createStores(
     mistakes,
     trainers,
     round,
+    pacer,
     launcher,
     loadStores,
     startSync,

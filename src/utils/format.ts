@@ -42,6 +42,11 @@ export function formatClock(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+/** A clock's spoken label. It changes once a minute, so that a screen reader does not speak every second. */
+export function describeMinutesLeft(seconds: number): string {
+  return `Up to ${formatCount(Math.ceil(seconds / 60), 'minute')} left`;
+}
+
 /** Formats a duration as "45 s", "2 min" or "2 min 5 s". */
 export function formatDuration(seconds: number): string {
   const rounded = Math.round(seconds);

@@ -42,7 +42,11 @@ const getVerdicts = record => buildReport(record).pacing.map(getPaceVerdict);
 const getSentence = record =>
   describeSectionPace(getVerdicts(record)[0], false);
 const getTraces = record =>
-  traceSections(buildReport(record).pacing.map(toChartSection));
+  traceSections(
+    buildReport(record).pacing.map(pacing =>
+      toChartSection(record.session, pacing),
+    ),
+  );
 const getGaps = record => listWidestGaps(getTraces(record));
 
 describe.each([

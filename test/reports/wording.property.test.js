@@ -80,7 +80,9 @@ describe('for any events and clock readings', () => {
   test('the pacing curve never goes back in time', () => {
     checkEndedStates(state => {
       const seconds = traceSections(
-        buildReport(state).pacing.map(toChartSection),
+        buildReport(state).pacing.map(pacing =>
+          toChartSection(state.session, pacing),
+        ),
       )
         .flatMap(trace => trace.vertices)
         .map(vertex => vertex.seconds);

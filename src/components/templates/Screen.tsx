@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChevronLeftIcon } from '../../config/icons';
@@ -60,9 +60,15 @@ export function Screen({
 export function ScrollingContent({
   bottomInset = 0,
   children,
-}: PropsWithChildren<{ bottomInset?: number }>) {
+  ...props
+}: PropsWithChildren<{
+  bottomInset?: number;
+  ref?: Ref<ScrollView>;
+  onLayout?(): void;
+}>) {
   return (
     <ScrollView
+      {...props}
       // Taps in a dialog rendered below this view would otherwise only dismiss the keyboard.
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

@@ -3,7 +3,7 @@ import {
   getPaceVerdict,
   NOTICEABLE_GAP_SECONDS,
 } from '../findings/paceVerdict';
-import type { SectionPacing } from '../reports/pacing';
+import { canReadAsAhead, type SectionPacing } from '../reports/pacing';
 import { type Checkpoint, listSessionCheckpoints } from './checkpoints';
 
 /** What was measured at a checkpoint. A negative lag is a lead. */
@@ -61,7 +61,12 @@ function judgeCheckpoint(
       measure: { kind: 'unreached' },
     };
   }
-  const { isMet, secondsBehind } = judgeFinishTime(checkpoint, seconds);
+  const { isMet, secondsBehind } = judgeFinishTime(
+    checkpoint,
+    canReadAsAhead(pacing)
+      ? seconds
+      : Math.max(seconds, checkpoint.elapsedSeconds),
+  );
   return { checkpoint, isMet, measure: { kind: 'time', secondsBehind } };
 }
 

@@ -6,6 +6,7 @@ import { localDateSchema, timestampSchema } from '../../utils/time';
 import { gradeSession } from '../exam/grading';
 import { sessionIdentityFields, type SessionRecord } from '../exam/records';
 import { extendFormatSchema, getSessionFormat } from '../exam/sessionKinds';
+import { habitLossesSchema, measureHabitLosses } from '../findings/habits';
 import { tallyTypes, typeTalliesSchema } from '../questionTypes/tallies';
 import {
   comparableMockSchema,
@@ -36,6 +37,8 @@ export const historyEntrySchema = extendFormatSchema({
   completesDailyDrill: v.boolean(),
   sectionScores: v.array(sectionScoreSchema),
   comparableMock: v.nullable(comparableMockSchema),
+  /** Null unless the session is a comparable mock. */
+  habitLosses: v.nullable(habitLossesSchema),
   evidence: v.array(evidenceSchema),
   sectionHalves: v.array(sectionHalvesSchema),
   typeTallies: typeTalliesSchema,
@@ -48,6 +51,7 @@ export function buildHistoryEntry(record: SessionRecord): HistoryEntry {
   const { session, responses } = record;
   const results = gradeSession(record);
   const answeredResponses = responses.filter(({ answer }) => answer !== null);
+  const comparableMock = measureComparableMock(session, results);
   return {
     ...getSessionFormat(session),
     sessionId: session.id,
@@ -69,7 +73,8 @@ export function buildHistoryEntry(record: SessionRecord): HistoryEntry {
       session.status === 'completed' &&
       answeredResponses.length >= responses.length / 2,
     sectionScores: computeSectionScores(results),
-    comparableMock: measureComparableMock(session, results),
+    comparableMock,
+    habitLosses: comparableMock && measureHabitLosses(record, results),
     evidence: measureEvidence(record),
     sectionHalves: measureSectionHalves(session, gradeCountedResponses(record)),
     typeTallies: tallyTypes(session, results),

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { countSchema } from '../../utils/schemas';
 import { localDateSchema } from '../../utils/time';
 import { getRules } from '../exam/sessionKinds';
+import { habitLossesSchema, RECENT_PAPER_COUNT } from '../findings/habits';
 import {
   applyTypeTallies,
   typeRecordsSchema,
@@ -36,6 +37,7 @@ export const progressSummarySchema = v.object({
   latestMock: v.nullable(historyEntrySchema),
   /** The latest mock of each kind that the next one can be compared with. */
   comparableMocks: v.array(comparableMockSchema),
+  recentHabitLosses: v.array(habitLossesSchema),
   abandonedFreeSprintId: v.nullable(v.string()),
   /** The latest local dates on which the daily drill was done. */
   dailyDrillDates: v.array(localDateSchema),
@@ -55,6 +57,7 @@ export const EMPTY_SUMMARY: ProgressSummary = {
   completedSessionCount: 0,
   latestMock: null,
   comparableMocks: [],
+  recentHabitLosses: [],
   abandonedFreeSprintId: null,
   dailyDrillDates: [],
   isGuessDrillIneffective: false,
@@ -115,6 +118,11 @@ export function applyHistoryEntry(
       summary.comparableMocks,
       entry.comparableMock,
     ),
+    recentHabitLosses: entry.habitLosses
+      ? [...summary.recentHabitLosses, entry.habitLosses].slice(
+          -RECENT_PAPER_COUNT,
+        )
+      : summary.recentHabitLosses,
     abandonedFreeSprintId:
       entry.isFreeSprint && !isCompleted
         ? entry.sessionId

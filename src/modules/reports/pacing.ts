@@ -124,16 +124,18 @@ export function buildPacing(
   });
 }
 
-/** A section that ran out of time, or has a question that was never reached, never reads as ahead. */
+/** A section never reads as ahead if it ran out of time, has an unreached question, or was mostly skipped. */
 export function canReadAsAhead({
   ranOutOfTime,
   ending,
   pacePoints,
 }: SectionPacing): boolean {
+  const blankPoints = pacePoints.filter(point => point.status === 'blank');
   return (
     !ranOutOfTime &&
     ending !== 'unfinished' &&
-    pacePoints.every(point => point.status !== 'unreached')
+    pacePoints.every(point => point.status !== 'unreached') &&
+    blankPoints.length < pacePoints.length / 2
   );
 }
 

@@ -3,6 +3,7 @@ import { Card } from '../../components/atoms/Card';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Banner } from '../../components/molecules/Banner';
 import { MistakesLink } from '../../components/organisms/mistakes/MistakesLink';
+import { ActivePacerCard } from '../../components/organisms/pacer/ActivePacerCard';
 import { Screen } from '../../components/templates/Screen';
 import { SettingsIcon, TargetIcon } from '../../config/icons';
 import type { ScreenProps } from '../../config/routes';
@@ -42,6 +43,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       }
     >
       <SessionEndNotice />
+      <ActivePacerCard />
       <ResumeCard />
       <ReadinessCard />
       {!hasPractised && (

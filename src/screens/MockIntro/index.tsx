@@ -6,22 +6,22 @@ import { Text } from '../../components/atoms/Text';
 import { Banner } from '../../components/molecules/Banner';
 import { BulletList } from '../../components/molecules/BulletList';
 import { ListRow } from '../../components/molecules/ListRow';
+import { CheckpointsCard } from '../../components/organisms/checkpoints/CheckpointsCard';
 import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { Screen } from '../../components/templates/Screen';
-import {
-  describePlanSize,
-  EXTRA_TIME_NAMES,
-  getSessionTitle,
-} from '../../config/labels';
+import { describePlanSize, getSessionTitle } from '../../config/labels';
 import type { ScreenProps } from '../../config/routes';
 import { getSection } from '../../content/sections';
 import { useLauncher } from '../../context/LauncherContext';
 import { useIntroContext } from '../../hooks/usePractice';
+import { getSectionSize } from '../../modules/checkpoints/checkpoints';
 import { measurePlan, planMock } from '../../modules/planning/mockPlan';
 import { formatCount, formatDuration } from '../../utils/format';
+import { CueSwitch } from './components/CueSwitch';
+import { describePaperNotice, listTimeNotes } from './helpers';
 
 const RULES = [
-  'Each section has its own clock, which keeps running if you leave the app.',
+  'A section’s clock keeps running if you leave the app.',
   'Stuck? Guess, flag and move on. A wrong answer costs no more than a blank.',
   'You can go back to any question while its section is open. A closed section never reopens.',
 ];
@@ -32,6 +32,7 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
   const context = useIntroContext();
   const plan = planMock(request, context);
   const size = measurePlan(plan, context);
+  const notice = describePaperNotice(request, context);
   return (
     <Screen
       title={getSessionTitle(plan)}
@@ -48,9 +49,9 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
           <Text variant="title" color="heading">
             {describePlanSize(size)}
           </Text>
-          {plan.timeMultiplier !== 1 && (
-            <Text>{`Includes ${EXTRA_TIME_NAMES[plan.timeMultiplier]} extra time`}</Text>
-          )}
+          {listTimeNotes(plan).map(note => (
+            <Text key={note}>{note}</Text>
+          ))}
         </Column>
         {plan.sections.map(({ sectionId, questionIds, durationSeconds }) => {
           const { name, calculator } = getSection(sectionId);
@@ -66,16 +67,18 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
           );
         })}
       </Card>
-      {!context.access.isPremium && request.kind === 'sprint' && (
-        <Banner message="This is your one free sprint. You can resume it but not restart it, so pick a quiet moment." />
-      )}
+      {notice && <Banner message={notice} />}
       <RepeatNotice
         repeatCount={size.questionCount - size.unseenCount}
         questionCount={size.questionCount}
       />
+      <Card>
+        <CueSwitch kind={request.kind} />
+      </Card>
       <Card title="Before you start">
         <BulletList items={RULES} />
       </Card>
+      <CheckpointsCard sizes={plan.sections.map(getSectionSize)} />
     </Screen>
   );
 }

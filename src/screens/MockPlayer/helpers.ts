@@ -1,4 +1,5 @@
 import type { ChipProps } from '../../components/atoms/Chip';
+import { getSessionTitle } from '../../config/labels';
 import { getSection } from '../../content/sections';
 import type { Response, Session } from '../../modules/exam/records';
 import {
@@ -77,4 +78,11 @@ export function describeNextStep(session: Session): string {
   return getRules(session).hasInstructions
     ? `The ${name} instructions open`
     : `${name} starts`;
+}
+
+export function describeSectionPosition(session: Session): string {
+  const { currentSectionIndex, sections } = session;
+  return sections.length === 1
+    ? getSessionTitle(session)
+    : `Section ${currentSectionIndex + 1} of ${sections.length}`;
 }

@@ -16,6 +16,7 @@ import { canStart } from '../../modules/planning/launch';
 import { getSectionPacks } from '../../modules/planning/practiceContext';
 import { BEHAVIOUR_MODES } from '../../modules/planning/requests';
 import { PackCard } from './components/PackCard';
+import { RehearsalCard } from './components/RehearsalCard';
 
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
   const { sectionId } = route.params;
@@ -63,6 +64,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
           );
         })}
       </Card>
+      <RehearsalCard sectionId={sectionId} />
     </Screen>
   );
 }

@@ -19,9 +19,8 @@ import { ClockIcon, TrashIcon } from '../../config/icons';
 import { LIST_OVERRIDE_PROPS } from '../../config/lists';
 import { RESULT_ROUTES, type ScreenProps } from '../../config/routes';
 import { useStores } from '../../context/StoresContext';
-import { useProgress } from '../../hooks/useStoreState';
+import { usePacer, useProgress } from '../../hooks/useStoreState';
 import { getRules } from '../../modules/exam/sessionKinds';
-import type { HistoryEntry } from '../../modules/history/historyEntry';
 import {
   ACCURACY_SKILL_KEYS,
   BEHAVIOUR_SKILL_KEYS,
@@ -29,7 +28,13 @@ import {
 import { HistoryRow } from './components/HistoryRow';
 import { LossTrendCard } from './components/LossTrendCard';
 import { SkillsCard } from './components/SkillsCard';
-import { describeDeletion } from './helpers';
+import {
+  describeItemDeletion,
+  getItemId,
+  type HistoryItem,
+  isPacerPaper,
+  mergeNewestFirst,
+} from './historyItems';
 import { useStyles } from './styles';
 
 const SUMMARY_CARDS = (
@@ -68,16 +73,18 @@ const FAILURE_MESSAGES = {
   deletion: 'That session couldn’t be deleted. Please try again.',
 };
 
-const getEntryKey = (entry: HistoryEntry) => entry.sessionId;
-
 export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
   const { loadHistory, deleteSession } = useStores().progress;
   const { dismissNotices } = useStores().session;
-  const { logger } = useStores();
+  const { logger, pacer } = useStores();
   const { bottom } = useSafeAreaInsets();
   const entries = useProgress(progress => progress.entries);
-  const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
-  const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
+  const papers = usePacer(state => state.papers);
+  const items = useMemo(
+    () => mergeNewestFirst(entries, papers),
+    [entries, papers],
+  );
+  const [itemToDelete, setItemToDelete] = useState<HistoryItem | null>(null);
   const [isEditing, setIsEditing] = useState(false);
   const [failure, setFailure] = useState<keyof typeof FAILURE_MESSAGES | null>(
     null,
@@ -93,7 +100,12 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
     });
   }, [loadHistory, logger]);
 
-  function deleteEntry({ sessionId }: HistoryEntry) {
+  function deleteItem(item: HistoryItem) {
+    if (isPacerPaper(item)) {
+      pacer.deletePaper(item.id);
+      return;
+    }
+    const { sessionId } = item;
     setFailure(null);
     deleteSession(sessionId).then(dismissNotices, error => {
       logger.logError(`Deleting session "${sessionId}" failed`, error);
@@ -101,23 +113,25 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
     });
   }
 
-  const openEntry = useCallback(
-    (entry: HistoryEntry) =>
-      navigation.navigate(RESULT_ROUTES[getRules(entry).player], {
-        sessionId: entry.sessionId,
-      }),
+  const openItem = useCallback(
+    (item: HistoryItem) =>
+      isPacerPaper(item)
+        ? navigation.navigate('PacerResult', { paperId: item.id })
+        : navigation.navigate(RESULT_ROUTES[getRules(item).player], {
+            sessionId: item.sessionId,
+          }),
     [navigation],
   );
   const renderRow = useCallback(
-    ({ item }: { item: HistoryEntry }) => (
+    ({ item }: { item: HistoryItem }) => (
       <HistoryRow
-        entry={item}
+        item={item}
         isEditing={isEditing}
-        onOpen={openEntry}
-        onDelete={setEntryToDelete}
+        onOpen={openItem}
+        onDelete={setItemToDelete}
       />
     ),
-    [isEditing, openEntry],
+    [isEditing, openItem],
   );
 
   return (
@@ -132,12 +146,12 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
       <FlashList
         testID="history-list"
         overrideProps={LIST_OVERRIDE_PROPS}
-        data={newestFirst}
-        keyExtractor={getEntryKey}
+        data={items}
+        keyExtractor={getItemId}
         renderItem={renderRow}
         ListHeaderComponent={
           <ListHeader>
-            {entries.length > 0 && (
+            {items.length > 0 && (
               <Link
                 label={isEditing ? 'Done' : 'Edit'}
                 onPress={() => setIsEditing(!isEditing)}
@@ -149,15 +163,15 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom }}
       />
-      {entryToDelete && (
+      {itemToDelete && (
         <Dialog
           icon={TrashIcon}
           isDestructive
           title="Delete this session?"
-          message={describeDeletion(entryToDelete)}
+          message={describeItemDeletion(itemToDelete)}
           confirmLabel="Delete"
-          onConfirm={() => deleteEntry(entryToDelete)}
-          onClose={() => setEntryToDelete(null)}
+          onConfirm={() => deleteItem(itemToDelete)}
+          onClose={() => setItemToDelete(null)}
         />
       )}
     </Screen>

@@ -68,7 +68,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
           {hasExpiredWhileAway && (
             <Banner
               tone="warning"
-              message="The last section ran out of time while you were away."
+              message={`${outcome.session.sections.length > 1 ? 'The last section' : 'This paper'} ran out of time while you were away.`}
             />
           )}
           <MockReport outcome={outcome} />

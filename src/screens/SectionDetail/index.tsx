@@ -1,7 +1,9 @@
 import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
 import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { MeasuresButton } from '../../components/organisms/MeasuresButton';
 import { CommonestReasonCard } from '../../components/organisms/mistakes/CommonestReasonCard';
+import { OrderOfAttackSteps } from '../../components/organisms/questionTypes/OrderOfAttackSteps';
 import { Screen } from '../../components/templates/Screen';
 import type { ScreenProps } from '../../config/routes';
 import { getSection } from '../../content/sections';
@@ -13,7 +15,6 @@ import { findSectionFocus } from '../../modules/questionTypes/sectionFocus';
 import { assessSectionTypes } from '../../modules/questionTypes/typeAssessment';
 import { FocusCard } from './components/FocusCard';
 import { LockedDetail } from './components/LockedDetail';
-import { OrderOfAttackCard } from './components/OrderOfAttackCard';
 import { SkillTrendCard } from './components/SkillTrendCard';
 import { TypesCard } from './components/TypesCard';
 
@@ -25,7 +26,11 @@ function SectionDetail({ sectionId }: { sectionId: SectionId }) {
       <FocusCard sectionId={sectionId} focus={findSectionFocus(assessments)} />
       <TypesCard assessments={assessments} />
       <DeferredContent>
-        <OrderOfAttackCard order={getOrderOfAttack(typeRecords, sectionId)} />
+        <Card testID="order-of-attack" title="Your order of attack">
+          <OrderOfAttackSteps
+            order={getOrderOfAttack(typeRecords, sectionId)}
+          />
+        </Card>
         <CommonestReasonCard sectionId={sectionId} />
         <SkillTrendCard sectionId={sectionId} />
       </DeferredContent>

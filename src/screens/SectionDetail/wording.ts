@@ -1,11 +1,9 @@
-import { sumBy, upperFirst } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { Sentences } from '../../config/findingPhrases';
 import {
   describeAssessment,
   formatMarksPerMinute,
-  getTypePlural,
 } from '../../config/questionTypePhrases';
-import type { OrderOfAttack } from '../../modules/questionTypes/orderOfAttack';
 import type { SectionFocus } from '../../modules/questionTypes/sectionFocus';
 import type { TypeAssessment } from '../../modules/questionTypes/typeAssessment';
 import { getRecentValue, type SkillScore } from '../../modules/skills/skills';
@@ -48,37 +46,6 @@ export function describeDrillChange({
     figuresBeforeDrill &&
     `After your last drill: accuracy ${formatPercent(figuresBeforeDrill.accuracy)} to ${formatPercent(figures.accuracy)}, marks a minute ${formatMarksPerMinute(figuresBeforeDrill)} to ${formatMarksPerMinute(figures)}`
   );
-}
-
-export function describeOrder(order: OrderOfAttack): string {
-  switch (order.kind) {
-    case 'ranked': {
-      const { questionType, figures, restFigures } = order.last;
-      return `${upperFirst(getTypePlural(questionType))} earn you ${formatMarksPerMinute(figures!)} marks a minute, against ${formatMarksPerMinute(restFigures!)} on the rest.`;
-    }
-    case 'paperOrder':
-      return 'Take this section in order. Its questions are short and follow their scenario, so skipping about only costs reading time. If you are torn, give your best answer, flag it and move on.';
-    case 'evenYield':
-      return 'No type earns you far less a minute than the others, so take the questions as they come. Guess, flag and come back to any that looks long.';
-    case 'tooEarly':
-      return 'It is too early to tell which types pay you least. For now, take the questions as they come. Guess, flag and come back to any that looks long.';
-  }
-}
-
-/** Says how to apply an order to questions that share a stimulus. Returns null for stand-alone questions. */
-export function describeOrderInSets({
-  sectionId,
-  questionType,
-}: TypeAssessment): string | null {
-  if (questionType === 'true-false') {
-    return 'These come as whole passages, so park each one without reading it. In the other passages, use this order one passage at a time.';
-  }
-  if (sectionId === 'VR') {
-    return 'Use this order within each passage. If you are on time, come back before you leave the passage, so that you read it only once.';
-  }
-  return sectionId === 'QR'
-    ? 'Use this order within each data set, and come back to the flagged questions at the end.'
-    : null;
 }
 
 function describeLatestSessions(count: number): string {

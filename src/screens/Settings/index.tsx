@@ -2,7 +2,7 @@ import { Card } from '../../components/atoms/Card';
 import { IconTile } from '../../components/atoms/IconTile';
 import { Text } from '../../components/atoms/Text';
 import { ListRow } from '../../components/molecules/ListRow';
-import { PillGroup } from '../../components/molecules/PillGroup';
+import { ExtraTimePills } from '../../components/organisms/ExtraTimePills';
 import { ResetButton } from '../../components/organisms/reset/ResetButton';
 import { TestDetails } from '../../components/organisms/TestDetails';
 import { Screen } from '../../components/templates/Screen';
@@ -14,19 +14,13 @@ import {
   InfoIcon,
   ShieldCheckIcon,
 } from '../../config/icons';
-import { EXTRA_TIME_NAMES, getNonAffiliationNotice } from '../../config/labels';
+import { getNonAffiliationNotice } from '../../config/labels';
 import type { ScreenProps } from '../../config/routes';
 import { useStores } from '../../context/StoresContext';
 import { useSettings } from '../../hooks/useStoreState';
-import { timeMultiplierSchema } from '../../modules/exam/records';
 import { AppearanceCard } from './components/AppearanceCard';
 import { CurrentPlanCard } from './components/CurrentPlanCard';
 import { ReminderCard } from './components/ReminderCard';
-
-const EXTRA_TIME_OPTIONS = timeMultiplierSchema.options.map(value => ({
-  value,
-  label: EXTRA_TIME_NAMES[value],
-}));
 
 const ARTICLE_LINKS = [
   { articleId: 'measures', icon: CircleQuestionMarkIcon },
@@ -49,9 +43,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           title="Extra time"
           subtitle="Match your access arrangements. Applies to new sessions."
         />
-        <PillGroup
-          label="Extra time"
-          options={EXTRA_TIME_OPTIONS}
+        <ExtraTimePills
           value={timeMultiplier}
           onChange={value => settings.updateSettings({ timeMultiplier: value })}
         />

@@ -10,6 +10,7 @@ import { historyPageSchema } from '../../modules/history/historyPages';
 import { progressSummarySchema } from '../../modules/history/progressSummary';
 import { sectionLogSchema } from '../../modules/history/questionLog';
 import { questionNotesSchema } from '../../modules/mistakes/notes';
+import { pacerPaperSchema, pacerRunSchema } from '../../modules/pacer/records';
 import { dailyDrillSchema } from '../../modules/planning/dailyDrill';
 import { reportSchema } from '../../modules/reports/report';
 import { settingsSchema } from '../../modules/settings/settings';
@@ -48,6 +49,8 @@ export const RECORDS = {
       v.object({ seenMs: v.number(), questionIds: v.array(v.string()) }),
     ),
   },
+  pacerRun: { role: 'original', schema: pacerRunSchema },
+  pacerPapers: { role: 'original', schema: v.array(pacerPaperSchema) },
   questionNotes: { role: 'original', schema: questionNotesSchema },
   trainers: { role: 'original', schema: trainerProgressSchema },
 

@@ -16,8 +16,8 @@ import { CheckpointStrip } from './CheckpointStrip';
 export function CheckpointsCard({ sizes }: { sizes: readonly SectionSize[] }) {
   return (
     <Card title="Your checkpoints">
-      {sizes.map(size => (
-        <Column key={size.sectionId} gap="xs">
+      {sizes.map((size, index) => (
+        <Column key={index} gap="xs">
           {sizes.length > 1 && (
             <Text variant="label">{getSection(size.sectionId!).name}</Text>
           )}

@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit';
+import type { CheckpointResult } from '../../../modules/checkpoints/checkpointResults';
 import { NOTICEABLE_GAP_SECONDS } from '../../../modules/findings/paceVerdict';
 
 /** A moment in a section: `position` questions were done after `seconds`. */
@@ -10,13 +11,13 @@ export interface ChartPoint {
 export interface PaceChartPoint {
   /** The number of questions done. Points may leave positions out. */
   position: number;
-  /** Null if the user never got this far. */
+  /** Null if the user never got this far, or if the time is unknown. */
   seconds: number | null;
   idealSeconds: number;
   isBlank?: boolean;
 }
 
-export interface Checkpoint extends ChartPoint {
+interface CheckpointPoint extends ChartPoint {
   isMet: boolean;
 }
 
@@ -30,7 +31,10 @@ export interface PaceChartSection {
   ranOutOfTime?: boolean;
   /** If false, time under the ideal line is neither shaded nor labelled. */
   canReadAsAhead: boolean;
-  checkpoints?: readonly Checkpoint[];
+  /** If true, the user's line ends at the last known point, and no question reads as not reached. */
+  isEndUnknown?: boolean;
+  /** The sweep, and a checkpoint that was not judged, are not drawn. */
+  checkpointResults: readonly CheckpointResult[];
 }
 
 export interface Vertex extends ChartPoint {
@@ -46,7 +50,7 @@ export interface Trace {
   vertices: Vertex[];
   idealPoints: ChartPoint[];
   blankPoints: ChartPoint[];
-  checkpoints: Checkpoint[];
+  checkpoints: CheckpointPoint[];
   startPosition: number;
   reachedPosition: number;
   endPosition: number;
@@ -76,7 +80,9 @@ function listVertices({
 }
 
 function traceSection(section: PaceChartSection, origin: ChartPoint): Trace {
-  const { points, checkpoints = [] } = section;
+  const { points, checkpointResults, isEndUnknown } = section;
+  const questionCount = points.at(-1)!.position;
+  const endPosition = origin.position + questionCount;
   const shiftPoint = <Point extends ChartPoint>(point: Point): Point => ({
     ...point,
     position: origin.position + point.position,
@@ -98,11 +104,22 @@ function traceSection(section: PaceChartSection, origin: ChartPoint): Trace {
     blankPoints: points.flatMap(({ position, seconds, isBlank }) =>
       isBlank && seconds !== null ? shiftPoint({ position, seconds }) : [],
     ),
-    checkpoints: checkpoints.map(shiftPoint),
+    checkpoints: checkpointResults.flatMap(({ checkpoint, isMet }) =>
+      checkpoint.kind === 'question' &&
+      checkpoint.questionCount <= questionCount &&
+      isMet !== null
+        ? shiftPoint({
+            position: checkpoint.questionCount,
+            seconds: checkpoint.elapsedSeconds,
+            isMet,
+          })
+        : [],
+    ),
     startPosition: origin.position,
-    reachedPosition: vertices.filter(vertex => !vertex.isExpiry).at(-1)!
-      .position,
-    endPosition: origin.position + points.at(-1)!.position,
+    reachedPosition: isEndUnknown
+      ? endPosition
+      : vertices.filter(vertex => !vertex.isExpiry).at(-1)!.position,
+    endPosition,
   };
 }
 

@@ -9,7 +9,7 @@ import {
   getRemainingSeconds,
   hasTimeLimit,
 } from '../../../modules/exam/timing';
-import { formatClock, formatCount } from '../../../utils/format';
+import { describeMinutesLeft, formatClock } from '../../../utils/format';
 
 interface ClockDescription {
   digits: string;
@@ -47,9 +47,6 @@ export function getClockPercent(state: SessionState): number {
       : durationSeconds;
   return Math.max(0, Math.ceil((100 * getClockSeconds(state)) / totalSeconds));
 }
-
-const describeMinutesLeft = (seconds: number) =>
-  `Up to ${formatCount(Math.ceil(seconds / 60), 'minute')} left`;
 
 function describeBudget(seconds: number): ClockDescription {
   return seconds > 0

@@ -16,6 +16,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCalculatorToggle } from '../../../hooks/useCalculatorToggle';
 import { useSessionVisibility } from '../../../hooks/useSessionVisibility';
 import { useStyles } from '../styles';
+import { CheckpointCueBar } from './CheckpointCueBar';
 import { EndSectionButton } from './EndSectionButton';
 import { ExpiryNotice } from './ExpiryNotice';
 import { NavigatorGrid } from './NavigatorGrid';
@@ -69,6 +70,7 @@ export function OpenSection({ sectionIndex }: Props) {
           </>
         )}
       </PlayerHeader>
+      <CheckpointCueBar isCalculatorVisible={isCalculatorVisible} />
       {!isCalculatorVisible && <ExpiryNotice />}
       <Column fill>
         {/* The question stays mounted under a panel, so that a passage keeps its scroll offset. */}

@@ -6,34 +6,28 @@ import { IconButton } from '../../../components/atoms/IconButton';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { contentStyles } from '../../../components/templates/Screen';
 import { TrashIcon } from '../../../config/icons';
-import { getRules } from '../../../modules/exam/sessionKinds';
-import type { HistoryEntry } from '../../../modules/history/historyEntry';
-import { getHeadlineScore } from '../../../modules/reports/score';
-import { formatDateTime, formatScore } from '../../../utils/format';
-import { getEntryStatusLabel, getEntryTitle } from '../helpers';
+import { describeItem, type HistoryItem } from '../historyItems';
 import { useStyles } from '../styles';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
-  entry: HistoryEntry;
+  item: HistoryItem;
   /** Shows a delete button, for those who cannot swipe. */
   isEditing: boolean;
-  onOpen(entry: HistoryEntry): void;
-  onDelete(entry: HistoryEntry): void;
+  onOpen(item: HistoryItem): void;
+  onDelete(item: HistoryItem): void;
 }
 
 export const HistoryRow = memo(function HistoryRowView({
-  entry,
+  item,
   isEditing,
   onOpen,
   onDelete,
 }: Props) {
   const styles = useStyles();
-  const title = getEntryTitle(entry);
-  const date = formatDateTime(entry.endedAt);
-  const statusLabel = getEntryStatusLabel(entry);
-  const isWholeMock = !statusLabel && getRules(entry).player === 'mock';
-  const handleDelete = useCallback(() => onDelete(entry), [entry, onDelete]);
+  const { title, date, statusLabel, scoreLabel, isWholeMock } =
+    describeItem(item);
+  const handleDelete = useCallback(() => onDelete(item), [item, onDelete]);
   return (
     <View style={[contentStyles.column, styles.rowSlot]}>
       <SwipeToDelete onDelete={handleDelete}>
@@ -46,10 +40,10 @@ export const HistoryRow = memo(function HistoryRowView({
             <ListRow
               title={title}
               subtitle={statusLabel ? `${statusLabel} · ${date}` : date}
-              onPress={isEditing ? undefined : () => onOpen(entry)}
+              onPress={isEditing ? undefined : () => onOpen(item)}
             >
               <Chip
-                label={formatScore(getHeadlineScore(entry))}
+                label={scoreLabel}
                 tone={isWholeMock ? 'brand' : 'neutral'}
               />
             </ListRow>

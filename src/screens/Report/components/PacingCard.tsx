@@ -3,6 +3,7 @@ import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
 import { PillGroup } from '../../../components/molecules/PillGroup';
 import { createSectionOption } from '../../../components/molecules/SectionPills';
+import { CheckpointResults } from '../../../components/organisms/checkpoints/CheckpointResults';
 import { PaceChart } from '../../../components/organisms/paceChart/PaceChart';
 import type { SectionId } from '../../../content/types';
 import { useLayout } from '../../../hooks/useLayout';
@@ -23,7 +24,7 @@ interface Props {
 }
 
 export const PacingCard = memo(function PacingCardView({
-  outcome: { report, results },
+  outcome: { session, report, results },
   initialSectionId,
 }: Props) {
   const { cardContentWidth } = useLayout();
@@ -31,6 +32,9 @@ export const PacingCard = memo(function PacingCardView({
   const sections = report.pacing.filter(
     ({ sectionId }) => scope === 'paper' || scope === sectionId,
   );
+  const chartSections = sections.map(pacing => toChartSection(session, pacing));
+  const checkpointResults =
+    scope === 'paper' ? [] : chartSections[0].checkpointResults;
   const verdicts = sections.map(getPaceVerdict);
   const hasFullMarks = results.every(
     result => result.sectionId !== scope || result.outcome === 'right',
@@ -62,7 +66,7 @@ export const PacingCard = memo(function PacingCardView({
       <PaceChart
         width={cardContentWidth}
         description={`Pacing curve: time used against questions reached, with the ideal line. ${sentence}`}
-        sections={sections.map(toChartSection)}
+        sections={chartSections}
       />
       <Text variant="caption">
         The ideal line keeps the last tenth of each section for flagged
@@ -73,6 +77,14 @@ export const PacingCard = memo(function PacingCardView({
           This paper is from an earlier version of Pacemark, so its curve adds
           up your time on each question.
         </Text>
+      )}
+      {checkpointResults.length > 0 && (
+        <>
+          <Text role="heading" variant="cardTitle" color="heading">
+            Checkpoints
+          </Text>
+          <CheckpointResults results={checkpointResults} />
+        </>
       )}
     </Card>
   );

@@ -1,12 +1,14 @@
-import { Card } from '../../../components/atoms/Card';
-import { Chip } from '../../../components/atoms/Chip';
-import { Column, Row } from '../../../components/atoms/Flex';
-import { Text } from '../../../components/atoms/Text';
 import { QUESTION_TYPE_NAMES } from '../../../config/questionTypeNames';
+import {
+  describeOrder,
+  describeOrderInSets,
+} from '../../../config/questionTypePhrases';
 import type { OrderOfAttack } from '../../../modules/questionTypes/orderOfAttack';
 import type { TypeAssessment } from '../../../modules/questionTypes/typeAssessment';
 import type { Tone } from '../../../theme';
-import { describeOrder, describeOrderInSets } from '../wording';
+import { Chip } from '../../atoms/Chip';
+import { Column, Row } from '../../atoms/Flex';
+import { Text } from '../../atoms/Text';
 
 interface StepProps {
   title: string;
@@ -33,10 +35,10 @@ function OrderStep({ title, types, tone }: StepProps) {
   );
 }
 
-export function OrderOfAttackCard({ order }: { order: OrderOfAttack }) {
+export function OrderOfAttackSteps({ order }: { order: OrderOfAttack }) {
   const note = order.kind === 'ranked' && describeOrderInSets(order.last);
   return (
-    <Card testID="order-of-attack" title="Your order of attack">
+    <>
       <Text>{describeOrder(order)}</Text>
       {order.kind === 'ranked' && (
         <>
@@ -50,6 +52,6 @@ export function OrderOfAttackCard({ order }: { order: OrderOfAttack }) {
         </>
       )}
       {note && <Text>{note}</Text>}
-    </Card>
+    </>
   );
 }

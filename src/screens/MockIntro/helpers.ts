@@ -1,0 +1,51 @@
+import { compact, sumBy } from 'es-toolkit';
+import { EXTRA_TIME_NAMES } from '../../config/labels';
+import { getSection } from '../../content/sections';
+import type { SessionPlan } from '../../modules/exam/lifecycle';
+import { getRules } from '../../modules/exam/sessionKinds';
+import { listUnseenPapers } from '../../modules/planning/mockPlan';
+import type { PracticeContext } from '../../modules/planning/practiceContext';
+import type { MockRequest } from '../../modules/planning/requests';
+import { formatDuration } from '../../utils/format';
+
+/** Says what the total time includes, and what it leaves out. */
+export function listTimeNotes(plan: SessionPlan): string[] {
+  const instructionSeconds = sumBy(
+    plan.sections,
+    ({ sectionId }) => getSection(sectionId).instructionSeconds,
+  );
+  return compact([
+    plan.timeMultiplier !== 1 &&
+      `Includes ${EXTRA_TIME_NAMES[plan.timeMultiplier]} extra time`,
+    getRules(plan).hasInstructions &&
+      `Plus up to ${formatDuration(instructionSeconds)} of timed instructions`,
+  ]);
+}
+
+function describeFullMocksLeft(unseenCount: number): string | null {
+  if (unseenCount === 0) {
+    return null;
+  }
+  return unseenCount === 1
+    ? 'This is your last unseen full mock. The best time for it is about four days before your test.'
+    : `This is one of your ${unseenCount} unseen full mocks. Spread them out, and keep one for your final week.`;
+}
+
+/** Says what the user should know before using up this paper. Returns null if there is nothing. */
+export function describePaperNotice(
+  request: MockRequest,
+  context: PracticeContext,
+): string | null {
+  switch (request.kind) {
+    case 'sprint':
+      return context.access.isPremium
+        ? null
+        : 'This is your one free sprint. You can resume it but not restart it, so pick a quiet moment.';
+    case 'section':
+      return context.summary.hasReadinessMock
+        ? null
+        : 'A section paper is not the mock that readiness needs. For that, finish a sprint or a full mock.';
+    case 'full':
+      return describeFullMocksLeft(listUnseenPapers(request, context).length);
+  }
+}

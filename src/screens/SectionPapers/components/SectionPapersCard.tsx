@@ -1,0 +1,61 @@
+import { TouchableCard } from '../../../components/atoms/Card';
+import { Chip } from '../../../components/atoms/Chip';
+import { Column, Row } from '../../../components/atoms/Flex';
+import { SectionTile } from '../../../components/atoms/IconTile';
+import { Text } from '../../../components/atoms/Text';
+import { ListRow } from '../../../components/molecules/ListRow';
+import { ChevronRightIcon, LockIcon } from '../../../config/icons';
+import { describePlanSize } from '../../../config/labels';
+import { getSection } from '../../../content/sections';
+import type { SectionId } from '../../../content/types';
+import { useLauncher } from '../../../context/LauncherContext';
+import { usePracticeContext } from '../../../hooks/usePractice';
+import { getQuestionIds } from '../../../modules/exam/selectors';
+import { countUnseen } from '../../../modules/history/seenLog';
+import { canStart } from '../../../modules/planning/launch';
+import {
+  filterPapers,
+  measurePlan,
+  planMock,
+} from '../../../modules/planning/mockPlan';
+import { useTheme } from '../../../theme';
+
+/** Lists a section's papers, and opens the one that is next. */
+export function SectionPapersCard({ sectionId }: { sectionId: SectionId }) {
+  const { colors } = useTheme();
+  const { openRequest } = useLauncher();
+  const context = usePracticeContext();
+  const request = { type: 'mock', kind: 'section', sectionId } as const;
+  const papers = filterPapers(context.catalogue.mocks, request);
+  if (papers.length === 0) {
+    return null;
+  }
+  const plan = planMock(request, context);
+  const isUnlocked = canStart(request, context);
+  return (
+    <TouchableCard onPress={() => openRequest(request)}>
+      <ListRow
+        leading={<SectionTile sectionId={sectionId} />}
+        title={getSection(sectionId).name}
+        subtitle={describePlanSize(measurePlan(plan, context))}
+      >
+        {!isUnlocked && <Chip label="Locked" tone="warning" icon={LockIcon} />}
+      </ListRow>
+      <Row>
+        <Column gap="xs" fill>
+          {papers.map((paper, index) => (
+            <Row key={paper.id} wrap>
+              <Text>
+                {`Paper ${index + 1}: ${countUnseen(paper.sections, context.seenIds)} of ${getQuestionIds(paper).length} unseen`}
+              </Text>
+              {isUnlocked && paper.id === plan.templateOrPackId && (
+                <Chip label="Next" tone="selected" />
+              )}
+            </Row>
+          ))}
+        </Column>
+        {isUnlocked && <ChevronRightIcon size={18} color={colors.outline} />}
+      </Row>
+    </TouchableCard>
+  );
+}
