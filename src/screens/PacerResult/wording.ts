@@ -39,7 +39,7 @@ function describeBlanks(blankCount: number | null): string | null {
   }
   return blankCount === 0
     ? 'You left no blanks.'
-    : `You left ${formatCount(blankCount, 'blank')}: fill every one at the sweep, even with a guess.`;
+    : `You left ${formatCount(blankCount, 'blank')}. At the sweep, put at least a guess on every question.`;
 }
 
 export function describePacerSection(section: PacerSection): Sentences {

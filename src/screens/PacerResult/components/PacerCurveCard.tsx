@@ -1,14 +1,10 @@
 import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
 import { PaceChart } from '../../../components/organisms/paceChart/PaceChart';
-import { getPacerSectionName } from '../../../config/pacerLabels';
 import { useLayout } from '../../../hooks/useLayout';
 import type { PacerSection } from '../../../modules/pacer/records';
-import {
-  judgePacerSection,
-  listCurvePoints,
-} from '../../../modules/pacer/results';
 import { formatClock, formatList } from '../../../utils/format';
+import { toChartSection } from '../chartSection';
 
 export function PacerCurveCard({ section }: { section: PacerSection }) {
   const { cardContentWidth } = useLayout();
@@ -24,16 +20,7 @@ export function PacerCurveCard({ section }: { section: PacerSection }) {
         <PaceChart
           width={cardContentWidth}
           description={`Pacing curve, with the ideal line. You were on ${formatList(entries)}.`}
-          sections={[
-            {
-              name: getPacerSectionName(section),
-              points: listCurvePoints(section),
-              limitSeconds: section.durationSeconds,
-              isEndUnknown: true,
-              canReadAsAhead: true,
-              checkpointResults: judgePacerSection(section),
-            },
-          ]}
+          sections={[toChartSection(section)]}
         />
       )}
     </Card>
