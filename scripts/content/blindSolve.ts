@@ -18,7 +18,6 @@ import {
   listTypeMismatches,
   measureFirstPass,
 } from './checks/blindSolves';
-import { getEstimates } from './checks/timing';
 import { reportErrors, runSubcommand } from './commandLine';
 import { writeSetFile } from './generatedFiles';
 import { BLIND_METHOD, readBlindSolveLog } from './solving/methods';
@@ -76,11 +75,10 @@ async function compareTypes(args: string[]): Promise<void> {
 
 async function writeTargets(setIds: string[]): Promise<void> {
   const errors: string[] = [];
+  const bank = readSets(listSetIds());
+  const log = readBlindSolveLog(bank);
   for (const set of readSets(setIds)) {
-    const estimates = getEstimates(set, readBlindSolveLog([set]));
-    const fit = estimates
-      ? fitTargets(set, estimates)
-      : { error: 'some questions have no estimate' };
+    const fit = fitTargets(set, bank, log);
     if ('error' in fit) {
       errors.push(`${set.id}: unchanged, ${fit.error}`);
       continue;

@@ -2,7 +2,6 @@ import {
   checkPackDifficulty,
   checkPaperTotals,
   checkTargets,
-  getEstimates,
 } from '../../scripts/content/checks/timing';
 import { describeDifficulty } from '../../scripts/content/setSummary';
 import { fitTargets } from '../../scripts/content/solving/targets';
@@ -106,16 +105,29 @@ describe('checkPackDifficulty', () => {
 });
 
 describe('fitTargets', () => {
+  const paper = createPaper('full-1-dm', 'DM', 35, 63);
+  const pack = createSizedSet('dm-pack', 'DM', [1, 1]);
   const fitDmPaper = estimate =>
-    fitTargets(
-      createPaper('full-1-dm', 'DM', 35, 63),
-      Array(35).fill(estimate),
-    );
+    fitTargets(paper, [paper], createBlindSolveLog(paper, [estimate]));
+  const fitDmPack = (estimates, paperEstimate) =>
+    fitTargets(pack, [paper, pack], {
+      ...createBlindSolveLog(paper, [paperEstimate]),
+      ...createBlindSolveLog(pack, estimates),
+    });
 
-  test("gives a pack its estimates, raised to the schema's minimum", () => {
-    expect(fitTargets(createSizedSet('sj-pack', 'SJ', [2]), [90, 7])).toEqual({
-      scale: 1,
-      targets: [90, 10],
+  test('gives a pack question the target that a paper gives the same estimate', () => {
+    const [paperTarget] = fitDmPaper(55).targets;
+    expect(paperTarget).toBeGreaterThan(55);
+    expect(fitDmPack([55], 55).targets).toEqual([paperTarget, paperTarget]);
+  });
+
+  test("raises a target to the schema's minimum", () => {
+    expect(fitDmPack([90, 7], 61).targets).toEqual([90, 10]);
+  });
+
+  test('refuses a pack whose section has no paper that fits', () => {
+    expect(fitDmPack([55], 70)).toEqual({
+      error: 'no DM paper has a scale factor',
     });
   });
 
@@ -128,7 +140,7 @@ describe('fitTargets', () => {
     estimates => {
       const set = createPaper('full-1-dm', 'DM', 35, 63);
       const log = createBlindSolveLog(set, estimates);
-      const { scale, targets } = fitTargets(set, getEstimates(set, log));
+      const { scale, targets } = fitTargets(set, [set], log);
       targets.forEach((target, index) => {
         set.questions[index].targetSeconds = target;
       });

@@ -1,8 +1,13 @@
-import { range, sumBy } from 'es-toolkit';
+import { mean, range, round, sumBy } from 'es-toolkit';
 import { MIN_TARGET_SECONDS } from '../../../src/content/schema';
 import type { QuestionSet } from '../../../src/content/types';
 import { parsePaperSetId } from '../bank';
-import { getPaperLimits, getTargetTolerance } from '../checks/timing';
+import type { BlindSolveLog } from '../checks/blindSolves';
+import {
+  getEstimates,
+  getPaperLimits,
+  getTargetTolerance,
+} from '../checks/timing';
 
 const MIN_SCALE = 0.95;
 const MAX_SCALE = 1.2;
@@ -34,11 +39,8 @@ function scaleEstimates(estimates: number[], scale: number): number[] {
   );
 }
 
-/** Derives a set's targets from its estimates with one scale factor, which is 1 for a pack. */
-export function fitTargets(set: QuestionSet, estimates: number[]): TargetFit {
-  if (!parsePaperSetId(set.id)) {
-    return { scale: 1, targets: scaleEstimates(estimates, 1) };
-  }
+/** Derives a paper section's targets from its estimates, with one scale factor that fits its time. */
+function fitPaperTargets(set: QuestionSet, estimates: number[]): TargetFit {
   const { minTargetTotal, maxTargetTotal, maxEstimateTotal } =
     getPaperLimits(set);
   const getTargetTotal = (scale: number) =>
@@ -70,4 +72,33 @@ export function fitTargets(set: QuestionSet, estimates: number[]): TargetFit {
     : {
         error: `no scale factor gives rounded targets that total ${minTargetTotal} to ${maxTargetTotal} s`,
       };
+}
+
+/**
+ * Derives the targets of `set` from the estimates in `log`. A pack takes the mean scale factor of
+ * its section's papers in `bank`, so that a drill allows the same time as a mock for the same work.
+ */
+export function fitTargets(
+  set: QuestionSet,
+  bank: QuestionSet[],
+  log: BlindSolveLog,
+): TargetFit {
+  const estimates = getEstimates(set, log);
+  if (!estimates) {
+    return { error: 'some questions have no estimate' };
+  }
+  if (parsePaperSetId(set.id)) {
+    return fitPaperTargets(set, estimates);
+  }
+  const paperScales = bank
+    .filter(
+      paper => paper.sectionId === set.sectionId && parsePaperSetId(paper.id),
+    )
+    .map(paper => fitTargets(paper, bank, log))
+    .flatMap(fit => ('scale' in fit ? fit.scale : []));
+  if (paperScales.length === 0) {
+    return { error: `no ${set.sectionId} paper has a scale factor` };
+  }
+  const scale = round(mean(paperScales), 3);
+  return { scale, targets: scaleEstimates(estimates, scale) };
 }
