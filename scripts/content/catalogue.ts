@@ -1,3 +1,4 @@
+import { meanBy } from 'es-toolkit';
 import {
   getSection,
   getSectionMinutes,
@@ -28,6 +29,9 @@ function buildPacks(sets: QuestionSet[]): Pack[] {
         questionIds: getQuestionIds(set),
         questionTypes: set.questions.map(question => question.type),
         setSizes: getSetSizes(set),
+        meanTargetSeconds: Math.round(
+          meanBy(set.questions, question => question.targetSeconds),
+        ),
       }))
       .sort((a, b) => Number(b.isTaster) - Number(a.isTaster)),
   );

@@ -69,6 +69,7 @@ export interface Pack {
   questionTypes: QuestionType[];
   /** The number of consecutive questions on each stimulus. */
   setSizes: number[];
+  meanTargetSeconds: number;
 }
 
 export type MockKind = 'sprint' | 'section' | 'full';

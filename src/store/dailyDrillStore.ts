@@ -9,6 +9,19 @@ import type { PracticeStore } from './practiceStore';
 import type { ProgressStore } from './progressStore';
 import { createRecordStore } from './recordStore';
 
+export type DailyDrillStore = ReturnType<typeof createDailyDrillStore>;
+
+/** True while a session has ended but is not yet recorded. A choice made then would lack its evidence. */
+export function isHistoryBehind(
+  practice: PracticeStore,
+  progress: ProgressStore,
+): boolean {
+  return (
+    progress.getState().activeSessionId !== null &&
+    !practice.getState().activeSession
+  );
+}
+
 /** Holds today's drill. The latest days' drills are stored, because a date can come round twice. */
 export function createDailyDrillStore(
   database: Database,
@@ -21,10 +34,7 @@ export function createDailyDrillStore(
 
   function refreshDailyDrill(): void {
     const context = practice.getState();
-    // The choice waits for the evidence of a session that has ended but is not yet recorded.
-    const isHistoryBehind =
-      progress.getState().activeSessionId !== null && !context.activeSession;
-    if (!isLoaded || isHistoryBehind) {
+    if (!isLoaded || isHistoryBehind(practice, progress)) {
       return;
     }
     const drills = savedDrills.getState();

@@ -17,6 +17,7 @@ import { createRoundStore } from './roundStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createStatusStore } from './statusStore';
+import { createStudyPlanStore } from './studyPlanStore';
 import { createTodayStore } from './todayStore';
 import { createTrainerStore } from './trainerStore';
 
@@ -42,7 +43,6 @@ export function createStores(
   const entitlement = createEntitlementStore(database, services);
   const purchase = createPurchaseStore(database, entitlement, services);
   const poller = createEntitlementPoller(entitlement, purchase, clock);
-  const reminder = createReminderStore(settings, services);
   const progress = createProgressStore(database, content, logger);
   const session = createSessionStore(database, status, services, state =>
     progress
@@ -73,6 +73,14 @@ export function createStores(
     practice,
     trainers,
   });
+  const studyPlan = createStudyPlanStore(database, {
+    practice,
+    progress,
+    dailyDrill,
+    mistakes,
+    trainers,
+  });
+  const reminder = createReminderStore(settings, studyPlan, services);
   const pacer = createPacerStore(database, status, services);
   const launcher = createLauncher({
     content,
@@ -93,6 +101,7 @@ export function createStores(
       dailyDrill.loadDailyDrill(),
       trainers.loadTrainers(),
       pacer.loadPacer(),
+      studyPlan.loadStudyPlan(),
     ]);
   }
 
@@ -125,6 +134,7 @@ export function createStores(
       // The first screen offers the review of wrong answers.
       await mistakes.loadMistakes();
     }
+    studyPlan.startPlanning();
   }
 
   function refreshStores(): void {
@@ -152,13 +162,20 @@ export function createStores(
       handleForegroundChange,
     );
     const unsubscribeFromSettings = settings.subscribe(reminder.syncReminders);
+    const unsubscribeFromPlan = studyPlan.subscribe((state, previous) => {
+      if (state.doneDate !== previous.doneDate) {
+        reminder.syncReminders();
+      }
+    });
     refreshStores();
-    mistakes
-      .loadMistakes()
-      .catch(error => logger.logError('Reading the mistakes failed', error));
+    mistakes.loadMistakes().catch(error => {
+      logger.logError('Reading the mistakes failed', error);
+      studyPlan.planWithoutMistakes();
+    });
     return () => {
       unsubscribeFromForeground();
       unsubscribeFromSettings();
+      unsubscribeFromPlan();
       today.stopRefreshing();
       poller.stopPolling();
       session.stopTicking();
@@ -169,12 +186,16 @@ export function createStores(
 
   /** Keeps the settings, the entitlement, the use of the free sprint and, for the same user, the seen questions. */
   async function resetAllProgress(isForNewUser: boolean): Promise<void> {
+    studyPlan.stopPlanning();
     session.discardSession();
     pacer.discardRun();
     try {
       await progress.resetProgress(isForNewUser);
     } finally {
-      await Promise.all([loadResettableStores(), mistakes.reloadMistakes()]);
+      await Promise.all([
+        loadResettableStores(),
+        mistakes.reloadMistakes(),
+      ]).finally(studyPlan.startPlanning);
     }
   }
 
@@ -200,6 +221,7 @@ export function createStores(
     trainers,
     round,
     pacer,
+    studyPlan,
     launcher,
     loadStores,
     startSync,

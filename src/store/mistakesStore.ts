@@ -52,6 +52,8 @@ export interface LoadedMistake {
   question: Question;
 }
 
+export type MistakesStore = ReturnType<typeof createMistakesStore>;
+
 /** Holds the Mistakes list, which it derives from the question log and the user's notes. */
 export function createMistakesStore({
   database,

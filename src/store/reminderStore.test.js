@@ -1,4 +1,9 @@
 import {
+  completeDay,
+  completeTask,
+  getTasks,
+} from '../../test/support/planActions';
+import {
   flushPromises,
   installFakeTimers,
   launchApp,
@@ -72,9 +77,35 @@ describe('with permission', () => {
     expect([getStatus(), getSchedule()]).toEqual(['off', []]);
   });
 
-  test('the last reminder is on the test date', async () => {
+  test('the last reminder is on the day before the test', async () => {
     await updateSettings({ testDate: '2027-03-03' });
-    expect(getSchedule().at(-1)).toBe(getMarchTimeMs(3, 18));
+    expect(getSchedule().at(-1)).toBe(getMarchTimeMs(2, 18));
+  });
+
+  test('a rest day has no reminder', async () => {
+    await updateSettings({ restWeekdays: [2] });
+    expect(getSchedule().slice(0, 2)).toEqual([
+      getMarchTimeMs(1, 18),
+      getMarchTimeMs(3, 18),
+    ]);
+  });
+
+  test('today keeps its reminder while a task is open', async () => {
+    await completeTask(app, getTasks(app)[0]);
+    await flushPromises();
+    expect(getSchedule()[0]).toBe(getMarchTimeMs(1, 18));
+  });
+
+  test('finishing the day cancels its reminder', async () => {
+    await completeDay(app);
+    await flushPromises();
+    expect(getSchedule()[0]).toBe(getMarchTimeMs(2, 18));
+  });
+
+  test('a restart does not bring back the reminder of a finished day', async () => {
+    await completeDay(app);
+    await restartApp(app);
+    expect(getSchedule()[0]).toBe(getMarchTimeMs(2, 18));
   });
 
   test('the reminder is finished after the test date', async () => {

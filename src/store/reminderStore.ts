@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getReminderTimes } from '../modules/schedule/reminderTimes';
 import type { Services } from '../services/types';
 import type { SettingsStore } from './settingsStore';
+import type { StudyPlanStore } from './studyPlanStore';
 
 /** "blocked": on, but without permission. "finished": on, but no reminder is left before the test date. */
 export type ReminderStatus =
@@ -11,6 +12,7 @@ export type ReminderStatus =
 
 export function createReminderStore(
   settings: SettingsStore,
+  studyPlan: StudyPlanStore,
   { reminders, clock, logger }: Services,
 ) {
   const store = createStore<{ status: ReminderStatus }>(() => ({
@@ -20,10 +22,14 @@ export function createReminderStore(
   let scheduledTimes: number[] | null = null;
 
   async function updateSchedule(): Promise<ReminderStatus> {
-    const { reminderOn, reminderTime, testDate } = settings.getState();
+    const { reminderOn } = settings.getState();
     const isPermitted = reminderOn && (await reminders.hasPermission());
     const times = isPermitted
-      ? getReminderTimes(reminderTime, testDate, clock.getEpochMs())
+      ? getReminderTimes(
+          settings.getState(),
+          studyPlan.getState().doneDate,
+          clock.getEpochMs(),
+        )
       : [];
     if (!shallow(times, scheduledTimes)) {
       scheduledTimes = null;
@@ -41,7 +47,7 @@ export function createReminderStore(
     store.setState({ status: 'failed' });
   }
 
-  /** Makes the pending notifications match the settings, the permission and the local time zone. */
+  /** Makes the pending notifications match the settings, the plan, the permission and the local time zone. */
   function syncReminders(): Promise<void> {
     return runInOrder(updateSchedule).then(
       status => store.setState({ status }),
@@ -54,7 +60,7 @@ export function createReminderStore(
       // Queued ahead of the sync that the settings change triggers.
       runInOrder(() => reminders.requestPermission()).catch(reportFailure);
     }
-    settings.updateSettings({ reminderOn });
+    settings.updateSettings({ reminderOn, hasChosenReminder: true });
   }
 
   return {

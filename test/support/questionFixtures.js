@@ -117,6 +117,7 @@ export function createPack(id) {
     questionIds,
     questionTypes: questionIds.map((_, index) => types[index % types.length]),
     setSizes: questionIds.map(() => 1),
+    meanTargetSeconds: 60,
   };
 }
 

@@ -20,7 +20,13 @@ import {
 import { getReadiness, TREND_SESSION_COUNT } from '../skills/readiness';
 import { applyEvidence, INITIAL_SKILLS, skillsSchema } from '../skills/skills';
 import { extendSkillTrends, skillTrendsSchema } from '../skills/skillTrends';
+import { applyCompletion, completionsSchema } from './completions';
 import { type HistoryEntry, historyEntrySchema } from './historyEntry';
+import {
+  applyPracticeDay,
+  EMPTY_PRACTICE_DAYS,
+  practiceDaysSchema,
+} from './practiceDays';
 
 /** More than one, because a change of time zone can bring back an earlier date. */
 export const RETAINED_DATE_COUNT = 7;
@@ -38,6 +44,8 @@ export const progressSummarySchema = v.object({
   /** The latest mock of each kind that the next one can be compared with. */
   comparableMocks: v.array(comparableMockSchema),
   recentHabitLosses: v.array(habitLossesSchema),
+  completions: completionsSchema,
+  practiceDays: practiceDaysSchema,
   abandonedFreeSprintId: v.nullable(v.string()),
   /** The latest local dates on which the daily drill was done. */
   dailyDrillDates: v.array(localDateSchema),
@@ -58,6 +66,8 @@ export const EMPTY_SUMMARY: ProgressSummary = {
   latestMock: null,
   comparableMocks: [],
   recentHabitLosses: [],
+  completions: {},
+  practiceDays: EMPTY_PRACTICE_DAYS,
   abandonedFreeSprintId: null,
   dailyDrillDates: [],
   isGuessDrillIneffective: false,
@@ -123,6 +133,12 @@ export function applyHistoryEntry(
           -RECENT_PAPER_COUNT,
         )
       : summary.recentHabitLosses,
+    completions: applyCompletion(summary.completions, entry),
+    practiceDays: applyPracticeDay(
+      summary.practiceDays,
+      entry,
+      readinessInputs.skills,
+    ),
     abandonedFreeSprintId:
       entry.isFreeSprint && !isCompleted
         ? entry.sessionId

@@ -16,6 +16,7 @@ import {
   createDrillRequest,
   type DrillRequest,
   getSkillTarget,
+  getTargetKey,
 } from './requests';
 
 export const dailyDrillSchema = v.object({
@@ -99,6 +100,17 @@ export function createDailyDrillRequest(
   return { ...createDrillRequest(target, context), isDailyDrill: true };
 }
 
+/** True if the user has done the same drill today, from anywhere in the app. */
+function hasEquivalentDrill(
+  { pick }: DailyDrill,
+  { summary, today }: PracticeContext,
+): boolean {
+  return (
+    pick !== null &&
+    summary.completions[getTargetKey(pick.target)]?.date === today
+  );
+}
+
 /** When nothing can move, any redos take the drill's place, and `request` is null. */
 export function getDailyTask(
   dailyDrill: DailyDrill,
@@ -114,6 +126,9 @@ export function getDailyTask(
       redoStatus === 'none'
         ? createDailyDrillRequest(dailyDrill, context)
         : null,
-    isDone: isDailyDrillDone(context) || redoStatus === 'done',
+    isDone:
+      isDailyDrillDone(context) ||
+      hasEquivalentDrill(dailyDrill, context) ||
+      redoStatus === 'done',
   };
 }

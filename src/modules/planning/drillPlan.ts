@@ -1,4 +1,4 @@
-import { partition, sortBy, sum, sumBy } from 'es-toolkit';
+import { mean, partition, sortBy, sum, sumBy } from 'es-toolkit';
 import type { Pack, Question } from '../../content/types';
 import type { SessionPlan } from '../exam/lifecycle';
 import { getInitialTargets } from '../exam/readingTime';
@@ -14,7 +14,10 @@ import type { DrillRequest } from './requests';
 export const DRILL_QUESTION_COUNT = 10;
 
 /** The questions of one pack that a drill may serve. */
-type QuestionSource = Pick<Pack, 'questionIds' | 'isTaster'>;
+type QuestionSource = Pick<
+  Pack,
+  'questionIds' | 'isTaster' | 'meanTargetSeconds'
+>;
 
 interface DrillRecipe {
   questionLimit: number;
@@ -52,7 +55,7 @@ function getSources(
       return unlockedPacks.filter(pack => pack.id === request.packId);
     case 'type':
       return unlockedPacks.map(pack => ({
-        isTaster: pack.isTaster,
+        ...pack,
         questionIds: pack.questionIds.filter(
           (_, index) => pack.questionTypes[index] === request.questionType,
         ),
@@ -102,6 +105,22 @@ export function countDrillQuestions(
         ? Math.min(questionCount, unseenCandidateCount)
         : Math.max(0, questionCount - candidateCount + unseenCandidateCount),
   };
+}
+
+/** Estimates a drill's clock from the catalogue alone. `request` must have a candidate question. */
+export function estimateDrillSeconds(
+  request: DrillRequest,
+  context: PracticeContext,
+): number {
+  const targets = getSources(request, context).flatMap(source =>
+    source.questionIds.map(() => source.meanTargetSeconds),
+  );
+  return (
+    countDrillQuestions(request, context).questionCount *
+    mean(targets) *
+    DRILL_RECIPES[request.mode].clockFraction *
+    context.settings.timeMultiplier
+  );
 }
 
 /** Takes one stimulus from each pack in turn, so that a drill mixes question types. */

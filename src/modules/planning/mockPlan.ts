@@ -18,19 +18,11 @@ export function filterPapers(
   );
 }
 
-/**
- * Chooses the paper with the most unseen questions, then the one sat longest ago. For a locked
- * request, it is the paper that Premium would open.
- */
-function choosePaper(
-  request: MockRequest,
-  { access, catalogue, seenIds, seenLog }: PracticeContext,
-): MockTemplate {
-  const unlockedPapers = filterPapers(access.unlockedMocks, request);
-  const papers =
-    unlockedPapers.length > 0
-      ? unlockedPapers
-      : filterPapers(catalogue.mocks, request);
+/** Sorts papers as new mocks take them: by most unseen questions, then from the one sat longest ago. */
+export function rankPapers(
+  papers: readonly MockTemplate[],
+  { seenIds, seenLog }: PracticeContext,
+) {
   const candidates = papers.map(paper => ({
     paper,
     unseenCount: countUnseen(paper.sections, seenIds),
@@ -38,10 +30,20 @@ function choosePaper(
       ...getQuestionIds(paper).map(id => getLastSeenMs(seenLog, id)),
     ),
   }));
-  return sortBy(candidates, [
-    ({ unseenCount }) => -unseenCount,
-    'lastSeenMs',
-  ])[0].paper;
+  return sortBy(candidates, [({ unseenCount }) => -unseenCount, 'lastSeenMs']);
+}
+
+/** For a locked request, returns the paper that Premium would open. */
+function choosePaper(
+  request: MockRequest,
+  context: PracticeContext,
+): MockTemplate {
+  const unlockedPapers = filterPapers(context.access.unlockedMocks, request);
+  const papers =
+    unlockedPapers.length > 0
+      ? unlockedPapers
+      : filterPapers(context.catalogue.mocks, request);
+  return rankPapers(papers, context)[0].paper;
 }
 
 export function planMock(

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { QuestionType } from '../../content/questionTypes';
 import type { Pack, SectionId } from '../../content/types';
 import type { DrillMode } from '../exam/sessionKinds';
+import { getDrillKey } from '../history/completions';
 import { countUnseen, getLastSeenMs } from '../history/seenLog';
 import type { NextAction } from '../reports/nextAction';
 import {
@@ -83,6 +84,14 @@ export function createDrillRequest(
   return isAccuracySkillKey(skillKey)
     ? { type: 'drill', mode: 'pack', packId: choosePack(sectionId, context).id }
     : { type: 'drill', mode: BEHAVIOUR_MODES[skillKey], sectionId };
+}
+
+/** Returns the completion key of the drills that train `target`. */
+export function getTargetKey({ skillKey, sectionId }: DrillTarget): string {
+  return getDrillKey(
+    isAccuracySkillKey(skillKey) ? 'pack' : BEHAVIOUR_MODES[skillKey],
+    sectionId,
+  );
 }
 
 /** An accuracy action drills the question type that lost most. */

@@ -1,19 +1,31 @@
 import { range } from 'es-toolkit';
-import { toLocalDate } from '../../utils/time';
+import { addDays, getWeekday, toLocalDate } from '../../utils/time';
+import { DRILL_KEY_PREFIX, findLatestDate } from '../history/completions';
+import type { PracticeContext } from '../planning/practiceContext';
+import type { Settings } from '../settings/settings';
 
 /** Below the limits on pending notifications: 64 on iOS and 50 in notifee on Android. */
 export const SCHEDULED_DAY_COUNT = 45;
 
 /**
- * Returns the epoch milliseconds of each coming reminder, up to and including `testDate`.
- * Each is computed from its own local date, so it keeps `time` (HH:mm) across daylight saving changes.
+ * Returns the epoch milliseconds of each coming reminder. There is none on a rest day, on `doneDate`,
+ * or from the test date on. Each is computed from its own local date, so it keeps its time across
+ * daylight saving changes.
  */
 export function getReminderTimes(
-  time: string,
-  testDate: string | null,
+  {
+    reminderTime,
+    restWeekdays,
+    testDate,
+  }: Pick<Settings, 'reminderTime' | 'restWeekdays' | 'testDate'>,
+  doneDate: string | null,
   nowMs: number,
 ): number[] {
-  const [hour, minute] = time.split(':').map(Number);
+  const [hour, minute] = reminderTime.split(':').map(Number);
+  const hasWork = (date: string) =>
+    date !== doneDate &&
+    !restWeekdays.includes(getWeekday(date)) &&
+    (testDate === null || date < testDate);
   const now = new Date(nowMs);
   return range(0, SCHEDULED_DAY_COUNT)
     .map(dayOffset =>
@@ -25,9 +37,20 @@ export function getReminderTimes(
         minute,
       ).getTime(),
     )
-    .filter(
-      timeMs =>
-        timeMs > nowMs &&
-        (testDate === null || toLocalDate(timeMs) <= testDate),
-    );
+    .filter(timeMs => timeMs > nowMs && hasWork(toLocalDate(timeMs)));
+}
+
+/** The offer follows the first drill, and stands until the user makes a choice. */
+export function shouldOfferReminder({
+  settings,
+  summary,
+  today,
+}: PracticeContext): boolean {
+  const { hasChosenReminder, reminderOn, testDate } = settings;
+  return (
+    !hasChosenReminder &&
+    !reminderOn &&
+    (testDate === null || addDays(today, 1) < testDate) &&
+    findLatestDate(summary.completions, [DRILL_KEY_PREFIX], today) !== null
+  );
 }

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { DAY_MS } from '../../utils/time';
 import type { Region } from '../settings/settings';
 
 /** Testing opens in July. It runs through September in the UK, and into early August in ANZ (MM-DD). */
@@ -7,8 +8,7 @@ const SEASON_END_DAYS: Record<Region, string> = { UK: '09-30', ANZ: '08-10' };
 
 /** Both parameters are local dates. The result is negative once the test date has passed. */
 export function countDaysUntil(testDate: string, today: string): number {
-  // Rounding absorbs the hour gained or lost at a daylight saving change.
-  return Math.round(dayjs(testDate).diff(today, 'day', true));
+  return (Date.parse(testDate) - Date.parse(today)) / DAY_MS;
 }
 
 /** Returns the month, as YYYY-MM, where the date picker opens: this one during the region's season, otherwise the next July. */

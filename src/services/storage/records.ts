@@ -14,6 +14,8 @@ import { pacerPaperSchema, pacerRunSchema } from '../../modules/pacer/records';
 import { dailyDrillSchema } from '../../modules/planning/dailyDrill';
 import { reportSchema } from '../../modules/reports/report';
 import { settingsSchema } from '../../modules/settings/settings';
+import { redoDaysSchema } from '../../modules/studyPlan/practiceLog';
+import { todayListSchema } from '../../modules/studyPlan/todayList';
 import { trainerProgressSchema } from '../../modules/trainers/progress';
 import { countSchema } from '../../utils/schemas';
 import type { RecordTable } from './recordAccess';
@@ -52,6 +54,7 @@ export const RECORDS = {
   pacerRun: { role: 'original', schema: pacerRunSchema },
   pacerPapers: { role: 'original', schema: v.array(pacerPaperSchema) },
   questionNotes: { role: 'original', schema: questionNotesSchema },
+  redoDays: { role: 'original', schema: redoDaysSchema },
   trainers: { role: 'original', schema: trainerProgressSchema },
 
   // The session in progress is split up, so that an answer writes two small values.
@@ -90,6 +93,7 @@ export const RECORDS = {
   report: { role: 'derived', hasId: true, schema: reportSchema },
   attempts: { role: 'derived', hasId: true, schema: sectionLogSchema },
   dailyDrills: { role: 'cache', schema: v.array(dailyDrillSchema) },
+  todayLists: { role: 'cache', schema: v.array(todayListSchema) },
 } as const satisfies RecordTable;
 
 export type RecordName = keyof typeof RECORDS;

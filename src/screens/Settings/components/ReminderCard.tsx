@@ -13,9 +13,9 @@ import { ReminderTimeDialog } from './ReminderTimeDialog';
 
 const STATUS_TEXTS: Record<ReminderStatus, string> = {
   off: 'Off',
-  scheduled: 'Once a day. Stops after a test date.',
+  scheduled: 'Not on rest days, or once your day is done',
   blocked: 'Notifications are blocked for Pacemark',
-  finished: 'Stopped, as your test date has come',
+  finished: 'None left before your test date',
   failed: 'Couldn’t be scheduled. Turn it off and on to try again.',
 };
 
