@@ -17,15 +17,15 @@ export function useLayout() {
   const paneWidth = isTwoColumn
     ? Math.min(width, sizes.maxTwoColumnWidth) / 2
     : width;
+  const screenContentWidth =
+    Math.min(width, sizes.maxContentWidth) - PADDING_WIDTH;
   return {
     isTwoColumn,
     screenHeight: height,
     fontScale,
     isTextLarge: fontScale > MAX_FIXED_FONT_SCALE,
     paneContentWidth: paneWidth - PADDING_WIDTH,
-    cardContentWidth:
-      Math.min(width, sizes.maxContentWidth) -
-      2 * PADDING_WIDTH -
-      CARD_BORDER_WIDTH,
+    screenContentWidth,
+    cardContentWidth: screenContentWidth - PADDING_WIDTH - CARD_BORDER_WIDTH,
   };
 }

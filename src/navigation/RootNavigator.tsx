@@ -32,6 +32,11 @@ import { SectionDetailScreen } from '../screens/SectionDetail';
 import { SectionPapersScreen } from '../screens/SectionPapers';
 import { SettingsScreen } from '../screens/Settings';
 import { TestDayPlanScreen } from '../screens/TestDayPlan';
+import { TrainerIntroScreen } from '../screens/TrainerIntro';
+import { TrainerMissScreen } from '../screens/TrainerMiss';
+import { TrainerResultScreen } from '../screens/TrainerResult';
+import { TrainerRoundScreen } from '../screens/TrainerRound';
+import { TrainersScreen } from '../screens/Trainers';
 import { WorkedExampleScreen } from '../screens/WorkedExample';
 import { LauncherProvider } from './LauncherProvider';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -138,6 +143,27 @@ export function RootNavigator() {
               <Stack.Screen
                 name="QuestionType"
                 getComponent={() => QuestionTypeScreen}
+              />
+              <Stack.Screen
+                name="Trainers"
+                getComponent={() => TrainersScreen}
+              />
+              <Stack.Screen
+                name="TrainerIntro"
+                getComponent={() => TrainerIntroScreen}
+              />
+              <Stack.Screen
+                name="TrainerRound"
+                getComponent={() => TrainerRoundScreen}
+                options={PLAYER_OPTIONS}
+              />
+              <Stack.Screen
+                name="TrainerResult"
+                getComponent={() => TrainerResultScreen}
+              />
+              <Stack.Screen
+                name="TrainerMiss"
+                getComponent={() => TrainerMissScreen}
               />
               <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
               <Stack.Screen

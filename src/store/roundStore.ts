@@ -138,8 +138,8 @@ export function createRoundStore(
     return true;
   }
 
-  /** Stops a round whose screen has closed. Only the passages that it used are recorded. */
-  function abandonRound(): void {
+  /** Call when the round's screen closes. Of an unfinished round, only the scanned passages are recorded. */
+  function closeRound(): void {
     const { current: round } = store.getState();
     clearTimeout(timer);
     store.setState({ current: null });
@@ -157,6 +157,6 @@ export function createRoundStore(
     dismissFeedback: () => dispatchEvent({ type: 'continue' }),
     pauseRound,
     resumeRound,
-    abandonRound,
+    closeRound,
   };
 }

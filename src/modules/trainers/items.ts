@@ -56,6 +56,8 @@ export interface SentenceItem extends BaseItem {
   /** True if the previous item had the same passage. */
   sharesStimulus: boolean;
   correctIndex: number;
+  /** The words of `stem` to look for. */
+  cue: string;
   /** The words of the right sentence that make it so. */
   quotes: string[];
 }

@@ -59,6 +59,17 @@ export function getTrend(
   return { scores, direction: answerChange > 0 ? 'up' : 'down' };
 }
 
+/** Returns the further right answers that the promotion score needed. Null at the last level. */
+export function getPromotionShortfall({
+  promotionScore,
+  elapsedSeconds,
+  netRightCount,
+}: RoundResult): number | null {
+  return promotionScore === null
+    ? null
+    : Math.ceil((promotionScore * elapsedSeconds) / 60) - netRightCount;
+}
+
 /** Returns the record to store and the result to show. `round` need not have ended. */
 export function finishRound(
   previousRecord: TrainerRecord,

@@ -58,6 +58,10 @@ export function getRemainingMs(round: Round): number {
   return getDurationMs(round) - round.elapsedMs;
 }
 
+export function countRightAnswers({ attempts }: Round): number {
+  return attempts.filter(attempt => attempt.isCorrect).length;
+}
+
 /** True while the user is answering or reading feedback. */
 export function isRoundActive(round: Round): boolean {
   return round.phase !== 'ended' && !round.isPaused;

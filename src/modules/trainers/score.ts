@@ -1,10 +1,16 @@
 import { meanBy, round as roundNumber, sum } from 'es-toolkit';
 import type { TrainerItem } from './items';
-import { type Attempt, getRemainingMs, type Round } from './round';
+import {
+  type Attempt,
+  countRightAnswers,
+  getRemainingMs,
+  type Round,
+} from './round';
 import { TRAINERS } from './trainers';
 
 export const MIN_ACCURACY = 0.75;
-const MAX_LUCK_PROBABILITY = 0.001;
+/** Every accurate round that reaches a promotion score is within this. */
+const MAX_LUCK_PROBABILITY = 0.002;
 const MIN_ATTEMPT_COUNT = 3;
 const RUSHED_ANSWER_MS = 3000;
 
@@ -75,7 +81,7 @@ function getVerdict(round: Round, rightCount: number): Verdict {
 
 export function scoreRound(round: Round): RoundScore {
   const { attempts, elapsedMs, trainerId } = round;
-  const rightCount = attempts.filter(attempt => attempt.isCorrect).length;
+  const rightCount = countRightAnswers(round);
   const missCount = attempts.length - rightCount;
   const netRightCount = Math.max(
     0,

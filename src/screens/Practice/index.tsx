@@ -4,6 +4,7 @@ import { Text } from '../../components/atoms/Text';
 import { ListRow } from '../../components/molecules/ListRow';
 import { SectionPills } from '../../components/molecules/SectionPills';
 import { MethodCardListLink } from '../../components/organisms/MethodCardLink';
+import { TrainerListLink } from '../../components/organisms/trainers/TrainerLink';
 import { Screen } from '../../components/templates/Screen';
 import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
 import type { ScreenProps } from '../../config/routes';
@@ -33,6 +34,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
       </Text>
       <Card>
         <MethodCardListLink sectionId={sectionId} />
+        <TrainerListLink />
       </Card>
       {getSectionPacks(CATALOGUE.packs, sectionId).map(pack => {
         const request = {

@@ -51,9 +51,10 @@ const SHORT_SCREEN_LAYOUT: KeyLayout = {
   ],
 };
 
-const MAX_SHORT_SCREEN_HEIGHT = 640;
+/** The height of a tall key, as a fraction of the screen's. */
+const TALL_KEY_FRACTION = 0.068;
 
-const SPOKEN_LABELS: Partial<Record<CalculatorKey, string>> = {
+const SPOKEN_LABELS: Record<string, string | undefined> = {
   MRC: 'MRC, recall memory',
   'M−': 'M minus',
   'M+': 'M plus',
@@ -73,6 +74,13 @@ interface Props {
   state: CalculatorState;
   /** Keep it stable, so that a key press renders only the readout. */
   onPressKey(key: CalculatorKey): void;
+  /** Set where no figure needs the height. */
+  hasTallKeys?: boolean;
+}
+
+/** `name` is a key, or the digits of a number, which are spoken as they are. */
+export function getSpokenKeyName(name: string): string {
+  return SPOKEN_LABELS[name] ?? name;
 }
 
 function getKeyTone(key: CalculatorKey): Tone {
@@ -93,7 +101,7 @@ const Key = memo(function KeyView({
   const isWord = name.length > 2;
   return (
     <Touchable
-      aria-label={SPOKEN_LABELS[name] ?? name}
+      aria-label={getSpokenKeyName(name)}
       isRepeatable
       onPress={() => onPressKey(name)}
       style={[styles.key, { width: `${100 * widthFraction}%` }]}
@@ -116,12 +124,16 @@ const Key = memo(function KeyView({
 export function CalculatorPad({
   state: { display, memory, phase },
   onPressKey,
+  hasTallKeys,
 }: Props) {
   const styles = useStyles();
+  const { height } = useSafeAreaFrame();
   const { columnCount, topKeys, rows } =
-    useSafeAreaFrame().height <= MAX_SHORT_SCREEN_HEIGHT
-      ? SHORT_SCREEN_LAYOUT
-      : REGULAR_LAYOUT;
+    height <= sizes.maxShortScreenHeight ? SHORT_SCREEN_LAYOUT : REGULAR_LAYOUT;
+  const rowStyle = hasTallKeys && [
+    styles.tallRow,
+    { minHeight: TALL_KEY_FRACTION * height },
+  ];
   useAnnouncement(phase === 'typing' ? null : display);
 
   const renderKey = (name: CalculatorKey, columnSpan: number) => (
@@ -158,7 +170,7 @@ export function CalculatorPad({
           </Row>
         </Row>
         {rows.map(([firstName, ...otherNames]) => (
-          <Row key={firstName} gap="none">
+          <Row key={firstName} gap="none" style={rowStyle}>
             {renderKey(firstName, columnCount - otherNames.length)}
             {otherNames.map(name => renderKey(name, 1))}
           </Row>
@@ -176,6 +188,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   content: { width: '100%', maxWidth: sizes.maxDialogWidth },
   readout: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  tallRow: { alignItems: 'stretch' },
   // The gaps between the faces belong to the keys, so that no tap falls between two.
   key: { padding: 1.5 },
   keyFace: {

@@ -1,4 +1,4 @@
-import { groupBy, takeRightWhile } from 'es-toolkit';
+import { difference, groupBy, takeRightWhile } from 'es-toolkit';
 import type { ItemGenerator, SentenceItem } from '../items';
 import { type Rng, sampleItem } from '../random';
 import type { TrainerRecord } from '../record';
@@ -52,20 +52,25 @@ function listFilters(
   ];
 }
 
+export interface ScanningCounts {
+  passageCount: number;
+  unscannedPassageCount: number;
+}
+
+/** Counts the passages that have an item at the record's level. A level with none uses them all. */
 export function getScanningCounts(
   passages: readonly Passage[],
   { level, scannedPassageIds }: TrainerRecord,
-) {
-  const targets = passages.flatMap(passage => passage.targets);
+): ScanningCounts {
+  const levelPassages = passages.filter(({ targets }) =>
+    targets.some(({ kind }) => KINDS_BY_LEVEL[level].includes(kind)),
+  );
+  const passageIds = (levelPassages.length > 0 ? levelPassages : passages).map(
+    passage => passage.id,
+  );
   return {
-    passageCount: passages.length,
-    unscannedPassageCount: passages.filter(
-      ({ id }) => !scannedPassageIds.includes(id),
-    ).length,
-    itemCount: targets.length,
-    levelItemCount: targets.filter(({ kind }) =>
-      KINDS_BY_LEVEL[level].includes(kind),
-    ).length,
+    passageCount: passageIds.length,
+    unscannedPassageCount: difference(passageIds, scannedPassageIds).length,
   };
 }
 
@@ -106,6 +111,7 @@ export function createScanningGenerator(
           paragraphs: passage.paragraphs,
           sharesStimulus: passage.id === sentenceItems.at(-1)?.passageId,
           correctIndex: target.sentenceIndex,
+          cue: target.cue,
           quotes: target.quotes,
         };
       }

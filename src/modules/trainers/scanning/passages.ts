@@ -13,6 +13,8 @@ export interface Target {
   stem: string;
   explanation: string;
   sentenceIndex: number;
+  /** The words of `stem` to look for. */
+  cue: string;
   /** The words of the sentence that make it the answer. */
   quotes: string[];
 }
@@ -67,6 +69,7 @@ function listPhraseTargets(sentences: Sentence[]): TargetDraft[] {
         stem: `Tap the sentence with “${text}”.`,
         explanation: TIPS[kind],
         sentenceIndex: sentence.index,
+        cue: text,
         quotes: [text],
       })),
   );
@@ -112,6 +115,7 @@ function createQuestionTarget(
     stem: describeQuestion(question, answer),
     explanation: `The deciding words are ${quotes.map(quote => `“${quote}”`).join(' and ')}.`,
     sentenceIndex: sentence.index,
+    cue: type === 'true-false' ? stem : answer,
     quotes,
   };
 }

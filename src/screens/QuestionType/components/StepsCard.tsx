@@ -1,6 +1,7 @@
 import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
 import { MethodCardLink } from '../../../components/organisms/MethodCardLink';
+import { TrainerLink } from '../../../components/organisms/trainers/TrainerLink';
 import type { QuestionType } from '../../../content/questionTypes';
 import type {
   TypeAssessment,
@@ -30,6 +31,9 @@ export function StepsCard({ questionType, assessment }: Props) {
     <Card testID="type-steps" title="What to do">
       {assessment && <Text>{ADVICE_BY_VERDICT[assessment.verdict]}</Text>}
       <MethodCardLink cardId={questionType} />
+      {assessment?.trainerId && (
+        <TrainerLink trainerId={assessment.trainerId} />
+      )}
     </Card>
   );
 }

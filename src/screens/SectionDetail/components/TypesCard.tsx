@@ -1,4 +1,6 @@
+import { Fragment } from 'react';
 import { Card } from '../../../components/atoms/Card';
+import { TrainerLink } from '../../../components/organisms/trainers/TrainerLink';
 import { sortByUrgency } from '../../../modules/questionTypes/sectionFocus';
 import type { TypeAssessment } from '../../../modules/questionTypes/typeAssessment';
 import { TypeRow } from './TypeRow';
@@ -7,7 +9,12 @@ export function TypesCard({ assessments }: { assessments: TypeAssessment[] }) {
   return (
     <Card testID="question-types" title="Question types">
       {sortByUrgency(assessments).map(assessment => (
-        <TypeRow key={assessment.questionType} assessment={assessment} />
+        <Fragment key={assessment.questionType}>
+          <TypeRow assessment={assessment} />
+          {assessment.trainerId && (
+            <TrainerLink trainerId={assessment.trainerId} />
+          )}
+        </Fragment>
       ))}
     </Card>
   );

@@ -1,0 +1,35 @@
+import { Banner } from '../../../components/molecules/Banner';
+import { useStores } from '../../../context/StoresContext';
+import { useStoredRecord } from '../../../hooks/useStoredRecord';
+import { useTrainerRecord } from '../../../hooks/useTrainers';
+import { getScanningCounts } from '../../../modules/trainers/scanning/generator';
+import { describePassageSupply } from '../wording';
+import { IntroLayout } from './IntroLayout';
+
+/** Loads the passages after its first paint, and says how many there are. */
+export function ScanningIntro() {
+  const record = useTrainerRecord('scanning');
+  const result = useStoredRecord(useStores().round.loadPassages, 'passages');
+  if (result.status !== 'loaded') {
+    const isLoading = result.status === 'loading';
+    return (
+      <IntroLayout trainerId="scanning" isLoading={isLoading} isDisabled>
+        {isLoading ? (
+          <Banner message="Counting your passages…" />
+        ) : (
+          <Banner
+            tone="danger"
+            message="The passages couldn’t be opened. Go back and try again."
+          />
+        )}
+      </IntroLayout>
+    );
+  }
+  return (
+    <IntroLayout trainerId="scanning" isDisabled={result.value.length === 0}>
+      <Banner
+        message={describePassageSupply(getScanningCounts(result.value, record))}
+      />
+    </IntroLayout>
+  );
+}
