@@ -78,6 +78,7 @@ export function describeLevel(level: number): string {
 
 export function describeStanding(record: TrainerRecord): string {
   const bestScore = getBestScore(record, record.level);
-  const level = describeLevel(record.level);
-  return bestScore === null ? level : `${level} · Best ${bestScore} a minute`;
+  return bestScore === null
+    ? describeLevel(record.level)
+    : `Level ${record.level} · Best ${bestScore} a minute`;
 }

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import * as v from 'valibot';
 import {
   INITIAL_TRAINER_RECORD,
@@ -7,7 +7,11 @@ import {
   trainerRecordSchema,
 } from '../../src/modules/trainers/record';
 import { finishRound } from '../../src/modules/trainers/result';
-import { LEVELS } from '../../src/modules/trainers/trainers';
+import {
+  LEVELS,
+  TRAINER_IDS,
+  TRAINERS,
+} from '../../src/modules/trainers/trainers';
 import {
   createRound,
   expireRound,
@@ -88,6 +92,30 @@ test.each([
       verdict,
       nextLevel,
     });
+  },
+);
+
+test.each(TRAINER_IDS)(
+  'in %s, every accurate round that reaches the promotion score raises the level',
+  trainerId => {
+    const results = LEVELS.slice(0, -1).flatMap(level => {
+      const { roundSeconds, missPenalty, promotionScores } =
+        TRAINERS[trainerId];
+      const netRightCount = Math.ceil(
+        (promotionScores[level] * roundSeconds) / 60,
+      );
+      return range(12).map(missCount => {
+        const outcomes =
+          'R'.repeat(netRightCount + missPenalty * missCount) +
+          'M'.repeat(missCount);
+        return finishOutcomes(outcomes, { trainerId, level, answerMs: 1000 })
+          .result;
+      });
+    });
+    const levelChanges = results
+      .filter(result => result.accuracy >= 0.75)
+      .map(result => result.nextLevel - result.level);
+    expect(uniq(levelChanges)).toEqual([1]);
   },
 );
 

@@ -20,10 +20,10 @@ export function listIntroStats(
   const promotionScore = promotionScores[level];
   return compact([
     { value: formatRoundLength(roundSeconds), caption: 'on the clock' },
-    bestScore && { value: `${bestScore}`, caption: 'a minute is your best' },
+    bestScore && { value: `${bestScore}`, caption: 'your best score' },
     promotionScore && {
       value: `${promotionScore}`,
-      caption: `a minute for level ${level + 1}`,
+      caption: `score for level ${level + 1}`,
     },
   ]);
 }
@@ -46,11 +46,11 @@ function describeUnscanned({
   }
   return unscannedPassageCount === passageCount
     ? 'After that, they repeat.'
-    : `You have yet to scan ${unscannedPassageCount} of them.`;
+    : `After ${unscannedPassageCount} more, they repeat.`;
 }
 
 export function describePassageSupply(counts: ScanningCounts): string {
   return counts.passageCount === 0
     ? 'There is no passage to scan yet. One is added when you have seen all of its Verbal Reasoning questions.'
-    : `Passages are limited: this level has ${counts.passageCount}. ${describeUnscanned(counts)} None belongs to a question that you have yet to see in a pack or paper.`;
+    : `Passages are limited: this level has ${counts.passageCount}. ${describeUnscanned(counts)} None spoils an unseen question.`;
 }

@@ -16,7 +16,11 @@ interface Advice {
 }
 
 const MIN_ACCURACY_TEXT = formatPercent(MIN_ACCURACY);
-const TREND_COMPARISONS = { up: 'above', flat: 'close to', down: 'below' };
+const TREND_COMPARISONS = {
+  up: 'above',
+  flat: 'about the same as',
+  down: 'below',
+};
 
 /** Shows how the counts give the score. */
 export function describeScore({
@@ -47,13 +51,12 @@ export function listResultStats({
 }: RoundResult): Stat[] {
   return compact([
     accuracy !== null && {
-      // Rounded down, so that a round under the minimum never shows as reaching it.
-      value: `${Math.floor(round(100 * accuracy, 6))}%`,
+      value: formatPercent(accuracy),
       caption: 'accuracy',
     },
     {
-      value: `${bestScore ?? 'No'}`,
-      caption: `best at level ${level}${bestScore ? '' : ' yet'}`,
+      value: `${bestScore ?? 'None'}`,
+      caption: `best at level ${level}`,
     },
     promotionScore && {
       value: `${promotionScore}`,
@@ -130,6 +133,6 @@ export function describeTrend(
   const comparison = `This round was ${TREND_COMPARISONS[direction]} ${baseline}.`;
   const maxScore = Math.max(...scores);
   return bestScore !== null && maxScore > bestScore
-    ? `${comparison} Your ${maxScore} was not accurate enough to be a best.`
+    ? `${comparison} Your ${maxScore} had too many misses to be a best.`
     : comparison;
 }

@@ -11,8 +11,9 @@ import { preparePassages } from '../../../src/modules/trainers/scanning/passages
 import { LEVELS } from '../../../src/modules/trainers/trainers';
 
 const SEED_COUNT = 10_000;
-const FULL_ROUND_INTERVAL = 21;
-const FULL_ROUND_ANSWER_MS = 8000;
+/** `npm run trainers:exhaustive` sets this to 1. */
+const FULL_ROUND_INTERVAL = Number(process.env.FULL_ROUND_INTERVAL ?? 21);
+const SAMPLE_ANSWER_MS = 8000;
 
 export const getBankPassages = once(() =>
   preparePassages(readVerbalQuestions()),
@@ -81,15 +82,26 @@ export function expireRound(round) {
   return applyAfter(round, 600_000, { type: 'tick' });
 }
 
-/** Starts a round for each of 10,000 seeds, over all levels. One in 21 is played to its end. */
+/** With `hasMisses`, it passes two items in five, so that the level also falls. */
+function listRoundItems(round, hasMisses) {
+  let answerCount = 0;
+  const { attempts } = playToEnd(
+    round,
+    item => (hasMisses && answerCount++ % 5 < 2 ? null : getRightAnswer(item)),
+    SAMPLE_ANSWER_MS,
+  );
+  return attempts.map(attempt => attempt.item);
+}
+
+/** Starts a round for each seed, over all levels. One in `FULL_ROUND_INTERVAL` is played to its end. */
 export function sampleRounds(trainerId) {
   return range(SEED_COUNT).map(seed => {
     const level = LEVELS[seed % LEVELS.length];
     const round = createRound({ trainerId, level, seed });
-    if (seed % FULL_ROUND_INTERVAL !== 0) {
-      return { level, items: [round.item] };
-    }
-    const { attempts } = playToEnd(round, getRightAnswer, FULL_ROUND_ANSWER_MS);
-    return { level, items: attempts.map(attempt => attempt.item) };
+    const items =
+      seed % FULL_ROUND_INTERVAL === 0
+        ? listRoundItems(round, seed % 2 === 1)
+        : [round.item];
+    return { level, items };
   });
 }

@@ -6,6 +6,8 @@ import { Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { getSpokenKeyName } from '../player/CalculatorPad';
 
+const KEY_SIZE = 28;
+
 /** Shows each number as text, and each other key as a key. */
 export function KeySequence({ keys }: { keys: readonly CalculatorKey[] }) {
   const styles = useStyles();
@@ -20,12 +22,16 @@ export function KeySequence({ keys }: { keys: readonly CalculatorKey[] }) {
     >
       {groups.map((group, index) =>
         /^[\d.]/.test(group) ? (
-          <Text key={index} variant="label" style={styles.number}>
+          <Text key={index} variant="cardTitle" style={styles.number}>
             {group}
           </Text>
         ) : (
           <View key={index} style={styles.key}>
-            <Text variant="label" color="onHero" isCentred>
+            <Text
+              variant={group.length > 1 ? 'label' : 'header'}
+              color="onHero"
+              isCentred
+            >
               {group}
             </Text>
           </View>
@@ -38,9 +44,10 @@ export function KeySequence({ keys }: { keys: readonly CalculatorKey[] }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   number: { flexShrink: 1 },
   key: {
-    minWidth: spacing.lg,
+    minWidth: KEY_SIZE,
+    minHeight: KEY_SIZE,
+    justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    paddingVertical: 2,
     borderRadius: radii.chip,
     backgroundColor: colors.heroControl,
   },

@@ -113,7 +113,7 @@ function createQuestionTarget(
   return {
     kind: type,
     stem: describeQuestion(question, answer),
-    explanation: `The deciding words are ${quotes.map(quote => `“${quote}”`).join(' and ')}.`,
+    explanation: `A question rewords its passage, so look for the idea. The deciding words are ${quotes.map(quote => `“${quote}”`).join(' and ')}.`,
     sentenceIndex: sentence.index,
     cue: type === 'true-false' ? stem : answer,
     quotes,

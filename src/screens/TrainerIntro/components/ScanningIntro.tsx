@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+import { useCallback } from 'react';
 import { Banner } from '../../../components/molecules/Banner';
 import { useStores } from '../../../context/StoresContext';
 import { useStoredRecord } from '../../../hooks/useStoredRecord';
@@ -9,7 +11,13 @@ import { IntroLayout } from './IntroLayout';
 /** Loads the passages after its first paint, and says how many there are. */
 export function ScanningIntro() {
   const record = useTrainerRecord('scanning');
-  const result = useStoredRecord(useStores().round.loadPassages, 'passages');
+  const { loadPassages } = useStores().round;
+  // On a phone, a bundled import resolves in a microtask, which would run before the screen mounts.
+  const loadAfterMount = useCallback(
+    () => delay(0).then(loadPassages),
+    [loadPassages],
+  );
+  const result = useStoredRecord(loadAfterMount, 'passages');
   if (result.status !== 'loaded') {
     const isLoading = result.status === 'loading';
     return (

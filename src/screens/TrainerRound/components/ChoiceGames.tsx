@@ -51,7 +51,7 @@ export function SyllogismGame({ item }: { item: SyllogismItem }) {
     <>
       <CentredPane contentId={item.scenario.premiseTexts.join()}>
         <Card gap="sm">
-          <StimulusBadge noun="statements" isShared={item.sharesStimulus} />
+          <StimulusBadge noun="facts" isShared={item.sharesStimulus} />
           <Premises item={item} />
         </Card>
         <View style={styles.conclusion}>
