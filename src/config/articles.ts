@@ -29,6 +29,8 @@ export const ARTICLES: Record<ArticleId, Article> = {
         'The share of questions that you get right. A partly right answer can count as half, and a blank counts as wrong.',
       'Parked questions':
         'Guess, flag and move on, in either order, and the question is parked. So is one that you skip and answer later. You can park a quarter of a section, or one whole passage or data set, at no cost to your pace.',
+      Checkpoints:
+        'They spread nine tenths of a section’s time over its questions, in round figures. You meet one by moving on from that many questions, less than 15 seconds late. You meet the sweep by ending with no blanks.',
       'Lost marks':
         'A lost mark goes to time if the question was blank or answered in the last 10% of the section, to rushing if you gave it under half its target time, and otherwise to accuracy. Time and rushing losses on parked questions are planned.',
       Pace: 'Start at 100, and lose 3 for every 1% lost to time or rushing that was not planned. A quick right answer costs nothing.',

@@ -4,12 +4,6 @@ import type { Checkpoint } from '../modules/checkpoints/checkpoints';
 import { NOTICEABLE_GAP_SECONDS } from '../modules/findings/paceVerdict';
 import { formatClock, formatCount, formatDuration } from '../utils/format';
 
-export const CHECKPOINT_RULE =
-  'Finish each question shown with that much time left. At the sweep, put an answer on every blank, then go back to your flags.';
-
-export const CATCH_UP_ADVICE =
-  'Behind? Guess and flag the next long question or set. Don’t hurry the rest.';
-
 export function describeCheckpoint(checkpoint: Checkpoint): string {
   const task =
     checkpoint.kind === 'sweep'

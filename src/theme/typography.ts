@@ -30,13 +30,6 @@ export const typography = {
     lineHeight: 40,
     fontVariant: ['tabular-nums'],
   },
-  /** Read from across a desk. It fills a small screen's width, so it must not scale. */
-  display: {
-    fontFamily: fonts.bold,
-    fontSize: 72,
-    lineHeight: 80,
-    fontVariant: ['tabular-nums'],
-  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

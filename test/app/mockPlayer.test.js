@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import * as questionBodyModule from '../../src/components/organisms/question/QuestionBody';
 import {
   advanceSeconds,
   leaveMock,
+  mockHardwareBack,
   pressButton,
   renderSprint,
 } from './renderApp';
@@ -16,19 +17,6 @@ const { activateKeepAwake, deactivateKeepAwake } = jest.requireMock(
 const { trigger } = jest.requireMock('react-native-haptic-feedback');
 
 const SPRINT_VR_SECONDS = 6 * 60;
-
-/** Returns a function that calls the subscribed handlers as Android does: newest first, until one returns true. */
-function mockHardwareBack() {
-  const handlers = new Set();
-  jest
-    .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((_, handler) => {
-      handlers.add(handler);
-      return { remove: () => handlers.delete(handler) };
-    });
-  return () =>
-    act(async () => [...handlers].reverse().some(handler => handler()));
-}
 
 describe('leaving', () => {
   test('Android Back asks first and says that the clock keeps running', async () => {

@@ -6,7 +6,7 @@ import {
 } from '@react-native-async-storage/async-storage/jest';
 import '@shopify/flash-list/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, BackHandler } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { App } from '../../App';
 import { DATABASE_NAME } from '../../src/services/storage/keys';
@@ -55,6 +55,19 @@ export async function pressDialogButton(name) {
   await advanceSeconds(1);
   await pressButton(name);
   await advanceSeconds(1);
+}
+
+/** Returns a function that calls the subscribed handlers as Android does: newest first, until one returns true. */
+export function mockHardwareBack() {
+  const handlers = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, handler) => {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    });
+  return () =>
+    act(async () => [...handlers].reverse().some(handler => handler()));
 }
 
 /** The in-memory database that the app opens. Each test has a new one. */

@@ -57,11 +57,7 @@ test.each([
     null,
     'You were 4 questions behind with 11:00 left. Next time, guess and flag a long question as soon as you slip.',
   ],
-  [
-    [],
-    3,
-    'You left 3 blanks. At the sweep, put at least a guess on every question.',
-  ],
+  [[], 3, 'You left 3 blanks. Next time, guess every blank at the sweep.'],
 ])('entries %j with %s blanks read "%s"', (numbers, blankCount, expected) => {
   const section = createVerbalSection(numbers, { blankCount });
   expect(describePacerSection(section)[1]).toBe(expected);

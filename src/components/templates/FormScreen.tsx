@@ -51,7 +51,13 @@ export function FormScreen({ returnsToTop, children, ...screenProps }: Props) {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Screen {...screenProps} isScrollable={false}>
         <ScrollingContent ref={scrollView} onLayout={handleResize}>
-          <View ref={content} collapsable={false} style={styles.content}>
+          {/* The content resizes when an error appears. */}
+          <View
+            ref={content}
+            collapsable={false}
+            onLayout={scrollToField}
+            style={styles.content}
+          >
             <FormContext value={setFocusedField}>{children}</FormContext>
           </View>
         </ScrollingContent>

@@ -44,7 +44,7 @@ export function describePaperNotice(
     case 'section':
       return context.summary.hasReadinessMock
         ? null
-        : 'A section paper is not the mock that readiness needs. For that, finish a sprint or a full mock.';
+        : 'New questions here count towards your skills, but readiness also needs a finished sprint or full mock.';
     case 'full':
       return describeFullMocksLeft(listUnseenPapers(request, context).length);
   }

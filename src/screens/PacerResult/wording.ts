@@ -30,7 +30,7 @@ function describePace(lags: readonly PacerLag[]): string | null {
   const opening = `You were ${worstLag.questionsBehind} questions behind with ${formatClock(worstLag.checkpoint.secondsLeft)} left`;
   return lastLag.questionsBehind <= 0
     ? `${opening}, and had caught up by ${formatClock(lastLag.checkpoint.secondsLeft)}.`
-    : `${opening}. Next time, guess and flag a long question as soon as you slip.`;
+    : `${opening}.`;
 }
 
 function describeBlanks(blankCount: number | null): string | null {
@@ -39,7 +39,17 @@ function describeBlanks(blankCount: number | null): string | null {
   }
   return blankCount === 0
     ? 'You left no blanks.'
-    : `You left ${formatCount(blankCount, 'blank')}. At the sweep, put at least a guess on every question.`;
+    : `You left ${formatCount(blankCount, 'blank')}.`;
+}
+
+function getAdvice(section: PacerSection): string | null {
+  if (section.blankCount) {
+    return 'Next time, guess every blank at the sweep.';
+  }
+  const lastLag = listLags(section).at(-1);
+  return lastLag && isClearlyBehind(lastLag)
+    ? 'Next time, guess and flag a long question as soon as you slip.'
+    : null;
 }
 
 export function describePacerSection(section: PacerSection): Sentences {
@@ -48,6 +58,7 @@ export function describePacerSection(section: PacerSection): Sentences {
     joinSentences(
       describePace(listLags(section)),
       describeBlanks(section.blankCount),
+      getAdvice(section),
     ) || 'Enter your question at each checkpoint to see how your pace held.',
   ];
 }

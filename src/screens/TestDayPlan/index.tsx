@@ -11,12 +11,14 @@ import { useAccess } from '../../hooks/usePractice';
 import { useProgress, useSettings } from '../../hooks/useStoreState';
 import { getTestSectionSize } from '../../modules/checkpoints/checkpoints';
 import { findCostliestHabit } from '../../modules/findings/habits';
-import { AttackOrdersCard } from './components/AttackOrdersCard';
+import { AttackOrders } from './components/AttackOrders';
 import { describeHabitVerdict } from './wording';
 
+const HABIT_TITLE = 'One thing to remember';
+
 const LOCKED_DESCRIPTIONS = {
-  'The habit to watch':
-    'The one habit that cost you most in your recent papers, and what to do instead.',
+  [HABIT_TITLE]:
+    'The habit that cost you most in your recent papers, and what to do instead.',
   'Your order of attack':
     'Which question types to do first, and which to guess, flag and come back to.',
 };
@@ -26,6 +28,7 @@ function HabitCard() {
   return (
     <LeadCard
       testID="habit"
+      title={HABIT_TITLE}
       sentences={describeHabitVerdict(findCostliestHabit(papers))}
     />
   );
@@ -57,7 +60,7 @@ export function TestDayPlanScreen({ navigation }: ScreenProps<'TestDayPlan'>) {
         sizes={SECTION_IDS.map(id => getTestSectionSize(id, timeMultiplier))}
       />
       {isPremium ? (
-        <AttackOrdersCard />
+        <AttackOrders />
       ) : (
         <LockedPanels
           title="Make this plan your own"

@@ -1,4 +1,4 @@
-import { joinSentences, type Sentences } from '../../config/findingPhrases';
+import type { Sentences } from '../../config/findingPhrases';
 import { getSection } from '../../content/sections';
 import type {
   Habit,
@@ -42,13 +42,8 @@ export function describeHabitVerdict(verdict: HabitVerdict): Sentences {
   switch (verdict.kind) {
     case 'tooEarly':
       return [
-        'It is too early to tell which habit costs you most.',
-        joinSentences(
-          verdict.paperCount === 0
-            ? 'It takes a full mock or two shorter papers, sat to the end on new questions.'
-            : 'It takes one more paper, sat to the end on new questions.',
-          'Until then, leave no question blank.',
-        ),
+        'Leave no question blank.',
+        `It is too early to tell which habit costs you most. That takes ${verdict.paperCount === 0 ? 'a full mock or two shorter papers' : 'one more paper'}, sat to the end on new questions.`,
       ];
     case 'none':
       return [

@@ -17,6 +17,7 @@ import {
   spacing,
 } from '../../../theme';
 import { describeMinutesLeft, formatClock } from '../../../utils/format';
+import { LargeDigits } from './LargeDigits';
 
 const SWEEP_TEXT = 'Put an answer on every blank.';
 
@@ -61,15 +62,11 @@ function Guidance({ run, latestCheckpoint }: Props) {
       <Text variant="stem" color="onHero" isCentred>
         You should be on question
       </Text>
-      <Text
+      <LargeDigits
         testID="expected-question"
-        variant="display"
         color="onHeroAccent"
-        isCentred
-        maxFontSizeMultiplier={1}
-      >
-        {getExpectedQuestion(run)}
-      </Text>
+        text={String(getExpectedQuestion(run))}
+      />
     </>
   );
 }
@@ -81,16 +78,12 @@ export function PacerClock(props: Props) {
   useAnnouncement(latestCheckpoint ? describeAlert(latestCheckpoint) : null);
   return (
     <Card isHero gap="sm">
-      <Text
+      <LargeDigits
         role="timer"
         aria-label={describeMinutesLeft(secondsLeft)}
-        variant="display"
         color="onHero"
-        isCentred
-        maxFontSizeMultiplier={1}
-      >
-        {formatClock(secondsLeft)}
-      </Text>
+        text={formatClock(secondsLeft)}
+      />
       {/* Capped, so that it is never necessary to scroll to it. */}
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <Column accessible gap="none" style={styles.guidance}>

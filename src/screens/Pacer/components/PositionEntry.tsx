@@ -68,7 +68,7 @@ export function PositionEntry({ section, sectionIndex, secondsLeft }: Props) {
   return (
     <>
       <TextField
-        label={`Your question at ${formatClock(secondsLeft)} (optional)`}
+        label={`Your question with ${formatClock(secondsLeft)} left (optional)`}
         inputMode="numeric"
         submitBehavior="submit"
         onSubmitEditing={submitEntry}

@@ -17,6 +17,7 @@ export function RunningPacer({ run }: { run: PacerRun }) {
   const { dispatchEvent } = useStores().pacer;
   const { phase, sectionIndex } = run;
   const section = getRunSection(run);
+  const checkpoints = listCheckpoints(section);
   const dueCheckpoints = listDueCheckpoints(run);
   const latestCheckpoint = dueCheckpoints.at(-1);
   return (
@@ -39,8 +40,8 @@ export function RunningPacer({ run }: { run: PacerRun }) {
       <PacerClock run={run} latestCheckpoint={latestCheckpoint} />
       <Card>
         <CheckpointStrip
-          checkpoints={listCheckpoints(section)}
-          nextIndex={dueCheckpoints.length}
+          checkpoints={checkpoints}
+          nextIndex={Math.min(dueCheckpoints.length, checkpoints.length - 1)}
         />
         {latestCheckpoint?.kind === 'question' && (
           <PositionEntry

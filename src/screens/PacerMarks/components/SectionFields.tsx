@@ -45,7 +45,7 @@ export function SectionFields({ section, sectionIndex, getFieldProps }: Props) {
       {listEntryCheckpoints(section).map(({ secondsLeft }) => (
         <TextField
           key={secondsLeft}
-          label={`Your question at ${formatClock(secondsLeft)}`}
+          label={`Your question with ${formatClock(secondsLeft)} left`}
           inputMode="numeric"
           isInline
           {...getFieldProps(getFieldName(sectionIndex, secondsLeft))}

@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/molecules/ListRow';
 import { ChevronRightIcon, LockIcon } from '../../../config/icons';
 import { describePlanSize } from '../../../config/labels';
 import { getSection } from '../../../content/sections';
-import type { SectionId } from '../../../content/types';
+import type { MockTemplate, SectionId } from '../../../content/types';
 import { useLauncher } from '../../../context/LauncherContext';
 import { usePracticeContext } from '../../../hooks/usePractice';
 import { getQuestionIds } from '../../../modules/exam/selectors';
@@ -20,6 +20,14 @@ import {
 } from '../../../modules/planning/mockPlan';
 import { useTheme } from '../../../theme';
 
+function describeUnseen(paper: MockTemplate, seenIds: ReadonlySet<string>) {
+  const unseenCount = countUnseen(paper.sections, seenIds);
+  const questionCount = getQuestionIds(paper).length;
+  return unseenCount === 0
+    ? `all ${questionCount} seen`
+    : `${unseenCount} of ${questionCount} unseen`;
+}
+
 /** Lists a section's papers, and opens the one that is next. */
 export function SectionPapersCard({ sectionId }: { sectionId: SectionId }) {
   const { colors } = useTheme();
@@ -27,9 +35,6 @@ export function SectionPapersCard({ sectionId }: { sectionId: SectionId }) {
   const context = usePracticeContext();
   const request = { type: 'mock', kind: 'section', sectionId } as const;
   const papers = filterPapers(context.catalogue.mocks, request);
-  if (papers.length === 0) {
-    return null;
-  }
   const plan = planMock(request, context);
   const isUnlocked = canStart(request, context);
   return (
@@ -46,7 +51,7 @@ export function SectionPapersCard({ sectionId }: { sectionId: SectionId }) {
           {papers.map((paper, index) => (
             <Row key={paper.id} wrap>
               <Text>
-                {`Paper ${index + 1}: ${countUnseen(paper.sections, context.seenIds)} of ${getQuestionIds(paper).length} unseen`}
+                {`Paper ${index + 1}: ${describeUnseen(paper, context.seenIds)}`}
               </Text>
               {isUnlocked && paper.id === plan.templateOrPackId && (
                 <Chip label="Next" tone="selected" />

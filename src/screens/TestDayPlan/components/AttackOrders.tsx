@@ -6,12 +6,10 @@ import { OrderOfAttackSteps } from '../../../components/organisms/questionTypes/
 import { SECTIONS } from '../../../content/sections';
 import { useProgress } from '../../../hooks/useStoreState';
 import { getOrderOfAttack } from '../../../modules/questionTypes/orderOfAttack';
-import { createThemedStyles, spacing } from '../../../theme';
 import { formatList } from '../../../utils/format';
 
-/** Every section's order of attack. Sections with the same advice share it. */
-export function AttackOrdersCard() {
-  const styles = useStyles();
+/** Every section's order of attack. Sections with the same advice share a card. */
+export function AttackOrders() {
   const typeRecords = useProgress(progress => progress.summary.typeRecords);
   const groups = groupBy(
     SECTIONS.map(section => ({
@@ -21,25 +19,22 @@ export function AttackOrdersCard() {
     ({ id, order }) => (order.kind === 'ranked' ? id : order.kind),
   );
   return (
-    <Card testID="attack-orders" title="Your order of attack">
+    <Column testID="attack-orders" gap="compact">
+      <Text role="heading" variant="title" color="heading">
+        Your order of attack
+      </Text>
       {Object.entries(groups).map(([key, sections]) => (
-        <Column key={key} style={styles.group}>
-          <Text role="heading" variant="label" color="heading">
-            {sections.length === 1
+        <Card
+          key={key}
+          title={
+            sections.length === 1
               ? sections[0].name
-              : formatList(sections.map(section => section.id))}
-          </Text>
+              : formatList(sections.map(section => section.id))
+          }
+        >
           <OrderOfAttackSteps order={sections[0].order} />
-        </Column>
+        </Card>
       ))}
-    </Card>
+    </Column>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  group: {
-    paddingTop: spacing.compact,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));
