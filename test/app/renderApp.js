@@ -92,9 +92,13 @@ export async function renderHome() {
 }
 
 /** Passes `services` to the app, as a dev entry does. */
-export async function renderHomeWithServices(services) {
+export async function renderAppWithServices(services) {
   render(<App services={services} />);
   await advanceSeconds(0);
+}
+
+export async function renderHomeWithServices(services) {
+  await renderAppWithServices(services);
   await skipOnboarding();
 }
 

@@ -1,6 +1,7 @@
 import { countBy, meanBy, uniq, uniqBy } from 'es-toolkit';
 import { generateItems } from '../../scripts/trainers/generateItems';
 import { readVerbalQuestions } from '../../scripts/trainers/verbalQuestions';
+import { bundledContent } from '../../src/content';
 import {
   INITIAL_TRAINER_RECORD,
   MAX_STORED_PASSAGES,
@@ -31,6 +32,13 @@ describe('the VR bank', () => {
     1,
     Infinity,
   );
+
+  test('the app loads every served and retired question', async () => {
+    const listIds = items => items.map(({ id }) => id).sort();
+    expect(listIds(await bundledContent.loadSectionQuestions('VR'))).toEqual(
+      listIds(questions),
+    );
+  });
 
   test('the sentences of a passage are its whole text', () => {
     const isValid = ({ id, paragraphs }) => {
