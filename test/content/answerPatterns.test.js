@@ -153,7 +153,7 @@ describe('option content', () => {
   });
 
   test.each([
-    ['simple ratios', '240', ['120', '720', '830', '910']],
+    ['simple ratios', '240', ['168', '540', '830', '910']],
     ['shared digits', '284', ['184', '294', '711', '937']],
     ['nearness to the mean', '53', ['23', '29', '38', '99']],
   ])(

@@ -137,10 +137,12 @@ export function startMock(sections, { type = 'sprint', ...options } = {}) {
 
 /** Starts a drill on screen. Its clock is the sum of the targets, or 60% of that in the guess drill. */
 export function startDrill(drillMode, questions, options = {}) {
+  // The review drill exists only in stored histories, and had a pack's clock.
+  const recipe = DRILL_RECIPES[drillMode === 'review' ? 'pack' : drillMode];
   const durationSeconds = Math.ceil(
     sum(getInitialTargets(questions)) *
       (options.timeMultiplier ?? 1) *
-      DRILL_RECIPES[drillMode].clockFraction,
+      recipe.clockFraction,
   );
   return startVisibleSession([{ questions, durationSeconds }], {
     type: 'drill',
