@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useContext, useRef } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { FormContext } from '../../context/FormContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
 import {
   createThemedStyles,
   fonts,
@@ -17,7 +18,7 @@ import { Text } from '../atoms/Text';
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
-  /** Puts a short input beside its label. */
+  /** Puts a short input beside its label, unless the text is large. */
   isInline?: boolean;
   /** Follows the input. */
   trailing?: ReactNode;
@@ -34,14 +35,16 @@ export function TextField({
   ...inputProps
 }: Props) {
   const styles = useStyles();
+  const { isTextLarge } = useLayout();
+  const isBesideLabel = isInline && !isTextLarge;
   const field = useRef<View>(null);
   const setFocusedField = useContext(FormContext);
   useAnnouncement(error ?? null);
   return (
     <View ref={field} collapsable={false} style={styles.field}>
-      {!isInline && <Text variant="label">{label}</Text>}
+      {!isBesideLabel && <Text variant="label">{label}</Text>}
       <Row>
-        {isInline && (
+        {isBesideLabel && (
           <Text variant="label" fill>
             {label}
           </Text>
@@ -55,7 +58,7 @@ export function TextField({
           onBlur={() => setFocusedField?.(null)}
           style={[
             styles.input,
-            isInline ? styles.inlineInput : styles.wideInput,
+            isBesideLabel ? styles.inlineInput : styles.wideInput,
             error !== undefined && styles.invalidInput,
           ]}
           {...inputProps}

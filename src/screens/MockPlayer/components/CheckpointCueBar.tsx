@@ -9,8 +9,8 @@ import type { SessionState } from '../../../modules/exam/records';
 import { MAX_FIXED_FONT_SCALE, spacing, tones, useTheme } from '../../../theme';
 import { describeCue } from '../cueDisplay';
 
-/** On a shorter screen, the open calculator needs the bar's height. */
-const MIN_HEIGHT_WITH_CALCULATOR = 700;
+/** Below this height the bar is thinner, and the open calculator hides it. */
+const COMPACT_SCREEN_HEIGHT = 700;
 
 function getCueDisplay(state: SessionState) {
   const cue = getCheckpointCue(state);
@@ -18,7 +18,7 @@ function getCueDisplay(state: SessionState) {
 }
 
 /** Always one line, so that no cue moves the question. It renders only when its text changes. */
-function CueLine() {
+function CueLine({ isCompact }: { isCompact: boolean }) {
   const { colors } = useTheme();
   const display = useSessionState(useShallow(getCueDisplay));
   useAnnouncement(display?.text ?? null);
@@ -34,7 +34,11 @@ function CueLine() {
       isCentred
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-      style={[styles.bar, { backgroundColor: colors[background] }]}
+      style={[
+        styles.bar,
+        isCompact && styles.compactBar,
+        { backgroundColor: colors[background] },
+      ]}
     >
       {display.text}
     </Text>
@@ -46,16 +50,16 @@ export function CheckpointCueBar({
 }: {
   isCalculatorVisible: boolean;
 }) {
-  const { screenHeight } = useLayout();
+  const isCompact = useLayout().screenHeight < COMPACT_SCREEN_HEIGHT;
   const type = useSessionState(state => state.session.type);
   const isOn = useSettings(
     ({ checkpointCues }) => type !== 'drill' && checkpointCues[type],
   );
-  const hasRoom =
-    !isCalculatorVisible || screenHeight >= MIN_HEIGHT_WITH_CALCULATOR;
-  return isOn && hasRoom && <CueLine />;
+  const hasRoom = !isCompact || !isCalculatorVisible;
+  return isOn && hasRoom && <CueLine isCompact={isCompact} />;
 }
 
 const styles = StyleSheet.create({
   bar: { flexShrink: 0, padding: spacing.xs },
+  compactBar: { paddingVertical: 1 },
 });
