@@ -53,3 +53,15 @@ test('a card that a drill’s intro opened returns to that drill', async ({
 
   await expect(getPosition(page)).toContainText('QR');
 });
+
+test('the calculator card leads to its trainer', async ({ page }) => {
+  await openApp(page, 'free');
+  await tapButton(page, 'Practice');
+  await tapButton(page, /^Method cards/);
+  await getRadio(page, 'General').click();
+  await tapButton(page, /^The calculator/);
+
+  await tapButton(page, 'Try the trainer');
+
+  await expect(getHeading(page, /^Calculator/).first()).toBeVisible();
+});

@@ -17,14 +17,11 @@ const DRILL_MODES = {
   stamina: 'stamina',
 } as const;
 
-/** Returns the drill that practises a method card. */
+/** Returns the drill that practises a method card. The calculator card has a trainer instead. */
 export function createMethodDrillRequest(
-  cardId: MethodCardId,
+  cardId: Exclude<MethodCardId, 'calculator'>,
   context: PracticeContext,
 ): DrillRequest {
-  if (cardId === 'calculator') {
-    return { type: 'drill', mode: 'pace', sectionId: 'QR' };
-  }
   return isTechniqueId(cardId)
     ? {
         type: 'drill',

@@ -19,6 +19,7 @@ const METHOD_ROUTE_NAMES = ['MethodCards', 'MethodCard', 'WorkedExample'];
 const RETURN_LABELS: Record<string, string | undefined> = {
   DrillIntro: 'Back to the drill',
   Redo: 'Back to the redo',
+  TrainerIntro: 'Back to the trainer',
 };
 
 /** A method card's main action: its own drill, or the way back to the practice that opened the card. */
@@ -39,6 +40,18 @@ export function MethodDrillButton({ cardId }: { cardId: MethodCardId }) {
         label={returnLabel}
         shape="footer"
         onPress={() => navigation.dispatch(StackActions.pop(methodRouteCount))}
+      />
+    );
+  }
+
+  if (cardId === 'calculator') {
+    return (
+      <Button
+        label="Try the trainer"
+        shape="footer"
+        onPress={() =>
+          navigation.navigate('TrainerIntro', { trainerId: 'calculator' })
+        }
       />
     );
   }
