@@ -29,9 +29,9 @@ const EXPRESSIONS = {
   geometry: '(2 * (7 + 4) + 4) * 30',
   average: '(30 * 24 + 10 * 32) / (30 + 10)',
   pacing: 'concat(string((20 - 9) - 20 * 0.9 * 20 / 40), " min behind")',
-  triage: `rises = [(231 + 249) / (212 + 188), (310 + 298) / (340 + 325), (149 + 161) / (118 + 132), (262 + 270) / (275 + 281), (446 + 474) / (405 + 395)]; max(rises) == rises[3] ? "Cedar" : "another shop"`,
+  triage: `rises = [(149 + 161) / (118 + 132), (310 + 298) / (340 + 325), (231 + 249) / (212 + 188), (262 + 270) / (275 + 281), (446 + 474) / (405 + 395)]; max(rises) == rises[1] ? "Alder" : "another shop"`,
   guessing: 'round(18400 * (1 - 0.18) * (1 - 0.12) ^ 2)',
-  stamina: `missed = [48, 36, 52, 45, 40] - [41, 30, 49, 36, 35]; min(missed) == missed[3] ? "Wednesday" : "another day"`,
+  stamina: `missed = [48, 36, 40, 45, 52] - [41, 30, 35, 36, 49]; min(missed) == missed[5] ? "Friday" : "another day"`,
   calculator: '14 * 12.75 + 23 * 6.4 - 35',
 };
 
@@ -90,6 +90,13 @@ test('computation gives the key of every numeric example, and no other option', 
     id,
   }));
   expect(checkKeys([{ sectionId: 'QR', questions }], EXPRESSIONS)).toEqual([]);
+});
+
+test('each of the five positions is the key of some example', () => {
+  const keyIndexes = CARD_ENTRIES.map(([, card]) => card.example.question)
+    .filter(({ kind, options }) => kind === 'single' && options.length === 5)
+    .flatMap(getKey);
+  expect(new Set(keyIndexes)).toEqual(new Set([0, 1, 2, 3, 4]));
 });
 
 test('no example resembles a stimulus of the bank', () => {

@@ -3,16 +3,15 @@ import type { MethodCard } from '../types';
 export const DM_LOGIC_CARDS = {
   syllogism: {
     keyIdea: 'Yes means that it must be true. “Could be true” is a No.',
-    howToSpot:
-      'A few facts about groups, using all, some, most, none or only, then five conclusions to mark Yes or No.',
+    howToSpot: 'Facts about groups, then five conclusions to mark Yes or No.',
     fastRoute: [
-      'Jot each fact as an arrow or as circles. “All A are B” is A to B. “Only A are B” is B to A.',
-      'Join the facts that share a group.',
-      'Test each conclusion on its own, against your notes.',
+      'Jot each fact as an arrow. “All A are B” is A → B, and so not B → not A. “Only A are B” is B → A.',
+      '“Most” is over half, and “few” is under half. UCAT tutors read “some” as more than one, but not all.',
+      'Join the facts that share a group, then test each conclusion on its own.',
       'Answer all five. Five right earn two marks, and four earn one.',
     ],
     usualTrap:
-      'Reading a fact backwards. “All A are B” does not mean that all B are A, and “most” does not turn round either. “No A are B” does.',
+      'Reading a fact backwards. “All A are B” does not mean that all B are A. The same goes for “most”. But “no A are B” works both ways.',
     howToRuleOut:
       'Try to picture one case in which the facts hold and the conclusion fails. If you can, it is a No.',
     whenToGiveUp:
@@ -38,7 +37,10 @@ export const DM_LOGIC_CARDS = {
       },
       steps: [
         {
-          text: 'Join the two facts about brass. Every lantern is brass, and nothing brass is in the sale, so no lantern is. The first is a Yes.',
+          text: 'Jot the arrows: lantern → brass → not in the sale, and antique → upstairs. Note too that most lanterns are antiques.',
+        },
+        {
+          text: 'Follow the first chain. Every lantern is brass, and nothing brass is in the sale, so no lantern is. The first is a Yes.',
           quotes: [
             'All the lanterns in a shop are brass',
             'Nothing brass is in the sale',
@@ -79,10 +81,13 @@ export const DM_LOGIC_CARDS = {
     howToRuleOut:
       'When the options are complete arrangements, do not build your own. Take one clue at a time, and strike out each option that breaks it.',
     whenToGiveUp:
-      'A puzzle earns one mark, however long it takes. If one pass through the clues has fixed nothing, guess, flag and come back at the end.',
+      'A puzzle earns one mark, however long it takes. If one pass through the clues still leaves many layouts, guess, flag and come back at the end.',
     example: {
       blocks: [
-        { type: 'paragraph', text: 'Four talks are given, one after another.' },
+        {
+          type: 'paragraph',
+          text: 'Four talks, called Bees, Comets, Dyes and Ferns, are given one after another.',
+        },
         {
           type: 'list',
           items: [
@@ -103,7 +108,7 @@ export const DM_LOGIC_CARDS = {
           text: 'Draw four slots. The first clue is the loosest, so leave it. The second makes one block, BF.',
         },
         {
-          text: 'Comets needs a middle slot, so the block cannot take both. That leaves two orders: BFCD and DCBF. Only Comets or Bees can be third.',
+          text: 'Comets needs a middle slot, so the block must go at one end. That leaves two orders: BFCD and DCBF. Only Comets or Bees can be third.',
           ruledOutIndexes: [2, 3],
         },
         {
@@ -123,11 +128,11 @@ export const DM_LOGIC_CARDS = {
       'A “Should…?” question, followed by four arguments that begin with Yes or No.',
     fastRoute: [
       'Split the question in two: the proposal, and what it is meant to achieve.',
-      'Ask of each option whether it connects the two.',
-      'If two do, choose the more direct one, which needs fewer assumptions.',
+      'Ask of each option whether it connects the two. If there are two aims, look for both.',
+      'If two options do, prefer facts to opinions, and choose the one that assumes less.',
     ],
     usualTrap:
-      'Choosing the side that you agree with, or an option that sounds factual but is about another aim. A Yes and a No are equally able to be strongest.',
+      'Choosing the side that you agree with, or an option that sounds factual but is about another aim. The strongest can be a Yes or a No.',
     howToRuleOut:
       'Drop options that change the aim or the group, that only describe the problem, or that rest on a guess or a feeling.',
     whenToGiveUp:
@@ -156,7 +161,7 @@ export const DM_LOGIC_CARDS = {
           quotes: ['lend every pupil a bicycle', 'reduce traffic'],
         },
         {
-          text: 'Fitness is a different aim. Neglected bicycles are an assumption, and say nothing direct about traffic.',
+          text: 'Fitness is a different aim. That pupils would neglect the bicycles is a guess, and says nothing about traffic.',
           ruledOutIndexes: [0, 3],
         },
         {

@@ -7,7 +7,7 @@ export const DM_NUMBER_CARDS = {
     howToSpot:
       'A text, table or chart, then five conclusions to mark Yes or No.',
     fastRoute: [
-      'Skim once for the layout: what is measured, in which units, and about whom.',
+      'Read a text through once. Skim a table or chart for what is measured, in which units, and about whom.',
       'Take one conclusion at a time, and look up only what it needs.',
       'Estimate first. Calculate only when it is close.',
       'Answer all five. Five right earn two marks, and four earn one.',
@@ -15,12 +15,15 @@ export const DM_NUMBER_CARDS = {
     usualTrap:
       'Accepting a cause because two things changed together, or mixing up a number with a share.',
     howToRuleOut:
-      'It is a No if it needs something that you are not given: a reason, a forecast, another group or a different measure.',
+      'There is no Can’t tell here. It is a No if it is false, or needs something that you are not given: a reason, a forecast, another group or a different measure.',
     whenToGiveUp:
       'Do the quick conclusions first. If the last one needs a long calculation, guess that one, flag the question and move on.',
     example: {
       blocks: [
-        { type: 'paragraph', text: 'A pool began opening earlier in May.' },
+        {
+          type: 'paragraph',
+          text: 'From May, a pool opened an hour earlier each day.',
+        },
         {
           type: 'table',
           title: 'Visits to the pool',
@@ -105,7 +108,7 @@ export const DM_NUMBER_CARDS = {
       },
       steps: [
         {
-          text: 'Translate first: outside Beans, and inside Leeks or Squash. Adding all of those two shapes gives 33, which counts bean growers.',
+          text: 'Translate first: outside Beans, and inside Leeks or Squash. Adding everything in those two shapes gives 33, which includes bean growers.',
           ruledOutIndexes: [3],
         },
         {
@@ -119,14 +122,16 @@ export const DM_NUMBER_CARDS = {
     },
   },
   probability: {
-    keyIdea: 'Multiply along one way for it to happen. Add the separate ways.',
+    keyIdea:
+      'Multiply for “this and that”. Add the separate ways that it can happen.',
     howToSpot:
       'Chances given as fractions, decimals or percentages, or two choices to compare on their chances.',
     fastRoute: [
       'Put every chance in the same form, and the same way round: “fails 20%” is “works 80%”.',
-      'For this and then that, multiply. If something is not put back, change the second chance.',
+      'For this and then that, multiply. If an item is not put back, the second pick is from one fewer.',
       'For outcomes that cannot both happen, add.',
       'For “at least one”, find the chance of none, and take it from 1.',
+      'For an expected value, multiply each amount by its chance, and add.',
     ],
     usualTrap:
       'Counting only one order. “Exactly one of two” can happen in two ways. And earlier results never change an independent chance.',

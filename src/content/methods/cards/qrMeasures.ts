@@ -7,7 +7,7 @@ export const QR_MEASURE_CARDS = {
       'Anything “per” something: speed, flow, fuel use, pay or work done.',
     fastRoute: [
       'Make the units agree. To turn minutes into hours, divide by 60.',
-      'Use amount = rate × time, rearranged for what you need.',
+      'Use distance = speed × time, or amount = rate × time, rearranged for what you need.',
       'Take a journey one leg at a time. Average speed is total distance ÷ total time.',
       'When two things work together, add their rates, not their times.',
     ],
@@ -54,12 +54,13 @@ export const QR_MEASURE_CARDS = {
       'Note the unit that you have, and the one that you need.',
       'Convert one step at a time. A smaller unit must give a bigger number.',
       'Know the metric steps: 1,000 g in a kilogram, 1,000 ml in a litre, 100 cm in a metre.',
+      'If £1 buys €1.20, multiply by 1.2 to get euros, and divide to get pounds.',
       'Round only at the end.',
     ],
     usualTrap:
       'Multiplying when you should divide. Areas and volumes catch people too: 1 m² is 10,000 cm², and 1 m³ is 1,000 litres.',
     howToRuleOut:
-      'Options that differ by a factor of 10, 60 or 1,000 are conversion slips. A rough estimate tells them apart.',
+      'Wrong options are often 10, 60 or 1,000 times too big or too small. A rough estimate removes them.',
     whenToGiveUp:
       'If your answer is not an option, check each conversion’s direction once. If it is still missing, guess, flag and move on.',
     example: {
@@ -99,12 +100,12 @@ export const QR_MEASURE_CARDS = {
       'Decide whether you need a length, an area or a volume.',
       'Sketch the shape, with every length in the same unit.',
       'Split it into simple shapes, or take a small one from a big one.',
-      'Know the formulas. A triangle is ½ × base × height. A circle’s area is π × radius², and its circumference is π × diameter. A prism’s volume is end area × length.',
+      'Know the formulas. A triangle’s area is ½ × base × height. A circle’s is π × radius², and its circumference is π × diameter. A prism’s volume is end area × length.',
     ],
     usualTrap:
       'Using the diameter as the radius, or adding a border to one side only. Doubling every length makes the area four times as big.',
     howToRuleOut:
-      'Estimate with π as 3, or with the rectangle that encloses the shape. Tins and tiles round up.',
+      'Estimate with π as 3, or with the rectangle that encloses the shape. If you are buying whole tins or tiles, round up.',
     whenToGiveUp:
       'If you cannot sketch it after a second read, guess, flag and move on.',
     example: {

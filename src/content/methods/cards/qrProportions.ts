@@ -12,7 +12,7 @@ export const QR_PROPORTION_CARDS = {
       'For a percentage change, divide the difference by the starting value, then multiply by 100.',
     ],
     usualTrap:
-      'Taking the percentage of the new value, or adding changes that should be multiplied. Up 10% and then down 10% leaves 99%.',
+      'Taking the percentage of the new value, or adding changes that should be multiplied. Up 10% and then down 10% leaves 99%. And 20% to 25% is a rise of 5 percentage points, not of 5%.',
     howToRuleOut:
       'Decide whether the answer should be bigger or smaller. Then estimate it from 10%, a quarter or a half.',
     whenToGiveUp:
@@ -21,8 +21,8 @@ export const QR_PROPORTION_CARDS = {
       blocks: [
         {
           type: 'table',
-          title: 'Visitors to three museums',
-          columns: ['Museum', 'This year', 'On last year'],
+          title: 'Museum visitors, and the change since last year',
+          columns: ['Museum', 'This year', 'Change'],
           rows: [
             ['Castle', '5,400', 'Up 20%'],
             ['Mill', '3,400', 'Down 15%'],
@@ -33,8 +33,8 @@ export const QR_PROPORTION_CARDS = {
       question: {
         kind: 'single',
         stem: 'How many fewer visitors did the Mill have this year than last year?',
-        options: ['260', '510', '600', '900', '4,000'],
-        correct: [2],
+        options: ['443', '510', '587', '600', '4,000'],
+        correct: [3],
       },
       steps: [
         {
@@ -67,7 +67,7 @@ export const QR_PROPORTION_CARDS = {
     usualTrap:
       'Confusing a share with the whole. In 2:3, the first share is two fifths of the total, not two thirds.',
     howToRuleOut:
-      'Check which side should be larger, since the reversed ratio is often an option. A count of people must divide into whole parts.',
+      'Check which side should be larger, since the reversed ratio is often an option. People split 2:3 must total a multiple of 5.',
     whenToGiveUp:
       'If you have several ratios to join and cannot see a quantity that they share, guess, flag and move on.',
     example: {
@@ -85,9 +85,8 @@ export const QR_PROPORTION_CARDS = {
       },
       steps: [
         {
-          text: '“600 g more quartz than clay” is a difference. It is not one part, which would give 7,200 g, or the clay’s share, which would give 2,400 g.',
+          text: '“600 g more quartz than clay” is the difference between two shares. Mistaking it for one share, or one part, leads to a wrong option.',
           quotes: ['600 g more quartz than clay'],
-          ruledOutIndexes: [3, 4],
         },
         {
           text: 'Quartz has 7 parts and clay has 3, so the difference is 4 parts. One part is 600 ÷ 4 = 150 g.',
@@ -104,7 +103,7 @@ export const QR_PROPORTION_CARDS = {
     howToSpot:
       'Tax bands, a bill with a fixed charge, or prices that change after an allowance.',
     fastRoute: [
-      'Read the small print first: fixed fees, free allowances, and the period that each covers.',
+      'Read the small print first: fixed fees, free allowances, and the period that each covers. Check that each rate is for a slice, not the whole amount.',
       'Split the amount at each threshold. The slices must add up to the whole.',
       'Charge each slice, and keep a running total on paper or with M+.',
       'Add the fixed charges. Note each full band’s cost, as the next question may use it.',
@@ -164,7 +163,7 @@ export const QR_PROPORTION_CARDS = {
     howToSpot:
       'A mean, median, mode or range, a missing value, or groups to combine.',
     fastRoute: [
-      'Check which average is asked for.',
+      'Check what is asked for. The mode is the commonest value, and the range is largest − smallest.',
       'For a mean, use total = mean × count. Add or subtract totals, then divide by the new count.',
       'For a median, put the values in order and take the middle one, or halfway between the middle two.',
       'In a frequency table, count each value as often as it occurs.',
@@ -202,7 +201,7 @@ export const QR_PROPORTION_CARDS = {
           text: 'Turn each mean into a total: 30 × 24 = 720 minutes, and 10 × 32 = 320 minutes.',
         },
         {
-          text: 'That is 1,040 minutes among 40 runners, so the mean is 26 min.',
+          text: 'That is 1,040 minutes among 40 runners, so the mean is 26 min. Quicker still: a quarter of them averaged 8 min more, so add 2 to 24.',
         },
       ],
     },

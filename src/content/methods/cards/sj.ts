@@ -9,8 +9,8 @@ export const SJ_CARDS = {
     fastRoute: [
       'Read the scenario once, properly. Note the person’s role, and what is at stake: safety, honesty, confidentiality or respect.',
       'Judge what they should do, not what people often do. Does this response help or harm?',
-      'If it helps, is there a real drawback? Then it is not ideal.',
-      'If it harms, is the harm serious? Then it is very inappropriate.',
+      'If it helps, it is very appropriate, unless a real drawback makes it not ideal.',
+      'If it harms, or dodges the problem, could the result be serious? Then it is very inappropriate. Otherwise it is not awful.',
     ],
     usualTrap:
       'Marking a good response down because it does not solve everything. It need not be the only thing done. Rate each on its own: a rating can be used again.',
@@ -76,12 +76,12 @@ export const SJ_CARDS = {
       blocks: [
         {
           type: 'paragraph',
-          text: 'A busy doctor asks Sefa, a medical student, to stitch a patient’s cut on his own. Sefa has practised only on a foam pad, and is not allowed to do it unsupervised. The doctor will be writing his placement report. Sefa is deciding whether to speak up.',
+          text: 'A busy doctor asks Sefa, a medical student, to stitch a patient’s cut alone. Sefa has practised only on a foam pad, and is not allowed to do it unsupervised. The doctor will be writing Sefa’s placement report. Sefa is deciding whether to speak up.',
         },
       ],
       question: {
         kind: 'rating',
-        stem: 'How important is this consideration for Sefa?\nThat the doctor will be writing his report',
+        stem: 'How important is this consideration for Sefa?\nThat the doctor will be writing Sefa’s report',
         options: [
           'Very important',
           'Important',
@@ -110,7 +110,8 @@ export const SJ_CARDS = {
     },
   },
   'most-least': {
-    keyIdea: 'Most deals with the real problem. Least does the most harm.',
+    keyIdea:
+      'The best action deals with the real problem. The worst does the most harm.',
     howToSpot:
       'A scenario and three actions. You choose the most appropriate and the least.',
     fastRoute: [
@@ -120,9 +121,9 @@ export const SJ_CARDS = {
       'Compare the other two. Prefer what is honest, timely, discreet and within the person’s role.',
     ],
     usualTrap:
-      'Assuming that going to a senior is always best, or that doing nothing is always worst. A direct word often comes first, unless the matter is serious or someone is at risk.',
+      'Assuming that going to a senior is always best, or that doing nothing is always worst. Speaking to the person directly often comes first, unless the matter is serious or someone is at risk.',
     howToRuleOut:
-      'An action that deceives, humiliates or endangers someone is rarely the most appropriate. One that only falls short is often the middle one.',
+      'An action that deceives, humiliates or endangers someone is usually the least appropriate. One that only falls short is often the middle one.',
     whenToGiveUp:
       'If two actions still seem level after one comparison, go with your first thought. Always fill in both choices.',
     example: {

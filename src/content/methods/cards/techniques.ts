@@ -3,7 +3,7 @@ import type { MethodCard } from '../types';
 
 export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
   pacing: {
-    keyIdea: 'Aim to reach the last question with a tenth of the time left.',
+    keyIdea: 'Aim to finish the last question with a tenth of the time left.',
     howToSpot:
       'You run out of time with questions unseen, or finish early with quick wrong answers.',
     fastRoute: [
@@ -15,7 +15,7 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
     usualTrap:
       'Catching up by hurrying everything. That loses the easy marks as well as the hard ones.',
     howToRuleOut:
-      'Once you have shown that one option is right, stop. Disproving the others, or working it twice, earns nothing.',
+      'Once you have shown that one option is right, stop. Compare the others only when it is a matter of judgement, as with the strongest argument.',
     whenToGiveUp:
       'When a question has had its share of the time and the end is not in sight, guess, flag and move on. Time already spent is no reason to stay.',
     example: {
@@ -42,7 +42,7 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
           ruledOutIndexes: [2, 3],
         },
         {
-          text: 'She is 2 min behind: about one passage. If she guesses and flags the hardest one, she can work the other four at her planned pace.',
+          text: 'She is 2 min behind: about one passage. If she guesses and flags the hardest of the five left, she can work the other four at her planned pace.',
         },
       ],
     },
@@ -56,10 +56,10 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
       'Read the question and size it up. Can you see the route, and is it short?',
       'If so, solve it now.',
       'If not, park it: guess, flag and move on. Never leave it blank.',
-      'After the last question, return to your flags, the most promising first.',
+      'After the last question, return to your flags, the most promising first. Five-statement questions are worth two marks, so favour those.',
     ],
     usualTrap:
-      'Flagging so much that you cannot return to it. Park about a quarter of a section at most, or one whole passage or data set.',
+      'Flagging so much that you cannot return to it. Parking a whole passage or data set is fine, but keep to about a quarter of the section.',
     howToRuleOut:
       'Before you park a question, drop any option that you can reject at a glance. If that takes working, just guess.',
     whenToGiveUp:
@@ -71,9 +71,9 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
           title: 'Bicycles sold in each quarter',
           columns: ['Shop', 'Q1', 'Q2', 'Q3', 'Q4'],
           rows: [
-            ['Alder', '212', '188', '231', '249'],
+            ['Alder', '118', '132', '149', '161'],
             ['Birch', '340', '325', '310', '298'],
-            ['Cedar', '118', '132', '149', '161'],
+            ['Cedar', '212', '188', '231', '249'],
             ['Hazel', '275', '281', '262', '270'],
             ['Rowan', '405', '395', '446', '474'],
           ],
@@ -83,7 +83,7 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
         kind: 'single',
         stem: 'Which shop’s sales rose by the greatest percentage from the first half of the year to the second?',
         options: ['Alder', 'Birch', 'Cedar', 'Hazel', 'Rowan'],
-        correct: [2],
+        correct: [0],
       },
       steps: [
         {
@@ -94,16 +94,16 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
           ruledOutIndexes: [1, 3],
         },
         {
-          text: 'Pick any of the other three, flag the question and move on. You have a one-in-three chance, for about ten seconds.',
+          text: 'Pick any of the other three, flag the question and move on. Ten seconds have bought you a one-in-three chance.',
         },
         {
-          text: 'If you get back to it: Alder went from 400 to 480 (20%), Cedar from 250 to 310 (24%), and Rowan from 800 to 920 (15%). It is Cedar.',
+          text: 'If you get back to it: Alder went from 250 to 310 (24%), Cedar from 400 to 480 (20%), and Rowan from 800 to 920 (15%). It is Alder.',
         },
       ],
     },
   },
   guessing: {
-    keyIdea: 'A wrong answer costs no more than a blank, so never leave one.',
+    keyIdea: 'There is no penalty for a wrong answer, so never leave a blank.',
     howToSpot:
       'You end sections with blanks, or with a burst of random answers as the clock runs out.',
     fastRoute: [
@@ -128,17 +128,17 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
       question: {
         kind: 'single',
         stem: 'To the nearest pound, what is it worth after three years?',
-        options: ['£6,716', '£10,672', '£11,684', '£13,277', '£15,088'],
-        correct: [2],
+        options: ['£6,716', '£7,728', '£10,672', '£11,684', '£15,088'],
+        correct: [3],
       },
       steps: [
         {
-          text: 'Suppose that you are behind, and decide to guess. A blind guess has a one-in-five chance. A few seconds can improve on that.',
+          text: 'Suppose that you are behind, and cannot see the method. A blind guess has a one-in-five chance. A few seconds can improve on that.',
         },
         {
           text: 'The three losses come to roughly 40%, which leaves about £11,000. Only two options are near it.',
           quotes: ['18%', '12%'],
-          ruledOutIndexes: [0, 3, 4],
+          ruledOutIndexes: [0, 1, 4],
         },
         {
           text: 'Pick either, flag the question and move on. That is a planned guess, with a one-in-two chance.',
@@ -174,9 +174,9 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
           rows: [
             ['Monday', '48', '41'],
             ['Tuesday', '36', '30'],
-            ['Wednesday', '52', '49'],
+            ['Wednesday', '40', '35'],
             ['Thursday', '45', '36'],
-            ['Friday', '40', '35'],
+            ['Friday', '52', '49'],
           ],
         },
       ],
@@ -184,7 +184,7 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
         kind: 'single',
         stem: 'On which day were the fewest appointments missed?',
         options: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'],
-        correct: [2],
+        correct: [4],
       },
       steps: [
         {
@@ -194,7 +194,7 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
           text: 'Take one breath, and say what is asked: fewest missed. No column shows that. It is booked minus attended.',
         },
         {
-          text: 'The gaps are 7, 6, 3, 9 and 5, so the answer is Wednesday. The sums were easy. The mark depended on reading the last word.',
+          text: 'The gaps are 7, 6, 5, 9 and 3, so the answer is Friday. The sums were easy. The mark depended on reading the last word.',
         },
       ],
     },
@@ -204,10 +204,10 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
     howToSpot:
       'It is there in Decision Making and Quantitative Reasoning. Use it for awkward numbers with close options. Round numbers are quicker in your head.',
     fastRoute: [
-      'Plan the whole sum before you open it.',
-      'After each subtotal, press M+ to add it to the memory, or M− to take it away.',
+      'Plan the whole sum before you open it. In the real test, type on the number pad: it is quicker than clicking.',
+      'Finish each subtotal with =. Then press M+ to add it to the memory, or M− to take it away.',
       'Press MRC once to recall the memory, and again to clear it. ON/C leaves the memory alone.',
-      'Jot down anything that you will reuse. It clears when the question changes.',
+      'Jot down anything that you will reuse. The calculator clears when the question changes.',
     ],
     usualTrap:
       'Typing a sum as it is written. 3 + 4 × 5 gives 35 here, not 23. There are no brackets, and you cannot delete a single digit.',
@@ -246,7 +246,7 @@ export const TECHNIQUE_CARDS: Record<TechniqueId, MethodCard> = {
           keystrokes: { keys: '23 × 6.4 = M+', display: '147.2' },
         },
         {
-          text: 'Take the voucher from the memory, and recall what is left. The club pays £290.70.',
+          text: 'Subtract the voucher with M−, and recall what is left. The club pays £290.70.',
           keystrokes: { keys: '35 M− MRC', display: '290.7' },
         },
       ],

@@ -8,8 +8,8 @@ export const VR_CARDS = {
       'One statement, with the options True, False and Can’t tell. These are often the quickest marks in the section.',
     fastRoute: [
       'Read the statement first. Pick a keyword that is easy to see: a name, a date or an unusual noun.',
-      'Scan for it or its synonym. Read that sentence, and the one on each side.',
-      'Test every part of the statement. It is True only if all of it is stated, or must follow.',
+      'Scan for it or its synonym. Read that sentence and the one on each side, then check for a later mention.',
+      'Test every part of the statement, especially words such as “all”, “only” and “most”. It is True only if all of it is stated, or must follow.',
     ],
     usualTrap:
       'Filling a gap yourself. Two events side by side are not cause and effect, and what you know about the subject does not count.',
@@ -51,7 +51,7 @@ export const VR_CARDS = {
     },
   },
   detail: {
-    keyIdea: 'Find the place first, then read it slowly.',
+    keyIdea: 'Find the right sentence first, then read it slowly.',
     howToSpot:
       'The question asks who, when, where or why, or begins “According to the passage”. The answer is stated, usually in other words.',
     fastRoute: [
@@ -65,7 +65,7 @@ export const VR_CARDS = {
     howToRuleOut:
       'One wrong part sinks an option. Compare the small words: some or all, planned or done, before or after.',
     whenToGiveUp:
-      'If two scans have not found the place, guess, flag and move on. You may pass it while answering the set’s other questions.',
+      'If two scans have not found it, guess, flag and move on. You may come across it while answering the set’s other questions.',
     example: {
       blocks: [
         {
@@ -115,6 +115,7 @@ export const VR_CARDS = {
       'Find every mention of it. An inference usually joins two places in the passage.',
       'Say the link to yourself: this is so, and that is so, therefore…',
       'Stop when an option follows without any help from you.',
+      'Asked what would strengthen or weaken a view? Find that view, then suppose that each option is true.',
     ],
     usualTrap:
       'The option that sounds sensible in real life, but needs a fact that the passage never gives.',
@@ -151,11 +152,12 @@ export const VR_CARDS = {
           ruledOutIndexes: [1],
         },
         {
-          text: 'Two options need facts that you are not given. One count cannot show a decline, and nothing says how the reserves are managed.',
-          ruledOutIndexes: [0, 3],
+          text: 'Join the two places. The moth needs old reed, and Callow Fen has none, so the moths seen there hatched elsewhere.',
+          revealedSlots: [0],
         },
         {
-          text: 'Join the two places. The moth needs old reed, and Callow Fen has none, so the moths seen there hatched elsewhere.',
+          text: 'In the test, stop there. The other two need more facts: one count cannot show a decline, and nothing says how the reserves are managed.',
+          ruledOutIndexes: [0, 3],
         },
       ],
     },
@@ -165,7 +167,7 @@ export const VR_CARDS = {
     howToSpot:
       'The question asks what the writer would agree with, or for the passage’s main point, purpose or tone.',
     fastRoute: [
-      'Read the last paragraph, then the first. The verdict is often in one of them.',
+      'If the question names a topic, scan for it. If not, read the last paragraph, then the first: the verdict is often there.',
       'Look for judging words, such as “rightly” or “hard to defend”, and for what follows “but” or “yet”.',
       'Put the author’s view in a few words of your own before you read the options.',
       'Match both its direction and its strength.',
@@ -175,7 +177,7 @@ export const VR_CARDS = {
     howToRuleOut:
       'Drop options that are keener or harsher than the author, and those on matters that the author never judges.',
     whenToGiveUp:
-      'If the opening and the ending show no opinion, guess and flag. Look again after the set’s other questions, when you know the passage better.',
+      'If one search finds no opinion, guess and flag. Look again after the set’s other questions, when you know the passage better.',
     example: {
       blocks: [
         {
