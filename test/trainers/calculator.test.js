@@ -25,7 +25,7 @@ const solveStem = createStemSolver([
   [/^What is the cost of # \w+ at £# each\?/, 'a * b'],
   [/^£# buys/, 'c / a * b'],
   [/shared equally/, 'a / b'],
-  [/total of fares/, 'a + b + c'],
+  [/train tickets/, 'a + b + c'],
   [/shifts of # and # hours/, 'a * c + b * c'],
   [/shifts of #, # and # hours/, 'a * d + b * d + c * d'],
   [/^Hiring/, 'a + b * c'],
@@ -57,7 +57,7 @@ const solveStem = createStemSolver([
   [/per square metre/, 'c / (a * b)'],
   [/off the whole order/, '(a * b + c * d) * (1 - f / 100)'],
   [/diagonal/, 'sqrt(a ^ 2 + b ^ 2)'],
-  [/^Power costs/, '(a * c + b * d) / 100'],
+  [/^Electricity costs/, '(a * c + b * d) / 100'],
   [/^Tax is/, '(a * b + c * (d - b)) / 100'],
   [/students average/, '(a * b + c * d) / (a + c)'],
 ]);
@@ -112,6 +112,15 @@ describe('generated chains', () => {
     expect(listFailures(items, isValid)).toEqual([]);
   });
 
+  test('no memory key is taught to complete an operation', () => {
+    const isValid = ({ keys }) =>
+      keys.every(
+        (key, index) =>
+          !['M+', 'M−'].includes(key) || ['=', '%'].includes(keys[index - 1]),
+      );
+    expect(listFailures(items, isValid)).toEqual([]);
+  });
+
   test.each(['M+', 'M−', 'MRC', '%', '√'])('%s is practised', key => {
     expect(getShare(items, item => item.keys.includes(key))).toBeGreaterThan(
       0.03,
@@ -125,7 +134,7 @@ const ITEM = {
   explanation: 'Use the memory.',
   value: 75.5,
   valueText: '£75.50',
-  keys: parseKeys('12 × 2.5 M+ 14 × 3.25 M+ MRC'),
+  keys: parseKeys('12 × 2.5 = M+ 14 × 3.25 = M+ MRC'),
 };
 
 describe('marking', () => {
@@ -148,18 +157,24 @@ describe('marking', () => {
 
 describe('shortcuts', () => {
   test.each([
-    ['12 × 2.5 = ON/C 14 × 3.25 M+ 12 × 2.5 = + MRC =', 'Use the memory.'],
-    ['12 × 2.5 M+ ON/C 14 × 3.25 M+ MRC', 'Use the memory.'],
-    ['12 × 2.50 M+ 14 × 3.25 M+ MRC', 'Leave out zeros'],
-    ['12 × 2.5 = M+ 14 × 3.25 = M+ MRC', 'no need for ='],
+    ['12 × 2.5 = ON/C 14 × 3.25 = M+ 12 × 2.5 = + MRC =', 'Use the memory.'],
+    ['12 × 2.5 = M+ ON/C 14 × 3.25 = M+ MRC', 'Use the memory.'],
+    ['12 × 2.50 = M+ 14 × 3.25 = M+ MRC', 'Leave out zeros'],
   ])('%s gets the tip "%s"', (sequence, expected) => {
     expect(findShortcut(ITEM, parseKeys(sequence)).tip).toContain(expected);
   });
 
+  test('= in the middle of a chain gets its own tip', () => {
+    const item = { ...ITEM, keys: parseKeys('14 × 3.25 + 30 =') };
+    expect(findShortcut(item, parseKeys('14 × 3.25 = + 30 =')).tip).toContain(
+      'no need for =',
+    );
+  });
+
   test.each([
-    ['the taught keys', '12 × 2.5 M+ 14 × 3.25 M+ MRC'],
+    ['the taught keys', '12 × 2.5 = M+ 14 × 3.25 = M+ MRC'],
     ['fewer keys', '14 × 3.25 + 30 ='],
-    ['a false start', '13 × ON/C 12 × 2.5 M+ 14 × 3.25 M+ MRC'],
+    ['a false start', '13 × ON/C 12 × 2.5 = M+ 14 × 3.25 = M+ MRC'],
     ['a miss', '12 × 2.50 = M+ 15 × 3.25 = M+ MRC'],
   ])('there is none after %s', (_, sequence) => {
     expect(findShortcut(ITEM, parseKeys(sequence))).toBeNull();

@@ -44,6 +44,14 @@ test('the explanation states the key', () => {
   expect(listFailures(items, isValid)).toEqual([]);
 });
 
+test('no printed monthly or yearly count is under 100', () => {
+  const isValid = item =>
+    !/^How many \w+ did the \w+ \w+ \w+ in /.test(item.stem) ||
+    item.blocks.length > 1 ||
+    solveFigure(item) >= 100;
+  expect(listFailures(items, isValid)).toEqual([]);
+});
+
 test('every block is within the limits of the content schema', () => {
   const blocks = items.flatMap(item => item.blocks);
   expect(listFailures(blocks, block => v.is(blockSchema, block))).toEqual([]);

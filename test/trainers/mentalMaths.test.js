@@ -30,7 +30,10 @@ function getRatioFormula(nameList, name, otherName) {
 }
 
 const solveStem = createStemSolver([
-  [/^(What is |A deposit is |Which is nearest to )?#% of £?#/, 'a / 100 * b'],
+  [
+    /^(What is |A club spends |Which is nearest to )?#% of (its )?£?#/,
+    'a / 100 * b',
+  ],
   [/^# of # .* What percentage is that|# as a percentage of #/, 'a / b * 100'],
   [/What is the full (price|target)/, 'a / b * 100'],
   [/#% of those/, 'a * b / 100'],
@@ -116,6 +119,13 @@ test('the shortcut ends at the key', () => {
   const isValid = ({ explanation, options, correctIndex }) =>
     listNumbers(convertHoursToMinutes(explanation)).at(-1) ===
     parseQuantity(options[correctIndex].text);
+  expect(listFailures(items, isValid)).toEqual([]);
+});
+
+test('no option leaves more than the whole budget', () => {
+  const isValid = ({ stem, options }) =>
+    !stem.startsWith('Of a budget') ||
+    options.every(({ text }) => parseQuantity(text) < parseQuantity(stem));
   expect(listFailures(items, isValid)).toEqual([]);
 });
 

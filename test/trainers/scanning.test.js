@@ -10,7 +10,10 @@ import {
   createScanningGenerator,
   getScanningCounts,
 } from '../../src/modules/trainers/scanning/generator';
-import { preparePassages } from '../../src/modules/trainers/scanning/passages';
+import {
+  preparePassages,
+  SPLIT_EVIDENCE_QUESTION_IDS,
+} from '../../src/modules/trainers/scanning/passages';
 import { selectScannableQuestions } from '../../src/modules/trainers/scanning/scannableQuestions';
 import { LEVELS } from '../../src/modules/trainers/trainers';
 import { listFailures, listItems } from './support/properties';
@@ -63,7 +66,8 @@ describe('the VR bank', () => {
         ? [phrase]
         : questions.find(
             question =>
-              question.stimulusId === passageId && stem.includes(question.stem),
+              question.stimulusId === passageId &&
+              stem.includes(question.stem.replace(/:$/, '')),
           ).quotes;
       return paragraphs
         .flat()
@@ -164,6 +168,18 @@ describe('targets', () => {
     ]);
   });
 
+  test('an unfinished stem and its answer are joined into one statement', () => {
+    const question = {
+      type: 'detail',
+      stem: 'The mill has:',
+      options: ['moved.', 'shut.'],
+      quotes: ['closed for good'],
+    };
+    expect(listStems(TEXT, question)).toEqual([
+      'Tap the sentence that shows this to be true: “The mill has shut.”',
+    ]);
+  });
+
   test.each([
     [
       'has quotes in two sentences',
@@ -173,6 +189,10 @@ describe('targets', () => {
     [
       'has a quote that spans two sentences',
       { quotes: ['for good. The stone'] },
+    ],
+    [
+      'is listed as having split evidence',
+      { id: SPLIT_EVIDENCE_QUESTION_IDS[0] },
     ],
     ['is not decided by the passage', { correct: [2] }],
     ['needs an inference', { type: 'inference' }],

@@ -16,6 +16,8 @@ describe('splitSentences', () => {
     '“Why?” Hale asked.|“Who knows?”|The clerk shrugged.',
     '"Stop!" she said.|(He did not.)|Émile did.',
     'It faded... and returned.|£40 was paid.',
+    "Its orbit nears the Earth's.|Any comet is logged.",
+    'Most hatch, but some don’t.|Hale counted them.',
     'A heading with no full stop',
   ])('splits %s', marked => {
     expect(splitSentences(marked.replaceAll('|', ' '))).toEqual(
@@ -37,6 +39,10 @@ describe('listPhrases', () => {
       "It passed to Zoë O'Brien and Ana Lloyd-Webb's son.",
       ["Zoë O'Brien", 'Ana Lloyd-Webb'],
     ],
+    ["It ran from Miller's Flat to Sant'Elmo.", ["Miller's Flat", "Sant'Elmo"]],
+    ["It paid the Seamen's Widows' Society.", ["Seamen's Widows' Society"]],
+    ['It crossed the Gulf of Sorn.', ['Gulf of Sorn']],
+    ['Only one in three qualifies.', []],
     ['The Lyric Rooms closed.', ['Lyric Rooms']],
     ["Earlier writers said 'Nothing lasts'.", []],
     [

@@ -1,4 +1,4 @@
-import { groupBy, isEqual, sumBy } from 'es-toolkit';
+import { groupBy, isEqual, sumBy, upperFirst } from 'es-toolkit';
 import * as v from 'valibot';
 import { blockSchema } from '../../src/content/schema';
 import { LEVELS } from '../../src/modules/trainers/trainers';
@@ -118,6 +118,19 @@ test('what the feedback says is known does follow', () => {
     );
   };
   expect(listFailures(invalidSyllogisms, isValid)).toEqual([]);
+});
+
+test('a proof cites only premises, in their own words', () => {
+  const isValid = ({ text, explanation }) =>
+    [...explanation.matchAll(/(?:Since|You are told that) (.*?)[,.]/g)].every(
+      ([, premise]) => text.includes(`${upperFirst(premise)}.`),
+    );
+  expect(listFailures(syllogisms, isValid)).toEqual([]);
+});
+
+test('a round at level 1 has no double negative', () => {
+  const isValid = ({ stem }) => !/ (no|none) .* not /.test(stem);
+  expect(listFailures(listItems(rounds, 1), isValid)).toEqual([]);
 });
 
 test('nouns and verbs agree with their quantifier', () => {

@@ -21,7 +21,7 @@ export const QR_PROPORTION_CARDS = {
       blocks: [
         {
           type: 'table',
-          title: 'Museum visitors, and the change since last year',
+          title: 'Visitors, compared with last year',
           columns: ['Museum', 'This year', 'Change'],
           rows: [
             ['Castle', '5,400', 'Up 20%'],

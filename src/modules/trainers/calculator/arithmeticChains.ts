@@ -47,7 +47,7 @@ export const ARITHMETIC_CHAINS: Forms<Chain> = {
     create(rng) {
       const fares = range(3).map(() => sampleNumber(rng, 4.1, 39.9, 0.05));
       return {
-        stem: `What is the total of fares of ${formatList(fares.map(formatMoney))}?`,
+        stem: `Three train tickets cost ${formatList(fares.map(formatMoney))}. What is the total?`,
         unit: POUNDS,
         steps: [...listSumSteps(fares), '='],
         tip: 'Each + shows the running total, so press = only at the end.',
@@ -61,7 +61,7 @@ export const ARITHMETIC_CHAINS: Forms<Chain> = {
       const rate = sampleNumber(rng, 1.11, 1.29, 0.01);
       const currency = sampleItem(rng, ['euros', 'dollars', 'francs']);
       return {
-        stem: `£1 buys ${rate} ${currency}. How many ${currency} does £${pounds} buy?`,
+        stem: `£1 buys ${rate.toFixed(2)} ${currency}. How many ${currency} does £${pounds} buy?`,
         unit: createUnit(
           currency,
           value => `${formatMoney(value).slice(1)} ${currency}`,
@@ -172,7 +172,7 @@ export const ARITHMETIC_CHAINS: Forms<Chain> = {
         stem: `A train covers ${distance} km in ${formatMinutes(minutes)}. What is its average speed?`,
         unit: createUnit('km/h'),
         steps: [distance, '×', 60, '÷', minutes, '='],
-        tip: `Work in minutes: multiply by 60 and divide by ${minutes}, with no decimal hours to retype.`,
+        tip: `Keep the time as ${minutes} minutes, and multiply the distance by 60. That leaves no decimal hours to retype.`,
       };
     },
   },
@@ -186,7 +186,7 @@ export const ARITHMETIC_CHAINS: Forms<Chain> = {
         stem: `A car uses ${consumption} litres per 100 km. At ${formatMoney(price)} a litre, what does fuel for ${distance} km cost?`,
         unit: POUNDS,
         steps: [consumption, '×', distance / 100, '×', price, '='],
-        tip: `Divide by 100 in your head: ${distance} km is ${distance / 100} hundreds.`,
+        tip: `Divide by 100 in your head: ${distance} km is ${distance / 100} lots of 100 km.`,
       };
     },
   },

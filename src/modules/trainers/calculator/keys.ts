@@ -79,7 +79,7 @@ function describeSameMethodSaving(
     return 'Leave out zeros that change nothing, at the start or the end of a decimal.';
   }
   return differOnlyIn('0', '.', '=')
-    ? 'There is no need for = before an operation or a memory key, or after %.'
+    ? 'There is no need for = before +, −, × or ÷, or after %.'
     : undefined;
 }
 

@@ -18,9 +18,20 @@ import {
 } from './chains';
 import type { Step } from './keys';
 
+/** Includes "=", because it is unconfirmed that the real test's memory keys complete an operation. */
+function listProductSteps(
+  first: number,
+  second: number,
+  memoryKey: 'M+' | 'M−',
+): Step[] {
+  return [first, '×', second, '=', memoryKey];
+}
+
 function listOrderSteps(lines: OrderLine[]): Step[] {
   return [
-    ...lines.flatMap(({ count, price }): Step[] => [count, '×', price, 'M+']),
+    ...lines.flatMap(({ count, price }) =>
+      listProductSteps(count, price, 'M+'),
+    ),
     'MRC',
   ];
 }
@@ -34,7 +45,7 @@ export const MEMORY_CHAINS: Forms<Chain> = {
         stem: `What is the total cost of ${describeOrder(lines)}?`,
         unit: POUNDS,
         steps: listOrderSteps(lines),
-        tip: 'M+ finishes each product and adds it to the memory. MRC shows the total.',
+        tip: 'Finish each cost with =, and add it to the memory with M+. MRC shows the total, with no = after it.',
       };
     },
   },
@@ -52,17 +63,11 @@ export const MEMORY_CHAINS: Forms<Chain> = {
         stem: `How much more do ${longCount} payments of ${formatMoney(longPayment)} cost than ${shortCount} payments of ${formatMoney(shortPayment)}?`,
         unit: POUNDS,
         steps: [
-          longCount,
-          '×',
-          longPayment,
-          'M+',
-          shortCount,
-          '×',
-          shortPayment,
-          'M−',
+          ...listProductSteps(longCount, longPayment, 'M+'),
+          ...listProductSteps(shortCount, shortPayment, 'M−'),
           'MRC',
         ],
-        tip: 'M+ stores the first product, M− takes the second from it, and MRC shows what is left.',
+        tip: 'M+ stores the first total, M− takes the second from it, and MRC shows what is left.',
       };
     },
   },
@@ -81,21 +86,22 @@ export const MEMORY_CHAINS: Forms<Chain> = {
           second,
           '+',
           third,
+          '=',
           'M+',
           counts[index],
           '÷',
           'MRC',
           '%',
         ],
-        tip: formatText`Store the total with M+, then divide by MRC in place of retyping ${sum(counts)}.`,
+        tip: formatText`Store the total with M+, then divide by MRC instead of retyping ${sum(counts)}.`,
       };
     },
   },
   costPerArea: {
     levels: [3, 4],
     create(rng) {
-      const length = sampleNumber(rng, 4.2, 8.8, 0.2);
-      const width = sampleNumber(rng, 2.1, 3.9, 0.2);
+      const length = sampleNumber(rng, 5.2, 8.8, 0.2);
+      const width = sampleNumber(rng, 3.1, 4.9, 0.2);
       const cost = normaliseValue(
         length * width * sampleNumber(rng, 14, 48, 0.5),
       );
@@ -128,8 +134,13 @@ export const MEMORY_CHAINS: Forms<Chain> = {
       return {
         stem: `A rectangular field is ${length} m by ${width} m. How long is its diagonal?`,
         unit: createUnit('metres'),
-        steps: [length, '×', length, 'M+', width, '×', width, 'M+', 'MRC', '√'],
-        tip: 'Add each square to the memory with M+, then take the root of MRC.',
+        steps: [
+          ...listProductSteps(length, length, 'M+'),
+          ...listProductSteps(width, width, 'M+'),
+          'MRC',
+          '√',
+        ],
+        tip: 'Use Pythagoras. Add each side’s square to the memory with M+, then take the root of MRC.',
       };
     },
   },
@@ -141,17 +152,11 @@ export const MEMORY_CHAINS: Forms<Chain> = {
       const dayCount = sampleItem(rng, [28, 31, 61, 91, 92]);
       const dayPence = sampleNumber(rng, 41, 63);
       return {
-        stem: `Power costs ${unitPence}p a unit, plus ${dayPence}p a day. What is the bill for ${unitCount} units over ${dayCount} days?`,
+        stem: `Electricity costs ${unitPence}p a unit, plus ${dayPence}p a day. What is the bill for ${unitCount} units over ${dayCount} days?`,
         unit: POUNDS,
         steps: [
-          unitCount,
-          '×',
-          unitPence / 100,
-          'M+',
-          dayCount,
-          '×',
-          dayPence / 100,
-          'M+',
+          ...listProductSteps(unitCount, unitPence / 100, 'M+'),
+          ...listProductSteps(dayCount, dayPence / 100, 'M+'),
           'MRC',
         ],
         tip: 'Key the pence as pounds, so that the total in the memory needs no converting.',
@@ -169,7 +174,7 @@ export const MEMORY_CHAINS: Forms<Chain> = {
         stem: `Tax is ${lowRate}% on the first ${formatMoney(limit)} and ${highRate}% on the rest. What is the tax on ${formatMoney(income)}?`,
         unit: POUNDS,
         // prettier-ignore
-        steps: [limit / 100, '×', lowRate, 'M+', income, '−', limit, '×', highRate, '%', 'M+', 'MRC'],
+        steps: [...listProductSteps(limit / 100, lowRate, 'M+'), income, '−', limit, '×', highRate, '%', 'M+', 'MRC'],
         tip: `Add each band to the memory with M+. In the first band, 1% is ${formatMoney(limit / 100)}.`,
       };
     },
@@ -187,8 +192,14 @@ export const MEMORY_CHAINS: Forms<Chain> = {
       return {
         stem: `${firstCount} students average ${firstMean} marks, and another ${secondCount} average ${secondMean}. What is the mean for them all?`,
         unit: createUnit('marks'),
-        // prettier-ignore
-        steps: [firstCount, '×', firstMean, 'M+', secondCount, '×', secondMean, 'M+', 'MRC', '÷', totalCount, '='],
+        steps: [
+          ...listProductSteps(firstCount, firstMean, 'M+'),
+          ...listProductSteps(secondCount, secondMean, 'M+'),
+          'MRC',
+          '÷',
+          totalCount,
+          '=',
+        ],
         tip: `Total the marks with M+, and count the students in your head: ${firstCount} + ${secondCount} = ${totalCount}.`,
       };
     },

@@ -15,7 +15,7 @@ const CHARGES = [
   'An air fare',
   'A monthly rent',
   'A fee',
-  'A premium',
+  'An insurance bill',
   'A price',
 ];
 
@@ -51,7 +51,7 @@ export const PERCENT_CHAINS: Forms<Chain> = {
         stem: `${sampleItem(rng, CHARGES)} of £${amount} ${isRise ? 'rises' : 'falls'} by ${percent}%. What is it now?`,
         unit: POUNDS,
         steps: [amount, operator, percent, '%'],
-        tip: `The keys ${operator} ${percent} % make the whole change in one step.`,
+        tip: `The keys ${operator} ${percent} % make the whole change in one step. It is the same as multiplying by ${(isRise ? 100 + percent : 100 - percent) / 100}.`,
       };
     },
   },
@@ -59,7 +59,7 @@ export const PERCENT_CHAINS: Forms<Chain> = {
     levels: [2],
     create(rng) {
       const whole = sampleNumber(rng, 420, 1980, 5);
-      const part = sampleNumber(rng, 37, 389);
+      const part = sampleNumber(rng, 37, whole / 4);
       const outcome = sampleItem(rng, [
         'applicants were interviewed',
         'appointments were missed',
@@ -115,7 +115,7 @@ export const PERCENT_CHAINS: Forms<Chain> = {
         stem: `After a ${isRise ? 'rise' : 'cut'} of ${percent}%, a price is ${formatMoney(price)}. What was it before?`,
         unit: POUNDS,
         steps: [price, '÷', newPercent, '%'],
-        tip: `The new price is ${newPercent}% of the old one, so divide by ${newPercent}%.`,
+        tip: `The new price is ${newPercent}% of the old one, so divide by ${newPercent}%. It is the same as dividing by ${newPercent / 100}.`,
       };
     },
   },

@@ -34,9 +34,15 @@ const TRAPS_BY_LEVEL: Record<Level, Trap[][]> = {
   5: [['footnote'], ['unit', 'footnote'], ['unit', 'footnote']],
 };
 const SCALES = [
-  { factor: 100, name: 'hundreds', calendars: [MONTHS, YEARS] },
-  { factor: 1000, name: 'thousands', calendars: [YEARS] },
+  { factor: 100, name: 'hundreds', calendar: MONTHS },
+  { factor: 1000, name: 'thousands', calendar: YEARS },
 ];
+/** A narrower range is more plausible, but a line chart needs room between its labels. */
+const MIN_CELL_VALUES: Record<FigureType, number> = {
+  table: 45,
+  bar: 45,
+  line: 21,
+};
 
 /** Counts for towns (rows) over periods (columns), whichever figure draws them. */
 export interface Grid {
@@ -79,9 +85,17 @@ export function sampleGrid(
   const scale = traps.includes('unit') ? sampleItem(rng, SCALES) : null;
   const decimalCount = scale?.factor === 1000 && sampleBoolean(rng) ? 1 : 0;
   const magnitude = scale || level < 3 ? 1 : 10;
-  const calendar = sampleItem(rng, scale?.calendars ?? [DAYS, MONTHS]);
+  // An unscaled count of two digits is plausible only for a day.
+  const calendar =
+    scale?.calendar ??
+    sampleItem(rng, magnitude === 1 ? [DAYS] : [DAYS, MONTHS]);
   const values = sampleDistinct(rowCount * columnCount, () =>
-    sampleNumber(rng, 21 * magnitude, 98 * magnitude, 10 ** -decimalCount),
+    sampleNumber(
+      rng,
+      MIN_CELL_VALUES[figureType] * magnitude,
+      98 * magnitude,
+      10 ** -decimalCount,
+    ),
   );
   return {
     figureType,
@@ -189,6 +203,6 @@ export function createBlocks(grid: Grid): Block[] {
   const text =
     footnote.correction > 0
       ? `* These figures leave out a further ${amount}.`
-      : `* These figures include ${amount} that were recorded in error.`;
+      : `* These figures include ${amount}, recorded in error.`;
   return [createFigure(grid), { type: 'paragraph', text }];
 }

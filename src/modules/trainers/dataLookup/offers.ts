@@ -161,6 +161,8 @@ function sampleCondition(
   return {
     matches,
     text: `a ${feature.name} of ${feature.isLowerBetter ? 'at most' : 'at least'} ${convertedLimit ?? feature.format(limit)}`,
+    describeFailure: ({ brand, values }: Offer) =>
+      `${brand}’s ${feature.name} is ${feature.format(values[feature.name])}, which is ${feature.isLowerBetter ? 'over' : 'under'} ${feature.format(limit)}.`,
     conversion: convertedLimit
       ? `${convertedLimit} is ${feature.format(limit)}. `
       : '',
@@ -216,7 +218,7 @@ export const OFFER_FORMS: Forms<ChoiceDraft> = {
           );
           return {
             value: offer.row,
-            mistake: unmet && `${offer.brand} does not have ${unmet.text}.`,
+            mistake: unmet?.describeFailure(offer),
           };
         });
       // The cheapest of all is usually a trap, and only sometimes the answer.
@@ -226,7 +228,7 @@ export const OFFER_FORMS: Forms<ChoiceDraft> = {
       return {
         blocks,
         stem: `Which is the cheapest ${noun} with ${conditions.map(({ text }) => text).join(' and ')}?`,
-        explanation: `${conditions.map(({ conversion }) => conversion).join('')}Rule rows out before comparing prices. That leaves ${formatList(matches.map(({ brand, price }) => `${brand} (${formatMoney(price)})`))}.`,
+        explanation: `${conditions.map(({ conversion }) => conversion).join('')}Rule rows out before comparing prices. Cheapest first, that leaves ${formatList(matches.map(({ brand, price }) => `${brand} (${formatMoney(price)})`))}.`,
         format: row => offers[row].brand,
         candidateSets: isUsable ? [candidates] : [],
       };

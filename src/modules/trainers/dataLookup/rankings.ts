@@ -69,7 +69,7 @@ function explainFootnote(
     return '';
   }
   const value = cells[footnote.row][column];
-  return formatText`The footnote turns ${towns[footnote.row]}'s ${value} into ${value + footnote.correction}. `;
+  return formatText`The footnote turns ${towns[footnote.row]}’s ${value} into ${value + footnote.correction}. `;
 }
 
 export const RANKING_FORMS: Forms<ChoiceDraft> = {
@@ -125,7 +125,7 @@ export const RANKING_FORMS: Forms<ChoiceDraft> = {
       return {
         blocks: createBlocks(grid),
         stem: `${upperFirst(calendar.preposition)} which ${calendar.noun} did ${describeSite(grid, row)} ${activity.verb} the ${quantity} ${activity.things}?`,
-        explanation: `${grid.towns[row]}'s ${order} is ${describeLeaders(leaders, getPeriod)}.${grid.footnote ? ' The footnote cannot change that order.' : ''}`,
+        explanation: `${grid.towns[row]}’s ${order} is ${describeLeaders(leaders, getPeriod)}.${grid.footnote ? ' The footnote cannot change that order.' : ''}`,
         format: getPeriod,
         candidateSets: offerLeaders(leaders, leaders[0]),
       };
@@ -143,13 +143,20 @@ export const RANKING_FORMS: Forms<ChoiceDraft> = {
         1,
       );
       const getTown = (row: number) => grid.towns[row];
+      const [first, second] = leaders.map(({ index, value }) => {
+        const pair = grid.cells[index].slice(column - 1, column + 1);
+        return formatText`${getTown(index)} (${Math.max(...pair)} − ${Math.min(...pair)} = ${value})`;
+      });
+      const footnoteNote = grid.footnote
+        ? ` The footnote moves both of ${getTown(grid.footnote.row)}’s figures alike, so it changes nothing.`
+        : '';
       return {
         blocks: createBlocks(grid),
         stem: `Which ${activity.site} had the largest ${change} in the number of ${activity.things} from ${periods[column - 1].name} to ${periods[column].name}?`,
-        explanation: `Skip any that did not ${change}. The largest ${change} is at ${describeLeaders(leaders, getTown)}.${grid.footnote ? ' The footnote moves both figures alike, so it changes nothing.' : ''}`,
+        explanation: `Skip any that did not ${change}. The largest ${change} is at ${first}, then ${second}.${footnoteNote}`,
         format: getTown,
         candidateSets:
-          leaders[1].value > 0 ? offerLeaders(leaders, leaders[0]) : [],
+          leaders[2].value > 0 ? offerLeaders(leaders, leaders[0]) : [],
       };
     },
   },
@@ -173,10 +180,13 @@ export const RANKING_FORMS: Forms<ChoiceDraft> = {
       const unitNote = scale
         ? formatText`In ${scale.name}, ${amount} is ${threshold}. `
         : '';
+      const boundaryNote = values.includes(threshold)
+        ? `“${upperFirst(comparison)}” ${isInclusive ? 'includes' : 'leaves out'} a figure of exactly ${threshold}. `
+        : '';
       return {
         blocks: createBlocks(grid),
         stem: formatText`How many ${activity.sites} ${activity.pastVerb} ${comparison} ${amount} ${activity.things} ${describePeriod(grid, column)}?`,
-        explanation: `${unitNote}${explainFootnote(grid, column)}Go down the column for ${grid.periods[column].name}, counting ${comparison} ${threshold}: ${formatList(matches)}. That makes ${matches.length}.`,
+        explanation: `${unitNote}${explainFootnote(grid, column)}${boundaryNote}Go down the column for ${grid.periods[column].name}, counting figures of ${comparison} ${threshold}: ${formatList(matches)}. That makes ${matches.length}.`,
         format: formatValue,
         candidateSets: listSequences(step => ({
           value: matches.length + step,

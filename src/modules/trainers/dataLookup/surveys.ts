@@ -8,7 +8,7 @@ const SURVEYS = [
   ['Usual way to work', 'Bus Train Car Bicycle Tram'],
   ['Main source of news', 'Radio Television Websites Podcasts Newspapers'],
   ['Favourite exercise', 'Running Swimming Cycling Rowing Walking'],
-  ['Main heating fuel', 'Gas Oil Wood Electricity Coal'],
+  ['Evening class chosen', 'Pottery Spanish Drawing Cookery Yoga'],
   ['Preferred reminder', 'Text Email Letter Call App'],
   ['Usual morning drink', 'Tea Coffee Juice Water Milk'],
 ].map(([topic, labels]) => ({ topic, labels: labels.split(' ') }));
@@ -101,7 +101,7 @@ export const SURVEY_FORMS: Forms<ChoiceDraft> = {
       return {
         blocks,
         stem: `How many people answered “${slice.label}”?`,
-        explanation: formatText`${fullValue}${unit} is ${peopleCount} people, so 1${unit} is ${peoplePerUnit}. ${slice.label} has ${slice.value}${unit}: ${slice.value} × ${peoplePerUnit} = ${slice.value * peoplePerUnit}.`,
+        explanation: formatText`${fullValue}${unit} is ${peopleCount} people, so 1${unit} is ${peoplePerUnit}. The ${slice.label} slice is ${slice.value}${unit}: ${slice.value} × ${peoplePerUnit} = ${slice.value * peoplePerUnit}.`,
         format: formatValue,
         candidateSets: crossSlips(
           {
@@ -116,7 +116,7 @@ export const SURVEY_FORMS: Forms<ChoiceDraft> = {
           [
             {
               change: { countPeople: value => value },
-              mistake: "That is the slice's size, not a number of people.",
+              mistake: 'That gives the slice’s size, not a number of people.',
             },
             {
               change: {

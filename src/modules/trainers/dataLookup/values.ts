@@ -60,12 +60,18 @@ function listUnitSlips({ scale, decimalCount }: Grid): Slip<Reading>[] {
 }
 
 function listFootnoteSlips(
-  { footnote }: Grid,
+  grid: Grid,
+  { row, column, measure }: Lookup,
   correction: number,
 ): Slip<Reading>[] {
+  const { footnote, cells } = grid;
   if (!footnote) {
     return [];
   }
+  const miscorrectedCells = getCorrectedCells({
+    ...grid,
+    footnote: { ...footnote, row },
+  });
   const createSlip = (value: number, mistake: string) => ({
     change: { correction: value },
     mistake,
@@ -73,8 +79,8 @@ function listFootnoteSlips(
   return correction === 0
     ? [
         createSlip(
-          footnote.correction,
-          'That applies the footnote where there is no asterisk.',
+          measure(miscorrectedCells, row, column) - measure(cells, row, column),
+          `That applies the footnote, which is not about ${grid.towns[row]}.`,
         ),
       ]
     : [
@@ -128,7 +134,7 @@ function createDraft(grid: Grid, lookup: Lookup): ChoiceDraft {
   );
   const trapSlips = [
     ...listUnitSlips(grid),
-    ...listFootnoteSlips(grid, correction),
+    ...listFootnoteSlips(grid, lookup, correction),
   ];
   const [firstSlips, secondSlips] =
     trapSlips.length > 0

@@ -63,8 +63,14 @@ export const ESTIMATE_FORMS: Forms<ChoiceDraft> = {
       const roundPrice = sampleNumber(rng, 3, 9) * (level === 1 ? 1 : 10);
       const count = sampleNear(rng, roundCount);
       const price = sampleNear(rng, roundPrice);
+      const goods = sampleItem(
+        rng,
+        level === 1
+          ? ['tickets', 'meals', 'books']
+          : ['chairs', 'jackets', 'tyres'],
+      );
       return createDraft(rng, level, {
-        subject: `the cost of ${count} ${sampleItem(rng, ['tickets', 'meals', 'books'])} at ${formatMoney(price)} each`,
+        subject: `the cost of ${count} ${goods} at ${formatMoney(price)} each`,
         exactValue: count * price,
         working: `${roundCount} × ${roundPrice}`,
         roughValue: roundCount * roundPrice,

@@ -73,7 +73,7 @@ export const FRACTION_FORMS: Forms<ChoiceDraft> = {
       const partPercent = 100 / denominator;
       return {
         stem: `What is ${fraction} as a percentage?`,
-        explanation: `1/${denominator} is ${partPercent}%, and ${partPercent} × ${numerator} = ${partPercent * numerator}.`,
+        explanation: `1/${denominator} is ${partPercent}%, so ${fraction} is ${partPercent} × ${numerator} = ${partPercent * numerator}%.`,
         format: formatPercentage,
         candidateSets: crossMistakes({
           operand: numerator,
@@ -138,7 +138,9 @@ export const FRACTION_FORMS: Forms<ChoiceDraft> = {
               whole => whole * (1 - 1 / first - 1 / second),
             'That leaves out the food.': whole => whole * (1 - 1 / first),
           },
-        }),
+        }).filter(candidates =>
+          candidates.every(({ value }) => value < budget),
+        ),
       };
     },
   },

@@ -16,7 +16,7 @@ const DIRECTIONS = [
   { sign: 1, operator: '+', verb: 'rises', noun: 'increase' },
   { sign: -1, operator: '−', verb: 'falls', noun: 'decrease' },
 ];
-const CHARGES = ['fare', 'fee', 'price', 'bill', 'premium'];
+const CHARGES = ['fee', 'price', 'bill', 'budget'];
 const PERCENTS_BY_LEVEL = [
   [10, 20, 25],
   [5, 15, 30, 40],

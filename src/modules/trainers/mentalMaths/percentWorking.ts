@@ -76,7 +76,7 @@ export function listMistakenPercents(percent: number): Record<string, number> {
     return {
       ...complement,
       [`That stops at ${percent - lastPart}%.`]: percent - lastPart,
-      [`That ${lastPart > 0 ? 'takes off' : 'adds'} the last ${size}%, in place of ${lastPart > 0 ? 'adding it' : 'taking it off'}.`]:
+      [`That ${lastPart > 0 ? 'takes off' : 'adds'} the last ${size}%, instead of ${lastPart > 0 ? 'adding it' : 'taking it off'}.`]:
         percent - 2 * lastPart,
     };
   }
@@ -140,7 +140,8 @@ export function explainShare({
   basePercent,
   base,
 }: Share): string {
-  return formatText`${basePercent}% of ${whole} is ${base}, and ${part} ÷ ${base} = ${part / base}, so it is ${percent}%.`;
+  const scaling = basePercent > 1 ? `${part / base} × ${basePercent} = ` : '';
+  return formatText`${basePercent}% of ${whole} is ${base}, and ${part} ÷ ${base} = ${part / base}, so it is ${scaling}${percent}%.`;
 }
 
 /** Returns the largest easy percentage that divides both `percent` and 100. */

@@ -51,7 +51,7 @@ export const PERCENTAGE_FORMS: Forms<ChoiceDraft> = {
             format: formatValue,
           },
           {
-            stem: `A deposit is ${percent}% of ${formatMoney(amount)}. How much is the deposit?`,
+            stem: `A club spends ${percent}% of its ${formatMoney(amount)} grant. How much is that?`,
             format: formatMoney,
           },
           {
@@ -110,8 +110,8 @@ export const PERCENTAGE_FORMS: Forms<ChoiceDraft> = {
       const amount = step * sampleNumber(rng, 6, 24);
       return {
         stem: sampleItem(rng, [
-          `A deposit of £${amount} is ${percent}% of a price. What is the full price?`,
-          `An appeal has raised £${amount}, which is ${percent}% of its target. What is the full target?`,
+          `You have saved £${amount}, which is ${percent}% of the price of a coat. What is the full price?`,
+          `A cake sale has raised £${amount}, which is ${percent}% of its target. What is the full target?`,
         ]),
         explanation: explainWhole(amount, percent),
         format: formatMoney,

@@ -45,14 +45,14 @@ export const RATIO_FORMS: Forms<ChoiceDraft> = {
       const [asked, other] = sampleItems(rng, people, 2);
       return {
         stem: `${premise} How much does ${asked.name} get?`,
-        explanation: `${working} Then ${onePart} × ${asked.term} = ${onePart * asked.term}.`,
+        explanation: `${working} ${asked.name} gets ${asked.term} of them: ${onePart} × ${asked.term} = ${onePart * asked.term}.`,
         format: formatMoney,
         candidateSets: crossMistakes({
           operand: onePart,
           slipSize: step,
           method: part => part * asked.term,
           wrongMethods: {
-            [`That is ${other.name}'s share.`]: part => part * other.term,
+            [`That is ${other.name}’s share.`]: part => part * other.term,
           },
         }),
       };
@@ -80,9 +80,9 @@ export const RATIO_FORMS: Forms<ChoiceDraft> = {
           slipSize: step,
           method: part => part * gap,
           wrongMethods: {
-            [`That is ${richer.name}'s share, not the gap.`]: part =>
+            [`That is ${richer.name}’s share, not the gap.`]: part =>
               part * richer.term,
-            [`That is ${poorer.name}'s share, not the gap.`]: part =>
+            [`That is ${poorer.name}’s share, not the gap.`]: part =>
               part * poorer.term,
             'That is only one part.': part => part,
           },
@@ -105,7 +105,7 @@ export const RATIO_FORMS: Forms<ChoiceDraft> = {
       const amount = onePart * givenTerm;
       return {
         stem: `A mix has ${given} and ${asked} in the ratio ${givenTerm}:${askedTerm}. How much ${asked} goes with ${amount} ${unit} of ${given}?`,
-        explanation: `One part is ${amount} ÷ ${givenTerm} = ${onePart}, and ${onePart} × ${askedTerm} = ${onePart * askedTerm}.`,
+        explanation: `One part is ${amount} ÷ ${givenTerm} = ${onePart} ${unit}, so the ${asked} is ${onePart} × ${askedTerm} = ${onePart * askedTerm} ${unit}.`,
         format: createUnitFormatter(unit),
         candidateSets: crossMistakes({
           operand: onePart,
@@ -129,7 +129,7 @@ export const RATIO_FORMS: Forms<ChoiceDraft> = {
       const amount = portion * givenCount;
       return {
         stem: `A recipe for ${givenCount} people uses ${amount} g of ${sampleItem(rng, ['rice', 'flour', 'pasta', 'cheese'])}. How much is needed for ${askedCount}?`,
-        explanation: `One person needs ${amount} ÷ ${givenCount} = ${portion}, and ${portion} × ${askedCount} = ${portion * askedCount}.`,
+        explanation: `One person needs ${amount} ÷ ${givenCount} = ${portion} g, so ${askedCount} people need ${portion} × ${askedCount} = ${portion * askedCount} g.`,
         format: createUnitFormatter('g'),
         candidateSets: crossMistakes({
           operand: portion,
@@ -158,7 +158,7 @@ export const RATIO_FORMS: Forms<ChoiceDraft> = {
       const soloMinutes = minutes * givenCount;
       return {
         stem: `${givenCount} identical ${workers} ${task} in ${minutes} minutes. How long would ${askedCount} take?`,
-        explanation: `One alone would take ${minutes} × ${givenCount} = ${soloMinutes} minutes, and ${soloMinutes} ÷ ${askedCount} = ${soloMinutes / askedCount}.`,
+        explanation: `One alone would take ${minutes} × ${givenCount} = ${soloMinutes} minutes, so ${askedCount} ${workers} take ${soloMinutes} ÷ ${askedCount} = ${soloMinutes / askedCount}.`,
         format: createUnitFormatter('min'),
         candidateSets: crossMistakes({
           operand: minutes,

@@ -85,7 +85,7 @@ export const SPEED_AND_TIME_FORMS: Forms<ChoiceDraft> = {
           wrongMethods: {
             [formatText`That treats ${time} as ${misreadAsHours(trip.minutes)} hours.`]:
               speed => speed * misreadAsHours(trip.minutes),
-            'That divides by the time, in place of multiplying.': speed =>
+            'That divides by the time instead of multiplying.': speed =>
               (speed * 60) / trip.minutes,
           },
         }),
@@ -112,7 +112,7 @@ export const SPEED_AND_TIME_FORMS: Forms<ChoiceDraft> = {
           wrongMethods: {
             [formatText`That treats ${time} as ${misreadAsHours(trip.minutes)} hours.`]:
               distance => distance / misreadAsHours(trip.minutes),
-            'That multiplies by the time, in place of dividing.': distance =>
+            'That multiplies by the time instead of dividing.': distance =>
               (distance * trip.minutes) / 60,
           },
         }),
@@ -123,13 +123,9 @@ export const SPEED_AND_TIME_FORMS: Forms<ChoiceDraft> = {
     levels: [3, 4, 5],
     create(rng, level) {
       const trip = sampleJourney(rng, MINUTES_BY_LEVEL[level - 2]);
-      const scaling =
-        trip.intervalCount > 1
-          ? ` ${trip.distance} km is ${trip.intervalCount} times that: ${formatMinutes(trip.minutes)}.`
-          : '';
       return {
         stem: `How long does a ${trip.vehicle} take to go ${trip.distance} km at ${trip.speed} km/h?`,
-        explanation: `${trip.intervalDistance} km is 1/${trip.intervalsPerHour} of ${trip.speed} km, so it takes ${trip.interval} min.${scaling}`,
+        explanation: `Time is distance over speed. ${trip.distance}/${trip.speed} cancels by ${trip.intervalDistance} to ${trip.intervalCount}/${trip.intervalsPerHour} of an hour, which is ${formatMinutes(trip.minutes)}.`,
         format: formatMinutes,
         candidateSets: crossMistakes({
           operand: trip.minutes,
@@ -180,7 +176,7 @@ export const SPEED_AND_TIME_FORMS: Forms<ChoiceDraft> = {
       const duration = minutesBefore + minutesAfter;
       return {
         stem: `A ${sampleItem(rng, ['train', 'coach', 'ferry'])} leaves at ${formatTimeOfDay(nextHour - minutesBefore)} and arrives at ${formatTimeOfDay(nextHour + minutesAfter)}. How long is the journey?`,
-        explanation: `Count on: ${minutesBefore} min to ${formatTimeOfDay(nextHour)}, then ${formatMinutes(minutesAfter)} more, makes ${formatMinutes(duration)}.`,
+        explanation: `Count on: ${minutesBefore} min to ${formatTimeOfDay(nextHour)}, then ${formatMinutes(minutesAfter)} more. That makes ${formatMinutes(duration)}.`,
         format: formatMinutes,
         candidateSets: crossMistakes({
           operand: duration,
@@ -205,8 +201,8 @@ export const SPEED_AND_TIME_FORMS: Forms<ChoiceDraft> = {
       const average = (2 * distance) / hours;
       const excess = (outSpeed + backSpeed) / 2 - average;
       return {
-        stem: `A ${sampleItem(rng, VEHICLES)} goes ${distance} km at ${outSpeed} km/h and returns the same way at ${backSpeed} km/h. What is its overall average speed?`,
-        explanation: `The time is ${distance / outSpeed} + ${distance / backSpeed} = ${hours} hours, and ${2 * distance} ÷ ${hours} = ${average}.`,
+        stem: `A ${sampleItem(rng, ['van', 'car', 'minibus'])} goes ${distance} km at ${outSpeed} km/h and returns the same way at ${backSpeed} km/h. What is its overall average speed?`,
+        explanation: `Divide the total distance by the total time. The two legs take ${distance / outSpeed} + ${distance / backSpeed} = ${hours} hours, and ${2 * distance} ÷ ${hours} = ${average}.`,
         format: createUnitFormatter('km/h'),
         candidateSets: crossMistakes({
           operand: average,

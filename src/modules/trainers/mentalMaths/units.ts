@@ -52,9 +52,9 @@ function listPowersOfTen(answer: number): Candidate[][] {
 function createConversionDraft(
   [[fromCount, fromUnit], [toCount, toUnit]]: Quantity[],
   multiple: number,
-) {
+): ChoiceDraft {
   const given = fromCount * multiple;
-  const draft: ChoiceDraft = {
+  return {
     stem: `What is ${given} ${fromUnit} in ${toUnit}?`,
     explanation: `Divide first: ${given} ÷ ${fromCount} = ${multiple}, then ${multiple} × ${toCount} = ${multiple * toCount}.`,
     format: createUnitFormatter(toUnit),
@@ -67,10 +67,6 @@ function createConversionDraft(
           (amount * fromCount) / toCount,
       },
     }),
-  };
-  return {
-    draft,
-    rule: `Take ${fromCount} ${fromUnit} as ${toCount} ${toUnit}.`,
   };
 }
 
@@ -94,11 +90,11 @@ export const UNIT_FORMS: Forms<ChoiceDraft> = {
         ? [largeUnit, smallUnit]
         : [smallUnit, largeUnit];
       const areaNote = largeUnit.endsWith('²')
-        ? formatText`An area converts twice: ${Math.sqrt(factor)} × ${Math.sqrt(factor)} = ${factor}. `
+        ? formatText`For an area, convert both sides: ${Math.sqrt(factor)} × ${Math.sqrt(factor)} = ${factor}. That means that `
         : '';
       return {
         stem: formatText`What is ${given} ${fromUnit} in ${toUnit}?`,
-        explanation: formatText`${areaNote}The new unit is ${factor} times ${isToSmall ? 'smaller, so multiply' : 'larger, so divide'}: ${given} ${isToSmall ? '×' : '÷'} ${factor} = ${answer}.`,
+        explanation: formatText`${areaNote}${createUnitFormatter(largeUnit)(1)} is ${factor} ${smallUnit}, so ${isToSmall ? 'multiply' : 'divide'}: ${given} ${isToSmall ? '×' : '÷'} ${factor} = ${answer}.`,
         format: createUnitFormatter(toUnit),
         candidateSets: listPowersOfTen(answer),
       };
@@ -107,11 +103,19 @@ export const UNIT_FORMS: Forms<ChoiceDraft> = {
   imperialConversion: {
     levels: [2, 3],
     create(rng, level) {
-      const { draft, rule } = createConversionDraft(
-        sampleItems(rng, sampleItem(rng, IMPERIAL_EQUIVALENTS), 2),
+      const [from, to] = sampleItems(
+        rng,
+        sampleItem(rng, IMPERIAL_EQUIVALENTS),
+        2,
+      );
+      const draft = createConversionDraft(
+        [from, to],
         level === 2 ? sampleNumber(rng, 3, 9) : sampleNumber(rng, 11, 16),
       );
-      return { ...draft, stem: `${rule} ${draft.stem}` };
+      return {
+        ...draft,
+        stem: `Take ${from.join(' ')} as ${to.join(' ')}. ${draft.stem}`,
+      };
     },
   },
   pricePerKilogram: {
@@ -122,12 +126,13 @@ export const UNIT_FORMS: Forms<ChoiceDraft> = {
         level === 3 ? [200, 300, 400, 600] : [150, 350, 450, 550],
       );
       const baseGrams = level === 3 ? 100 : 50;
-      const basePence = sampleNumber(rng, 30, 120, 10);
+      // £8 to £24 a kilogram.
+      const basePence = sampleNumber(rng, 0.8 * baseGrams, 2.4 * baseGrams, 10);
       const baseCount = grams / baseGrams;
       const kilogramCount = 1000 / baseGrams;
       return {
         stem: `${grams} g of ${sampleItem(rng, ['cheese', 'coffee', 'fudge', 'salmon'])} costs ${formatMoney((basePence * baseCount) / 100)}. What is the price per kg?`,
-        explanation: formatText`In pence, ${baseGrams} g costs ${basePence * baseCount} ÷ ${baseCount} = ${basePence}. A kilogram is ${kilogramCount} times that: ${formatMoney((basePence * kilogramCount) / 100)}.`,
+        explanation: formatText`${grams} g is ${baseCount} lots of ${baseGrams} g, so each costs ${basePence * baseCount} ÷ ${baseCount} = ${basePence}p. A kilogram is ${kilogramCount} lots: ${formatMoney((basePence * kilogramCount) / 100)}.`,
         format: pence => formatMoney(pence / 100),
         candidateSets: crossMistakes({
           operand: basePence,
@@ -136,7 +141,7 @@ export const UNIT_FORMS: Forms<ChoiceDraft> = {
           wrongMethods: {
             'That is the price of 100 g.': pence =>
               (pence * kilogramCount) / 10,
-            [`That multiplies by ${grams / 1000}, in place of dividing.`]:
+            [`That multiplies by ${grams / 1000} instead of dividing.`]:
               pence => (pence * baseCount * grams) / 1000,
           },
         }),
@@ -164,11 +169,14 @@ export const UNIT_FORMS: Forms<ChoiceDraft> = {
   speedConversion: {
     levels: [4, 5],
     create(rng) {
-      const { draft, rule } = createConversionDraft(
+      const draft = createConversionDraft(
         sampleItems(rng, EQUAL_SPEEDS, 2),
         sampleNumber(rng, 2, 14),
       );
-      return { ...draft, explanation: `${rule} ${draft.explanation}` };
+      const rule = EQUAL_SPEEDS.map(speed => speed.join(' ')).join(
+        ' is exactly ',
+      );
+      return { ...draft, explanation: `${rule}. ${draft.explanation}` };
     },
   },
 };

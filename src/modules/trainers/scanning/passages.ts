@@ -1,5 +1,6 @@
 import { groupBy, keyBy, uniqBy } from 'es-toolkit';
 import type { Question, Stimulus } from '../../../content/types';
+import { formatList } from '../../../utils/format';
 import type { Sentence } from '../items';
 import { listPhrases, type PhraseKind } from './phrases';
 import { splitSentences } from './sentences';
@@ -30,14 +31,21 @@ type TargetDraft = Omit<Target, 'id'>;
 const TIPS: Record<PhraseKind, string> = {
   numeral:
     'Sweep down the passage for digits, and read only where you find some.',
-  name: 'Look for its capital letter in the middle of a line, without reading for sense.',
+  name: 'Look for its capital letter in the middle of a sentence, without reading for sense.',
   numberWord:
-    'A number in words does not stand out, so look for the whole phrase by its shape.',
+    'A number in words does not stand out, so sweep for just one word of the phrase: the rarest.',
 };
 
 /** A stem that says where to look, or whose answer is what the passage does not say. */
 const UNSUITABLE_STEM_PATTERN =
   /\b(?:sentence|paragraph|EXCEPT|NOT|LEAST|cannot be|least likely)/;
+
+/** Questions whose quotes are all in one sentence, but whose evidence is also in another. */
+export const SPLIT_EVIDENCE_QUESTION_IDS = [
+  'full-1-vr-31',
+  'section-2-vr-40',
+  'vr-taster-07',
+];
 
 function splitPassage({ blocks }: Stimulus): Sentence[][] {
   let index = 0;
@@ -62,7 +70,9 @@ function listPhraseTargets(sentences: Sentence[]): TargetDraft[] {
   return sentences.flatMap(sentence =>
     listPhrases(sentence.text)
       .filter(({ kind, text }) =>
-        (kind === 'name' ? text.split(' ') : [text]).every(isUnique),
+        (kind === 'name' ? text.split(/['’]s? | of | /) : [text]).every(
+          isUnique,
+        ),
       )
       .map(({ kind, text }) => ({
         kind,
@@ -80,6 +90,9 @@ function describeQuestion({ type, stem }: Question, answer: string): string {
   if (type === 'true-false') {
     return `Tap the sentence that shows this to be ${answer.toLowerCase()}: “${stem}”`;
   }
+  if (stem.endsWith(':')) {
+    return `Tap the sentence that shows this to be true: “${stem.slice(0, -1)} ${answer}”`;
+  }
   return `Tap the sentence that gives this answer.\n${stem} “${answer}”`;
 }
 
@@ -93,7 +106,8 @@ function createQuestionTarget(
     question.kind !== 'single' ||
     !quotes ||
     (type !== 'detail' && type !== 'true-false') ||
-    UNSUITABLE_STEM_PATTERN.test(stem)
+    UNSUITABLE_STEM_PATTERN.test(stem) ||
+    SPLIT_EVIDENCE_QUESTION_IDS.includes(question.id)
   ) {
     return null;
   }
@@ -110,10 +124,16 @@ function createQuestionTarget(
   ) {
     return null;
   }
+  // Some quotes only rule out a wrong option, so the explanation does not call them deciding.
+  const quoteList = formatList(
+    [...quotes]
+      .sort((a, b) => sentence.text.indexOf(a) - sentence.text.indexOf(b))
+      .map(quote => `“${quote}”`),
+  );
   return {
     kind: type,
     stem: describeQuestion(question, answer),
-    explanation: `A question rewords its passage, so look for the idea. The deciding words are ${quotes.map(quote => `“${quote}”`).join(' and ')}.`,
+    explanation: `A question rewords its passage, so look for the idea. Here, notice ${quoteList}.`,
     sentenceIndex: sentence.index,
     cue: type === 'true-false' ? stem : answer,
     quotes,

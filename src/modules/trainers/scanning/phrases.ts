@@ -21,7 +21,7 @@ const COUNT =
 const FRACTION = '-(?:third|quarter|fifth|sixth|eighth|tenth)s?';
 /** A plural noun, by its ending. The exclusions are other words that end alike. */
 const PLURAL =
-  '(?!(?:was|has|its|does|perhaps|towards|always|sometimes|[a-z]+ics)\\b)[a-z]+[^\\Wsiu]s';
+  '(?!(?:was|has|its|does|perhaps|towards|always|sometimes|[a-z]+(?:ics|ifies))\\b)[a-z]+[^\\Wsiu]s';
 const UNITS_DIGIT = `(?:-(?:one|${COUNT}))?`;
 const MAGNITUDE = `(?: (?:hundred|thousand|million))+(?: and (?:${COUNT})${UNITS_DIGIT})?`;
 const NOUN = ` (?:per cent|people|feet|${PLURAL})`;
@@ -36,8 +36,10 @@ const NUMBER_WORD_PATTERN = new RegExp(
 
 const CAPITALISED_WORD =
   "(?:[A-Z]['’])?[A-ZÀ-ÞĀ-ž][A-Za-zÀ-ž]+(?:-[A-Za-zÀ-ž]+)*";
+/** Joins the words of one name, as in "Miller's Flat", "Sant'Elmo" and "Gulf of Sorn". */
+const NAME_SEPARATOR = "(?:(?:['’]s?)? |['’]| of )";
 const NAME_PATTERN = new RegExp(
-  `(^|[^A-Za-zÀ-ž-])(${CAPITALISED_WORD}(?: ${CAPITALISED_WORD})*)`,
+  `(^|[^A-Za-zÀ-ž-])(${CAPITALISED_WORD}(?:${NAME_SEPARATOR}${CAPITALISED_WORD})*)`,
   'g',
 );
 const MIN_NAME_LENGTH = 4;
@@ -49,7 +51,7 @@ function listNames(sentence: string): string[] {
       if (precedingCharacter === ' ') {
         return words;
       }
-      return startsWithOpener(words) ? words.slice(words.indexOf(' ') + 1) : '';
+      return startsWithOpener(words) ? words.replace(/^\S+ (?:of )?/, '') : '';
     })
     .filter(name => name.length >= MIN_NAME_LENGTH);
 }

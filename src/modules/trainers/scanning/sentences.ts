@@ -8,7 +8,7 @@ const PREFIX_PATTERN =
   /\b(?:Dr|Mr|Mrs|Ms|Prof|Rev|Capt|Col|Gen|Lt|Sgt|Mt|e\.g|i\.e|cf|vs?)$/;
 /** These may end a sentence. A single letter covers initials, "a.m." and "U.S.". */
 const ABBREVIATION_PATTERN =
-  /(?:^|[\s.('"‘“])(?:[A-Za-z]|St|Co|Ltd|Inc|Bros|Jr|Sr|Nos?|[Ff]ig|[Vv]ol|pp|ca|al|etc|approx)$/;
+  /(?:^[('"‘“]*|\.)(?:[A-Za-z]|St|Co|Ltd|Inc|Bros|Jr|Sr|Nos?|[Ff]ig|[Vv]ol|pp|ca|al|etc|approx)$/;
 /** Words that are capitalised only at the start of a sentence. */
 const OPENER_PATTERN =
   /^['"‘“([]*(?:The|An?|It|Its|This|That|These|Those|There|They|Their|He|His|She|Her|We|In|On|At|By|For|From|To|Of|As|If|But|Yet|When|While|After|Before|Although|However|Since|Some|Most|Many|Each|Only|No|Not)[\s,]/;

@@ -88,8 +88,9 @@ export const listConclusions = memoize((argument: Argument): Conclusion[] => {
   const isPremise = ({ quantifier, subject, predicate }: Statement) =>
     premises.some(
       premise =>
-        (premise.quantifier === 'some' ? 'atLeastOne' : premise.quantifier) ===
-          quantifier &&
+        (['some', 'most'].includes(premise.quantifier)
+          ? 'atLeastOne'
+          : premise.quantifier) === quantifier &&
         premise.subject === subject &&
         premise.predicate === predicate,
     );

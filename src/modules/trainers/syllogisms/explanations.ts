@@ -22,6 +22,36 @@ const COUNT_WORDS = 'none one two three four five six seven eight nine'.split(
   ' ',
 );
 
+function getPremiseText(
+  { argument, premiseTexts }: Scenario,
+  premise: Statement,
+): string {
+  return premiseTexts[argument.premises.indexOf(premise)];
+}
+
+/** Says that every `subject` is `predicate`, with "no" if `predicate` is negated. */
+function describeRule(
+  scenario: Scenario,
+  subject: Literal,
+  predicate: Literal,
+): string {
+  return describeStatement(
+    scenario,
+    isNegated(predicate)
+      ? { quantifier: 'no', subject, predicate: negateLiteral(predicate) }
+      : { quantifier: 'all', subject, predicate },
+  );
+}
+
+/** Restates a conclusion with "only" as one with "all". Returns no sentence for any other. */
+function explainOnly(scenario: Scenario, conclusion: Statement): string[] {
+  return conclusion.quantifier === 'only'
+    ? [
+        `“Only” works backwards: the conclusion says that ${describeRule(scenario, ...getLiterals(conclusion))}.`,
+      ]
+    : [];
+}
+
 function explainStart(
   scenario: Scenario,
   conclusion: Statement,
@@ -38,7 +68,7 @@ function explainStart(
   }
   const witness = `at least one ${noun.singular} ${describeLiterals(scenario, known, 'singular')}`;
   return sources.length === 1
-    ? `You are told that ${witness}.`
+    ? `Since ${getPremiseText(scenario, sources[0])}, ${witness}.`
     : `Two groups that are each more than half of the ${subjects} must overlap, so ${witness}.`;
 }
 
@@ -47,18 +77,33 @@ export function explainProof(
   conclusion: Statement,
   proof: Proof,
 ): string {
-  const { argument, premiseTexts, setting } = scenario;
-  const ending = `So ${describeStatement(scenario, conclusion)}.`;
+  const conclusionText = describeStatement(scenario, conclusion);
+  const ending = `So ${conclusionText}.`;
   if (conclusion.quantifier === 'overHalf' && proof.steps.length === 0) {
     return `“Most” is more than half. ${ending}`;
   }
+  if (proof.sources.length === 1 && proof.steps.length === 0) {
+    const [source] = proof.sources;
+    const rule =
+      source.quantifier === 'notAll'
+        ? '“Not all” means that there is an exception.'
+        : 'An overlap between two groups works both ways.';
+    return `Since ${getPremiseText(scenario, source)}, ${conclusionText}. ${rule}`;
+  }
+  const restatement = explainOnly(scenario, conclusion);
+  if (restatement.length > 0 && proof.steps.length === 1) {
+    return [...restatement, 'That is just what you are told.'].join(' ');
+  }
   const steps = proof.steps.map(
     ({ premise, literal }) =>
-      `Since ${premiseTexts[argument.premises.indexOf(premise)]}, that ${setting.noun.singular} ${describeLiterals(scenario, [literal], 'singular')}.`,
+      `Since ${getPremiseText(scenario, premise)}, that ${scenario.setting.noun.singular} ${describeLiterals(scenario, [literal], 'singular')}.`,
   );
-  return [explainStart(scenario, conclusion, proof), ...steps, ending].join(
-    ' ',
-  );
+  return [
+    ...restatement,
+    explainStart(scenario, conclusion, proof),
+    ...steps,
+    ending,
+  ].join(' ');
 }
 
 /** Names the fallacy in accepting a conclusion that does not follow. */
@@ -74,8 +119,23 @@ export function describeFallacy(
     subject,
     predicate: negateLiteral(predicate),
   };
-  if (isProven(opposite)) {
+  const isMajority = conclusion.quantifier === 'overHalf';
+  if (
+    isProven(opposite) ||
+    (isMajority && isProven({ ...opposite, quantifier: 'overHalf' }))
+  ) {
     return 'The facts rule it out.';
+  }
+  if (isProven({ ...opposite, quantifier: 'all' })) {
+    return `The facts say the opposite. You know that ${describeRule(scenario, subject, opposite.predicate)}.`;
+  }
+  const reverse: Statement = {
+    quantifier: 'overHalf',
+    subject: predicate,
+    predicate: subject,
+  };
+  if (isMajority && isProven(reverse)) {
+    return `That is the wrong way round. You know that ${describeStatement(scenario, reverse)}, but not the reverse.`;
   }
   if (
     isUniversal(conclusion) &&
@@ -90,8 +150,11 @@ export function describeFallacy(
   const weaker = (['overHalf', 'atLeastOne'] as const)
     .map(quantifier => ({ quantifier, subject, predicate }))
     .find(isProven);
-  return weaker
-    ? `That goes too far. You know only that ${describeStatement(scenario, weaker)}.`
+  if (weaker) {
+    return `That goes too far. You know only that ${describeStatement(scenario, weaker)}.`;
+  }
+  return conclusion.quantifier === 'atLeastOne'
+    ? 'There could be one, but nothing says that there must be.'
     : 'A conclusion follows only if it must be true.';
 }
 
@@ -111,12 +174,7 @@ function describeFailure(
   }
   const matchCount = listMembers(model, subject, predicate).length;
   if (matchCount === 0) {
-    return describeStatement(
-      scenario,
-      isNegated(predicate)
-        ? { quantifier: 'all', subject, predicate: complement }
-        : { quantifier: 'no', subject, predicate },
-    );
+    return describeRule(scenario, subject, complement);
   }
   return describeStatement(scenario, conclusion, [
     `only ${COUNT_WORDS[matchCount]} of the ${COUNT_WORDS[listMembers(model, subject).length]}`,
@@ -141,6 +199,7 @@ export function explainCounterExample(
     return `${upperFirst(COUNT_WORDS[count])} ${describeLiterals(scenario, literals, count === 1 ? 'singular' : 'plural')}.`;
   });
   return [
+    ...explainOnly(scenario, conclusion),
     `Suppose there are just ${COUNT_WORDS[model.length]} ${scenario.setting.noun.plural}.`,
     ...groups,
     `That fits all that you are told, yet ${describeFailure(scenario, conclusion, model)}.`,

@@ -2,7 +2,7 @@ import { partition, upperFirst } from 'es-toolkit';
 import type { ItemGenerator } from '../items';
 import { type Rng, sampleBoolean, sampleItem, sampleItems } from '../random';
 import type { Level } from '../trainers';
-import { ARGUMENTS_BY_LEVEL } from './arguments';
+import { type Argument, ARGUMENTS_BY_LEVEL } from './arguments';
 import { type Conclusion, listConclusions } from './conclusions';
 import {
   createDiagram,
@@ -16,6 +16,8 @@ import { describeStatement, PHRASINGS, type Scenario } from './wording';
 
 /** A setting is not used again within this many items. */
 const RECENT_ITEM_COUNT = 12;
+/** The first level with double negatives, as in "no vase that is not blue". */
+const DOUBLE_NEGATIVE_LEVEL = 3;
 
 function sampleScenario(
   rng: Rng,
@@ -49,13 +51,20 @@ function sampleScenario(
   return { argument, setting, properties, premiseTexts, askedTopics: [] };
 }
 
+function listLevelConclusions(argument: Argument, level: Level): Conclusion[] {
+  return listConclusions(argument).filter(
+    ({ statement }) =>
+      level >= DOUBLE_NEGATIVE_LEVEL || !isNegated(statement.subject),
+  );
+}
+
 /**
  * Returns the unasked conclusions by key. Indirect ones come first for both keys alike, so that
  * a conclusion's terms do not give its key away.
  */
-function listCandidates({ argument, askedTopics }: Scenario) {
+function listCandidates({ argument, askedTopics }: Scenario, level: Level) {
   const [valid, invalid] = partition(
-    listConclusions(argument),
+    listLevelConclusions(argument, level),
     ({ evidence }) => evidence.follows,
   );
   const select = (conclusions: Conclusion[], isIndirect: boolean) =>
@@ -73,8 +82,8 @@ function listCandidates({ argument, askedTopics }: Scenario) {
   };
 }
 
-function canContinue(scenario: Scenario): boolean {
-  const { valid, invalid } = listCandidates(scenario);
+function canContinue(scenario: Scenario, level: Level): boolean {
+  const { valid, invalid } = listCandidates(scenario, level);
   const maxCount = scenario.argument.premises.length + 1;
   return (
     scenario.askedTopics.length < maxCount &&
@@ -100,12 +109,13 @@ function sampleConclusion(
   level: Level,
   scenario: Scenario,
 ): Conclusion {
-  const { valid, invalid } = listCandidates(scenario);
+  const { valid, invalid } = listCandidates(scenario, level);
   if (sampleBoolean(rng)) {
     return sampleItem(rng, valid);
   }
-  const otherValid = listConclusions(
+  const otherValid = listLevelConclusions(
     sampleItem(rng, ARGUMENTS_BY_LEVEL[level]),
+    level,
   ).filter(
     ({ evidence, isIndirect }) =>
       evidence.follows && isIndirect === valid[0].isIndirect,
@@ -136,7 +146,7 @@ export const generateSyllogismItem: ItemGenerator = (
     .flatMap(item => (item.kind === 'syllogism' ? item.scenario : []));
   const lastScenario = recentScenarios.at(-1);
   const scenario =
-    lastScenario && canContinue(lastScenario)
+    lastScenario && canContinue(lastScenario, level)
       ? lastScenario
       : sampleScenario(rng, level, recentScenarios);
   const { statement, topic, evidence } = sampleConclusion(rng, level, scenario);

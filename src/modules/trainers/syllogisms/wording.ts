@@ -72,7 +72,9 @@ export function describeLiterals(
     ).flatMap(([auxiliary, matches]) => {
       const rests = matches.map(phrase => phrase.rest);
       const list =
-        polarity === 'positive' ? formatList(rests) : rests.join(' or ');
+        polarity === 'positive'
+          ? formatList(rests)
+          : formatList(rests).replace(' and ', ' or ');
       return auxiliary ? `${auxiliary} ${list}` : rests;
     });
     return formatList(clauses);
