@@ -31,6 +31,7 @@ export async function simulateVeteran({
   const firstEvening = dayjs(time.nowMs).startOf('day').add(18, 'hour');
   stores.settings.updateSettings({
     testDate: toLocalDate(firstEvening.add(VETERAN_DAY_COUNT + 24, 'day')),
+    hasChosenReminder: true,
   });
 
   for (let dayIndex = 0; dayIndex < VETERAN_DAY_COUNT; dayIndex++) {

@@ -17,6 +17,7 @@ export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-r
 export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
+export { default as CircleDashedIcon } from 'lucide-react-native/icons/circle-dashed';
 export { default as CircleIcon } from 'lucide-react-native/icons/circle';
 export { default as CircleQuestionMarkIcon } from 'lucide-react-native/icons/circle-question-mark';
 export { default as CircleXIcon } from 'lucide-react-native/icons/circle-x';
@@ -52,6 +53,7 @@ export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
 export { default as RotateCcwIcon } from 'lucide-react-native/icons/rotate-ccw';
 export { default as SettingsIcon } from 'lucide-react-native/icons/settings';
 export { default as ShieldCheckIcon } from 'lucide-react-native/icons/shield-check';
+export { default as SlidersHorizontalIcon } from 'lucide-react-native/icons/sliders-horizontal';
 export { default as SplitIcon } from 'lucide-react-native/icons/split';
 export { default as SquareCheckIcon } from 'lucide-react-native/icons/square-check';
 export { default as SquareIcon } from 'lucide-react-native/icons/square';

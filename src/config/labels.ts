@@ -34,7 +34,7 @@ export const SECTION_ICONS: Record<SectionId, Icon> = {
   SJ: HeartHandshakeIcon,
 };
 
-const MOCK_NAMES: Record<MockKind, string> = {
+export const MOCK_NAMES: Record<MockKind, string> = {
   sprint: 'Sprint mock',
   full: 'Full mock',
   section: 'section paper',

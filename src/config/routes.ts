@@ -17,6 +17,8 @@ import type { ArticleId } from './articles';
 export type RouteParams = {
   Onboarding: { stepIndex: number } | undefined;
   Home: undefined;
+  Plan: undefined;
+  PlanSettings: undefined;
   Practice: Pick<BehaviourDrillRequest, 'sectionId'>;
   /** Without `sectionId`, the list opens on the cards for every section. */
   MethodCards: { sectionId?: SectionId } | undefined;
@@ -50,8 +52,8 @@ export type RouteParams = {
   /** `index` is a position among the misses of the latest result. */
   TrainerMiss: { index: number };
   Mistakes: undefined;
-  /** Without `questionId`, it serves the questions that are due today. */
-  Redo: { questionId: string } | undefined;
+  /** Without `questionId`, it serves the questions that are due today, up to `limit`. */
+  Redo: { questionId?: string; limit?: number } | undefined;
   Progress: undefined;
   SectionDetail: { sectionId: SectionId };
   QuestionType: { questionType: QuestionType };

@@ -22,6 +22,8 @@ import { PacerMarksScreen } from '../screens/PacerMarks';
 import { PacerResultScreen } from '../screens/PacerResult';
 import { PacerSetupScreen } from '../screens/PacerSetup';
 import { PaywallScreen } from '../screens/Paywall';
+import { PlanScreen } from '../screens/Plan';
+import { PlanSettingsScreen } from '../screens/PlanSettings';
 import { PracticeScreen } from '../screens/Practice';
 import { ProgressScreen } from '../screens/Progress';
 import { QuestionReviewScreen } from '../screens/QuestionReview';
@@ -58,6 +60,11 @@ export function RootNavigator() {
           {isOnboarded ? (
             <>
               <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+              <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+              <Stack.Screen
+                name="PlanSettings"
+                getComponent={() => PlanSettingsScreen}
+              />
               <Stack.Screen
                 name="Practice"
                 getComponent={() => PracticeScreen}

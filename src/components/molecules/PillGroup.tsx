@@ -1,7 +1,36 @@
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Row } from '../atoms/Flex';
 import { Text } from '../atoms/Text';
-import { Touchable } from '../atoms/Touchable';
+import { Touchable, type TouchableProps } from '../atoms/Touchable';
+
+interface PillProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  isSelected: boolean;
+}
+
+export function Pill({ label, isSelected, style, ...props }: PillProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-checked={isSelected}
+      style={[
+        styles.pill,
+        isSelected && styles.selected,
+        props.disabled && styles.disabled,
+        style,
+      ]}
+      {...props}
+    >
+      <Text
+        variant={isSelected ? 'label' : 'body'}
+        color={isSelected ? 'onPrimary' : 'text'}
+        isCentred
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 interface Props<Value> {
   label: string;
@@ -16,30 +45,18 @@ export function PillGroup<Value extends string | number>({
   value,
   onChange,
 }: Props<Value>) {
-  const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} gap="xs" wrap>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.spokenLabel ?? option.label}
-            onPress={() => onChange(option.value)}
-            style={[styles.pill, isSelected && styles.selected]}
-          >
-            <Text
-              variant={isSelected ? 'label' : 'body'}
-              color={isSelected ? 'onPrimary' : 'text'}
-              isCentred
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <Pill
+          key={option.value}
+          role="radio"
+          aria-label={option.spokenLabel ?? option.label}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </Row>
   );
 }
@@ -54,4 +71,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  disabled: { opacity: 0.4 },
 }));

@@ -15,27 +15,12 @@ const REGION_OPTIONS = [
   { value: 'ANZ', label: 'ANZ', spokenLabel: 'ANZ, Australia and New Zealand' },
 ] as const;
 
-/** The region and test date controls, shared by Onboarding and Settings. */
-export function TestDetails() {
+export function TestDateRow() {
   const { updateSettings } = useStores().settings;
-  const region = useSettings(settings => settings.region);
   const testDate = useSettings(settings => settings.testDate);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
-      <ListRow
-        leading={<IconTile icon={GlobeIcon} />}
-        title="Region"
-        subtitle={
-          region === 'UK' ? 'United Kingdom' : 'Australia and New Zealand'
-        }
-      />
-      <PillGroup
-        label="Region"
-        options={REGION_OPTIONS}
-        value={region}
-        onChange={value => updateSettings({ region: value })}
-      />
       <Row gap="xs">
         <Column fill>
           <ListRow
@@ -56,6 +41,30 @@ export function TestDetails() {
       {isPickerOpen && (
         <TestDateDialog onClose={() => setIsPickerOpen(false)} />
       )}
+    </>
+  );
+}
+
+/** The region and test date controls, shared by Onboarding and Settings. */
+export function TestDetails() {
+  const { updateSettings } = useStores().settings;
+  const region = useSettings(settings => settings.region);
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={GlobeIcon} />}
+        title="Region"
+        subtitle={
+          region === 'UK' ? 'United Kingdom' : 'Australia and New Zealand'
+        }
+      />
+      <PillGroup
+        label="Region"
+        options={REGION_OPTIONS}
+        value={region}
+        onChange={value => updateSettings({ region: value })}
+      />
+      <TestDateRow />
     </>
   );
 }

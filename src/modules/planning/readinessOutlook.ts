@@ -1,3 +1,9 @@
+import type {
+  MockKind,
+  MockSection,
+  Pack,
+  SectionId,
+} from '../../content/types';
 import { toLocalDate } from '../../utils/time';
 import { listUnlockedSets } from '../access/access';
 import { SESSION_RULES } from '../exam/sessionKinds';
@@ -30,6 +36,11 @@ export function canReachBand(
   return hasEnoughQuestions && (!readiness.isMockMissing || hasMock);
 }
 
+/** True after 14 days without evidence. */
+export function isMeasurementOld(measuredAt: string, today: string): boolean {
+  return countDaysUntil(today, toLocalDate(measuredAt)) >= STALE_DAY_COUNT;
+}
+
 /** Returns when readiness was last measured, if that is long ago or nothing can measure it again. */
 export function getStaleMeasurement({
   access,
@@ -47,7 +58,26 @@ export function getStaleMeasurement({
   if (!activeSession && countUnseen(listUnlockedSets(access), seenIds) === 0) {
     return { measuredAt, reason: 'noUnseenQuestion' } as const;
   }
-  return countDaysUntil(today, toLocalDate(measuredAt)) >= STALE_DAY_COUNT
+  return isMeasurementOld(measuredAt, today)
     ? ({ measuredAt, reason: 'idle' } as const)
     : null;
+}
+
+/** Returns where unseen questions of a section can still come from, once its unlocked packs are used up. */
+export function findUnseenSource(
+  sectionId: SectionId,
+  { access, catalogue, seenIds }: PracticeContext,
+): MockKind | 'premium' | 'none' {
+  const hasUnseen = (sets: readonly (Pack | MockSection)[]) =>
+    countUnseen(
+      sets.filter(set => set.sectionId === sectionId),
+      seenIds,
+    ) > 0;
+  const kinds = access.unlockedMocks
+    .filter(mock => hasUnseen(mock.sections))
+    .map(mock => mock.kind);
+  const shortestKind = (['section', 'sprint', 'full'] as const).find(kind =>
+    kinds.includes(kind),
+  );
+  return shortestKind ?? (hasUnseen(catalogue.packs) ? 'premium' : 'none');
 }

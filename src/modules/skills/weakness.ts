@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 import { SECTION_IDS } from '../../content/sections';
 import type { SectionId } from '../../content/types';
 import { READY_THRESHOLD } from './readiness';
@@ -38,4 +38,15 @@ export function findWeakSection(skills: Skills): SectionId | null {
     !hasStrongResults(skill)
     ? sectionId
     : null;
+}
+
+/** Returns the section that most holds readiness back: the unrated one with the least evidence, or else the lowest. */
+export function findFocusSection(skills: Skills): SectionId {
+  const getSkill = (sectionId: SectionId) =>
+    skills[getAccuracySkillKey(sectionId)];
+  const unratedIds = SECTION_IDS.filter(id => !isRated(getSkill(id)));
+  return (
+    minBy(unratedIds, id => getSkill(id).evidenceCount) ??
+    rankSections(skills)[0]
+  );
 }

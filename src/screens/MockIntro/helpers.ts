@@ -3,10 +3,11 @@ import { EXTRA_TIME_NAMES } from '../../config/labels';
 import { getSection } from '../../content/sections';
 import type { SessionPlan } from '../../modules/exam/lifecycle';
 import { getRules } from '../../modules/exam/sessionKinds';
-import { listUnseenPapers } from '../../modules/planning/mockPlan';
 import type { PracticeContext } from '../../modules/planning/practiceContext';
 import type { MockRequest } from '../../modules/planning/requests';
+import type { ScheduledPaper } from '../../modules/studyPlan/papers';
 import { formatDuration } from '../../utils/format';
+import { describeFullMockUse } from './fullMockNotice';
 
 /** Says what the total time includes, and what it leaves out. */
 export function listTimeNotes(plan: SessionPlan): string[] {
@@ -22,19 +23,11 @@ export function listTimeNotes(plan: SessionPlan): string[] {
   ]);
 }
 
-function describeFullMocksLeft(unseenCount: number): string | null {
-  if (unseenCount === 0) {
-    return null;
-  }
-  return unseenCount === 1
-    ? 'This is your last unseen full mock. The best time for it is about four days before your test.'
-    : `This is one of your ${unseenCount} unseen full mocks. Spread them out, and keep one for your final week.`;
-}
-
 /** Says what the user should know before using up this paper. Returns null if there is nothing. */
 export function describePaperNotice(
   request: MockRequest,
   context: PracticeContext,
+  plannedPapers: readonly ScheduledPaper[],
 ): string | null {
   switch (request.kind) {
     case 'sprint':
@@ -46,6 +39,6 @@ export function describePaperNotice(
         ? null
         : 'New questions here count towards your skills, but readiness also needs a finished sprint or full mock.';
     case 'full':
-      return describeFullMocksLeft(listUnseenPapers(request, context).length);
+      return describeFullMockUse(context, plannedPapers);
   }
 }

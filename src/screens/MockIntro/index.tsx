@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Flex';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '../../config/routes';
 import { getSection } from '../../content/sections';
 import { useLauncher } from '../../context/LauncherContext';
 import { useIntroContext } from '../../hooks/usePractice';
+import { usePlannedPapers } from '../../hooks/useStudyPlan';
 import { getSectionSize } from '../../modules/checkpoints/checkpoints';
 import { measurePlan, planMock } from '../../modules/planning/mockPlan';
 import { formatCount, formatDuration } from '../../utils/format';
@@ -32,7 +34,9 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
   const context = useIntroContext();
   const plan = planMock(request, context);
   const size = measurePlan(plan, context);
-  const notice = describePaperNotice(request, context);
+  // Read once, because starting the paper takes it off the plan.
+  const [plannedPapers] = useState(usePlannedPapers());
+  const notice = describePaperNotice(request, context, plannedPapers);
   return (
     <Screen
       title={getSessionTitle(plan)}

@@ -24,7 +24,7 @@ export function RedoScreen({ navigation, route }: ScreenProps<'Redo'>) {
       />
     );
   }
-  const queue = result.value;
+  const queue = result.value.slice(0, route.params?.limit);
   const item = queue.at(outcomes.length);
   if (!item) {
     return <RedoSummary outcomes={outcomes} />;

@@ -3,6 +3,7 @@ import { IconTile } from '../../components/atoms/IconTile';
 import { Text } from '../../components/atoms/Text';
 import { ListRow } from '../../components/molecules/ListRow';
 import { ExtraTimePills } from '../../components/organisms/ExtraTimePills';
+import { PlanSettingsLink } from '../../components/organisms/PlanLinks';
 import { ResetButton } from '../../components/organisms/reset/ResetButton';
 import { TestDetails } from '../../components/organisms/TestDetails';
 import { Screen } from '../../components/templates/Screen';
@@ -47,6 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           value={timeMultiplier}
           onChange={value => settings.updateSettings({ timeMultiplier: value })}
         />
+        <PlanSettingsLink />
       </Card>
       <ReminderCard />
       <AppearanceCard />

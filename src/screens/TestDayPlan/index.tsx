@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Banner } from '../../components/molecules/Banner';
 import { LeadCard } from '../../components/molecules/LeadCard';
@@ -7,6 +8,7 @@ import { Screen } from '../../components/templates/Screen';
 import { EXTRA_TIME_NAMES } from '../../config/labels';
 import type { ScreenProps } from '../../config/routes';
 import { SECTION_IDS } from '../../content/sections';
+import { useStores } from '../../context/StoresContext';
 import { useAccess } from '../../hooks/usePractice';
 import { useProgress, useSettings } from '../../hooks/useStoreState';
 import { getTestSectionSize } from '../../modules/checkpoints/checkpoints';
@@ -37,6 +39,8 @@ function HabitCard() {
 export function TestDayPlanScreen({ navigation }: ScreenProps<'TestDayPlan'>) {
   const { isPremium } = useAccess();
   const timeMultiplier = useSettings(settings => settings.timeMultiplier);
+  const { markTestDayPlanRead } = useStores().studyPlan;
+  useEffect(markTestDayPlanRead, [markTestDayPlanRead]);
   return (
     <Screen
       title="My test-day plan"

@@ -29,7 +29,7 @@ function MockButton({ kind }: { kind: 'sprint' | 'full' }) {
         label={label}
         aria-label={isLocked ? `${label}, locked` : label}
         icon={isLocked ? LockIcon : unlockedIcon}
-        tone={kind === 'sprint' ? 'primary' : 'quiet'}
+        tone="quiet"
         onPress={() => openRequest(request)}
       />
       <Text variant="caption" isCentred>

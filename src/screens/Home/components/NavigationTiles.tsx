@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { Tile, TileGrid } from '../../../components/molecules/Tile';
+import {
+  CalendarIcon,
+  ChartLineIcon,
+  RotateCcwIcon,
+  TargetIcon,
+} from '../../../config/icons';
+import { describeNextDue } from '../../../config/mistakePhrases';
+import { useMistakes } from '../../../hooks/useMistakes';
+import { useProgress } from '../../../hooks/useStoreState';
+import { findFocusSection } from '../../../modules/skills/weakness';
+
+/** A fixed subtitle is a hint, which a screen reader's user can turn off. */
+function createFixedText(title: string, subtitle: string) {
+  return { title, subtitle, 'aria-label': title, accessibilityHint: subtitle };
+}
+
+export function NavigationTiles() {
+  const navigation = useNavigation();
+  const mistakeList = useMistakes();
+  const sectionId = useProgress(({ summary }) =>
+    findFocusSection(summary.skills),
+  );
+  return (
+    <TileGrid>
+      <Tile
+        icon={TargetIcon}
+        {...createFixedText('Practice', 'Drills and trainers')}
+        onPress={() => navigation.navigate('Practice', { sectionId })}
+      />
+      <Tile
+        icon={CalendarIcon}
+        {...createFixedText('Plan', 'Your weeks ahead')}
+        onPress={() => navigation.navigate('Plan')}
+      />
+      <Tile
+        icon={RotateCcwIcon}
+        title="Mistakes"
+        subtitle={
+          mistakeList.isLoaded
+            ? describeNextDue(mistakeList)
+            : 'Questions to redo'
+        }
+        onPress={() => navigation.navigate('Mistakes')}
+      />
+      <Tile
+        icon={ChartLineIcon}
+        {...createFixedText('Progress', 'Skills and history')}
+        onPress={() => navigation.navigate('Progress')}
+      />
+    </TileGrid>
+  );
+}

@@ -1,0 +1,80 @@
+import { compact } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '../../../components/atoms/Flex';
+import { Text } from '../../../components/atoms/Text';
+import { Touchable } from '../../../components/atoms/Touchable';
+import {
+  CircleCheckIcon,
+  CircleDashedIcon,
+  CircleIcon,
+} from '../../../config/icons';
+import { useLayout } from '../../../hooks/useLayout';
+import { isRequired } from '../../../modules/studyPlan/planItems';
+import type { PlanInputs, Task } from '../../../modules/studyPlan/tasks';
+import { useTheme } from '../../../theme';
+import { explainTask, getTaskTitle } from '../wording/tasks';
+
+interface Props {
+  task: Task;
+  inputs: PlanInputs;
+  onPress(): void;
+}
+
+/** Large text takes the whole row, so the icon is left out. The text says all that it shows. */
+export function TaskRow({ task, inputs, onPress }: Props) {
+  const { colors } = useTheme();
+  const { isTextLarge } = useLayout();
+  const { item, isDone } = task;
+  const openIcon = isRequired(item) ? CircleIcon : CircleDashedIcon;
+  const StatusIcon = isDone ? CircleCheckIcon : openIcon;
+  const status = isDone
+    ? 'Done'
+    : compact([
+        !isRequired(item) && 'Optional',
+        item.minutes > 0 && `${item.minutes} min`,
+      ]).join(' · ');
+  const content = (
+    <Row gap="compact" style={styles.row}>
+      {!isTextLarge && (
+        <StatusIcon
+          size={20}
+          color={isDone ? colors.accent : colors.onHeroMuted}
+        />
+      )}
+      <Column gap="none" fill>
+        <Row wrap style={styles.heading}>
+          <Text
+            variant="label"
+            color={isDone ? 'onHeroMuted' : 'onHero'}
+            style={styles.text}
+          >
+            {getTaskTitle(task, inputs)}
+          </Text>
+          <Text variant="captionBold" color="onHeroAccent" style={styles.text}>
+            {status}
+          </Text>
+        </Row>
+        {!isDone && (
+          <Text variant="caption" color="onHeroMuted">
+            {explainTask(task, inputs)}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+  return isDone ? (
+    <View testID="task" accessible>
+      {content}
+    </View>
+  ) : (
+    <Touchable testID="task" onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  text: { flexShrink: 1 },
+});
