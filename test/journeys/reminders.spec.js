@@ -2,10 +2,12 @@ import {
   getButton,
   getHeading,
   openApp,
+  restartApp,
   tapButton,
   tapModalButton,
 } from './support/app';
 import { backgroundApp } from './support/clock';
+import { startDailyDrill, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
 import { getReminderState, setNotificationsAllowed } from './support/services';
 
@@ -86,6 +88,23 @@ test('turning the reminder off cancels the schedule', async ({ page }) => {
   await getReminderSwitch(page).uncheck();
 
   await expect.poll(() => getScheduledDates(page)).toEqual([]);
+});
+
+test('the reminder is offered after the first drill, once', async ({
+  page,
+}) => {
+  await tapButton(page, 'Back');
+  await startDailyDrill(page);
+  await submitAnswers(page, 10);
+  await tapButton(page, 'Home');
+
+  await tapButton(page, 'Remind me');
+
+  await expect
+    .poll(() => getNextScheduledDate(page))
+    .toEqual(new Date('2027-03-01T18:00:00Z'));
+  await restartApp(page);
+  await expect(page.getByTestId('reminder-offer')).toBeHidden();
 });
 
 test.describe('with permission denied', () => {

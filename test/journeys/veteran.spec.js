@@ -60,8 +60,8 @@ test('the readiness band follows the lowest of the section skills and pace', asy
 test('the daily drill trains the lowest skill', async ({ page }) => {
   const values = await readSkillValues(page);
 
-  const reason = await getText(page, /^Picked because/).textContent();
-  const [, skillName] = reason.match(/because (.+) was your lowest skill/);
+  const text = await getText(page, /^Daily drill: /).textContent();
+  const skillName = Object.keys(values).find(name => text.includes(name));
   expect(values[skillName]).toBe(Math.min(...Object.values(values)));
 });
 

@@ -24,16 +24,17 @@ const FULL_PAPER_IDS = CATALOGUE.mocks
 /** Resolves to what happened on each day before the test, and to the papers sat. */
 async function followPlan({
   planId = 'lifetime',
+  dayCount = DAY_COUNT,
   settings,
   isMissed = () => false,
 } = {}) {
   installFakeTimers();
   const app = await launchApp({ planId });
-  const testDate = addDays(app.today.getState(), DAY_COUNT);
+  const testDate = addDays(app.today.getState(), dayCount);
   app.settings.updateSettings({ testDate, ...settings });
   const firstPlan = getStudyPlan(app);
   const days = [];
-  for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex++) {
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     const seenCount = getSeenIds(app).size;
     if (!isMissed(dayIndex)) {
       await completeDay(app, { seed: dayIndex, accuracy: 0.65 });
@@ -160,4 +161,9 @@ test('a free candidate is led through every taster question and the free sprint,
     sumBy(freeSets, set => set.questionIds.length),
   );
   expect(days.filter(({ items }) => sumMinutes(items) === 0)).toEqual([]);
+});
+
+test('a candidate who starts 100 days ahead still has new questions on each of the last 28', async () => {
+  const { days } = await followPlan({ dayCount: 100 });
+  expect(days.slice(-28).filter(({ newCount }) => newCount === 0)).toEqual([]);
 });

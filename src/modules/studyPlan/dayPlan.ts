@@ -37,7 +37,7 @@ export interface DayInputs {
   dailyItem: ItemOfKind<'dailyDrill'>;
   /** Null for a later day, and if no skill can move. */
   dailyTarget: DrillTarget | null;
-  /** Whether the daily drill does. */
+  /** True if the daily drill serves any unseen question. */
   usesUnseenQuestions: boolean;
   paper: ScheduledPaper | undefined;
   actionItem: ItemOfKind<'nextAction'> | null;

@@ -13,7 +13,7 @@ import { ACCURACY_SKILL_KEYS, isRated } from '../skills/skills';
 import { getComingTestDate } from './days';
 
 /** The period before the test in which every day has a drill of unseen questions. */
-export const FINAL_PHASE_DAYS = 28;
+const FINAL_PHASE_DAYS = 28;
 const RESERVED_DRILLS_PER_SECTION = FINAL_PHASE_DAYS / SECTION_IDS.length;
 
 /** How fast the plan may use unseen pack questions. */

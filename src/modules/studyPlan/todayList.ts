@@ -11,6 +11,7 @@ import { type DayInputs, getMinutesLeft, planDay } from './dayPlan';
 import { getDayKind } from './days';
 import { getDrillMinutes } from './durations';
 import { createRedoItem } from './itemFactories';
+import { listPapers } from './papers';
 import { schedulePapers } from './paperSchedule';
 import { findPendingAction, isActionDailyDrill } from './pendingAction';
 import {
@@ -109,6 +110,23 @@ function collectDayInputs(inputs: PlanInputs): DayInputs {
   };
 }
 
+/** Returns an item for the latest paper, if it was completed today. */
+function findSatPaper(inputs: PlanInputs): PlanItem | undefined {
+  const { catalogue, summary } = inputs.context;
+  const templates = catalogue.mocks.filter(
+    ({ id }) => id === summary.latestMock?.templateOrPackId,
+  );
+  return listPapers(templates, inputs.context)
+    .map(({ request, minutes }): PlanItem => ({
+      kind: 'paper',
+      request,
+      reason: 'routine',
+      minutes,
+      optionalReason: null,
+    }))
+    .find(item => createTask(item, inputs).isDone);
+}
+
 /** Shortens or removes an item that can no longer be done, such as after a session is deleted. */
 function reviseItem(item: PlanItem, inputs: PlanInputs): PlanItem[] {
   const { context } = inputs;
@@ -118,13 +136,19 @@ function reviseItem(item: PlanItem, inputs: PlanInputs): PlanItem[] {
       ? [createRedoItem(questionCount, context.settings)]
       : [];
   }
-  const isObsolete =
-    (item.kind === 'paper' &&
-      decideLaunch(item.request, context) === 'locked') ||
-    (item.kind === 'nextAction' &&
-      item.mockSequenceNumber !==
-        findPendingAction(context)?.mockSequenceNumber);
-  return isObsolete && !isStarted(createTask(item, inputs)) ? [] : [item];
+  if (isStarted(createTask(item, inputs))) {
+    return [item];
+  }
+  if (item.kind === 'paper') {
+    // One paper is enough for a day, so any other that the user sat takes its place.
+    return decideLaunch(item.request, context) === 'locked'
+      ? []
+      : [findSatPaper(inputs) ?? item];
+  }
+  const isSuperseded =
+    item.kind === 'nextAction' &&
+    item.mockSequenceNumber !== findPendingAction(context)?.mockSequenceNumber;
+  return isSuperseded ? [] : [item];
 }
 
 /** A new report's action takes a free slot, or else that of the last filler not yet started. */

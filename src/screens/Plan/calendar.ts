@@ -1,37 +1,44 @@
 import dayjs from 'dayjs';
-import { chunk } from 'es-toolkit';
 import { WEEKDAYS } from '../../config/planPhrases';
 import { RETAINED_MONTH_COUNT } from '../../modules/history/practiceDays';
-import { getWeekday, listDates, WEEK_DAY_COUNT } from '../../utils/time';
+import {
+  addDays,
+  getWeekday,
+  listDates,
+  toLocalDate,
+  WEEK_DAY_COUNT,
+} from '../../utils/time';
 
-// A month is YYYY-MM.
+const PAGE_DAY_COUNT = 6 * WEEK_DAY_COUNT;
+const PAST_DAY_COUNT = 2 * WEEK_DAY_COUNT;
 
-export function shiftMonth(dateOrMonth: string, monthCount: number): string {
-  return dayjs(dateOrMonth).add(monthCount, 'month').format('YYYY-MM');
-}
-
-/** Returns rows of seven dates, with null for the days of other months. */
-export function listWeeks(month: string): (string | null)[][] {
-  const dates = listDates(`${month}-01`, dayjs(month).daysInMonth());
-  const [firstColumn, lastColumn] = [dates[0], dates[dates.length - 1]].map(
-    date => WEEKDAYS.indexOf(getWeekday(date)),
+/**
+ * Returns six whole weeks. Page 0 starts two weeks before this one, so that recent practice is in view
+ * on any date. Paging reaches `markedDates`, but no month whose sessions may have been dropped.
+ */
+export function getCalendarPage(
+  pageIndex: number,
+  markedDates: readonly string[],
+  today: string,
+) {
+  const monday = addDays(today, -WEEKDAYS.indexOf(getWeekday(today)));
+  const firstDate = addDays(
+    monday,
+    pageIndex * PAGE_DAY_COUNT - PAST_DAY_COUNT,
   );
-  return chunk(
-    [
-      ...Array(firstColumn).fill(null),
-      ...dates,
-      ...Array(WEEK_DAY_COUNT - 1 - lastColumn).fill(null),
-    ],
-    WEEK_DAY_COUNT,
+  const lastDate = addDays(firstDate, PAGE_DAY_COUNT - 1);
+  const earliestDate = toLocalDate(
+    dayjs(today)
+      .startOf('month')
+      .subtract(RETAINED_MONTH_COUNT - 1, 'month'),
   );
-}
-
-/** The calendar spans today and `markedDates`, but no month whose sessions may have been dropped. */
-export function getMonthRange(markedDates: readonly string[], today: string) {
-  const earliestMonth = shiftMonth(today, 1 - RETAINED_MONTH_COUNT);
-  const months = [today, ...markedDates]
-    .map(date => date.slice(0, 7))
-    .filter(month => month >= earliestMonth)
-    .sort();
-  return { firstMonth: months[0], lastMonth: months[months.length - 1] };
+  return {
+    firstDate,
+    lastDate,
+    dates: listDates(firstDate, PAGE_DAY_COUNT),
+    hasPrevious:
+      [today, ...markedDates].some(date => date < firstDate) &&
+      addDays(firstDate, -PAGE_DAY_COUNT) >= earliestDate,
+    hasNext: [today, ...markedDates].some(date => date > lastDate),
+  };
 }

@@ -13,6 +13,7 @@ import { getComingTestDate } from '../../modules/studyPlan/days';
 import { getDrillQuota } from '../../modules/studyPlan/drillQuota';
 import {
   filterByKind,
+  isMostlyUnseen,
   isUnseen,
   type Paper,
   type ScheduledPaper,
@@ -39,7 +40,7 @@ function describeApproach(
       : 'Keep today light, and get an early night.';
   }
   if (getDrillQuota(today, context).intervalDays > 1) {
-    return 'It is early, so your plan saves most papers and new questions for the final weeks.';
+    return 'Your plan is saving papers and new questions for the final weeks.';
   }
   return lastMock
     ? `Your last full mock is ${describePlanDate(lastMock.date, today)}, ${formatCount(countDaysUntil(testDate, lastMock.date), 'day')} before the test.`
@@ -91,7 +92,7 @@ export function explainUnplannedPapers(
     return 'One sprint is free. With Premium, your plan spreads the other papers up to your test.';
   }
   if (unplannedCount === 0) {
-    return allPapers.some(isUnseen)
+    return allPapers.some(isMostlyUnseen)
       ? null
       : 'You have seen every paper. A repeat still trains your timing, but moves no skill.';
   }
@@ -148,7 +149,7 @@ function describeSkills({
 export function describeLastWeek(week: WeekSummary): string[] {
   return week.dayCount === 0
     ? [
-        'There was no practice here in these seven days.',
+        'No practice is recorded for these seven days.',
         'There is nothing to catch up.',
         'Your plan starts from today.',
       ]

@@ -30,7 +30,7 @@ defineFlow('player', 'free', async (page, inspect) => {
   await tapModalButton(page, 'Leave mock');
   await page.getByTestId('resume').scrollIntoViewIfNeeded();
   await inspect('resume', 'clock is running');
-  await tapButton(page, 'Start today’s drill');
+  await tapButton(page, /^Daily drill/);
   await tapButton(page, 'Start');
   await inspect('conflict', 'in progress');
   await tapModalButton(page, 'Resume it');

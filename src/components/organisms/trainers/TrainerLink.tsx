@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ZapIcon } from '../../../config/icons';
 import { formatRoundLength, TRAINER_COPY } from '../../../config/trainers';
 import { type TrainerId, TRAINERS } from '../../../modules/trainers/trainers';
 import { IconTile } from '../../atoms/IconTile';
@@ -16,19 +15,6 @@ export function TrainerLink({ trainerId }: { trainerId: TrainerId }) {
       title={`Speed trainer: ${name}`}
       subtitle={`${formatRoundLength(roundSeconds)} · ${summary}`}
       onPress={() => navigation.navigate('TrainerIntro', { trainerId })}
-    />
-  );
-}
-
-/** A row that opens the list of trainers. */
-export function TrainerListLink() {
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      leading={<IconTile icon={ZapIcon} tone="brand" />}
-      title="Speed trainers"
-      subtitle="Games of up to two minutes, which use no unseen questions"
-      onPress={() => navigation.navigate('Trainers')}
     />
   );
 }

@@ -26,7 +26,7 @@ const COLUMNS = [
 export function ReadinessSkills({ skills }: { skills: Skills }) {
   const { isTextLarge } = useLayout();
   return (
-    <Row wrap>
+    <Row gap="xs" wrap={isTextLarge}>
       {COLUMNS.map(({ label, skillKey, color }) => (
         <Column
           key={skillKey}

@@ -1,7 +1,10 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Row } from '../../../components/atoms/Flex';
 import { IconTile } from '../../../components/atoms/IconTile';
+import { Banner } from '../../../components/molecules/Banner';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { BellIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
@@ -9,8 +12,28 @@ import { usePracticeContext } from '../../../hooks/usePractice';
 import { shouldOfferReminder } from '../../../modules/schedule/reminderTimes';
 
 export function ReminderOffer() {
-  const { setReminderOn } = useStores().reminder;
+  const { reminder } = useStores();
   const context = usePracticeContext();
+  const hasFailed = useStore(
+    reminder,
+    ({ status }) => status === 'blocked' || status === 'failed',
+  );
+  const [wasAccepted, setWasAccepted] = useState(false);
+
+  function answerOffer(isAccepted: boolean): void {
+    setWasAccepted(isAccepted);
+    reminder.setReminderOn(isAccepted);
+  }
+
+  if (wasAccepted && hasFailed) {
+    return (
+      <Banner
+        tone="warning"
+        message="Your phone did not allow the reminder. You can fix that in Settings."
+        onDismiss={() => setWasAccepted(false)}
+      />
+    );
+  }
   return (
     shouldOfferReminder(context) && (
       <Card testID="reminder-offer">
@@ -24,13 +47,13 @@ export function ReminderOffer() {
             label="No thanks"
             tone="neutral"
             shape="inline"
-            onPress={() => setReminderOn(false)}
+            onPress={() => answerOffer(false)}
           />
           <Button
             label="Remind me"
             tone="selected"
             shape="inline"
-            onPress={() => setReminderOn(true)}
+            onPress={() => answerOffer(true)}
           />
         </Row>
       </Card>

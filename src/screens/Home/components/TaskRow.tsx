@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
@@ -12,7 +11,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { isRequired } from '../../../modules/studyPlan/planItems';
 import type { PlanInputs, Task } from '../../../modules/studyPlan/tasks';
 import { useTheme } from '../../../theme';
-import { explainTask, getTaskTitle } from '../wording/tasks';
+import { describeStatus, explainTask, getTaskTitle } from '../wording/tasks';
 
 interface Props {
   task: Task;
@@ -24,15 +23,10 @@ interface Props {
 export function TaskRow({ task, inputs, onPress }: Props) {
   const { colors } = useTheme();
   const { isTextLarge } = useLayout();
-  const { item, isDone } = task;
+  const { item, isDone, isActive } = task;
+  const isOpen = !isDone && !isActive;
   const openIcon = isRequired(item) ? CircleIcon : CircleDashedIcon;
   const StatusIcon = isDone ? CircleCheckIcon : openIcon;
-  const status = isDone
-    ? 'Done'
-    : compact([
-        !isRequired(item) && 'Optional',
-        item.minutes > 0 && `${item.minutes} min`,
-      ]).join(' · ');
   const content = (
     <Row gap="compact" style={styles.row}>
       {!isTextLarge && (
@@ -42,7 +36,7 @@ export function TaskRow({ task, inputs, onPress }: Props) {
         />
       )}
       <Column gap="none" fill>
-        <Row wrap style={styles.heading}>
+        <Row wrap={isTextLarge} style={styles.heading}>
           <Text
             variant="label"
             color={isDone ? 'onHeroMuted' : 'onHero'}
@@ -50,11 +44,15 @@ export function TaskRow({ task, inputs, onPress }: Props) {
           >
             {getTaskTitle(task, inputs)}
           </Text>
-          <Text variant="captionBold" color="onHeroAccent" style={styles.text}>
-            {status}
+          <Text
+            variant="captionBold"
+            color="onHeroAccent"
+            style={styles.status}
+          >
+            {describeStatus(task)}
           </Text>
         </Row>
-        {!isDone && (
+        {isOpen && (
           <Text variant="caption" color="onHeroMuted">
             {explainTask(task, inputs)}
           </Text>
@@ -62,19 +60,24 @@ export function TaskRow({ task, inputs, onPress }: Props) {
       </Column>
     </Row>
   );
-  return isDone ? (
-    <View testID="task" accessible>
-      {content}
-    </View>
-  ) : (
+  return isOpen ? (
     <Touchable testID="task" onPress={onPress}>
       {content}
     </Touchable>
+  ) : (
+    <View testID="task" accessible>
+      {content}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  heading: { justifyContent: 'space-between', rowGap: 0 },
+  heading: {
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    rowGap: 0,
+  },
   text: { flexShrink: 1 },
+  status: { flexShrink: 0 },
 });

@@ -4,11 +4,9 @@ import type { Task } from '../../../modules/studyPlan/tasks';
 
 export function useOpenTask(): (task: Task) => void {
   const navigation = useNavigation();
-  const { openPlayer, openRequest } = useLauncher();
-  return ({ item, request, isActive, doneCount }) => {
-    if (isActive) {
-      openPlayer();
-    } else if (request && 'questionType' in request) {
+  const { openRequest } = useLauncher();
+  return ({ item, request, doneCount }) => {
+    if (request && 'questionType' in request) {
       // As in the report, the type's method comes before its drill.
       navigation.navigate('QuestionType', {
         questionType: request.questionType,

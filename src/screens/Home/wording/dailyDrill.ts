@@ -33,9 +33,12 @@ export function describeDrillSize(
   context: PracticeContext,
 ): string {
   const { questionCount, unseenCount } = countDrillQuestions(request, context);
+  if (unseenCount === 0) {
+    return `${formatCount(questionCount, 'question')} seen before.`;
+  }
   return unseenCount === questionCount
     ? `${formatCount(questionCount, 'new question')}.`
-    : `${formatCount(questionCount, 'question')}, ${unseenCount || 'none'} of them new.`;
+    : `${formatCount(questionCount, 'question')}, ${unseenCount} of them new.`;
 }
 
 function describePassedOver(

@@ -18,7 +18,7 @@ import {
 
 const ACTION_LABELS: Record<PlanItem['kind'], string> = {
   dailyDrill: 'Start today’s drill',
-  paper: 'Start today’s paper',
+  paper: 'Start today’s mock',
   nextAction: 'Take your next action',
   drill: 'Start the drill',
   redo: 'Redo your mistakes',
@@ -72,18 +72,12 @@ function explainTrainer(
     : `${rounds}. It builds speed, and uses no unseen questions.`;
 }
 
-export function explainTask(
-  { item, request, isActive, doneCount }: Task,
+function explainItem(
+  { item, request, doneCount }: Task,
   inputs: PlanInputs,
 ): string {
   const { context } = inputs;
   const drillRequest = request?.type === 'drill' ? request : null;
-  if (isActive) {
-    return 'In progress.';
-  }
-  if (item.optionalReason === 'savingQuestions') {
-    return 'Your plan is saving these questions for nearer your test.';
-  }
   switch (item.kind) {
     case 'dailyDrill':
       return explainDailyDrill(drillRequest, item.hasStrongResults, inputs);
@@ -108,6 +102,27 @@ export function explainTask(
   }
 }
 
+export function explainTask(task: Task, inputs: PlanInputs): string {
+  const { optionalReason } = task.item;
+  return optionalReason === 'savingQuestions'
+    ? 'Optional: your plan is saving these questions for nearer your test.'
+    : joinSentences(
+        optionalReason && 'Optional today.',
+        explainItem(task, inputs),
+      );
+}
+
+export function describeStatus({
+  item,
+  isDone,
+  isActive,
+}: Task): string | null {
+  if (isDone || isActive) {
+    return isDone ? 'Done' : 'In progress';
+  }
+  return item.minutes > 0 ? `${item.minutes} min` : null;
+}
+
 export function getTaskTitle(
   { item }: Task,
   { dailyDrill }: PlanInputs,
@@ -118,7 +133,10 @@ export function getTaskTitle(
 }
 
 export function getActionLabel({ item }: Task): string {
-  return item.kind === 'dailyDrill' && item.isReview
-    ? 'Open Mistakes'
+  if (item.kind === 'dailyDrill' && item.isReview) {
+    return 'Open Mistakes';
+  }
+  return item.kind === 'paper' && item.request.kind === 'section'
+    ? 'Start today’s paper'
     : ACTION_LABELS[item.kind];
 }

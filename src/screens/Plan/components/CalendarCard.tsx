@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
-import { compact } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
-import { Column, Row } from '../../../components/atoms/Flex';
+import { Row } from '../../../components/atoms/Flex';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Text } from '../../../components/atoms/Text';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../../config/icons';
@@ -14,7 +14,8 @@ import { useSettings, useToday } from '../../../hooks/useStoreState';
 import { usePracticeLog } from '../../../hooks/useStudyPlan';
 import { getPractisedDates } from '../../../modules/studyPlan/practiceLog';
 import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '../../../theme';
-import { getMonthRange, listWeeks, shiftMonth } from '../calendar';
+import { WEEK_DAY_COUNT } from '../../../utils/time';
+import { getCalendarPage } from '../calendar';
 import { CalendarDay, DAY_MARKS } from './CalendarDay';
 
 /** A day without practice has no mark, and nothing counts a run of days. */
@@ -26,9 +27,9 @@ export function CalendarCard({
   const today = useToday();
   const testDate = useSettings(settings => settings.testDate);
   const practisedDates = getPractisedDates(usePracticeLog());
-  const [monthOffset, setMonthOffset] = useState(0);
-  const month = shiftMonth(today, monthOffset);
-  const { firstMonth, lastMonth } = getMonthRange(
+  const [pageIndex, setPageIndex] = useState(0);
+  const page = getCalendarPage(
+    pageIndex,
     compact([...practisedDates, ...paperDates, testDate]),
     today,
   );
@@ -44,50 +45,49 @@ export function CalendarCard({
   }
 
   return (
-    <Card testID="calendar" title="Days practised" gap="xs">
+    <Card title="Days practised" gap="none">
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <Row gap="none">
           <View style={styles.arrow}>
-            {month > firstMonth && (
+            {page.hasPrevious && (
               <IconButton
                 icon={ChevronLeftIcon}
-                label="Previous month"
-                onPress={() => setMonthOffset(monthOffset - 1)}
+                label="Earlier weeks"
+                onPress={() => setPageIndex(pageIndex - 1)}
               />
             )}
           </View>
           <Text variant="label" color="heading" isCentred fill>
-            {dayjs(month).format('MMMM YYYY')}
+            {[page.firstDate, page.lastDate]
+              .map(date => dayjs(date).format('D MMM'))
+              .join(' to ')}
           </Text>
           <View style={styles.arrow}>
-            {month < lastMonth && (
+            {page.hasNext && (
               <IconButton
                 icon={ChevronRightIcon}
-                label="Next month"
-                onPress={() => setMonthOffset(monthOffset + 1)}
+                label="Later weeks"
+                onPress={() => setPageIndex(pageIndex + 1)}
               />
             )}
           </View>
         </Row>
-        <Row gap="xs" aria-hidden>
+        <Row gap="none" aria-hidden>
           {WEEKDAYS.map(weekday => (
             <Text key={weekday} variant="caption" isCentred fill>
               {formatWeekday(weekday, 'dd')}
             </Text>
           ))}
         </Row>
-        {listWeeks(month).map((week, weekIndex) => (
-          <Row key={weekIndex} gap="xs">
-            {week.map((date, columnIndex) => (
-              <Column key={columnIndex} fill>
-                {date && (
-                  <CalendarDay
-                    date={date}
-                    isToday={date === today}
-                    mark={findMark(date)}
-                  />
-                )}
-              </Column>
+        {chunk(page.dates, WEEK_DAY_COUNT).map(week => (
+          <Row key={week[0]} gap="none">
+            {week.map(date => (
+              <CalendarDay
+                key={date}
+                date={date}
+                isToday={date === today}
+                mark={findMark(date)}
+              />
             ))}
           </Row>
         ))}

@@ -52,10 +52,13 @@ export function CalendarDay({ date, isToday, mark }: Props) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   day: {
-    height: 40,
+    flex: 1,
+    minHeight: 44,
+    borderWidth: 2,
+    borderColor: colors.surface,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.md,
   },
-  today: { borderWidth: 2, borderColor: colors.todayOutline },
+  today: { borderColor: colors.todayOutline },
 }));

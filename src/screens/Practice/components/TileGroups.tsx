@@ -55,7 +55,7 @@ export function ToolTiles({ sectionId }: { sectionId: SectionId }) {
       <Tile
         icon={LightbulbIcon}
         title="Method cards"
-        subtitle="The fast route for each type"
+        subtitle="Each type’s fast route"
         onPress={() => navigation.navigate('MethodCards', { sectionId })}
       />
       <Tile
