@@ -85,6 +85,12 @@ describe('a day after a free user misses a whole taster', () => {
     expect(app.mistakes.recordRedo(item, null)).toBe('restarted');
   });
 
+  test('a redo replays no other question', async () => {
+    const [item, otherItem] = await app.mistakes.loadRedoQueue();
+    app.mistakes.recordRedo(item, null);
+    expect(getList(app).mistakes).toContain(otherItem.mistake);
+  });
+
   test('deleting the session keeps only a saved question', async () => {
     const [saved] = getList(app).mistakes;
     app.mistakes.setSaved(saved, true);

@@ -31,13 +31,13 @@ export function listDueMistakes({
 }
 
 /**
- * Counts the questions due on the local date `date`. For today, that is those still to do. A later
- * day assumes that every redo before it is done and right. An earlier day has none.
+ * Counts the questions due on each local date from today to `lastDate`. For today, that is those still
+ * to do. A later day assumes that every redo before it is done and right.
  */
-export function countDueOn(
+export function countDueByDate(
   { mistakes, today, redoneTodayCount }: MistakeList,
-  date: string,
-): number {
+  lastDate: string,
+): Record<string, number> {
   const [firstRedosByDate, secondRedosByDate] = partition(
     mistakes,
     mistake => mistake.rightCount === 0,
@@ -46,8 +46,8 @@ export function countDueOn(
   );
   let firstBacklog = 0;
   let secondBacklog = 0;
-  let dueCount = 0;
-  for (let day = today; day <= date; day = addDays(day, 1)) {
+  const dueCounts: Record<string, number> = {};
+  for (let day = today; day <= lastDate; day = addDays(day, 1)) {
     const limit = getRemainingLimit(day === today ? redoneTodayCount : 0);
     firstBacklog += firstRedosByDate[day] ?? 0;
     secondBacklog += secondRedosByDate[day] ?? 0;
@@ -58,9 +58,14 @@ export function countDueOn(
     const returnDate = addDays(day, SECOND_INTERVAL_DAYS);
     secondRedosByDate[returnDate] =
       (secondRedosByDate[returnDate] ?? 0) + firstCount;
-    dueCount = firstCount + secondCount;
+    dueCounts[day] = firstCount + secondCount;
   }
-  return dueCount;
+  return dueCounts;
+}
+
+/** A date before today has none. */
+export function countDueOn(list: MistakeList, date: string): number {
+  return countDueByDate(list, date)[date] ?? 0;
 }
 
 /** Returns the next date on which a question is due. None may be due today. */
@@ -83,10 +88,7 @@ export function getDailyRedoStatus(
   list: MistakeList,
 ): 'open' | 'done' | 'none' {
   const { mistakes, today, redoneTodayCount } = list;
-  if (
-    redoneTodayCount > 0 &&
-    redoneTodayCount >= listDueMistakes(list).length
-  ) {
+  if (redoneTodayCount > 0 && redoneTodayCount >= countDueOn(list, today)) {
     return 'done';
   }
   const tomorrow = addDays(today, 1);

@@ -1,12 +1,17 @@
-import { partition } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import type { Catalogue } from '../../content/types';
 import { addDays } from '../../utils/time';
 import { getAccess, listUnlockedSets } from '../access/access';
 import type { Session } from '../exam/records';
 import { getQuestionIds } from '../exam/selectors';
-import type { QuestionLog, SectionLog } from '../history/questionLog';
+import type { Attempt, QuestionLog } from '../history/questionLog';
 import { findMistake, type Mistake, SECOND_INTERVAL_DAYS } from './mistake';
-import { getNote, type QuestionNotes } from './notes';
+import {
+  getNote,
+  type QuestionNote,
+  type QuestionNotes,
+  type QuestionReference,
+} from './notes';
 
 export interface MistakeInputs {
   catalogue: Catalogue;
@@ -33,57 +38,80 @@ export interface MistakeList {
 }
 
 /** Includes the free sprint after it has been used. */
-function getOpenQuestionIds(
-  catalogue: Catalogue,
-  isPremium: boolean,
-): Set<string> {
-  const sets = listUnlockedSets(getAccess(catalogue, isPremium, false));
-  return new Set(sets.flatMap(set => set.questionIds));
+function listOpenSets(catalogue: Catalogue, isPremium: boolean) {
+  return listUnlockedSets(getAccess(catalogue, isPremium, false));
 }
 
-function listAllMistakes({
+/** The latest result for each question. The bank's size bounds it. */
+const cachedMistakes = new Map<
+  string,
+  { attempts?: Attempt[]; note?: QuestionNote; mistake: Mistake | null }
+>();
+
+/** Replays only a question whose attempts or note have changed, which few have after a session or a redo. */
+function findCachedMistake(
+  question: QuestionReference,
+  attempts: Attempt[] | undefined,
+  notes: QuestionNotes,
+): Mistake | null {
+  const { questionId } = question;
+  const note = notes[questionId];
+  const cached = cachedMistakes.get(questionId);
+  if (cached && cached.attempts === attempts && cached.note === note) {
+    return cached.mistake;
+  }
+  const mistake = findMistake(
+    questionId,
+    attempts ?? [],
+    getNote(notes, question),
+  );
+  cachedMistakes.set(questionId, { attempts, note, mistake });
+  return mistake;
+}
+
+/** Leaves out retired questions. */
+function listServedMistakes({
+  catalogue,
   questionLog,
   notes,
   today,
 }: MistakeInputs): Mistake[] {
-  const loggedQuestions: SectionLog = Object.assign(
-    {},
-    ...Object.values(questionLog),
-  );
   // Only a wrong device clock gives a later date. The extra day allows for a change of time zone.
   const latestDueDate = addDays(today, SECOND_INTERVAL_DAYS + 1);
-  return Object.entries({ ...loggedQuestions, ...notes })
-    .flatMap(
-      ([questionId, { questionType }]) =>
-        findMistake(
-          questionId,
-          loggedQuestions[questionId]?.attempts ?? [],
-          getNote(notes, { questionId, questionType }),
-        ) ?? [],
-    )
-    .map(mistake =>
-      mistake.dueDate > latestDueDate
-        ? { ...mistake, dueDate: today }
-        : mistake,
-    );
+  const mistakes = listOpenSets(catalogue, true).flatMap(
+    ({ sectionId, questionIds }) =>
+      questionIds.map(questionId => {
+        const logged = questionLog[sectionId][questionId];
+        const questionType = (notes[questionId] ?? logged)?.questionType;
+        return (
+          questionType &&
+          findCachedMistake(
+            { questionId, questionType },
+            logged?.attempts,
+            notes,
+          )
+        );
+      }),
+  );
+  return compact(mistakes).map(mistake =>
+    mistake.dueDate > latestDueDate ? { ...mistake, dueDate: today } : mistake,
+  );
 }
 
-/** Leaves out retired questions. */
 export function buildMistakeList(inputs: MistakeInputs): MistakeList {
   const { catalogue, today, isPremium, notes, activeSections } = inputs;
-  const servedIds = getOpenQuestionIds(catalogue, true);
-  const openIds = isPremium ? servedIds : getOpenQuestionIds(catalogue, false);
-  const activeIds = new Set(getQuestionIds({ sections: activeSections ?? [] }));
-  const servedMistakes = listAllMistakes(inputs).filter(({ questionId }) =>
-    servedIds.has(questionId),
+  const freeIds = new Set(
+    getQuestionIds({ sections: listOpenSets(catalogue, false) }),
   );
+  const activeIds = new Set(getQuestionIds({ sections: activeSections ?? [] }));
+  const servedMistakes = listServedMistakes(inputs);
   const [withheldMistakes, otherMistakes] = partition(
     servedMistakes,
     ({ questionId }) => activeIds.has(questionId),
   );
   const [mistakes, lockedMistakes] = partition(
     otherMistakes,
-    ({ questionId }) => openIds.has(questionId),
+    ({ questionId }) => isPremium || freeIds.has(questionId),
   );
   return {
     today,

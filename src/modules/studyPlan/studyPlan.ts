@@ -1,7 +1,7 @@
 import { addDays, listDates, WEEK_DAY_COUNT } from '../../utils/time';
 import { DRILL_KEY_PREFIX, findLatestDate } from '../history/completions';
 import { countUnseen } from '../history/seenLog';
-import { countDueOn } from '../mistakes/dueMistakes';
+import { countDueByDate } from '../mistakes/dueMistakes';
 import { DRILL_QUESTION_COUNT } from '../planning/drillPlan';
 import { planDay } from './dayPlan';
 import { type DayKind, getComingTestDate, getDayKind } from './days';
@@ -136,9 +136,10 @@ export function buildStudyPlan(
   const week = [
     { date: today, kind: getDayKind(today, settings), items: todayItems },
   ];
+  const dueCounts = countDueByDate(mistakeList, laterDates.at(-1) ?? today);
   let projection = projectToday(todayItems, inputs);
   for (const date of laterDates) {
-    const dueCount = countDueOn(mistakeList, date);
+    const dueCount = dueCounts[date];
     const usesUnseenQuestions = projection.unseenCount > 0;
     const isReview = !usesUnseenQuestions && dueCount > 0;
     const minutes = isReview

@@ -7,14 +7,14 @@ import {
 } from '../../config/mistakePhrases';
 import type { Block, Question } from '../../content/types';
 import {
+  countDueOn,
   DAILY_REDO_LIMIT,
-  listDueMistakes,
 } from '../../modules/mistakes/dueMistakes';
 import type { Mistake } from '../../modules/mistakes/mistake';
 import type { MistakeList } from '../../modules/mistakes/mistakeList';
 
 export function describeToday(list: MistakeList) {
-  const dueCount = listDueMistakes(list).length;
+  const dueCount = countDueOn(list, list.today);
   const nextDue = describeNextDue(list);
   if (dueCount === 0) {
     return {
