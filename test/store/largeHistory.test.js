@@ -13,7 +13,7 @@ import {
   killApp,
   launchPremiumApp,
 } from '../support/testApp';
-import { createTestStorage, failCall } from '../support/testStorage';
+import { createTestStorage, failCall, findKeys } from '../support/testStorage';
 
 jest.setTimeout(120000);
 
@@ -88,6 +88,13 @@ describe('whatever the history size', () => {
     );
   }
 
+  async function deleteSessionAt(sessionCount, index) {
+    const app = await launchWithHistory(sessionCount);
+    await app.progress.deleteSession((await loadHistoryIds(app))[index]);
+    await app.waitForWrites();
+    return app;
+  }
+
   beforeAll(async () => {
     const app = await launchPremiumApp();
     let storedCount = 0;
@@ -134,4 +141,25 @@ describe('whatever the history size', () => {
   test('an answer in a full mock writes at most 20 kB', async () => {
     expect(await measureAnswerBytes(1000)).toBeLessThanOrEqual(20000);
   });
+
+  test('deleting the newest of 1000 sessions writes one history page', async () => {
+    const { storage } = await deleteSessionAt(1000, 999);
+    const writtenRecords = new Map(storage.writtenBatches.flat());
+    expect(findKeys(writtenRecords, /^history:/)).toHaveLength(1);
+  });
+
+  test.each([0, 20, 21, 50])(
+    'deleting session %d of 51 stores the history that a replay gives',
+    async index => {
+      const records = killApp(await deleteSessionAt(51, index));
+      const keys = findKeys(records, /^(history:|overview)/);
+      const values = keys.map(key => records.get(key));
+      records.delete('overview');
+      const replayed = await launchPremiumApp({ records });
+      await replayed.waitForWrites();
+      expect(values.map(value => JSON.parse(value))).toEqual(
+        keys.map(key => JSON.parse(replayed.storage.records.get(key))),
+      );
+    },
+  );
 });

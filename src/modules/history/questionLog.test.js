@@ -70,6 +70,11 @@ test.each([[['wrong']], [['wrong', 'correct']]])(
   },
 );
 
+test('removing a session leaves an untouched section its identity', () => {
+  const log = logSessions(playOutcomes(['wrong']));
+  expect(removeAttempts(log, 1).SJ).toBe(log.SJ);
+});
+
 test.each([
   ['an instant answer', { seconds: 2 }],
   ['a flagged answer', { firstAction: 'flag' }],

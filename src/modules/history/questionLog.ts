@@ -1,4 +1,4 @@
-import { mapValues, pickBy, sortBy } from 'es-toolkit';
+import { mapValues, sortBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { questionTypeSchema } from '../../content/schema';
 import type { SectionId } from '../../content/types';
@@ -81,20 +81,26 @@ export function logAttempts(
   return { ...log, ...updatedSections };
 }
 
+/** Untouched questions and sections keep their identity. */
 export function removeAttempts(
   log: QuestionLog,
   sequenceNumber: number,
 ): QuestionLog {
+  const isKept = (attempt: Attempt) =>
+    attempt.sequenceNumber !== sequenceNumber;
   return mapValues(log, section => {
-    const questions = mapValues(section, ({ questionType, attempts }) => ({
-      questionType,
-      attempts: attempts.filter(
-        attempt => attempt.sequenceNumber !== sequenceNumber,
-      ),
-    }));
-    return pickBy(
-      questions,
-      ({ attempts }) => attempts.length > 0,
-    ) as SectionLog;
+    const changedEntries = Object.entries(section).filter(
+      ([, { attempts }]) => !attempts.every(isKept),
+    );
+    const updatedSection = changedEntries.length > 0 ? { ...section } : section;
+    for (const [questionId, question] of changedEntries) {
+      const attempts = question.attempts.filter(isKept);
+      if (attempts.length > 0) {
+        updatedSection[questionId] = { ...question, attempts };
+      } else {
+        delete updatedSection[questionId];
+      }
+    }
+    return updatedSection;
   });
 }

@@ -114,13 +114,13 @@ export function createActiveSessionActions(
     nowMs: number,
   ): Promise<SessionState | null> {
     await ensureHistoryIsCurrent();
-    const entry = await history.findEntry(
+    const removal = await history.prepareRemoval(
       store.getState().summary.abandonedFreeSprintId,
     );
-    const [record] = entry
-      ? await readEndedSessions(database, [entry.sessionId])
+    const [record] = removal
+      ? await readEndedSessions(database, [removal.entry.sessionId])
       : [];
-    if (!record) {
+    if (!removal || !record) {
       await rebuildState();
       return null;
     }
@@ -136,7 +136,7 @@ export function createActiveSessionActions(
       database.getKey('report', record.session.id),
     ]);
     commitChanges({
-      ...history.removeEntry(record.session),
+      ...history.removeEntry(removal),
       ...getActivationChanges(state),
     });
     return state;

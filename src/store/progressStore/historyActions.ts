@@ -1,5 +1,8 @@
 import type { SessionRecord } from '../../modules/exam/records';
-import { buildHistoryEntry } from '../../modules/history/historyEntry';
+import {
+  buildHistoryEntry,
+  type HistoryEntry,
+} from '../../modules/history/historyEntry';
 import {
   getPageIndex,
   type HistoryPage,
@@ -25,6 +28,12 @@ import {
   removeSessionNow,
 } from '../../services/storage/sessionRecords';
 import type { ProgressState } from './progressState';
+
+/** An entry to remove, and the page from which the history must be folded again. */
+interface Removal extends Pick<HistoryPage, 'openingSummary'> {
+  entry: HistoryEntry;
+  pageIndex: number;
+}
 
 export type HistoryActions = ReturnType<typeof createHistoryActions>;
 
@@ -119,26 +128,45 @@ export function createHistoryActions(database: Database, state: ProgressState) {
     return readOutcome(sessionId);
   }
 
-  /** Loads what `removeEntry` needs, and resolves to the session's entry. */
-  async function findEntry(sessionId: string | null) {
+  /** Loads what `removeEntry` needs. Resolves to null if the history lacks the session. */
+  async function prepareRemoval(
+    sessionId: string | null,
+  ): Promise<Removal | null> {
     await state.loadQuestionLog();
     const entries = await state.loadHistory();
-    return entries.find(entry => entry.sessionId === sessionId);
+    const index = entries.findIndex(entry => entry.sessionId === sessionId);
+    if (index === -1) {
+      return null;
+    }
+    const entry = entries[index];
+    // The previous entry's page outlives the removal, which the entry's own may not.
+    const pageIndex = index > 0 ? getPageIndex(entries[index - 1]) : 0;
+    const page = await database.readRecord('history', pageIndex);
+    return page
+      ? { entry, pageIndex, openingSummary: page.openingSummary }
+      : { entry, pageIndex: 0, openingSummary: EMPTY_SUMMARY };
   }
 
-  /** Folds the remaining sessions again. Returns the changes, which the caller commits. */
-  function removeEntry({ sequenceNumber }: { sequenceNumber: number }) {
+  /** Folds the later sessions again. Returns the changes, which the caller commits. */
+  function removeEntry({
+    entry: { sequenceNumber },
+    pageIndex,
+    openingSummary,
+  }: Removal) {
     const progress = store.getState();
     const entries = progress.entries.filter(
       entry => entry.sequenceNumber !== sequenceNumber,
     );
     const questionLog = removeAttempts(progress.questionLog, sequenceNumber);
-    const { pages, summary } = paginateHistory(entries, 0, EMPTY_SUMMARY);
-    const pageIndex = Math.min(getPageIndex({ sequenceNumber }), pages.length);
+    const { pages, summary } = paginateHistory(
+      entries,
+      pageIndex,
+      openingSummary,
+    );
     writeQuestionLog(database, questionLog, progress.questionLog);
     const historyPageCount = writeLastHistoryPages(
       database,
-      pages.slice(pageIndex),
+      pages,
       pageIndex,
       progress.historyPageCount,
     );
@@ -153,18 +181,18 @@ export function createHistoryActions(database: Database, state: ProgressState) {
 
   /** Rejects, leaving the session in the history, if storage refuses the removal. */
   async function deleteSession(sessionId: string): Promise<void> {
-    const entry = await findEntry(sessionId);
-    if (entry) {
+    const removal = await prepareRemoval(sessionId);
+    if (removal) {
       await database.removeKeysNow([database.getKey('overview')]);
       await removeSessionNow(database, sessionId);
-      commitChanges(removeEntry(entry));
+      commitChanges(removeEntry(removal));
     }
   }
 
   return {
     recordEndedSession,
     loadOutcome,
-    findEntry,
+    prepareRemoval,
     removeEntry,
     deleteSession,
   };
