@@ -111,7 +111,7 @@ const questionFields = {
   ),
   explanation: text,
   /** VR only: the deciding words, verbatim from the passage. */
-  quotes: v.optional(limitArray(text, 1, 4)),
+  quotes: v.optional(limitArray(text, 1, 8)),
 };
 
 export const questionSchema = v.variant('kind', [
