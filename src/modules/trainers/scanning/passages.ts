@@ -40,13 +40,6 @@ const TIPS: Record<PhraseKind, string> = {
 const UNSUITABLE_STEM_PATTERN =
   /\b(?:sentence|paragraph|EXCEPT|NOT|LEAST|cannot be|least likely)/;
 
-/** Questions whose quotes are all in one sentence, but whose evidence is also in another. */
-export const SPLIT_EVIDENCE_QUESTION_IDS = [
-  'full-1-vr-31',
-  'section-2-vr-40',
-  'vr-taster-07',
-];
-
 function splitPassage({ blocks }: Stimulus): Sentence[][] {
   let index = 0;
   return blocks
@@ -106,8 +99,7 @@ function createQuestionTarget(
     question.kind !== 'single' ||
     !quotes ||
     (type !== 'detail' && type !== 'true-false') ||
-    UNSUITABLE_STEM_PATTERN.test(stem) ||
-    SPLIT_EVIDENCE_QUESTION_IDS.includes(question.id)
+    UNSUITABLE_STEM_PATTERN.test(stem)
   ) {
     return null;
   }
