@@ -226,6 +226,7 @@ test('a double tap on a locked pack starts no purchase', async ({ page }) => {
   const buyButtons = getButton(page, /£|free trial/);
   await openApp(page, 'free');
   await openPractice(page, 'VR');
+  await lockedPacks.first().evaluate(pack => pack.scrollIntoView());
   const packBoxes = await getBoxes(lockedPacks);
   await lockedPacks.first().click();
   const point = findSharedPoint(packBoxes, await getBoxes(buyButtons));

@@ -41,7 +41,7 @@ export function CalendarDay({ date, isToday, mark }: Props) {
       ]}
     >
       <Text variant="captionBold" color={tone?.foreground ?? 'textBody'}>
-        {day.date()}
+        {day.format(day.date() === 1 ? 'MMM' : 'D')}
       </Text>
       {mark && tone && (
         <mark.icon size={ICON_SIZE} color={colors[tone.foreground]} />
