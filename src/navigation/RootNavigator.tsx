@@ -53,10 +53,14 @@ export function RootNavigator() {
   const isOnboarded = useSettings(settings => settings.onboarded);
   const theme = useNavigationTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
+  // React Native's StatusBar uses a UIKit call that does nothing with the iOS 27 SDK.
+  const statusBarStyle = theme.dark ? 'light' : 'dark';
   return (
     <NavigationContainer ref={navigation} theme={theme}>
       <LauncherProvider navigation={navigation}>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation, statusBarStyle }}
+        >
           {isOnboarded ? (
             <>
               <Stack.Screen name="Home" getComponent={() => HomeScreen} />
@@ -184,6 +188,7 @@ export function RootNavigator() {
               name="Onboarding"
               getComponent={() => OnboardingScreen}
               getId={({ params }) => String(params?.stepIndex)}
+              options={{ statusBarStyle: 'light' }}
             />
           )}
         </Stack.Navigator>

@@ -27,8 +27,23 @@ describe('Android', () => {
     expect(
       readProjectFile(`${MAIN_DIRECTORY}/res/values/styles.xml`),
     ).toContain(
-      'name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar"',
+      'name="BaseAppTheme" parent="Theme.AppCompat.DayNight.NoActionBar"',
     );
+  });
+
+  test.each(['values', 'values-v35'])(
+    'the app theme in %s extends the base theme',
+    directory => {
+      expect(
+        readProjectFile(`${MAIN_DIRECTORY}/res/${directory}/styles.xml`),
+      ).toContain('name="AppTheme" parent="BaseAppTheme"');
+    },
+  );
+
+  test('Android 15 breaks lines by glyph advances, as React Native measures them', () => {
+    expect(
+      readProjectFile(`${MAIN_DIRECTORY}/res/values-v35/styles.xml`),
+    ).toContain('"android:useBoundsForWidth">false<');
   });
 
   test('the application does not fix the night mode', () => {
@@ -59,6 +74,12 @@ describe('iOS', () => {
   test('the interface style follows the system', () => {
     expect(readProjectFile('ios/Pacemark/Info.plist')).toMatch(
       /<key>UIUserInterfaceStyle<\/key>\s*<string>Automatic</,
+    );
+  });
+
+  test('view controllers style the status bar, as the navigator requires', () => {
+    expect(readProjectFile('ios/Pacemark/Info.plist')).toMatch(
+      /<key>UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/,
     );
   });
 

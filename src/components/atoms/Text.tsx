@@ -1,6 +1,14 @@
 import { useContext } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
+import { SystemFontScaleContext } from '../../context/SystemFontScaleContext';
 import {
   type ColorRole,
   createThemedStyles,
@@ -22,25 +30,42 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorRole>> = {
   captionBold: 'textMuted',
 };
 
+function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): TextStyle {
+  const { fontSize, lineHeight, ...otherStyles } = StyleSheet.flatten(style);
+  return {
+    ...otherStyles,
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
+}
+
 export function Text({
   variant = 'body',
   color = DEFAULT_COLORS[variant] ?? 'text',
   isCentred,
   fill,
   style,
+  maxFontSizeMultiplier,
   ...props
 }: Props) {
   const colorStyles = useColorStyles();
+  const systemScale = useContext(SystemFontScaleContext);
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
+  const maxScale = maxFontSizeMultiplier ?? inheritedMaxScale;
+  // Android applies `maxFontSizeMultiplier` to the font size, but not to the line height.
+  const isScaledManually = Platform.OS === 'android' && systemScale > maxScale;
+  const textStyle = [
+    variantStyles[variant],
+    colorStyles[color],
+    isCentred && styles.centred,
+    fill && styles.fill,
+    style,
+  ];
   return (
     <NativeText
-      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
-      style={[
-        variantStyles[variant],
-        colorStyles[color],
-        isCentred && styles.centred,
-        fill && styles.fill,
-        style,
-      ]}
+      allowFontScaling={!isScaledManually}
+      maxFontSizeMultiplier={maxScale}
+      style={isScaledManually ? scaleTextStyle(textStyle, maxScale) : textStyle}
       {...props}
     />
   );

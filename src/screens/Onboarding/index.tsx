@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -59,7 +59,6 @@ export function OnboardingScreen({
 
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle="light-content" />
       <Backdrop />
       <SafeAreaView style={styles.column}>
         <Row style={styles.topBar}>
