@@ -5,11 +5,7 @@ import { AppRegistry, DevSettings } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
-import { deviceClock } from '../../src/services/device/clock';
-import { deviceHaptics } from '../../src/services/device/haptics';
-import { deviceLogger } from '../../src/services/device/logger';
-import { deviceReminders } from '../../src/services/device/reminders';
-import { deviceWakeLock } from '../../src/services/device/wakeLock';
+import { deviceServices } from '../../src/services/device';
 import type { Services } from '../../src/services/types';
 import { loadDevServices } from '../services';
 import { DEV_DATABASE_NAME } from '../services/devStorage';
@@ -18,7 +14,7 @@ import { BILLING_OUTCOMES } from '../services/localBilling';
 async function loadServices(): Promise<Services> {
   const { clock, billing } = await loadDevServices(
     createAsyncStorage(DEV_DATABASE_NAME),
-    deviceClock,
+    deviceServices.clock,
   );
   DevSettings.addMenuItem('Skip 1 minute', () => clock.skipSeconds(60));
   DevSettings.addMenuItem('Store: remove the purchase', () =>
@@ -33,14 +29,7 @@ async function loadServices(): Promise<Services> {
       billing.setOutcome(outcome),
     ),
   );
-  return {
-    clock,
-    billing,
-    reminders: deviceReminders,
-    haptics: deviceHaptics,
-    wakeLock: deviceWakeLock,
-    logger: deviceLogger,
-  };
+  return { ...deviceServices, clock, billing };
 }
 
 const servicesPromise = loadServices();

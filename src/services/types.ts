@@ -24,7 +24,7 @@ export interface Reminders {
   hasPermission(): Promise<boolean>;
   /** Shows the system prompt if the system allows it. Resolves to true if permission is granted. */
   requestPermission(): Promise<boolean>;
-  /** Cancels all pending reminders, then schedules one at each of `epochTimesMs`. */
+  /** Removes all pending and displayed reminders, then schedules one at each of `epochTimesMs`. */
   replaceSchedule(epochTimesMs: readonly number[]): Promise<void>;
   openSystemSettings(): Promise<void>;
 }

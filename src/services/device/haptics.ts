@@ -3,5 +3,7 @@ import type { Haptics } from '../types';
 
 export const deviceHaptics: Haptics = {
   playTap: () => trigger('impactLight'),
-  playWarning: () => trigger('notificationWarning'),
+  // Without the option, the library plays nothing while Android's ringer is silent.
+  playWarning: () =>
+    trigger('notificationWarning', { ignoreAndroidSystemSettings: true }),
 };

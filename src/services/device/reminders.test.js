@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AuthorizationStatus,
   TriggerType,
 } from '@notifee/react-native';
@@ -69,12 +70,17 @@ describe('the system prompt', () => {
 });
 
 describe('replaceSchedule', () => {
-  test('creates one trigger for each time, with no repeat and no alarm', async () => {
+  test('creates one inexact alarm for each time, with no repeat', async () => {
+    const alarm = {
+      type: TriggerType.TIMESTAMP,
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    };
+
     await deviceReminders.replaceSchedule([TOMORROW_MS, NEXT_WEEK_MS]);
 
     expect(getCreatedTriggers()).toEqual([
-      { type: TriggerType.TIMESTAMP, timestamp: TOMORROW_MS },
-      { type: TriggerType.TIMESTAMP, timestamp: NEXT_WEEK_MS },
+      { ...alarm, timestamp: TOMORROW_MS },
+      { ...alarm, timestamp: NEXT_WEEK_MS },
     ]);
   });
 

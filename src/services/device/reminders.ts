@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   type AndroidChannel,
   AuthorizationStatus,
   type Notification,
@@ -10,6 +11,9 @@ import type { Reminders } from '../types';
 
 /** Android 8, which added channels and the notification settings pages. */
 const CHANNEL_API_LEVEL = 26;
+
+/** Android 8 and later remove an ignored reminder after this long, which is before the next is due. */
+const DISPLAY_TIMEOUT_MS = 20 * 60 * 60 * 1000;
 
 const CHANNEL: AndroidChannel = {
   id: 'daily-reminder',
@@ -25,6 +29,7 @@ const NOTIFICATION: Notification = {
     smallIcon: 'ic_notification',
     pressAction: { id: 'default' },
     sound: 'default',
+    timeoutAfter: DISPLAY_TIMEOUT_MS,
   },
   ios: { sound: 'default' },
 };
@@ -65,16 +70,18 @@ async function cancelPendingReminders(): Promise<void> {
 
 async function replaceSchedule(epochTimesMs: readonly number[]): Promise<void> {
   await cancelPendingReminders();
+  await notifee.cancelDisplayedNotifications();
   if (epochTimesMs.some(isInFuture)) {
     await notifee.createChannel(CHANNEL);
   }
   for (const timestamp of epochTimesMs) {
     // notifee throws on a past timestamp, and one can pass during an earlier `await`.
     if (isInFuture(timestamp)) {
-      // Without `alarmManager`, Android uses WorkManager, which needs no exact-alarm permission.
       await notifee.createTriggerNotification(NOTIFICATION, {
         type: TriggerType.TIMESTAMP,
         timestamp,
+        // Doze defers WorkManager, the default. This inexact alarm fires in Doze, and needs no permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       });
     }
   }
