@@ -5,6 +5,7 @@ import {
   getCurrentQuestion,
   isQuestionMissing,
 } from '../modules/exam/selectors';
+import { useHardwareBack } from './useHardwareBack';
 import { useSessionState } from './useStoreState';
 
 /** The calculator closes whenever the question changes. */
@@ -16,6 +17,7 @@ export function useCalculatorToggle() {
       !isQuestionMissing(state) &&
       getSection(getCurrentQuestion(state).sectionId).calculator,
   );
+  useHardwareBack(() => setIsOpen(false), isOpen);
 
   // A subscription, not a selector, so that the caller does not render for every new question.
   useEffect(

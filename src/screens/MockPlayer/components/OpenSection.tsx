@@ -14,6 +14,7 @@ import { CalculatorIcon, LayoutGridIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCalculatorToggle } from '../../../hooks/useCalculatorToggle';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useSessionVisibility } from '../../../hooks/useSessionVisibility';
 import { useStyles } from '../styles';
 import { CheckpointCueBar } from './CheckpointCueBar';
@@ -37,6 +38,7 @@ export function OpenSection({ sectionIndex }: Props) {
   const isCalculatorVisible = calculator.isOpen && !panel;
   useSessionVisibility(panel ? 'overview' : 'question');
   useAnnouncement(panel);
+  useHardwareBack(() => setPanel(null), panel !== null);
 
   const openReview = () => setPanel('Section review');
   const openQuestion = useCallback(

@@ -14,6 +14,7 @@ import { CalculatorIcon } from '../../../config/icons';
 import { QUESTION_TYPE_NAMES } from '../../../config/questionTypeNames';
 import { getSection } from '../../../content/sections';
 import { useStores } from '../../../context/StoresContext';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useLayout } from '../../../hooks/useLayout';
 import {
   fillSlot,
@@ -45,6 +46,10 @@ export function RedoQuestion({
   const [answer, setAnswer] = useState<Answer>(null);
   const [outcome, setOutcome] = useState<RedoOutcome | null>(null);
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
+  useHardwareBack(
+    () => setIsCalculatorOpen(false),
+    isCalculatorOpen && !outcome,
+  );
 
   function submitAnswer(finalAnswer: Answer): void {
     setAnswer(finalAnswer);
