@@ -32,7 +32,9 @@ export function LoadingMessage({ label }: { label: string }) {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={label}
+      accessible
+      // Unlike View, this component does not map `aria-label` on phones.
+      accessibilityLabel={label}
       size="large"
       color={colors.action}
       style={styles.message}

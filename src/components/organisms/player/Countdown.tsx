@@ -5,6 +5,7 @@ import { useSessionState } from '../../../hooks/useStoreState';
 import { typography } from '../../../theme';
 import { Text } from '../../atoms/Text';
 import { TimeBar } from '../../atoms/TimeBar';
+import { TimerText } from '../../atoms/TimerText';
 import { describeClock, getClockPercent, isClockUrgent } from './clockDisplay';
 
 /** A clock tick renders this label and nothing around it. */
@@ -15,9 +16,8 @@ export function Countdown() {
   const isUrgent = useSessionState(isClockUrgent);
   useAnnouncement(announcement);
   return (
-    <Text
-      role="timer"
-      aria-label={spokenLabel}
+    <TimerText
+      spokenLabel={spokenLabel}
       variant="digits"
       color={isUrgent ? 'danger' : 'heading'}
     >
@@ -29,7 +29,7 @@ export function Countdown() {
           style={styles.caption}
         >{` ${caption}`}</Text>
       )}
-    </Text>
+    </TimerText>
   );
 }
 

@@ -51,7 +51,7 @@ export function TargetTimeStrip() {
             {prompt}
           </Text>
         ) : (
-          <Row gap="xs">
+          <Row accessible gap="xs">
             <Text
               variant="captionBold"
               color={isOver ? 'warning' : 'textBody'}
