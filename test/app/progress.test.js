@@ -1,23 +1,19 @@
 import { screen } from '@testing-library/react-native';
+import { finishMock, startMock } from './support/actions';
+import { openScreen } from './support/navigation';
 import {
-  advanceSeconds,
   getAppStorage,
   pressButton,
   pressDialogButton,
-  renderSprint,
-} from './renderApp';
-
-const SECTION_COUNT = 4;
-const LONGEST_SPRINT_SECTION_SECONDS = 10 * 60;
+  renderHome,
+  takeLogEntries,
+} from './support/renderApp';
 
 beforeEach(async () => {
-  await renderSprint();
-  for (let index = 0; index < SECTION_COUNT; index++) {
-    await advanceSeconds(LONGEST_SPRINT_SECTION_SECONDS);
-    await advanceSeconds(10);
-  }
-  await pressButton('Home');
-  await pressButton('Progress');
+  await renderHome();
+  await startMock();
+  await finishMock();
+  await openScreen('Progress');
   await pressButton('Edit');
   await pressButton(/^Delete Sprint mock/);
 });
@@ -30,16 +26,14 @@ test('a screen reader can delete a session without the swipe', async () => {
 
 test('a deletion that storage refuses keeps the row, says so and logs the cause', async () => {
   const failure = new Error('Simulated failure');
-  const logSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(getAppStorage(), 'removeMany').mockRejectedValue(failure);
 
   await pressDialogButton('Delete');
 
   expect(screen.getByTestId('history-row')).toBeOnTheScreen();
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be deleted/);
-  expect(logSpy).toHaveBeenCalledWith(
+  expect(takeLogEntries()).toContainEqual([
     expect.stringMatching(/^Deleting session/),
     failure,
-  );
-  logSpy.mockRestore();
+  ]);
 });

@@ -1,13 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
+import { device } from './support/nativeModules';
+import { getNativeScreenProps, openScreen } from './support/navigation';
 import {
   pressButton,
   registeredName,
-  renderHome,
   renderReleaseApp,
-} from './renderApp';
-
-// An import would load it before `renderApp` has mocked it.
-const BootSplash = jest.requireMock('react-native-bootsplash');
+} from './support/renderApp';
 
 test('registers the component that the native projects start', () => {
   expect(registeredName).toBe('Pacemark');
@@ -17,7 +15,13 @@ test('opens on onboarding and hides the splash', async () => {
   await renderReleaseApp();
 
   expect(screen.getByText('Solve, flag or skip')).toBeOnTheScreen();
-  expect(BootSplash.hide).toHaveBeenCalled();
+  expect(device.isSplashVisible).toBe(false);
+});
+
+test('onboarding has a light status bar over its navy backdrop', async () => {
+  await renderReleaseApp();
+
+  expect(getNativeScreenProps().statusBarStyle).toBe('light');
 });
 
 test('each of the three onboarding cards shows a labelled sample', async () => {
@@ -38,16 +42,20 @@ test('each of the three onboarding cards shows a labelled sample', async () => {
 describe('with no store adapter', () => {
   const NO_ADAPTER_TEXT = /Premium cannot be bought or restored/;
 
-  beforeEach(renderHome);
+  beforeEach(async () => {
+    await renderReleaseApp();
+    await pressButton('Skip');
+    await pressButton('Start practising');
+  });
 
   test('the Paywall says that Premium cannot be bought', async () => {
-    await pressButton('Start full mock, locked');
+    await openScreen('Paywall', {});
 
     expect(screen.getByText(NO_ADAPTER_TEXT)).toBeOnTheScreen();
   });
 
   test('the Paywall offers no purchase and no retry', async () => {
-    await pressButton('Start full mock, locked');
+    await openScreen('Paywall', {});
 
     expect(screen.queryAllByText(/again|Lifetime|Restore purchases/)).toEqual(
       [],
@@ -55,7 +63,7 @@ describe('with no store adapter', () => {
   });
 
   test('a restore in Settings says so, and unlocks nothing', async () => {
-    await pressButton('Settings');
+    await openScreen('Settings');
 
     await pressButton('Restore purchases');
 

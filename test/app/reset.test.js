@@ -1,21 +1,24 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView } from 'react-native';
 import { blockCall } from '../support/testStorage';
+import { leaveSession, resetProgress, startMock } from './support/actions';
+import { openScreen } from './support/navigation';
 import {
   getAppStorage,
-  leaveMock,
+  getStores,
   pressButton,
-  renderSprint,
-  resetProgress,
-} from './renderApp';
+  renderHome,
+  takeLogEntries,
+} from './support/renderApp';
 
 const readSeenQuestions = async () =>
   JSON.parse(await getAppStorage().getItem('seenQuestions')).data;
 
 beforeEach(async () => {
-  await renderSprint();
-  await leaveMock();
-  await pressButton('Settings');
+  await renderHome();
+  await startMock();
+  await leaveSession();
+  await openScreen('Settings');
 });
 
 test('the dialog names the session in progress', async () => {
@@ -52,9 +55,7 @@ test.each([
 ])('a reset for %s the seen questions', async (_, isForNewUser, groupCount) => {
   await resetProgress({ isForNewUser });
 
-  expect(
-    screen.queryByRole('button', { name: 'Resume' }),
-  ).not.toBeOnTheScreen();
+  expect(getStores().session.getState().current).toBeNull();
   expect(await readSeenQuestions()).toHaveLength(groupCount);
 });
 
@@ -68,12 +69,13 @@ test('a reset shows as busy until storage has answered', async () => {
 
 test('a reset that storage refuses stays on Settings, says so and logs the cause', async () => {
   const failure = new Error('Simulated failure');
-  const logSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(getAppStorage(), 'removeMany').mockRejectedValue(failure);
 
   await resetProgress();
 
   expect(screen.getByText(/The reset didn’t finish/)).toBeOnTheScreen();
-  expect(logSpy).toHaveBeenCalledWith('Resetting all progress failed', failure);
-  logSpy.mockRestore();
+  expect(takeLogEntries()).toContainEqual([
+    'Resetting all progress failed',
+    failure,
+  ]);
 });

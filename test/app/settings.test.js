@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Appearance, StatusBar } from 'react-native';
-import { advanceSeconds, pressButton, renderHome } from './renderApp';
+import { Appearance } from 'react-native';
+import { setReminderOn } from './support/actions';
+import { getNativeScreenProps, openScreen } from './support/navigation';
+import { advanceSeconds, pressButton, renderHome } from './support/renderApp';
 
 beforeEach(async () => {
   await renderHome();
-  await pressButton('Settings');
+  await openScreen('Settings');
 });
 
 describe('appearance', () => {
@@ -24,14 +26,12 @@ describe('appearance', () => {
   });
 
   test.each([
-    ['Light', 'dark-content'],
-    ['Dark', 'light-content'],
+    ['Light', 'dark'],
+    ['Dark', 'light'],
   ])('%s sets the status bar to %s', (name, expectedStyle) => {
     chooseAppearance(name);
 
-    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
-      expectedStyle,
-    );
+    expect(getNativeScreenProps().statusBarStyle).toBe(expectedStyle);
   });
 });
 
@@ -40,7 +40,7 @@ test('a screen reader can set the reminder time', async () => {
     fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
-  fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', true);
+  await setReminderOn(true);
   await pressButton(/Reminder time/);
 
   adjustWheel('Hour', 'decrement');

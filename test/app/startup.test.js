@@ -3,33 +3,26 @@ import * as screenModule from '../../src/components/templates/Screen';
 import { FORMAT_VERSION } from '../../src/services/storage/formatVersion';
 import version1Records from '../fixtures/recordsVersion1.json';
 import { delayCall } from '../support/testStorage';
+import { resetProgress, startMock } from './support/actions';
+import { device } from './support/nativeModules';
+import { getRouteName, openScreen, resumeSession } from './support/navigation';
 import {
   advanceSeconds,
   getAppStorage,
   pressButton,
   renderHome,
   renderReleaseApp,
-  resetProgress,
-} from './renderApp';
-
-// An import would load it before `renderApp` has mocked it.
-const BootSplash = jest.requireMock('react-native-bootsplash');
+  takeLogEntries,
+} from './support/renderApp';
 
 const FAILURE = new Error('Simulated failure');
 
 let storage;
-let logSpy;
-
-const queryHome = () => screen.queryByRole('button', { name: 'Settings' });
 
 beforeEach(() => {
   jest.setSystemTime(Date.parse('2027-03-01T10:02:00Z'));
   storage = getAppStorage();
-  logSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
-  BootSplash.hide.mockClear();
 });
-
-afterEach(() => logSpy.mockRestore());
 
 describe('an upgrade from version 1', () => {
   beforeEach(() => storage.setMany(version1Records));
@@ -43,11 +36,11 @@ describe('an upgrade from version 1', () => {
 
     test('replaces the splash with its progress after half a second', async () => {
       await advanceSeconds(0.4);
-      expect(BootSplash.hide).not.toHaveBeenCalled();
+      expect(device.isSplashVisible).toBe(true);
 
       await advanceSeconds(0.1);
 
-      expect(BootSplash.hide).toHaveBeenCalled();
+      expect(device.isSplashVisible).toBe(false);
       expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
         now: 0,
       });
@@ -56,7 +49,8 @@ describe('an upgrade from version 1', () => {
     test('ends on Home, with the mock to resume', async () => {
       await advanceSeconds(20);
 
-      expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+      await resumeSession();
+      expect(getRouteName()).toBe('MockPlayer');
     });
   });
 
@@ -65,10 +59,11 @@ describe('an upgrade from version 1', () => {
     await renderReleaseApp();
     expect(screen.getByRole('alert')).toHaveTextContent(/Free some space/);
 
+    takeLogEntries();
     writeSpy.mockRestore();
     await advanceSeconds(2);
 
-    expect(queryHome()).toBeOnTheScreen();
+    expect(getRouteName()).toBe('Home');
   });
 });
 
@@ -86,6 +81,7 @@ test('data from a newer release asks for an update, and is left unchanged', asyn
   await renderReleaseApp();
   await advanceSeconds(60);
 
+  expect(takeLogEntries()).toHaveLength(1);
   expect(screen.getByText('Update Pacemark to carry on')).toBeOnTheScreen();
   expect(await storage.getMany(await storage.getAllKeys())).toEqual(records);
 });
@@ -106,15 +102,22 @@ describe('a launch that cannot read a session', () => {
     await renderReleaseApp();
   });
 
+  afterEach(() => {
+    takeLogEntries();
+  });
+
   test('hides the splash and says so', () => {
-    expect(BootSplash.hide).toHaveBeenCalled();
+    expect(device.isSplashVisible).toBe(false);
     expect(
       screen.getByText('Your progress couldn’t be read'),
     ).toBeOnTheScreen();
   });
 
   test('logs the cause', () => {
-    expect(logSpy).toHaveBeenCalledWith('Loading the stores failed', FAILURE);
+    expect(takeLogEntries()).toContainEqual([
+      'Loading the stores failed',
+      FAILURE,
+    ]);
   });
 
   test('can be tried again', async () => {
@@ -122,13 +125,14 @@ describe('a launch that cannot read a session', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+    await resumeSession();
+    expect(getRouteName()).toBe('MockPlayer');
   });
 
   test('reaches Home through a reset', async () => {
     await resetProgress();
 
-    expect(queryHome()).toBeOnTheScreen();
+    expect(getRouteName()).toBe('Home');
   });
 });
 
@@ -139,16 +143,19 @@ describe('a crash of every screen', () => {
     renderSpy = jest.spyOn(screenModule, 'Screen').mockImplementation(() => {
       throw FAILURE;
     });
-    await pressButton('Settings');
+    await openScreen('Settings');
   }
 
-  afterEach(() => renderSpy.mockRestore());
+  afterEach(() => {
+    renderSpy.mockRestore();
+    takeLogEntries();
+  });
 
   test('is logged with its cause', async () => {
     await renderHome();
     await crashScreens();
 
-    expect(logSpy).toHaveBeenCalledWith('A screen crashed', FAILURE);
+    expect(takeLogEntries()).toContainEqual(['A screen crashed', FAILURE]);
   });
 
   test('offers a reset once Home has crashed too', async () => {
@@ -160,12 +167,13 @@ describe('a crash of every screen', () => {
     renderSpy.mockRestore();
     await resetProgress();
 
-    expect(queryHome()).toBeOnTheScreen();
+    expect(getRouteName()).toBe('Home');
   });
 
   test('does not call the answers safe while writes are failing', async () => {
-    jest.spyOn(storage, 'setMany').mockRejectedValue(FAILURE);
     await renderHome();
+    jest.spyOn(storage, 'setMany').mockRejectedValue(FAILURE);
+    await startMock();
     await crashScreens();
 
     expect(screen.getByText(/answers are not stored yet/)).toBeOnTheScreen();
