@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@notifee',
   '@quidone',
+  '@sayem314',
   '@shopify/flash-list',
   'lucide-react-native',
   'p-limit',
@@ -15,23 +16,22 @@ const ES_MODULE_PACKAGES = [
 const baseProject = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.(m?js|tsx?)$': '<rootDir>/test/support/sharedTransformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
   ],
 };
 
-/** Runs `test/app` with the platform-specific files, the libraries' too, that Metro resolves for `platform`. */
-function createAppProject(platform) {
+/** Runs `directories` with the platform-specific files, the libraries' too, that Metro resolves for `platform`. */
+function createAppProject(platform, directories) {
   return {
     ...baseProject,
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
-    testMatch: [
-      '<rootDir>/test/app/*.test.js',
-      `<rootDir>/test/app/${platform}/*.test.js`,
-    ],
+    testMatch: directories.map(directory => `<rootDir>/${directory}/*.test.js`),
   };
 }
 
@@ -43,7 +43,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,dev,test}/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/test/app/'],
     },
-    createAppProject('ios'),
-    createAppProject('android'),
+    createAppProject('ios', ['test/app', 'test/app/device']),
+    createAppProject('android', ['test/app/android', 'test/app/device']),
   ],
 };

@@ -8,6 +8,7 @@ export function createLocalHaptics() {
     playTap: () => store.setState(state => ({ tapCount: state.tapCount + 1 })),
     playWarning: () =>
       store.setState(state => ({ warningCount: state.warningCount + 1 })),
+    playLongWarning: () => haptics.playWarning(),
   };
   return { ...haptics, store };
 }

@@ -12,6 +12,8 @@ export interface Clock {
 export interface Haptics {
   playTap(): void;
   playWarning(): void;
+  /** Long enough to notice while the phone is on a desk. */
+  playLongWarning(): void;
 }
 
 /** Keeps the screen on while it is held. */

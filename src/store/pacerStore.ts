@@ -95,7 +95,7 @@ export function createPacerStore(
     }
     store.setState({ run });
     if (isScreenOpen && wasForeground && hasPassedAlert(previous, advanced)) {
-      haptics.playWarning();
+      haptics.playLongWarning();
     }
   }
 

@@ -1,3 +1,4 @@
+import { Vibration } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import type { Haptics } from '../types';
 
@@ -6,4 +7,5 @@ export const deviceHaptics: Haptics = {
   // Without the option, the library plays nothing while Android's ringer is silent.
   playWarning: () =>
     trigger('notificationWarning', { ignoreAndroidSystemSettings: true }),
+  playLongWarning: () => Vibration.vibrate(),
 };

@@ -10,8 +10,6 @@ import {
   pressDialogButton,
 } from './renderApp';
 
-const SPRINT = { kind: 'sprint' };
-
 export function getSession() {
   return getStores().session.getState().current.session;
 }
@@ -26,7 +24,7 @@ export function expectClock(seconds) {
   );
 }
 
-export async function startMock(options = SPRINT) {
+export async function startMock(options = { kind: 'sprint' }) {
   await openScreen('MockIntro', { request: { type: 'mock', ...options } });
   await pressButton('Start');
 }
@@ -35,6 +33,12 @@ export async function startDrill(mode = 'pace', sectionId = 'QR') {
   await openScreen('DrillIntro', {
     request: { type: 'drill', mode, sectionId },
   });
+  await pressButton('Start');
+}
+
+export async function startRound(trainerId = 'mentalMaths') {
+  await openScreen('TrainerIntro', { trainerId });
+  await advanceSeconds(1);
   await pressButton('Start');
 }
 

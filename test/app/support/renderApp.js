@@ -11,6 +11,7 @@ import { generateRecords } from '../../../dev/scenarios/generateRecords';
 import { deviceServices } from '../../../src/services/device';
 import { DATABASE_NAME } from '../../../src/services/storage/keys';
 import * as storeModule from '../../../src/store';
+import { DAY_MS } from '../../../src/utils/time';
 import { createServices, installFakeTimers } from '../../support/testApp';
 
 // The first test also pays for compiling every screen.
@@ -80,6 +81,11 @@ export function getAppStorage() {
   return createAsyncStorage(DATABASE_NAME);
 }
 
+export async function readRecords() {
+  const storage = getAppStorage();
+  return storage.getMany(await storage.getAllKeys());
+}
+
 /** The stores of the running app. */
 export function getStores() {
   return createStoresSpy.mock.results.at(-1).value;
@@ -98,13 +104,13 @@ export function renderReleaseApp() {
 
 /**
  * Launches past onboarding, with the local store, whose account owns `planId`. `simulate` plays a
- * history first, as in `generateRecords`. Resolves to the store.
+ * history that starts a day ago, as in `generateRecords`. Resolves to the store.
  */
 export async function renderHome(planId = null, simulate) {
   const services = await createServices(planId);
   const { billing } = services;
   await getAppStorage().setMany(
-    await generateRecords(services, Date.now(), simulate),
+    await generateRecords(services, Date.now() - DAY_MS, simulate),
   );
   await renderElement(<App services={{ ...deviceServices, billing }} />);
   return billing;
@@ -112,8 +118,7 @@ export async function renderHome(planId = null, simulate) {
 
 /** Ends the process, so that nothing it does while unmounting is stored. Launches again after `seconds`. */
 export async function killAndRelaunch(seconds = 0) {
-  const storage = getAppStorage();
-  const records = await storage.getMany(await storage.getAllKeys());
+  const records = await readRecords();
   await screen.unmountAsync();
   jest.useFakeTimers({ now: Date.now() + seconds * 1000 });
   clearAllMockStorages();

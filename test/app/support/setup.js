@@ -11,3 +11,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React records a stack for each element that it creates, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;

@@ -5,7 +5,7 @@ import { useSessionState } from '../../../hooks/useStoreState';
 import { typography } from '../../../theme';
 import { Text } from '../../atoms/Text';
 import { TimeBar } from '../../atoms/TimeBar';
-import { TimerText } from '../../atoms/TimerText';
+import { Timer } from '../../atoms/Timer';
 import { describeClock, getClockPercent, isClockUrgent } from './clockDisplay';
 
 /** A clock tick renders this label and nothing around it. */
@@ -16,20 +16,18 @@ export function Countdown() {
   const isUrgent = useSessionState(isClockUrgent);
   useAnnouncement(announcement);
   return (
-    <TimerText
-      spokenLabel={spokenLabel}
-      variant="digits"
-      color={isUrgent ? 'danger' : 'heading'}
-    >
-      {digits}
-      {caption && (
-        <Text
-          variant="captionBold"
-          color={isUrgent ? 'danger' : 'textMuted'}
-          style={styles.caption}
-        >{` ${caption}`}</Text>
-      )}
-    </TimerText>
+    <Timer spokenLabel={spokenLabel}>
+      <Text variant="digits" color={isUrgent ? 'danger' : 'heading'}>
+        {digits}
+        {caption && (
+          <Text
+            variant="captionBold"
+            color={isUrgent ? 'danger' : 'textMuted'}
+            style={styles.caption}
+          >{` ${caption}`}</Text>
+        )}
+      </Text>
+    </Timer>
   );
 }
 

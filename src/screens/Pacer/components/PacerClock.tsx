@@ -1,6 +1,7 @@
 import { Card } from '../../../components/atoms/Card';
 import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
+import { Timer } from '../../../components/atoms/Timer';
 import { describePlanSize } from '../../../config/labels';
 import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -78,12 +79,9 @@ export function PacerClock(props: Props) {
   useAnnouncement(latestCheckpoint ? describeAlert(latestCheckpoint) : null);
   return (
     <Card isHero gap="sm">
-      <LargeDigits
-        role="timer"
-        aria-label={describeMinutesLeft(secondsLeft)}
-        color="onHero"
-        text={formatClock(secondsLeft)}
-      />
+      <Timer spokenLabel={describeMinutesLeft(secondsLeft)}>
+        <LargeDigits color="onHero" text={formatClock(secondsLeft)} />
+      </Timer>
       {/* Capped, so that it is never necessary to scroll to it. */}
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <Column accessible gap="none" style={styles.guidance}>

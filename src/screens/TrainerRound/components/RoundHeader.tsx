@@ -4,6 +4,7 @@ import { Chip } from '../../../components/atoms/Chip';
 import { Column, Row } from '../../../components/atoms/Flex';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Text } from '../../../components/atoms/Text';
+import { Timer } from '../../../components/atoms/Timer';
 import { TimeBar } from '../../../components/atoms/TimeBar';
 import { HeaderBar } from '../../../components/molecules/Header';
 import { HeaderTextButton } from '../../../components/organisms/player/PlayerHeader';
@@ -30,14 +31,11 @@ function RoundClock() {
   const spokenSeconds =
     Math.ceil(seconds / SPOKEN_STEP_SECONDS) * SPOKEN_STEP_SECONDS;
   return (
-    <Text
-      role="timer"
-      aria-label={`Up to ${spokenSeconds} seconds left`}
-      variant="digits"
-      color="heading"
-    >
-      {formatClock(seconds)}
-    </Text>
+    <Timer spokenLabel={`Up to ${spokenSeconds} seconds left`}>
+      <Text variant="digits" color="heading">
+        {formatClock(seconds)}
+      </Text>
+    </Timer>
   );
 }
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { setAppState, suspendApp } from './support/deviceEvents';
-import { openScreen } from './support/navigation';
+import { setAppState, suspendApp } from '../support/deviceEvents';
+import { openScreen } from '../support/navigation';
 import {
   advanceSeconds,
   expectText,
@@ -9,11 +9,10 @@ import {
   pressButton,
   pressDialogButton,
   renderHome,
-  takeLogEntries,
-} from './support/renderApp';
+} from '../support/renderApp';
 
 let mockPublisher;
-jest.mock('../../src/config/publisher', () => ({
+jest.mock('../../../src/config/publisher', () => ({
   get PUBLISHER() {
     return mockPublisher;
   },
