@@ -33,7 +33,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/'],
+  ignorePatterns: ['/android/', '/ios/', 'build/', 'test-results/'],
   settings: {
     'import/ignore': ['node_modules', '\\.json$'],
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },

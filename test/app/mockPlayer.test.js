@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as questionBodyModule from '../../src/components/organisms/question/QuestionBody';
+import * as announcementModule from '../../src/hooks/useAnnouncement';
 import { expectClock, getSecondsLeft, startMock } from './support/actions';
+import { suspendApp } from './support/deviceEvents';
 import { resumeSession } from './support/navigation';
 import {
   advanceSeconds,
@@ -9,6 +11,9 @@ import {
   renderHome,
   takeLogEntries,
 } from './support/renderApp';
+
+// The cue calls this hook on each render.
+const hookSpy = jest.spyOn(announcementModule, 'useAnnouncement');
 
 let renderSpy;
 let sectionSeconds;
@@ -23,9 +28,10 @@ beforeEach(async () => {
 afterEach(() => renderSpy.mockRestore());
 
 test('expiry closes the leave dialog', async () => {
+  await suspendApp(sectionSeconds - 1);
   await pressButton('Leave');
 
-  await advanceSeconds(sectionSeconds);
+  await advanceSeconds(1);
 
   expect(screen.queryByText('Leave this mock?')).not.toBeOnTheScreen();
   expectText(/Time’s up/);
@@ -39,6 +45,17 @@ test('the clock ticks without rendering the question', async () => {
 
   expectClock(sectionSeconds - 10);
   expect(renderSpy).not.toHaveBeenCalled();
+});
+
+test('neither Next nor a tick renders the cue between checkpoints', async () => {
+  const cueText = expect.stringMatching(/^Finish question/);
+  expect(hookSpy).toHaveBeenCalledWith(cueText);
+  hookSpy.mockClear();
+
+  await pressButton('Next');
+  await advanceSeconds(3);
+
+  expect(hookSpy).not.toHaveBeenCalledWith(cueText);
 });
 
 test('a crashed screen leads back to the running mock, with its answer and its clock', async () => {

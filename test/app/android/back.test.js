@@ -1,11 +1,29 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { finishMock, finishPacer, getSecondsLeft, getSession, leaveSession, setReminderOn, startDrill, startMock, startPacer } from '../support/actions';
+import {
+  finishMock,
+  finishPacer,
+  getSecondsLeft,
+  getSession,
+  leaveSession,
+  setReminderOn,
+  startDrill,
+  startMock,
+  startPacer,
+} from '../support/actions';
 import { pressHardwareBack, suspendApp } from '../support/deviceEvents';
 import { createHistory } from '../support/histories';
 import { device } from '../support/nativeModules';
 import { getRouteName, openScreen } from '../support/navigation';
 import { PLAYERS } from '../support/players';
-import { advanceSeconds, expectText, pressButton, pressDialogButton, readRecords, renderHome, renderReleaseApp } from '../support/renderApp';
+import {
+  advanceSeconds,
+  expectText,
+  pressButton,
+  pressDialogButton,
+  readRecords,
+  renderHome,
+  renderReleaseApp,
+} from '../support/renderApp';
 
 const queryDialog = () => screen.queryByTestId('dialog');
 
@@ -89,7 +107,12 @@ describe('Back closes only', () => {
     ['a mock’s navigator', startMock, 'Navigator', queryPanel],
     ['a mock’s section review', startMock, 'End section', queryPanel],
     ['a drill’s calculator', startDrill, 'Calculator', queryCalculator],
-    ['a redo’s calculator', () => openScreen('Redo'), 'Calculator', queryCalculator],
+    [
+      'a redo’s calculator',
+      () => openScreen('Redo'),
+      'Calculator',
+      queryCalculator,
+    ],
   ])('%s', async (_, openPlayer, buttonName, queryOverlay) => {
     await renderHome('lifetime', createHistory([QUANTITATIVE_DRILL]));
     await openPlayer();

@@ -68,6 +68,15 @@ describe('the screen', () => {
     expect(device.isScreenKeptOn).toBe(false);
   });
 
+  test('can lock once the pacer is stopped', async () => {
+    await startPacer();
+
+    await pressButton('Back');
+    await pressDialogButton('Stop it');
+
+    expect(device.isScreenKeptOn).toBe(false);
+  });
+
   test('can lock while a round is paused', async () => {
     await startRound();
 

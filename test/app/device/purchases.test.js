@@ -9,6 +9,7 @@ import {
   pressButton,
   pressDialogButton,
   renderHome,
+  takeLogEntries,
 } from '../support/renderApp';
 
 let mockPublisher;
@@ -173,6 +174,7 @@ describe('a free user', () => {
     await pressButton('Restore purchases');
 
     expect(screen.getAllByText(/offline/)).toHaveLength(1);
+    takeLogEntries();
   });
 });
 
@@ -196,6 +198,7 @@ describe('a monthly subscriber', () => {
     await pressButton(/Manage or cancel/);
 
     expectText(/couldn’t open https:/);
+    expect(takeLogEntries()).toHaveLength(1);
   });
 
   test('is warned against paying twice before changing plan', async () => {
@@ -219,6 +222,7 @@ describe('a monthly subscriber', () => {
     await suspendApp(8 * DAY_SECONDS);
 
     expectText(/has not confirmed your plan.*Premium locks on/);
+    takeLogEntries();
   });
 
   test('who is refunded returns to the free plan', async () => {

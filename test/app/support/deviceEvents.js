@@ -24,10 +24,11 @@ export async function suspendApp(seconds = 0) {
   await setAppState('active');
 }
 
-/** Android sends Back to the top modal's window if there is one, and otherwise to the activity. */
+/** Android sends Back to the top modal's window if there is one, and otherwise to the activity. Waits for a dialog to open and to close. */
 export async function pressHardwareBack() {
   const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
   if (modal) {
+    await advanceSeconds(1);
     fireEvent(modal, 'requestClose');
   } else {
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));

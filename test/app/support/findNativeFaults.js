@@ -9,9 +9,10 @@ const SUPPORTED_ALIASES = {
   View: [...TEXT_ALIASES, ...VALUE_ALIASES, 'labelledby', 'live'],
   Text: TEXT_ALIASES,
   TextInput: [...TEXT_ALIASES, 'labelledby'],
-  // These two are for browsers. A phone's screen reader skips an SVG, and reads a modal's heading.
+  // The rest are for browsers. A phone's screen reader skips an SVG and a covered screen, and reads a modal's heading.
   RNSVGSvgView: ['hidden'],
   RNSVGSvgViewAndroid: ['hidden'],
+  RNSScreen: ['hidden'],
   Modal: ['label'],
 };
 
@@ -40,7 +41,7 @@ function listInvalidNumbers({ type, props }) {
   );
 }
 
-function listNodeFaults(node) {
+function listNodeFaults(node, parent) {
   const { type, props, children } = node;
   const label = props['aria-label'];
   const rawText = children?.find(child => typeof child === 'string');
@@ -51,6 +52,7 @@ function listNodeFaults(node) {
     type === 'View' &&
       label &&
       !props.accessible &&
+      parent?.type !== 'Modal' &&
       !CONTAINER_ROLES.includes(props.role) &&
       `label "${label}" without \`accessible\`, which VoiceOver skips`,
     type === 'Text' &&
@@ -64,11 +66,13 @@ function listNodeFaults(node) {
 }
 
 /** Lists what would work in a browser but not on a phone. `node` is from `screen.toJSON()`. */
-export function findNativeFaults(node) {
+export function findNativeFaults(node, parent) {
   return typeof node === 'string'
     ? []
     : [
-        ...listNodeFaults(node),
-        ...(node.children ?? []).flatMap(findNativeFaults),
+        ...listNodeFaults(node, parent),
+        ...(node.children ?? []).flatMap(child =>
+          findNativeFaults(child, node),
+        ),
       ];
 }

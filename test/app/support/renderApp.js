@@ -22,13 +22,18 @@ require('../../../index');
 export const [registeredName, getRootComponent] =
   registerComponent.mock.lastCall;
 
+/** react-native-modal causes it, in debug builds only. */
+const MODAL_WARNING = /^InteractionManager has been deprecated/;
+
 const createStoresSpy = jest.spyOn(storeModule, 'createStores');
 const logEntries = [];
 let appElement;
 
 /** Returns the arguments of each console error and warning since the last call. */
 export function takeLogEntries() {
-  return logEntries.splice(0);
+  return logEntries
+    .splice(0)
+    .filter(([message]) => !MODAL_WARNING.test(message));
 }
 
 export function setFontScale(fontScale) {
