@@ -1,5 +1,5 @@
 // Mounts every screen. A route with no entry in `VISITS` is opened without parameters.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { difference, uniq } from 'es-toolkit';
 import { METHOD_CARD_IDS } from '../../../src/content/methods/cardIds';
 import { QUESTION_TYPES } from '../../../src/content/questionTypes';
@@ -150,6 +150,7 @@ test.each([
   ['premium', 'lifetime', [FULL_MOCK, DRILL]],
 ])('every screen mounts for a %s user', async (_, planId, requests) => {
   await renderHome(planId, createHistory(requests));
+  act(() => getStores().settings.updateSettings({ testDate: '2027-04-15' }));
   const { routeNames } = getNavigation().getRootState();
 
   for (const visitFeature of Object.values(VISITS)) {

@@ -17,7 +17,7 @@ const SUPPORTED_ALIASES = {
 };
 
 /** A view with one of these roles is read through its children. */
-const CONTAINER_ROLES = ['dialog', 'radiogroup', 'table'];
+const CONTAINER_ROLES = ['dialog', 'group', 'radiogroup', 'table'];
 
 const INVALID_NUMBER = /NaN|Infinity/;
 

@@ -107,6 +107,10 @@ export function renderReleaseApp() {
   return renderElement(<RootComponent />);
 }
 
+export function renderAppWithBilling(billing) {
+  return renderElement(<App services={{ ...deviceServices, billing }} />);
+}
+
 /**
  * Launches past onboarding, with the local store, whose account owns `planId`. `simulate` plays a
  * history that starts a day ago, as in `generateRecords`. Resolves to the store.
@@ -117,7 +121,7 @@ export async function renderHome(planId = null, simulate) {
   await getAppStorage().setMany(
     await generateRecords(services, Date.now() - DAY_MS, simulate),
   );
-  await renderElement(<App services={{ ...deviceServices, billing }} />);
+  await renderAppWithBilling(billing);
   return billing;
 }
 
