@@ -75,7 +75,10 @@ test.each([
   expect(getFindingText(record)[0]).toBe(expected);
 });
 
-test('a section with 90% of its marks is not called the lowest', () => {
+test.each([
+  ['with 90% of its marks', 3, 1],
+  ['that is level with the best', 8, 7],
+])('a section %s is not called the lowest', (_, vrWrongCount, dmWrongCount) => {
   const createSection = wrongCount => [
     ...repeatAttempt(wrongCount, {
       seconds: 16,
@@ -85,7 +88,10 @@ test('a section with 90% of its marks is not called the lowest', () => {
     ...repeatAttempt(30 - wrongCount, { seconds: 16, targetSeconds: 20 }),
   ];
   expect(
-    getPaperFindingText({ VR: createSection(3), DM: createSection(1) }),
+    getPaperFindingText({
+      VR: createSection(vrWrongCount),
+      DM: createSection(dmWrongCount),
+    }),
   ).toEqual(['You kept up with the clock in VR and DM.', undefined]);
 });
 

@@ -14,6 +14,8 @@ import type { Finding, FreeFigures, PaperFinding, SectionMarks } from './types';
 export const STRONG_MARK_SHARE = 0.75;
 /** The share of the marks from which a result is never called low. */
 const HIGH_MARK_SHARE = 0.9;
+/** Sections whose shares of their marks span no more than this are level. */
+const LEVEL_SHARE_RANGE = 0.05;
 /** A high-scoring paper that loses at most this many marks shows no pattern. */
 const FEW_MARKS_LOST = 2;
 
@@ -37,10 +39,16 @@ export function listClosedScores({
   return scores.filter(score => !unfinishedIds.includes(score.sectionId));
 }
 
-/** Returns null if fewer than two sections closed, or if the lowest share is tied or high. */
+export function areSectionsLevel(figures: FreeFigures): boolean {
+  const shares = listClosedScores(figures).map(getMarkShare);
+  return Math.max(...shares) - Math.min(...shares) <= LEVEL_SHARE_RANGE;
+}
+
+/** Returns null if fewer than two sections closed, if they are level, or if the lowest share is tied or high. */
 export function findLowestScore(figures: FreeFigures): SectionMarks | null {
   const [lowest, next] = sortBy(listClosedScores(figures), [getMarkShare]);
   return next &&
+    !areSectionsLevel(figures) &&
     getMarkShare(lowest) < Math.min(getMarkShare(next), HIGH_MARK_SHARE)
     ? lowest
     : null;

@@ -2,7 +2,11 @@ import { maxBy, orderBy } from 'es-toolkit';
 import type { SectionId } from '../../content/types';
 import type { SessionOutcome } from '../history/sessionOutcome';
 import { getMarkShare } from '../reports/score';
-import { listClosedScores, STRONG_MARK_SHARE } from './freeFindings';
+import {
+  areSectionsLevel,
+  listClosedScores,
+  STRONG_MARK_SHARE,
+} from './freeFindings';
 import { listSectionIdsOfKind } from './paceVerdict';
 import {
   isPromptlyParked,
@@ -103,6 +107,7 @@ export function findMinorStrength(figures: FreeFigures): Strength | null {
   );
   if (
     next &&
+    !areSectionsLevel(figures) &&
     getMarkShare(best) > Math.max(getMarkShare(next), MIN_BEST_MARK_SHARE)
   ) {
     return { kind: 'bestSection', score: best };
