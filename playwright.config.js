@@ -17,6 +17,8 @@ export default defineConfig({
     baseURL: process.env.PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Dialog fades cost a quarter of a journey's CPU. The acceptance and repeated-tap journeys keep them.
+    reducedMotion: 'reduce',
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,

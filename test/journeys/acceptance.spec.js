@@ -35,6 +35,8 @@ import { answerQuestion, getPosition, getStem } from './support/player';
 import { deleteSession, getHistoryRows, getSkillBar } from './support/progress';
 import { setBillingOutcome } from './support/services';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.describe('acceptance', { tag: '@acceptance' }, () => {
   test('onboarding leads to an empty Home with no readiness band', async ({
     page,

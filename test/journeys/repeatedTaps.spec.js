@@ -42,6 +42,8 @@ async function tapInSeries(page, name, count) {
   );
 }
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.use({ viewport: { width: 320, height: 568 } });
 
 test.describe('in a mock', () => {

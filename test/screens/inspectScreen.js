@@ -1,5 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { setSystemScheme, waitForTheme } from '../journeys/support/theme';
+import { partition } from 'es-toolkit';
+import {
+  getSystemScheme,
+  setSystemScheme,
+  waitForTheme,
+} from '../journeys/support/theme';
 import { findAxeViolations } from './findAxeViolations';
 import { findLayoutFaults } from './findLayoutFaults';
 
@@ -47,30 +52,32 @@ async function resizePage(page, viewport) {
   );
 }
 
-/** Saves a screenshot in each of the display's schemes, and runs axe if the display asks for it. */
-async function inspectSchemes(page, display, screenName, pageNumber) {
-  for (const [schemeIndex, scheme] of display.schemes.entries()) {
-    const fileName = `${display.name}-${scheme}/${screenName}-${pageNumber}`;
-    await setSystemScheme(page, scheme);
-    await waitForTheme(page, scheme);
-    if (display.hasAxe) {
-      // After the first run, only the visible text and its colours are new.
-      const isFirstRun = pageNumber === 1 && schemeIndex === 0;
-      const ruleIds = isFirstRun ? undefined : ['color-contrast'];
-      expect.soft(await findAxeViolations(page, ruleIds), fileName).toEqual([]);
-    }
-    if (isSavingScreenshots()) {
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
-        animations: 'disabled',
-      });
-    }
-  }
+/** Puts the current scheme first, because a change of scheme renders every mounted screen again. */
+async function orderSchemes(page, schemes) {
+  const currentScheme = await getSystemScheme(page);
+  return partition(schemes, scheme => scheme === currentScheme).flat();
+}
+
+/** Calls `inspectPage(pageNumber)` for up to `maxPageCount` pages of the screen, then restores its scroll offset. */
+async function scrollThroughPages(page, maxPageCount, inspectPage) {
+  const scrollView = await page.evaluateHandle(findFrontScrollView);
+  const startOffset = await scrollView.evaluate(view => view.scrollTop);
+  let pageNumber = 1;
+  do {
+    await inspectPage(pageNumber);
+  } while (
+    pageNumber++ < maxPageCount &&
+    (await scrollView.evaluate(scrollOnePage))
+  );
+  await scrollView.evaluate(
+    (view, offset) => (view.scrollTop = offset),
+    startOffset,
+  );
 }
 
 /**
  * Checks the current screen's layout on `display`, once, since no theme changes it. Then inspects up to
- * `maxPageCount` pages of the screen, and restores its scroll offset.
+ * `maxPageCount` pages of the screen in each of the display's schemes.
  */
 export async function inspectScreen(page, display, screenName, maxPageCount) {
   await waitForDialogFade(page);
@@ -87,17 +94,26 @@ export async function inspectScreen(page, display, screenName, maxPageCount) {
     return;
   }
 
-  const scrollView = await page.evaluateHandle(findFrontScrollView);
-  const startOffset = await scrollView.evaluate(view => view.scrollTop);
-  let pageNumber = 1;
-  do {
-    await inspectSchemes(page, display, screenName, pageNumber);
-  } while (
-    pageNumber++ < maxPageCount &&
-    (await scrollView.evaluate(scrollOnePage))
-  );
-  await scrollView.evaluate(
-    (view, offset) => (view.scrollTop = offset),
-    startOffset,
-  );
+  const schemes = await orderSchemes(page, display.schemes);
+  for (const scheme of schemes) {
+    await setSystemScheme(page, scheme);
+    await waitForTheme(page, scheme);
+    await scrollThroughPages(page, maxPageCount, async pageNumber => {
+      const fileName = `${display.name}-${scheme}/${screenName}-${pageNumber}`;
+      if (display.hasAxe) {
+        // After the first run, only the visible text and its colours are new.
+        const isFirstRun = pageNumber === 1 && scheme === schemes[0];
+        const ruleIds = isFirstRun ? undefined : ['color-contrast'];
+        expect
+          .soft(await findAxeViolations(page, ruleIds), fileName)
+          .toEqual([]);
+      }
+      if (isSavingScreenshots()) {
+        await page.screenshot({
+          path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
+          animations: 'disabled',
+        });
+      }
+    });
+  }
 }

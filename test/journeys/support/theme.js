@@ -11,6 +11,14 @@ export function waitForTheme(page, scheme) {
   }, themes[scheme].colors.page);
 }
 
+export function getSystemScheme(page) {
+  return page.evaluate(() =>
+    window.matchMedia('(prefers-color-scheme: dark)').matches
+      ? 'dark'
+      : 'light',
+  );
+}
+
 export function setSystemScheme(page, colorScheme) {
   return page.emulateMedia({ colorScheme });
 }
