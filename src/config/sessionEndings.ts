@@ -15,6 +15,7 @@ import {
   getAbandonMs,
   getDeadlineMs,
   hasTimeLimit,
+  isDeadlineRunning,
 } from '../modules/exam/timing';
 import { formatCount } from '../utils/format';
 import { getSessionTitle } from './labels';
@@ -52,8 +53,7 @@ export function describeResumeDeadline(
     return 'Resume before the clock runs out, or it is marked as it stands.';
   }
   // "Resume by" would suggest that a running clock waits until then.
-  const verb =
-    hasTimeLimit(session) && isSectionOpen(session) ? 'Finish' : 'Resume';
+  const verb = isDeadlineRunning(session) ? 'Finish' : 'Resume';
   return `${verb} by ${formatTimeAndDay(abandonMs + session.clockOffsetMs, today)}, or it is ${outcome}.`;
 }
 

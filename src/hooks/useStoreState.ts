@@ -27,13 +27,6 @@ export function usePacer<Value>(selector: (pacer: PacerState) => Value): Value {
   return useStore(useStores().pacer, selector);
 }
 
-export function useIsPremium(): boolean {
-  return useStore(
-    useStores().entitlement,
-    entitlement => entitlement.isPremium,
-  );
-}
-
 export function useCurrentPlan(): CurrentPlan | null {
   return useStore(
     useStores().entitlement,

@@ -5,6 +5,7 @@ import {
   isDailyDrillOutdated,
 } from '../modules/planning/dailyDrill';
 import type { Database } from '../services/storage/database';
+import { upsertDay } from '../utils/dayLog';
 import type { PracticeStore } from './practiceStore';
 import type { ProgressStore } from './progressStore';
 import { createRecordStore } from './recordStore';
@@ -41,11 +42,7 @@ export function createDailyDrillStore(
     let drill = drills.find(({ date }) => date === context.today);
     if (!drill || isDailyDrillOutdated(drill, context)) {
       drill = chooseDailyDrill(context);
-      savedDrills.saveRecord(
-        [...drills.filter(({ date }) => date !== context.today), drill].slice(
-          -RETAINED_DATE_COUNT,
-        ),
-      );
+      savedDrills.saveRecord(upsertDay(drills, drill, RETAINED_DATE_COUNT));
     }
     store.setState(drill, true);
   }

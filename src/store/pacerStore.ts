@@ -27,8 +27,6 @@ export interface PacerState {
   isScreenOpen: boolean;
 }
 
-export type PacerStore = ReturnType<typeof createPacerStore>;
-
 /** Runs the pacer's clock and holds its papers. It shares nothing with sessions, so both can run at once. */
 export function createPacerStore(
   database: Database,

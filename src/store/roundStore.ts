@@ -43,8 +43,6 @@ export interface RoundStoreState {
   result: RoundResult | null;
 }
 
-export type RoundStore = ReturnType<typeof createRoundStore>;
-
 /** Runs one round of a trainer: feeds it events and clock ticks, and records it when it ends. */
 export function createRoundStore(
   { clock, haptics }: Services,

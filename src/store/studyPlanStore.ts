@@ -1,4 +1,4 @@
-import { isEqual, takeRight } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { getRedoCount, setRedoCount } from '../modules/studyPlan/practiceLog';
 import {
@@ -12,6 +12,7 @@ import {
   updateTodayList,
 } from '../modules/studyPlan/todayList';
 import type { Database } from '../services/storage/database';
+import { upsertDay } from '../utils/dayLog';
 import { type DailyDrillStore, isHistoryBehind } from './dailyDrillStore';
 import type { MistakesStore } from './mistakesStore';
 import type { PracticeStore } from './practiceStore';
@@ -81,11 +82,8 @@ export function createStudyPlanStore(
 
   function saveTodayList(list: TodayList): void {
     if (!isEqual(list, findTodayList())) {
-      const otherLists = savedLists
-        .getState()
-        .filter(({ date }) => date !== list.date);
       savedLists.saveRecord(
-        takeRight([...otherLists, list], RETAINED_LIST_COUNT),
+        upsertDay(savedLists.getState(), list, RETAINED_LIST_COUNT),
       );
     }
   }

@@ -1,10 +1,9 @@
-export type { ColorRole, ColorScheme } from './colors';
+export type { ColorRole } from './colors';
 export * from './createThemedStyles';
 export * from './radii';
 export * from './shadows';
 export * from './sizes';
 export * from './spacing';
 export * from './ThemeProvider';
-export type { Theme } from './themes';
 export * from './tones';
 export * from './typography';

@@ -12,8 +12,9 @@ import {
 } from '../../config/icons';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useStores } from '../../context/StoresContext';
-import { useSettings, useToday } from '../../hooks/useStoreState';
+import { usePracticeContext } from '../../hooks/usePractice';
 import { getOpeningMonth } from '../../modules/schedule/testDate';
+import { getComingTestDate } from '../../modules/studyPlan/days';
 import {
   createThemedStyles,
   MAX_FIXED_FONT_SCALE,
@@ -54,13 +55,14 @@ const CALENDAR_COMPONENTS: CalendarComponents = {
 
 export function TestDateDialog({ onClose }: { onClose(): void }) {
   const { updateSettings } = useStores().settings;
-  const testDate = useSettings(settings => settings.testDate);
-  const region = useSettings(settings => settings.region);
-  const today = useToday();
+  const context = usePracticeContext();
+  const { settings, today } = context;
   const calendarStyles = useCalendarStyles();
-  const upcomingDate = testDate !== null && testDate >= today ? testDate : null;
+  const upcomingDate = getComingTestDate(context);
   const [selectedDate, setSelectedDate] = useState(upcomingDate);
-  const initialDate = dayjs(upcomingDate ?? getOpeningMonth(region, today));
+  const initialDate = dayjs(
+    upcomingDate ?? getOpeningMonth(settings.region, today),
+  );
   return (
     <Dialog
       title={selectedDate ? formatDate(selectedDate) : 'When is your test?'}

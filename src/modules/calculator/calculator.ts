@@ -40,6 +40,11 @@ const OPERATIONS: Record<Operator, (left: number, right: number) => number> = {
   '÷': (left, right) => left / right,
 };
 
+/** True for a digit or the decimal point. */
+export function isEntryKey(key: CalculatorKey): boolean {
+  return /^[\d.]$/.test(key);
+}
+
 /** False for an overflow, for infinity and for NaN. */
 function isDisplayable(value: number): boolean {
   return (

@@ -1,6 +1,7 @@
 import { round } from 'es-toolkit';
 import type { Response, SessionRecord } from '../exam/records';
 import {
+  countBlanks,
   getCurrentSection,
   getSectionResponses,
   isSectionOpen,
@@ -42,10 +43,7 @@ export function getCheckpointCue(record: SessionRecord): CheckpointCue | null {
   const responses = getSectionResponses(record);
   const elapsedSeconds = getElapsedSeconds(record);
   if (elapsedSeconds >= sweep.elapsedSeconds) {
-    const blanks = responses.filter(
-      ({ answer, marksAvailable }) => answer === null && marksAvailable > 0,
-    );
-    return { kind: 'sweep', blankCount: blanks.length };
+    return { kind: 'sweep', blankCount: countBlanks(responses) };
   }
 
   const finishTimes = listFinishTimes(responses);

@@ -10,12 +10,13 @@ import {
 } from './recorder';
 import type { SessionState, TriageAction } from './records';
 import {
+  countBlanks,
   getCurrentQuestion,
   getCurrentResponse,
   isQuestionMissing,
 } from './selectors';
 import { getRules } from './sessionKinds';
-import { isOverTarget } from './timing';
+import { getRemainingSeconds, isOverTarget } from './timing';
 import { updateSession } from './updates';
 
 /** The fraction of the target time at which the triage drill asks for a decision. */
@@ -23,6 +24,10 @@ export const PROMPT_THRESHOLD = 0.7;
 
 /** The values that a blind guess tries, in order. It always takes the same one, as tutors advise. */
 const GUESS_VALUES = [1, 0];
+
+// Blanks are urgent when there is just time to read a warning and guess them all.
+const GUESS_WARNING_SECONDS = 6;
+const SECONDS_PER_GUESS = 2;
 
 /** "parkSet" flags the current question and those after it on the same stimulus. */
 export type DrillAction = TriageAction | 'parkSet';
@@ -71,6 +76,21 @@ export function isDecisionPrompted(state: SessionState): boolean {
     !state.session.isSecondPass &&
     secondsSpent >= PROMPT_THRESHOLD * targetSeconds
   );
+}
+
+/** Counts the blanks that must be guessed now, or none while there is time to spare. */
+export function countUrgentBlanks(state: SessionState): number {
+  const { session, responses } = state;
+  if (!getRules(session).isFlagAGuess) {
+    return 0;
+  }
+  // In the second pass, a question that was left blank again does not return.
+  const blankCount = countBlanks(
+    session.isSecondPass ? responses.slice(session.currentIndex) : responses,
+  );
+  const requiredSeconds =
+    GUESS_WARNING_SECONDS + SECONDS_PER_GUESS * blankCount;
+  return getRemainingSeconds(state) <= requiredSeconds ? blankCount : 0;
 }
 
 /** Keeps the slots that the user has filled. */

@@ -107,7 +107,7 @@ export function beginQuestions(state: SessionState): SessionState {
   return recordDisplay(opened, session.currentIndex);
 }
 
-export function endSession(
+function endSession(
   state: SessionState,
   status: 'completed' | 'abandoned',
 ): SessionState {

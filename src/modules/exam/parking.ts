@@ -2,7 +2,7 @@ import { groupBy, maxBy } from 'es-toolkit';
 import type { Response } from './records';
 
 /** The share of a section that can count as parked. */
-export const PARKING_ALLOWANCE = 1 / 4;
+const PARKING_ALLOWANCE = 1 / 4;
 
 function isParkable(response: Response): boolean {
   return response.wasDeferredBeforeAnswer && response.answer !== null;

@@ -17,6 +17,14 @@ export function isSectionOpen(session: Session): boolean {
   return session.status === 'inProgress' && session.phase === 'questions';
 }
 
+/** True for an abandoned free sprint, which can still be resumed. */
+export function isSetAside({
+  isFreeSprint,
+  status,
+}: Pick<Session, 'isFreeSprint' | 'status'>): boolean {
+  return isFreeSprint && status === 'abandoned';
+}
+
 export function isLastSection(session: Session): boolean {
   return session.currentSectionIndex === session.sections.length - 1;
 }
@@ -94,6 +102,13 @@ export function isQuestionMissing(state: SessionState): boolean {
 
 export function getCurrentResponse(state: SessionState): Response {
   return state.responses[state.session.currentIndex];
+}
+
+/** Leaves out a withdrawn question, which carries no marks. */
+export function countBlanks(responses: readonly Response[]): number {
+  return responses.filter(
+    ({ answer, marksAvailable }) => answer === null && marksAvailable > 0,
+  ).length;
 }
 
 /** "Incomplete" covers a displayed question that is blank or partly answered. */

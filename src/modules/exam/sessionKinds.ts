@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const sessionFormatSchema = v.variant('type', [
+const sessionFormatSchema = v.variant('type', [
   v.object({ type: v.picklist(['sprint', 'full', 'section']) }),
   v.object({
     type: v.literal('drill'),

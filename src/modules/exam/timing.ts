@@ -25,6 +25,11 @@ export function hasTimeLimit(format: SessionFormat): boolean {
   return getRules(format).clock === 'deadline';
 }
 
+/** True while time away takes from the open section's time limit. */
+export function isDeadlineRunning(session: Session): boolean {
+  return hasTimeLimit(session) && isSectionOpen(session);
+}
+
 /** Returns the length of the section's final 10%, in which an answer counts as a guess. */
 export function getFinalWindowSeconds(section: SessionSection): number {
   return Math.floor(section.durationSeconds * FINAL_WINDOW_FRACTION);

@@ -1,6 +1,6 @@
 import { pick, sortBy, sumBy } from 'es-toolkit';
 import type { SessionOutcome } from '../history/sessionOutcome';
-import { getMarkShare } from '../reports/score';
+import { getMarkShare, sumMarks } from '../reports/score';
 import {
   findWorstPace,
   getPaceVerdict,
@@ -58,15 +58,8 @@ export function countAnswers({ verdicts }: FreeFigures): number {
   return sumBy(verdicts, pace => pace.questionCount - pace.blankCount);
 }
 
-function sumMarks({ scores }: FreeFigures) {
-  return {
-    marks: sumBy(scores, score => score.marks),
-    marksAvailable: sumBy(scores, score => score.marksAvailable),
-  };
-}
-
 export function findFewLosses(figures: FreeFigures): PaperFinding | null {
-  const total = sumMarks(figures);
+  const total = sumMarks(figures.scores);
   const marksLost = total.marksAvailable - total.marks;
   const blankCount = sumBy(figures.verdicts, pace => pace.blankCount);
   return figures.isFinished &&
@@ -79,7 +72,7 @@ export function findFewLosses(figures: FreeFigures): PaperFinding | null {
 /** Returns the finding of a paper that has nothing to diagnose, otherwise null. */
 export function findTrivialFinding(figures: FreeFigures): PaperFinding | null {
   const answeredCount = countAnswers(figures);
-  const markShare = getMarkShare(sumMarks(figures));
+  const markShare = getMarkShare(sumMarks(figures.scores));
   if (answeredCount === 0) {
     return { kind: 'nothingAnswered' };
   }

@@ -2,6 +2,7 @@ import { groupBy, maxBy, medianBy, sortBy, sumBy, uniq } from 'es-toolkit';
 import type { QuestionType } from '../../content/questionTypes';
 import type { GradedResponse, LossCause } from '../exam/grading';
 import { getCause } from '../reports/nextAction';
+import { sumMarks } from '../reports/score';
 import { listTimeSinks } from '../reports/timeSinks';
 
 /** Fewer questions than this show no pattern. */
@@ -31,8 +32,7 @@ export function summariseQuestions(
   results: readonly GradedResponse[],
 ): QuestionGroup {
   const types = uniq(results.map(result => result.response.questionType));
-  const marks = sumBy(results, result => result.marks);
-  const marksAvailable = sumBy(results, result => result.marksAvailable);
+  const { marks, marksAvailable } = sumMarks(results);
   return {
     count: results.length,
     numbers: sortBy(results, ['number']).map(result => result.number),

@@ -3,7 +3,7 @@ import { QUESTION_TYPES } from '../../content/questionTypes';
 import type { MockKind, SectionId } from '../../content/types';
 import { countSchema } from '../../utils/schemas';
 import { addDays, localDateSchema } from '../../utils/time';
-import type { DrillMode } from '../exam/sessionKinds';
+import { getRules, type DrillMode } from '../exam/sessionKinds';
 import type { HistoryEntry } from './historyEntry';
 
 /** The latest completion of each kind of session. Equivalent sessions share a key, so the number of keys is fixed. */
@@ -14,7 +14,7 @@ export const completionsSchema = v.record(
 
 export type Completions = v.InferOutput<typeof completionsSchema>;
 
-export const DRILL_KEY_PREFIX = 'drill:';
+const DRILL_KEY_PREFIX = 'drill:';
 
 export function getPaperKey(kind: MockKind, sectionId?: SectionId): string {
   return kind === 'section' ? `${kind}:${sectionId}` : kind;
@@ -51,7 +51,8 @@ export function applyCompletion(
   completions: Completions,
   entry: HistoryEntry,
 ): Completions {
-  const isWholePaper = entry.type !== 'drill' && !entry.wasEndedEarly;
+  const isWholePaper =
+    getRules(entry).player === 'mock' && !entry.wasEndedEarly;
   if (entry.status !== 'completed' || !(entry.isHalfAnswered || isWholePaper)) {
     return completions;
   }
@@ -80,4 +81,11 @@ export function findLatestDate(
     .map(key => completions[key]!.date)
     .filter(date => date <= tomorrow);
   return dates.sort().at(-1) ?? null;
+}
+
+export function findLatestDrillDate(
+  completions: Completions,
+  today: string,
+): string | null {
+  return findLatestDate(completions, [DRILL_KEY_PREFIX], today);
 }

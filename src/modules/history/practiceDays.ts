@@ -1,7 +1,9 @@
 import { takeRight, union } from 'es-toolkit';
 import * as v from 'valibot';
+import { upsertDay } from '../../utils/dayLog';
 import { countSchema } from '../../utils/schemas';
 import { localDateSchema, WEEK_DAY_COUNT } from '../../utils/time';
+import { getRules } from '../exam/sessionKinds';
 import {
   getDisplayValue,
   isRated,
@@ -51,7 +53,7 @@ function addToRecentDays(
   skills: Skills,
 ): PracticeDay[] {
   const previous = days.find(({ date }) => date === entry.practisedOn);
-  const isDrill = entry.type === 'drill';
+  const isDrill = getRules(entry).player === 'drill';
   const day = {
     date: entry.practisedOn,
     drillCount: (previous?.drillCount ?? 0) + (isDrill ? 1 : 0),
@@ -63,10 +65,7 @@ function addToRecentDays(
         .map(skill => [skill.skillKey, getDisplayValue(skill)]),
     ),
   };
-  return takeRight(
-    [...days.filter(other => other !== previous), day],
-    RECENT_DAY_COUNT,
-  );
+  return upsertDay(days, day, RECENT_DAY_COUNT);
 }
 
 /** `skills` are those after `entry`. */

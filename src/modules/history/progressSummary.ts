@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import * as v from 'valibot';
 import { countSchema } from '../../utils/schemas';
 import { localDateSchema } from '../../utils/time';
+import { isSetAside } from '../exam/selectors';
 import { getRules } from '../exam/sessionKinds';
 import { habitLossesSchema, RECENT_PAPER_COUNT } from '../findings/habits';
 import {
@@ -139,10 +140,9 @@ export function applyHistoryEntry(
       entry,
       readinessInputs.skills,
     ),
-    abandonedFreeSprintId:
-      entry.isFreeSprint && !isCompleted
-        ? entry.sessionId
-        : summary.abandonedFreeSprintId,
+    abandonedFreeSprintId: isSetAside(entry)
+      ? entry.sessionId
+      : summary.abandonedFreeSprintId,
     dailyDrillDates: entry.completesDailyDrill
       ? uniq([...summary.dailyDrillDates, entry.endedOn]).slice(
           -RETAINED_DATE_COUNT,

@@ -11,6 +11,7 @@ import {
   wasGuessed,
 } from '../exam/grading';
 import type { SessionRecord } from '../exam/records';
+import { isSetAside } from '../exam/selectors';
 
 const RETAINED_ATTEMPT_COUNT = 4;
 
@@ -45,18 +46,14 @@ export const EMPTY_QUESTION_LOG: QuestionLog = {
   SJ: {},
 };
 
-/** The free sprint can still be resumed, so its questions are logged once it is finished. */
-function isSetAside({ session }: SessionRecord): boolean {
-  return session.isFreeSprint && session.status === 'abandoned';
-}
-
 /** Adds an attempt for each displayed question of `records`, in any order. Untouched sections keep their identity. */
 export function logAttempts(
   log: QuestionLog,
   records: readonly SessionRecord[],
 ): QuestionLog {
   const updatedSections: Partial<QuestionLog> = {};
-  for (const record of records.filter(ended => !isSetAside(ended))) {
+  // A set-aside sprint can still be resumed, so its questions are logged once it is finished.
+  for (const record of records.filter(({ session }) => !isSetAside(session))) {
     const { sequenceNumber, lastTickMs: endedMs } = record.session;
     const endedOn = record.session.endedOn!;
     const results = gradeSession(record).filter(

@@ -1,10 +1,11 @@
-import { compact, sortBy, sumBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { getSection } from '../../content/sections';
 import {
   type CheckpointResult,
   judgeSweep,
 } from '../checkpoints/checkpointResults';
 import { type Checkpoint, listCheckpoints } from '../checkpoints/checkpoints';
+import { sumMarks } from '../reports/score';
 import {
   findQuestionNumber,
   type PacerPaper,
@@ -86,10 +87,5 @@ export function getPaperScore({ sections }: PacerPaper) {
   const scores = compact(
     (totalled.length > 0 ? totalled : marked).map(section => section.score),
   );
-  return scores.length === 0
-    ? null
-    : {
-        marks: sumBy(scores, score => score.marks),
-        marksAvailable: sumBy(scores, score => score.marksAvailable),
-      };
+  return scores.length === 0 ? null : sumMarks(scores);
 }

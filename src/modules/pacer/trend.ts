@@ -3,9 +3,9 @@ import type { PacerPaper, PacerSection } from './records';
 import { listLags } from './results';
 
 /** As many as a chart can label on a small screen. */
-export const MAX_TREND_LENGTH = 6;
+const MAX_TREND_LENGTH = 6;
 
-export const TREND_MEASURES = ['lag', 'blanks', 'marks'] as const;
+const TREND_MEASURES = ['lag', 'blanks', 'marks'] as const;
 export type TrendMeasure = (typeof TREND_MEASURES)[number];
 
 export interface PacerTrend {

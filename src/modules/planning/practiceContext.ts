@@ -1,4 +1,3 @@
-import { minBy } from 'es-toolkit';
 import { SECTION_IDS } from '../../content/sections';
 import type { Catalogue, Pack, SectionId } from '../../content/types';
 import { type Access, getAccess } from '../access/access';
@@ -12,7 +11,7 @@ import {
   type SeenLog,
 } from '../history/seenLog';
 import type { Settings } from '../settings/settings';
-import { getAccuracySkillKey } from '../skills/skills';
+import { rankSections } from '../skills/weakness';
 
 export interface PracticeInputs {
   catalogue: Catalogue;
@@ -78,8 +77,6 @@ export function listOpenSections({
 /** Returns the weakest section that still has unseen questions, or else the weakest of all. */
 export function findWeakestOpenSection(context: PracticeContext): SectionId {
   const openSectionIds = listOpenSections(context);
-  return minBy(
-    openSectionIds.length > 0 ? openSectionIds : SECTION_IDS,
-    sectionId => context.summary.skills[getAccuracySkillKey(sectionId)].value,
-  )!;
+  const sectionIds = rankSections(context.summary.skills);
+  return sectionIds.find(id => openSectionIds.includes(id)) ?? sectionIds[0];
 }

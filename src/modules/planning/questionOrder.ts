@@ -2,7 +2,7 @@ import { difference, groupBy, sortBy, sumBy } from 'es-toolkit';
 import type { Question } from '../../content/types';
 import { getInitialTargets } from '../exam/readingTime';
 
-export const LONG_QUESTION_COUNT = 3;
+const LONG_QUESTION_COUNT = 3;
 
 /** Groups are in the order of their first question. */
 export function groupByStimulus(questions: readonly Question[]): Question[][] {

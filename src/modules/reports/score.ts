@@ -24,8 +24,16 @@ export const sectionScoreSchema = v.object({
 
 export type Score = v.InferOutput<typeof scoreSchema>;
 export type SectionScore = v.InferOutput<typeof sectionScoreSchema>;
+type Marks = Pick<Score, 'marks' | 'marksAvailable'>;
 
-export function sumLostMarks(
+export function sumMarks(items: readonly Marks[]): Marks {
+  return {
+    marks: sumBy(items, item => item.marks),
+    marksAvailable: sumBy(items, item => item.marksAvailable),
+  };
+}
+
+function sumLostMarks(
   results: readonly GradedResponse[],
   cause: LossCause,
 ): number {
@@ -37,8 +45,7 @@ export function sumLostMarks(
 export function computeScore(results: readonly GradedResponse[]): Score {
   const parkedResults = results.filter(result => result.isParked);
   return {
-    marks: sumBy(results, result => result.marks),
-    marksAvailable: sumBy(results, result => result.marksAvailable),
+    ...sumMarks(results),
     marksLostTime: sumLostMarks(results, 'time'),
     marksLostRushing: sumLostMarks(results, 'rushing'),
     marksLostAccuracy: sumLostMarks(results, 'accuracy'),
@@ -56,9 +63,7 @@ export function computeSectionScores(
   }));
 }
 
-export function getMarkShare(
-  score: Pick<Score, 'marks' | 'marksAvailable'>,
-): number {
+export function getMarkShare(score: Marks): number {
   return score.marks / score.marksAvailable;
 }
 

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { addDays, getWeekday, toLocalDate } from '../../utils/time';
-import { DRILL_KEY_PREFIX, findLatestDate } from '../history/completions';
+import { findLatestDrillDate } from '../history/completions';
 import type { PracticeContext } from '../planning/practiceContext';
 import type { Settings } from '../settings/settings';
 
@@ -51,6 +51,6 @@ export function shouldOfferReminder({
     !hasChosenReminder &&
     !reminderOn &&
     (testDate === null || addDays(today, 1) < testDate) &&
-    findLatestDate(summary.completions, [DRILL_KEY_PREFIX], today) !== null
+    findLatestDrillDate(summary.completions, today) !== null
   );
 }

@@ -6,9 +6,9 @@ import type { Region } from '../settings/settings';
 const SEASON_START_MONTH = '07';
 const SEASON_END_DAYS: Record<Region, string> = { UK: '09-30', ANZ: '08-10' };
 
-/** Both parameters are local dates. The result is negative once the test date has passed. */
-export function countDaysUntil(testDate: string, today: string): number {
-  return (Date.parse(testDate) - Date.parse(today)) / DAY_MS;
+/** Both parameters are local dates. The result is negative if `date` is before `fromDate`. */
+export function countDaysUntil(date: string, fromDate: string): number {
+  return (Date.parse(date) - Date.parse(fromDate)) / DAY_MS;
 }
 
 /** Returns the month, as YYYY-MM, where the date picker opens: this one during the region's season, otherwise the next July. */

@@ -55,7 +55,7 @@ export const drillTargetSchema = v.object({
 /** One session's measurement of a skill: a value from 0 to 100, from `count` observations. */
 const resultSchema = v.object({ rawValue: v.number(), count: countSchema });
 
-export const skillScoreSchema = v.object({
+const skillScoreSchema = v.object({
   skillKey: skillKeySchema,
   value: v.number(),
   evidenceCount: countSchema,

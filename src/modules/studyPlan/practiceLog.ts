@@ -1,5 +1,6 @@
-import { maxBy, minBy, sumBy, takeRight } from 'es-toolkit';
+import { maxBy, minBy, sumBy } from 'es-toolkit';
 import * as v from 'valibot';
+import { upsertDay } from '../../utils/dayLog';
 import { countSchema } from '../../utils/schemas';
 import {
   addDays,
@@ -50,10 +51,7 @@ export function setRedoCount(
   date: string,
   count: number,
 ): RedoDays {
-  return takeRight(
-    [...redoDays.filter(day => day.date !== date), { date, count }],
-    MAX_STORED_DAYS,
-  );
+  return upsertDay(redoDays, { date, count }, MAX_STORED_DAYS);
 }
 
 const listPacerDates = ({ pacerPapers }: PracticeLog) =>

@@ -1,5 +1,5 @@
 import { addDays, listDates, WEEK_DAY_COUNT } from '../../utils/time';
-import { DRILL_KEY_PREFIX, findLatestDate } from '../history/completions';
+import { findLatestDrillDate } from '../history/completions';
 import { countUnseen } from '../history/seenLog';
 import { countDueByDate } from '../mistakes/dueMistakes';
 import { DRILL_QUESTION_COUNT } from '../planning/drillPlan';
@@ -86,11 +86,7 @@ function projectToday(
   const current = {
     actionItem: isActionCovered ? null : actionItem,
     lastTrainerDates: getTrainerDates(trainerProgress, addDays(today, 1)),
-    lastDrillDate: findLatestDate(
-      summary.completions,
-      [DRILL_KEY_PREFIX],
-      today,
-    ),
+    lastDrillDate: findLatestDrillDate(summary.completions, today),
     unseenCount: countUnseen(access.unlockedPacks, seenIds),
   };
   return applyItems(current, today, openItems);

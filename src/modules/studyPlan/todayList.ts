@@ -1,7 +1,7 @@
 import { pick, without } from 'es-toolkit';
 import * as v from 'valibot';
 import { addDays, localDateSchema } from '../../utils/time';
-import { DRILL_KEY_PREFIX, findLatestDate } from '../history/completions';
+import { findLatestDrillDate } from '../history/completions';
 import { countDueOn } from '../mistakes/dueMistakes';
 import { getDailyTask } from '../planning/dailyDrill';
 import { countDrillQuestions } from '../planning/drillPlan';
@@ -75,11 +75,7 @@ function collectDayInputs(inputs: PlanInputs): DayInputs {
   const { request } = getDailyTask(dailyDrill, context, mistakeList);
   const dailyTarget = dailyDrill.pick?.target ?? null;
   const redoCount = countTodayRedos(inputs);
-  const lastDrillDate = findLatestDate(
-    summary.completions,
-    [DRILL_KEY_PREFIX],
-    today,
-  );
+  const lastDrillDate = findLatestDrillDate(summary.completions, today);
   return {
     date: today,
     dailyItem: {

@@ -1,5 +1,6 @@
-import { takeRight, union } from 'es-toolkit';
+import { union } from 'es-toolkit';
 import * as v from 'valibot';
+import { upsertDay } from '../../utils/dayLog';
 import { localDateSchema, toLocalDate } from '../../utils/time';
 import {
   INITIAL_TRAINER_RECORD,
@@ -55,10 +56,7 @@ function addPlayedDay(
   date: string,
 ): TrainerProgress['days'] {
   const trainerIds = union(listPlayedTrainerIds(progress, date), [trainerId]);
-  return takeRight(
-    [...progress.days.filter(day => day.date !== date), { date, trainerIds }],
-    MAX_STORED_DAYS,
-  );
+  return upsertDay(progress.days, { date, trainerIds }, MAX_STORED_DAYS);
 }
 
 /** Returns the progress to store and the result to show. `round` need not have ended. */

@@ -39,7 +39,7 @@ export interface RoundResult extends RoundScore {
   shortcuts: Shortcut[];
 }
 
-export function getTrend(
+function getTrend(
   trainerId: TrainerId,
   record: TrainerRecord,
   level: Level,

@@ -5,7 +5,7 @@ import { createRng, type Rng } from './random';
 import { type Level, shiftLevel, type TrainerId, TRAINERS } from './trainers';
 
 /** An answer sooner than this after its item appeared is the second half of a double tap. */
-export const MIN_ANSWER_MS = 250;
+const MIN_ANSWER_MS = 250;
 const RIGHT_COUNT_TO_RISE = 3;
 const MISS_COUNT_TO_FALL = 2;
 const MAX_DRAW_COUNT = 100;

@@ -1,5 +1,8 @@
 import type { SectionId } from '../../content/types';
-import { isDecisionPrompted } from '../../modules/exam/drillFlow';
+import {
+  countUrgentBlanks,
+  isDecisionPrompted,
+} from '../../modules/exam/drillFlow';
 import { isOverBudget } from '../../modules/exam/grading';
 import type { SessionState } from '../../modules/exam/records';
 import { getCurrentResponse } from '../../modules/exam/selectors';
@@ -10,10 +13,6 @@ import {
   hasTimeLimit,
 } from '../../modules/exam/timing';
 import { formatDuration } from '../../utils/format';
-
-// The warning about blanks comes when there is just time to read it and guess them all.
-const GUESS_WARNING_SECONDS = 6;
-const SECONDS_PER_GUESS = 2;
 
 export const SET_NOUNS: Record<SectionId, string> = {
   VR: 'passage',
@@ -31,21 +30,8 @@ export function describePace(secondsAhead: number): string {
 
 /** Returns the decision that the drill asks for now, if any. */
 export function getDrillPrompt(state: SessionState): string | null {
-  const { session, responses } = state;
-  if (!getRules(session).isFlagAGuess) {
-    return null;
-  }
-  const blankCount = responses.filter(
-    ({ answer, marksAvailable, orderInSession }) =>
-      answer === null &&
-      marksAvailable > 0 &&
-      // In the second pass, a question that was left blank again does not return.
-      (!session.isSecondPass || orderInSession >= session.currentIndex),
-  ).length;
-  const isClockNearlyOut =
-    getRemainingSeconds(state) <=
-    GUESS_WARNING_SECONDS + SECONDS_PER_GUESS * blankCount;
-  if (isClockNearlyOut && blankCount > 0) {
+  const blankCount = countUrgentBlanks(state);
+  if (blankCount > 0) {
     return `Guess now: ${blankCount} still blank`;
   }
   return isDecisionPrompted(state) ? 'Solve, or guess and flag?' : null;

@@ -3,6 +3,7 @@ import { getSessionTitle } from '../../config/labels';
 import { getSection } from '../../content/sections';
 import type { Response, Session } from '../../modules/exam/records';
 import {
+  countBlanks,
   getResponseStatus,
   type ResponseStatus,
 } from '../../modules/exam/selectors';
@@ -52,10 +53,7 @@ export function matchesFilter(
 export function describeOutstandingQuestions(
   responses: readonly Response[],
 ): string {
-  const blankCount = responses.filter(
-    response =>
-      response.answer === null && getQuestionStatus(response) !== 'withdrawn',
-  ).length;
+  const blankCount = countBlanks(responses);
   const partialCount = responses.filter(response =>
     response.answer?.includes(null),
   ).length;

@@ -2,13 +2,9 @@ import { BEHAVIOUR_DRILLS } from '../../config/behaviourDrills';
 import { joinSentences } from '../../config/findingPhrases';
 import { getSessionTitle } from '../../config/labels';
 import { CATALOGUE } from '../../content';
-import type { LossCause } from '../../modules/exam/grading';
-import { getRules, getSessionKind } from '../../modules/exam/sessionKinds';
+import { getSessionKind } from '../../modules/exam/sessionKinds';
 import type { HistoryEntry } from '../../modules/history/historyEntry';
-import { getMarksLost, sumScores } from '../../modules/reports/score';
 import { formatDateTime } from '../../utils/format';
-
-const MAX_CHARTED_MOCK_COUNT = 10;
 
 function isRetiredPack(entry: HistoryEntry): boolean {
   return (
@@ -43,28 +39,4 @@ export function describeDeletion(entry: HistoryEntry): string {
     entry.isFreeSprint &&
       'You will not be able to continue or restart your free sprint.',
   );
-}
-
-export function getRecentMocks(
-  entries: readonly HistoryEntry[],
-): HistoryEntry[] {
-  return entries
-    .filter(
-      entry =>
-        getRules(entry).isReadinessMock &&
-        !entry.wasEndedEarly &&
-        entry.status === 'completed',
-    )
-    .slice(-MAX_CHARTED_MOCK_COUNT);
-}
-
-export function getLossPercentages(
-  mocks: readonly HistoryEntry[],
-  cause: LossCause,
-): number[] {
-  return mocks
-    .map(mock => sumScores(mock.sectionScores))
-    .map(score =>
-      Math.round((100 * getMarksLost(score, cause)) / score.marksAvailable),
-    );
 }

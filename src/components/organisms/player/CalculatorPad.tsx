@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import type {
-  CalculatorKey,
-  CalculatorState,
+import {
+  isEntryKey,
+  type CalculatorKey,
+  type CalculatorState,
 } from '../../../modules/calculator/calculator';
 import {
   createThemedStyles,
@@ -87,7 +88,7 @@ function getKeyTone(key: CalculatorKey): Tone {
   if (key === '=') {
     return 'submitKey';
   }
-  return /^[\d.]$/.test(key) ? 'digitKey' : 'onHero';
+  return isEntryKey(key) ? 'digitKey' : 'onHero';
 }
 
 const Key = memo(function KeyView({

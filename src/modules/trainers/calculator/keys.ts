@@ -1,5 +1,9 @@
 import { isEqual, isSubset, without } from 'es-toolkit';
-import { type CalculatorKey, pressKeys } from '../../calculator/calculator';
+import {
+  isEntryKey,
+  pressKeys,
+  type CalculatorKey,
+} from '../../calculator/calculator';
 import type { CalculatorItem, TrainerAnswer, TrainerItem } from '../items';
 
 /** Admits the value rounded to two decimal places, and the calculator's truncation. */
@@ -13,10 +17,6 @@ export interface Shortcut {
   usedKeys: CalculatorKey[];
   shorterKeys: CalculatorKey[];
   tip: string;
-}
-
-function isEntryKey(key: CalculatorKey): boolean {
-  return /^[\d.]$/.test(key);
 }
 
 /** Types each number without a leading zero. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStores } from '../../../context/StoresContext';
-import { useIsPremium } from '../../../hooks/useStoreState';
+import { useAccess } from '../../../hooks/usePractice';
 import type { DrillRequest } from '../../../modules/planning/requests';
 
 /** Returns the seconds on the clock that `request` would start with, or null until its questions have loaded. */
@@ -9,7 +9,7 @@ export function useDrillBudget(request: DrillRequest): number | null {
   const { planSession } = useStores().launcher;
   const { showBoundary } = useErrorBoundary();
   // The plan draws on the unlocked packs.
-  const isPremium = useIsPremium();
+  const { isPremium } = useAccess();
   const [budgetSeconds, setBudgetSeconds] = useState<number | null>(null);
   useEffect(() => {
     let isCurrent = true;

@@ -13,8 +13,7 @@ import {
 } from '../../../config/sessionEndings';
 import { useLauncher } from '../../../context/LauncherContext';
 import { usePracticeContext } from '../../../hooks/usePractice';
-import { isSectionOpen } from '../../../modules/exam/selectors';
-import { hasTimeLimit } from '../../../modules/exam/timing';
+import { isDeadlineRunning } from '../../../modules/exam/timing';
 
 export function ResumeCard() {
   const { openPlayer } = useLauncher();
@@ -23,7 +22,7 @@ export function ResumeCard() {
   if (!session) {
     return null;
   }
-  const isClockRunning = hasTimeLimit(session) && isSectionOpen(session);
+
   return (
     <Card testID="resume">
       <ListRow
@@ -31,7 +30,7 @@ export function ResumeCard() {
         title={getSessionTitle(session)}
         subtitle={describeSessionStatus(session)}
       >
-        {isClockRunning && isFocused && <Countdown />}
+        {isDeadlineRunning(session) && isFocused && <Countdown />}
       </ListRow>
       <Button
         label="Resume"

@@ -9,7 +9,7 @@ import { describeUnattendedEnd } from '../../../config/sessionEndings';
 import { useLauncher } from '../../../context/LauncherContext';
 import { useStores } from '../../../context/StoresContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { getSeenResponses } from '../../../modules/exam/selectors';
+import { getSeenResponses, isSetAside } from '../../../modules/exam/selectors';
 
 /** Says that a session ended while the user was away, and opens its results. */
 export function SessionEndNotice() {
@@ -25,8 +25,6 @@ export function SessionEndNotice() {
     return null;
   }
 
-  const isSetAside =
-    record.session.isFreeSprint && record.session.status === 'abandoned';
   const openResults = () => {
     const { name, params } = getResultRoute(record.session);
     navigation.navigate(name, params);
@@ -42,7 +40,7 @@ export function SessionEndNotice() {
           shape="inline"
           onPress={session.dismissNotices}
         />
-        {isSetAside ? (
+        {isSetAside(record.session) ? (
           <Button
             label="Finish it"
             shape="inline"

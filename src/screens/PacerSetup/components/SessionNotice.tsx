@@ -1,8 +1,7 @@
 import { Banner } from '../../../components/molecules/Banner';
 import { getSessionTitle } from '../../../config/labels';
 import { usePracticeContext } from '../../../hooks/usePractice';
-import { isSectionOpen } from '../../../modules/exam/selectors';
-import { hasTimeLimit } from '../../../modules/exam/timing';
+import { isDeadlineRunning } from '../../../modules/exam/timing';
 
 /** The pacer neither ends nor pauses a session in progress. */
 export function SessionNotice() {
@@ -11,7 +10,7 @@ export function SessionNotice() {
     return null;
   }
   const opening = `“${getSessionTitle(session)}” is in progress`;
-  return hasTimeLimit(session) && isSectionOpen(session) ? (
+  return isDeadlineRunning(session) ? (
     <Banner
       tone="warning"
       message={`${opening}, and its clock keeps running while you use the pacer.`}

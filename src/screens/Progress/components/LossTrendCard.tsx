@@ -7,7 +7,10 @@ import { LinePlot } from '../../../components/organisms/figures/LinePlot';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAccess } from '../../../hooks/usePractice';
 import { useProgress } from '../../../hooks/useStoreState';
-import { getLossPercentages, getRecentMocks } from '../helpers';
+import {
+  getLossPercentages,
+  getRecentMocks,
+} from '../../../modules/history/lossTrend';
 
 const TITLE = 'Marks lost to time and rushing';
 

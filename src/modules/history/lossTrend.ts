@@ -1,0 +1,30 @@
+import type { LossCause } from '../exam/grading';
+import { getRules } from '../exam/sessionKinds';
+import { getMarksLost, sumScores } from '../reports/score';
+import type { HistoryEntry } from './historyEntry';
+
+const MAX_CHARTED_MOCK_COUNT = 10;
+
+export function getRecentMocks(
+  entries: readonly HistoryEntry[],
+): HistoryEntry[] {
+  return entries
+    .filter(
+      entry =>
+        getRules(entry).isReadinessMock &&
+        !entry.wasEndedEarly &&
+        entry.status === 'completed',
+    )
+    .slice(-MAX_CHARTED_MOCK_COUNT);
+}
+
+export function getLossPercentages(
+  mocks: readonly HistoryEntry[],
+  cause: LossCause,
+): number[] {
+  return mocks
+    .map(mock => sumScores(mock.sectionScores))
+    .map(score =>
+      Math.round((100 * getMarksLost(score, cause)) / score.marksAvailable),
+    );
+}
