@@ -7,6 +7,7 @@ import type { TimeMultiplier } from '../modules/exam/records';
 import type { SessionFormat } from '../modules/exam/sessionKinds';
 import { BEHAVIOUR_MODES } from '../modules/planning/requests';
 import type { Region } from '../modules/settings/settings';
+import type { Readiness } from '../modules/skills/readiness';
 import {
   getDisplayValue,
   getSkillSectionId,
@@ -38,6 +39,20 @@ export const MOCK_NAMES: Record<MockKind, string> = {
   sprint: 'Sprint mock',
   full: 'Full mock',
   section: 'section paper',
+};
+
+export const BAND_NAMES: Record<Readiness['band'], string> = {
+  notEnoughData: 'Not enough data',
+  building: 'Building',
+  close: 'Close',
+  ready: 'Ready',
+};
+
+/** Decision Making's questions stand alone. */
+export const SHARED_STIMULUS_NOUNS: Partial<Record<SectionId, string>> = {
+  VR: 'passage',
+  QR: 'data set',
+  SJ: 'scenario',
 };
 
 export const LOSS_CAUSE_NAMES: Record<LossCause, string> = {

@@ -8,7 +8,7 @@ import type { Settings } from '../modules/settings/settings';
 import { type DrillTarget, isAccuracySkillKey } from '../modules/skills/skills';
 import type { PlanItem } from '../modules/studyPlan/planItems';
 import { TRAINERS } from '../modules/trainers/trainers';
-import { formatCount, formatList } from '../utils/format';
+import { formatCount, formatList, formatShortDate } from '../utils/format';
 import { BEHAVIOUR_DRILLS } from './behaviourDrills';
 import { MOCK_NAMES } from './labels';
 import { QUESTION_TYPE_NAMES } from './questionTypeNames';
@@ -19,10 +19,6 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 /** `format` is a dayjs token, such as "ddd". */
 export function formatWeekday(weekday: number, format: string): string {
   return dayjs().day(weekday).format(format);
-}
-
-export function formatShortDate(date: string): string {
-  return dayjs(date).format('ddd D MMM');
 }
 
 /** Returns "today", "tomorrow" or "on Sat 6 Mar". */

@@ -14,7 +14,7 @@ import {
   describeEndingNow,
   describeLeaving,
   describeResumeDeadline,
-  describeSessionStatus,
+  describeResumePoint,
   describeUnattendedEnd,
 } from './sessionEndings';
 
@@ -99,8 +99,8 @@ test.each([
     'Verbal Reasoning ran out of time. Decision Making waits for you.',
     playMock([setVisibility('hidden'), waitSeconds(200)]),
   ],
-])('describeSessionStatus says "%s"', (expected, { session }) => {
-  expect(describeSessionStatus(session)).toBe(expected);
+])('describeResumePoint says "%s"', (expected, { session }) => {
+  expect(describeResumePoint(session)).toBe(expected);
 });
 
 describe('describeEndingNow', () => {

@@ -1,6 +1,5 @@
 // What the app says about leaving, ending and abandoning a session.
 import dayjs from 'dayjs';
-import { compact } from 'es-toolkit';
 import { getSection } from '../content/sections';
 import type { Session, SessionRecord } from '../modules/exam/records';
 import {
@@ -18,6 +17,7 @@ import {
   isDeadlineRunning,
 } from '../modules/exam/timing';
 import { formatCount } from '../utils/format';
+import { joinSentences } from './findingPhrases';
 import { getSessionTitle } from './labels';
 
 const SET_ASIDE_EFFECT =
@@ -81,7 +81,7 @@ export function describeLeaving(
 }
 
 /** Says where a session stands while it is off screen. */
-export function describeSessionStatus(session: Session): string {
+export function describeResumePoint(session: Session): string {
   if (!hasTimeLimit(session)) {
     return session.isSecondPass
       ? `Paused, with ${formatCount(session.deferredIndexes.length + 1, 'parked question')} left`
@@ -117,17 +117,17 @@ function describeSkillEffect({ session, responses }: SessionRecord): string {
 export function describeEndingNow(record: SessionRecord): string {
   const { session, responses } = record;
   if (session.isFreeSprint) {
-    return compact([
+    return joinSentences(
       `If you set it aside, ${SET_ASIDE_EFFECT}.`,
       isSectionOpen(session) && 'This section’s clock keeps running.',
-    ]).join(' ');
+    );
   }
   const seenResponses = getSeenResponses(record);
   if (seenResponses.length === 0) {
     return 'You have not seen any of its questions, so ending it marks nothing.';
   }
   const otherCount = responses.length - seenResponses.length;
-  return compact([
+  return joinSentences(
     seenResponses.length === 1
       ? 'Ending it marks the one question that you have reached, even if it is blank.'
       : `Ending it marks the ${seenResponses.length} questions that you have reached, blanks included.`,
@@ -136,7 +136,7 @@ export function describeEndingNow(record: SessionRecord): string {
       `The other ${otherCount === 1 ? 'one is' : `${otherCount} are`} left out.`,
     getRules(session).isReadinessMock &&
       'It will not be the finished mock that readiness needs.',
-  ]).join(' ');
+  );
 }
 
 /** Says how a session ended while the user was away. */

@@ -1,3 +1,4 @@
+import { keyBy } from 'es-toolkit';
 import sectionRecords from './examFormat.json';
 import type { Section, SectionId } from './types';
 
@@ -7,9 +8,7 @@ export const SECTIONS: readonly Section[] = [
 
 export const SECTION_IDS = SECTIONS.map(section => section.id);
 
-const sectionsById = Object.fromEntries(
-  SECTIONS.map(section => [section.id, section]),
-) as Record<SectionId, Section>;
+const sectionsById = keyBy(SECTIONS, section => section.id);
 
 export function getSection(sectionId: SectionId): Section {
   return sectionsById[sectionId];

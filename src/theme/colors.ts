@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { palette } from './palette';
 
 export type ColorScheme = 'light' | 'dark';
@@ -121,10 +122,8 @@ export type ColorRole = keyof typeof ROLES;
 export type Colors = Record<ColorRole, string>;
 
 export function createColors(scheme: ColorScheme): Colors {
-  return Object.fromEntries(
-    Object.entries(ROLES).map(([role, [light, dark]]) => [
-      role,
-      palette[scheme === 'light' ? light : dark],
-    ]),
-  ) as Colors;
+  return mapValues(
+    ROLES,
+    ([light, dark]) => palette[scheme === 'light' ? light : dark],
+  );
 }

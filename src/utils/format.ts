@@ -61,6 +61,16 @@ export function formatDate(dateOrTimestamp: string): string {
   return dayjs(dateOrTimestamp).format('D MMMM YYYY');
 }
 
+/** Formats a date as "6 Mar". */
+export function formatDayAndMonth(date: string): string {
+  return dayjs(date).format('D MMM');
+}
+
+/** Formats a date as "Sat 6 Mar". */
+export function formatShortDate(date: string): string {
+  return dayjs(date).format('ddd D MMM');
+}
+
 export function formatDateTime(timestamp: string): string {
   return dayjs(timestamp).format('ddd D MMM, HH:mm');
 }

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { type Spacing, spacing } from '../../theme';
 
@@ -17,11 +18,7 @@ export function Row({ wrap, style, ...props }: FlexProps & { wrap?: boolean }) {
   return <Column style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
-const gapStyles = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(spacing).map(([name, gap]) => [name, { gap }]),
-  ),
-);
+const gapStyles = StyleSheet.create(mapValues(spacing, gap => ({ gap })));
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },

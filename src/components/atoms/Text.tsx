@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { useContext } from 'react';
 import {
   Text as NativeText,
@@ -73,9 +74,7 @@ export function Text({
 
 const variantStyles = StyleSheet.create(typography);
 const useColorStyles = createThemedStyles(({ colors }) =>
-  Object.fromEntries(
-    Object.entries(colors).map(([role, color]) => [role, { color }]),
-  ),
+  mapValues(colors, color => ({ color })),
 );
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChevronRightIcon } from '../../config/icons';
 import { useLayout } from '../../hooks/useLayout';
-import { sizes, useTheme } from '../../theme';
+import { sizes } from '../../theme';
 import { Column, Row } from '../atoms/Flex';
+import { RowChevron } from '../atoms/RowChevron';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 
@@ -22,7 +22,6 @@ export function ListRow({
   children,
   onPress,
 }: Props) {
-  const { colors } = useTheme();
   const { isTextLarge } = useLayout();
   const content = (
     <Row gap={isTextLarge ? 'none' : 'compact'} style={styles.row}>
@@ -34,7 +33,7 @@ export function ListRow({
         </Column>
         {children}
       </Row>
-      {onPress && <ChevronRightIcon size={18} color={colors.outline} />}
+      {onPress && <RowChevron />}
     </Row>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;

@@ -1,10 +1,9 @@
 import { type PropsWithChildren, useId } from 'react';
 import Svg, { FeGaussianBlur, Filter, G, Rect } from 'react-native-svg';
-import { LockIcon } from '../../config/icons';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../theme';
 import { Card } from '../atoms/Card';
-import { Chip } from '../atoms/Chip';
+import { LockedChip } from '../atoms/LockedChip';
 import { ListRow } from './ListRow';
 
 const PLACEHOLDER_BARS = [
@@ -25,7 +24,7 @@ export function LockedPanel({
   return (
     <Card gap="xs">
       <ListRow title={title} subtitle={description}>
-        <Chip label="Locked" tone="warning" icon={LockIcon} />
+        <LockedChip />
       </ListRow>
       <Svg aria-hidden width={cardContentWidth} height={72}>
         <Filter id={filterId} y="-25%" height="150%">

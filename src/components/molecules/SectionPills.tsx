@@ -10,11 +10,18 @@ export function createSectionOption(sectionId: SectionId) {
   };
 }
 
-const OPTIONS = SECTION_IDS.map(createSectionOption);
-
-export function SectionPills(props: {
+interface Props {
+  sectionIds?: readonly SectionId[];
   value: SectionId;
   onChange(sectionId: SectionId): void;
-}) {
-  return <PillGroup label="Section" options={OPTIONS} {...props} />;
+}
+
+export function SectionPills({ sectionIds = SECTION_IDS, ...props }: Props) {
+  return (
+    <PillGroup
+      label="Section"
+      options={sectionIds.map(createSectionOption)}
+      {...props}
+    />
+  );
 }

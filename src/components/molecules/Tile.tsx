@@ -2,11 +2,12 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Icon } from '../../config/icons';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { TouchableCard } from '../atoms/Card';
 import { Row } from '../atoms/Flex';
 import { Text } from '../atoms/Text';
 import type { TouchableProps } from '../atoms/Touchable';
+import { IconLabel } from './IconLabel';
 
 interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   icon: Icon;
@@ -15,20 +16,16 @@ interface Props extends Omit<TouchableProps, 'children' | 'style'> {
 }
 
 /** A link that takes half of a `TileGrid`'s row, or all of it with large text. */
-export function Tile({ icon: TileIcon, title, subtitle, ...props }: Props) {
-  const { colors } = useTheme();
+export function Tile({ icon, title, subtitle, ...props }: Props) {
   const { isTextLarge } = useLayout();
   return (
     <TouchableCard
       style={[styles.tile, isTextLarge && styles.fullWidth]}
       {...props}
     >
-      <Row>
-        <TileIcon size={20} color={colors.action} />
-        <Text variant="label" color="heading" fill>
-          {title}
-        </Text>
-      </Row>
+      <IconLabel icon={icon} iconSize={20} iconColor="action" color="heading">
+        {title}
+      </IconLabel>
       <Text variant="caption">{subtitle}</Text>
     </TouchableCard>
   );

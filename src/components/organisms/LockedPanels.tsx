@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '../atoms/Button';
 import { Column } from '../atoms/Flex';
 import { AdviceCard } from '../molecules/AdviceCard';
 import { LockedPanel } from '../molecules/LockedPanel';
+import { PaywallButton } from './purchases/PaywallButton';
 
 interface Props {
   title: string;
@@ -21,14 +20,10 @@ export function LockedPanels({
   descriptions,
   testID,
 }: Props) {
-  const navigation = useNavigation();
   return (
     <Column testID={testID} gap="md">
       <AdviceCard title={title} text={text}>
-        <Button
-          label={buttonLabel}
-          onPress={() => navigation.navigate('Paywall', {})}
-        />
+        <PaywallButton label={buttonLabel} />
       </AdviceCard>
       {Object.entries(descriptions).map(([panelTitle, description]) => (
         <LockedPanel

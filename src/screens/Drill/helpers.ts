@@ -1,4 +1,3 @@
-import type { SectionId } from '../../content/types';
 import {
   countUrgentBlanks,
   isDecisionPrompted,
@@ -13,13 +12,6 @@ import {
   hasTimeLimit,
 } from '../../modules/exam/timing';
 import { formatDuration } from '../../utils/format';
-
-export const SET_NOUNS: Record<SectionId, string> = {
-  VR: 'passage',
-  DM: 'set',
-  QR: 'data set',
-  SJ: 'scenario',
-};
 
 export function describePace(secondsAhead: number): string {
   if (Math.abs(secondsAhead) < 1) {

@@ -1,10 +1,9 @@
 import { Column } from '../../components/atoms/Flex';
-import { IconButton } from '../../components/atoms/IconButton';
 import { Footer } from '../../components/molecules/Footer';
+import { CalculatorButton } from '../../components/organisms/player/CalculatorButton';
 import { LeaveGuard } from '../../components/organisms/player/LeaveGuard';
 import { LiveQuestion } from '../../components/organisms/player/LiveQuestion';
 import { PlayerHeader } from '../../components/organisms/player/PlayerHeader';
-import { CalculatorIcon } from '../../config/icons';
 import { useCalculatorToggle } from '../../hooks/useCalculatorToggle';
 import { usePlayerLifecycle } from '../../hooks/usePlayerLifecycle';
 import { useSessionVisibility } from '../../hooks/useSessionVisibility';
@@ -26,11 +25,9 @@ export function DrillScreen() {
       <PlayerHeader areNoticesHidden={calculator.isOpen}>
         {!isMissing && <ParkSetButton />}
         {calculator.isAvailable && (
-          <IconButton
-            icon={CalculatorIcon}
-            label="Calculator"
-            isExpanded={calculator.isOpen}
-            onPress={calculator.toggleOpen}
+          <CalculatorButton
+            isOpen={calculator.isOpen}
+            onToggle={calculator.toggleOpen}
           />
         )}
       </PlayerHeader>

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ChipProps } from '../../components/atoms/Chip';
+import { joinSentences } from '../../config/findingPhrases';
 import {
   ClockIcon,
   DicesIcon,
@@ -86,7 +87,7 @@ export function describeTiming({
   if (!response.wasDisplayed) {
     return `You did not reach it. Its target was ${formatDuration(targetSeconds)}.`;
   }
-  return compact([
+  return joinSentences(
     `${formatDuration(secondsSpent)} against a target of ${formatDuration(targetSeconds)}.`,
     firstAction
       ? FIRST_ACTION_TEXTS[firstAction]
@@ -98,7 +99,7 @@ export function describeTiming({
       marks > 0 &&
       response.isFirstSight &&
       'It keeps its marks, but counts as blank for your skills.',
-  ]).join(' ');
+  );
 }
 
 /** Says what an update has done to the question since the session, if anything. */

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import { ScrollView, View } from 'react-native';
 import type { BlockOfType } from '../../../content/types';
 import { useFontScale } from '../../../hooks/useLayout';
@@ -23,8 +23,7 @@ export function DataTable({ block, width }: Props) {
   const rows = [block.columns, ...block.rows];
   const columnWidths = getColumnWidths(block, width, fontScale);
   const alignments = getColumnAlignments(block);
-  const isScrollable =
-    sumBy(columnWidths, columnWidth => columnWidth) > width + 1;
+  const isScrollable = sum(columnWidths) > width + 1;
   const describeRow = (row: string[], rowIndex: number) =>
     rowIndex === 0
       ? `Columns: ${row.join(', ')}`

@@ -1,3 +1,4 @@
+import { mapKeys } from 'es-toolkit';
 import { LETTERS } from './describeFigure';
 import {
   formatRegionKeys,
@@ -79,12 +80,7 @@ function permuteLayout(layout: VennLayout, permutation: string): VennLayout {
     paths: layout.paths.map(
       (_, index) => layout.paths[permutation.indexOf(LETTERS[index])],
     ),
-    labelPoints: Object.fromEntries(
-      Object.entries(layout.labelPoints).map(([key, point]) => [
-        permuteKey(key),
-        point,
-      ]),
-    ),
+    labelPoints: mapKeys(layout.labelPoints, (_, key) => permuteKey(key)),
   };
 }
 

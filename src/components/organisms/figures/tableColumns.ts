@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import type { BlockOfType } from '../../../content/types';
 import { typography } from '../../../theme';
 import { estimateMaxWidth, splitIntoWords } from './textWidth';
@@ -32,11 +32,11 @@ function growWidths(
   targetWidths: number[],
   tableWidth: number,
 ): number[] {
-  const spareWidth = tableWidth - sumBy(widths, width => width);
+  const spareWidth = tableWidth - sum(widths);
   const deficits = widths.map((width, index) =>
     Math.max(0, targetWidths[index] - width),
   );
-  const totalDeficit = sumBy(deficits, deficit => deficit);
+  const totalDeficit = sum(deficits);
   if (spareWidth <= 0 || totalDeficit === 0) {
     return widths;
   }
@@ -71,6 +71,6 @@ export function getColumnWidths(
 
   let widths = growWidths(wordWidths, cellWidths, tableWidth);
   widths = growWidths(widths, headerWidths, tableWidth);
-  const spareWidth = Math.max(0, tableWidth - sumBy(widths, width => width));
+  const spareWidth = Math.max(0, tableWidth - sum(widths));
   return widths.map(width => width + spareWidth / columns.length);
 }

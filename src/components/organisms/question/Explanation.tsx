@@ -3,7 +3,7 @@ import { createThemedStyles, radii, spacing } from '../../../theme';
 import { Column } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { findQuotedSentences } from './highlight';
-import { Paragraph } from './StimulusView';
+import { Paragraph } from './Paragraph';
 
 /** A question's explanation, and the sentences of its passage that hold the deciding words. */
 export function Explanation({ question }: { question: Question }) {

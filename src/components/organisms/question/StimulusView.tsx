@@ -1,8 +1,6 @@
 import { memo } from 'react';
 import type { Block, Stimulus } from '../../../content/types';
-import { createThemedStyles, type TextVariant } from '../../../theme';
 import { Column } from '../../atoms/Flex';
-import { Text } from '../../atoms/Text';
 import { BulletList } from '../../molecules/BulletList';
 import { BarChart } from '../figures/BarChart';
 import { DataTable } from '../figures/DataTable';
@@ -10,47 +8,13 @@ import { describeSeriesChart } from '../figures/describeFigure';
 import { LinePlot } from '../figures/LinePlot';
 import { PieChart } from '../figures/PieChart';
 import { VennDiagram } from '../figures/VennDiagram';
-import { splitByQuotes } from './highlight';
+import { Paragraph } from './Paragraph';
 
 interface Props {
   stimulus: Stimulus;
   width: number;
   /** Passage text to highlight. */
   quotes?: readonly string[];
-}
-
-export function Paragraph({
-  text,
-  quotes,
-  variant = 'passage',
-}: { text: string; variant?: TextVariant } & Pick<Props, 'quotes'>) {
-  const styles = useStyles();
-  if (!quotes) {
-    return (
-      <Text variant={variant} color="text">
-        {text}
-      </Text>
-    );
-  }
-  return (
-    <Text variant={variant} color="text">
-      {splitByQuotes(text, quotes).map((segment, index) =>
-        segment.isHighlighted ? (
-          <Text
-            key={index}
-            testID="highlight"
-            variant={variant}
-            color="text"
-            style={styles.highlight}
-          >
-            {segment.text}
-          </Text>
-        ) : (
-          segment.text
-        ),
-      )}
-    </Text>
-  );
 }
 
 function BlockView({
@@ -101,10 +65,3 @@ export const StimulusView = memo(function StimulusBlocks({
     </Column>
   );
 });
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  highlight: {
-    backgroundColor: colors.highlight,
-    textDecorationLine: 'underline',
-  },
-}));

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { joinSentences } from '../../../config/findingPhrases';
 import { getOutcome } from '../../../modules/exam/grading';
 import { isAnswerComplete } from '../../../modules/exam/marking';
 import type { Answer, Response } from '../../../modules/exam/records';
@@ -38,10 +38,10 @@ export function describeStatements(
   );
   return rightCount === key.length
     ? null
-    : compact([
+    : joinSentences(
         `You had ${rightCount} of the 5 statements right.`,
         blankOrdinals.length > 0 &&
           `You left the ${formatList(blankOrdinals)} blank.`,
         'Four right earn one mark, and five earn two.',
-      ]).join(' ');
+      );
 }

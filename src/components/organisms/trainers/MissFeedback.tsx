@@ -13,12 +13,14 @@ import {
   tones,
   useTheme,
 } from '../../../theme';
-import { Column, Row } from '../../atoms/Flex';
+import { Column } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
+import { IconLabel } from '../../molecules/IconLabel';
 import { contentStyles } from '../../templates/Screen';
 import { VennDiagram } from '../figures/VennDiagram';
+import { Paragraph } from '../question/Paragraph';
 import { ScrollPane } from '../question/ScrollPane';
-import { Paragraph, StimulusView } from '../question/StimulusView';
+import { StimulusView } from '../question/StimulusView';
 import { KeySequence } from './KeySequence';
 import { Premises } from './Premises';
 
@@ -40,19 +42,20 @@ function AnswerPanel({
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = tones[isRight ? 'good' : 'danger'];
-  const VerdictIcon = isRight ? CheckIcon : XIcon;
   return (
     <Column
       accessible
       gap="xs"
       style={[styles.panel, { backgroundColor: colors[background] }]}
     >
-      <Row>
-        <VerdictIcon size={20} color={colors[foreground]} />
-        <Text variant="cardTitle" color={foreground} fill>
-          {answer && !quotes ? `${label}: ${answer}` : label}
-        </Text>
-      </Row>
+      <IconLabel
+        icon={isRight ? CheckIcon : XIcon}
+        iconSize={20}
+        variant="cardTitle"
+        color={foreground}
+      >
+        {answer && !quotes ? `${label}: ${answer}` : label}
+      </IconLabel>
       {answer && quotes && (
         <Paragraph variant="body" text={answer} quotes={quotes} />
       )}

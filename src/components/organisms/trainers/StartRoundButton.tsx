@@ -4,6 +4,7 @@ import { useStores } from '../../../context/StoresContext';
 import { useIsTrainerLocked } from '../../../hooks/useTrainers';
 import type { TrainerId } from '../../../modules/trainers/trainers';
 import { Button } from '../../atoms/Button';
+import { PaywallButton } from '../purchases/PaywallButton';
 
 interface Props {
   trainerId: TrainerId;
@@ -22,23 +23,17 @@ export function StartRoundButton({
   const navigation = useNavigation();
   const { launchRound } = useStores().round;
   const isLocked = useIsTrainerLocked(trainerId);
-  const openPaywall = () => navigation.navigate('Paywall', {});
 
   function openRound(): void {
     if (launchRound(trainerId)) {
       navigation.dispatch(StackActions.replace('TrainerRound'));
     } else {
-      openPaywall();
+      navigation.navigate('Paywall', {});
     }
   }
 
   return isLocked ? (
-    <Button
-      label="See Premium"
-      icon={LockIcon}
-      shape="footer"
-      onPress={openPaywall}
-    />
+    <PaywallButton label="See Premium" icon={LockIcon} shape="footer" />
   ) : (
     <Button
       label={label}

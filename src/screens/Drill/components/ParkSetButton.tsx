@@ -1,4 +1,5 @@
 import { HeaderTextButton } from '../../../components/organisms/player/PlayerHeader';
+import { SHARED_STIMULUS_NOUNS } from '../../../config/labels';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
 import {
@@ -6,7 +7,6 @@ import {
   isDrillActionAllowed,
 } from '../../../modules/exam/drillFlow';
 import { getCurrentQuestion } from '../../../modules/exam/selectors';
-import { SET_NOUNS } from '../helpers';
 
 /** Guesses and flags the rest of the current passage, data set or scenario. */
 export function ParkSetButton() {
@@ -15,7 +15,8 @@ export function ParkSetButton() {
     isDrillActionAllowed(state, 'parkSet') ? countRemainingInSet(state) : 0,
   );
   const label = useSessionState(
-    state => `Park ${SET_NOUNS[getCurrentQuestion(state).sectionId]}`,
+    state =>
+      `Park ${SHARED_STIMULUS_NOUNS[getCurrentQuestion(state).sectionId] ?? 'set'}`,
   );
   return (
     questionCount > 0 && (

@@ -4,9 +4,9 @@ import {
   describeEarnings,
   describeMeanTime,
   describeRushedTime,
-  QUESTION_TYPE_NOUNS,
   spellCount,
 } from '../../../config/findingPhrases';
+import { getTypePlural } from '../../../config/questionTypePhrases';
 import {
   type DrillFinding,
   findDrillFinding,
@@ -85,7 +85,7 @@ function describeFinding(finding: DrillFinding): Lesson {
       };
     case 'costlyType':
       return {
-        lead: `${upperFirst(QUESTION_TYPE_NOUNS[finding.questionType])}s that you worked through cost you ${formatMarkCount(finding.typeMarksLost)}.`,
+        lead: `${upperFirst(getTypePlural(finding.questionType))} that you worked through cost you ${formatMarkCount(finding.typeMarksLost)}.`,
         detail: 'You gave them enough time, so look at the method.',
       };
     case 'nearMisses':

@@ -10,6 +10,7 @@ import {
   TrendingDownIcon,
   TrendingUpIcon,
 } from '../../../config/icons';
+import { BAND_NAMES } from '../../../config/labels';
 import { usePracticeContext } from '../../../hooks/usePractice';
 import { isMeasurementOld } from '../../../modules/planning/readinessOutlook';
 import {
@@ -19,7 +20,6 @@ import {
   type Trend,
 } from '../../../modules/skills/readiness';
 import {
-  BAND_NAMES,
   describeLastMeasurement,
   explainReadiness,
 } from '../wording/readiness';

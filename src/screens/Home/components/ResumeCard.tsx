@@ -9,7 +9,7 @@ import { PlayIcon, TimerIcon } from '../../../config/icons';
 import { getSessionTitle } from '../../../config/labels';
 import {
   describeResumeDeadline,
-  describeSessionStatus,
+  describeResumePoint,
 } from '../../../config/sessionEndings';
 import { useLauncher } from '../../../context/LauncherContext';
 import { usePracticeContext } from '../../../hooks/usePractice';
@@ -28,7 +28,7 @@ export function ResumeCard() {
       <ListRow
         leading={<IconTile icon={TimerIcon} tone="warning" />}
         title={getSessionTitle(session)}
-        subtitle={describeSessionStatus(session)}
+        subtitle={describeResumePoint(session)}
       >
         {isDeadlineRunning(session) && isFocused && <Countdown />}
       </ListRow>

@@ -1,5 +1,5 @@
 import { joinSentences } from '../../../config/findingPhrases';
-import { getSkillName } from '../../../config/labels';
+import { BAND_NAMES, getSkillName } from '../../../config/labels';
 import { SECTION_IDS } from '../../../content/sections';
 import type { PracticeContext } from '../../../modules/planning/practiceContext';
 import {
@@ -14,13 +14,6 @@ import {
 } from '../../../modules/skills/readiness';
 import { getDisplayValue } from '../../../modules/skills/skills';
 import { formatCount, formatDate, formatList } from '../../../utils/format';
-
-export const BAND_NAMES: Record<Readiness['band'], string> = {
-  notEnoughData: 'Not enough data',
-  building: 'Building',
-  close: 'Close',
-  ready: 'Ready',
-};
 
 const MOCK_STEP = 'finish a sprint or full mock';
 

@@ -1,7 +1,8 @@
-import { Column, Row } from '../../../components/atoms/Flex';
+import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
+import { IconLabel } from '../../../components/molecules/IconLabel';
 import type { Icon } from '../../../config/icons';
-import { type ColorRole, useTheme } from '../../../theme';
+import type { ColorRole } from '../../../theme';
 
 interface Props {
   icon: Icon;
@@ -10,16 +11,12 @@ interface Props {
   text: string;
 }
 
-export function Tip({ icon: TipIcon, color = 'heading', title, text }: Props) {
-  const { colors } = useTheme();
+export function Tip({ icon, color = 'heading', title, text }: Props) {
   return (
     <Column gap="xs">
-      <Row>
-        <TipIcon size={18} color={colors[color]} />
-        <Text role="heading" variant="label" color={color} fill>
-          {title}
-        </Text>
-      </Row>
+      <IconLabel role="heading" icon={icon} iconSize={18} color={color}>
+        {title}
+      </IconLabel>
       <Text color="text">{text}</Text>
     </Column>
   );

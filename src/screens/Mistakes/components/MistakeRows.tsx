@@ -3,15 +3,15 @@ import { sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { Column, Row } from '../../../components/atoms/Flex';
 import { Link } from '../../../components/atoms/Link';
+import { RowChevron } from '../../../components/atoms/RowChevron';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { ChevronRightIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useMistakes } from '../../../hooks/useMistakes';
 import { useStoredRecord } from '../../../hooks/useStoredRecord';
 import { listDueMistakes } from '../../../modules/mistakes/dueMistakes';
 import type { Mistake } from '../../../modules/mistakes/mistake';
-import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 import { describeMistake, getQuestionPreview } from '../helpers';
 
 const PAGE_SIZE = 10;
@@ -19,7 +19,6 @@ const PAGE_SIZE = 10;
 /** The questions of one type, soonest due first. A row redoes its question. */
 export function MistakeRows({ mistakes }: { mistakes: readonly Mistake[] }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const list = useMistakes();
   const dueIds = useMemo(
@@ -67,7 +66,7 @@ export function MistakeRows({ mistakes }: { mistakes: readonly Mistake[] }) {
                 {describeMistake(mistake, list.today, dueIds.has(question.id))}
               </Text>
             </Column>
-            <ChevronRightIcon size={18} color={colors.outline} />
+            <RowChevron />
           </Row>
         </Touchable>
       ))}

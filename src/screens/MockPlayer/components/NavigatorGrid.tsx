@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { type ComponentRef, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -77,7 +78,7 @@ export function NavigatorGrid({
           return (
             <Touchable
               key={response.questionId}
-              aria-label={labelParts.filter(Boolean).join(', ')}
+              aria-label={compact(labelParts).join(', ')}
               onLayout={isCurrent ? scrollToCell : undefined}
               onPress={() => onOpenQuestion(response.orderInSession)}
               style={[

@@ -4,13 +4,14 @@ import { Button } from '../../../components/atoms/Button';
 import { Column } from '../../../components/atoms/Flex';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Footer } from '../../../components/molecules/Footer';
+import { CalculatorButton } from '../../../components/organisms/player/CalculatorButton';
 import { LeaveGuard } from '../../../components/organisms/player/LeaveGuard';
 import { LiveQuestion } from '../../../components/organisms/player/LiveQuestion';
 import {
   HeaderTextButton,
   PlayerHeader,
 } from '../../../components/organisms/player/PlayerHeader';
-import { CalculatorIcon, LayoutGridIcon } from '../../../config/icons';
+import { LayoutGridIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCalculatorToggle } from '../../../hooks/useCalculatorToggle';
@@ -53,11 +54,9 @@ export function OpenSection({ sectionIndex }: Props) {
     <>
       <PlayerHeader areNoticesHidden={isCalculatorVisible}>
         {calculator.isAvailable && !panel && (
-          <IconButton
-            icon={CalculatorIcon}
-            label="Calculator"
-            isExpanded={calculator.isOpen}
-            onPress={calculator.toggleOpen}
+          <CalculatorButton
+            isOpen={calculator.isOpen}
+            onToggle={calculator.toggleOpen}
           />
         )}
         {panel !== 'Section review' && (

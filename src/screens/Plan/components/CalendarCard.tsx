@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { chunk, compact } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { useSettings, useToday } from '../../../hooks/useStoreState';
 import { usePracticeLog } from '../../../hooks/useStudyPlan';
 import { getPractisedDates } from '../../../modules/studyPlan/practiceLog';
 import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '../../../theme';
+import { formatDayAndMonth } from '../../../utils/format';
 import { WEEK_DAY_COUNT } from '../../../utils/time';
 import { getCalendarPage } from '../calendar';
 import { CalendarDay, DAY_MARKS } from './CalendarDay';
@@ -59,7 +59,7 @@ export function CalendarCard({
           </View>
           <Text variant="label" color="heading" isCentred fill>
             {[page.firstDate, page.lastDate]
-              .map(date => dayjs(date).format('D MMM'))
+              .map(formatDayAndMonth)
               .join(' to ')}
           </Text>
           <View style={styles.arrow}>

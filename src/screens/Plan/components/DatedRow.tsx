@@ -5,6 +5,7 @@ import { Text } from '../../../components/atoms/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useToday } from '../../../hooks/useStoreState';
 import { createThemedStyles, spacing } from '../../../theme';
+import { formatDayAndMonth } from '../../../utils/format';
 
 const DATE_WIDTH = 52;
 
@@ -34,7 +35,7 @@ export function DatedRow({ date, minutes, testID, children }: Props) {
         <Text variant="label" color="heading">
           {isToday ? 'Today' : dayjs(date).format('ddd')}
         </Text>
-        <Text variant="caption">{dayjs(date).format('D MMM')}</Text>
+        <Text variant="caption">{formatDayAndMonth(date)}</Text>
       </DateGroup>
       <Column gap="none" fill={!isTextLarge}>
         {children}

@@ -1,10 +1,10 @@
 import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
 import { BulletList } from '../../../components/molecules/BulletList';
-import { formatShortDate } from '../../../config/planPhrases';
 import { useToday } from '../../../hooks/useStoreState';
 import { usePracticeLog } from '../../../hooks/useStudyPlan';
 import { summariseLastWeek } from '../../../modules/studyPlan/practiceLog';
+import { formatShortDate } from '../../../utils/format';
 import { describeLastWeek } from '../wording';
 
 export function LastWeekCard() {

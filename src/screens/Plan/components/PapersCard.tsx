@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Column, Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
+import { PaywallButton } from '../../../components/organisms/purchases/PaywallButton';
 import { describeQuestionCounts } from '../../../config/labels';
 import { getPaperName } from '../../../config/planPhrases';
 import { useLayout } from '../../../hooks/useLayout';
@@ -54,7 +54,6 @@ function UnseenCounts({ papers }: { papers: readonly Paper[] }) {
 }
 
 export function PapersCard({ papers }: { papers: readonly ScheduledPaper[] }) {
-  const navigation = useNavigation();
   const context = usePracticeContext();
   const [isExpanded, setIsExpanded] = useState(false);
   const allPapers = listPapers(context.catalogue.mocks, context);
@@ -89,11 +88,7 @@ export function PapersCard({ papers }: { papers: readonly ScheduledPaper[] }) {
       )}
       {note && <Text variant="caption">{note}</Text>}
       {!context.access.isPremium && (
-        <Button
-          label="See Premium"
-          tone="quiet"
-          onPress={() => navigation.navigate('Paywall', {})}
-        />
+        <PaywallButton label="See Premium" tone="quiet" />
       )}
     </Card>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
+import { PaywallButton } from '../../../components/organisms/purchases/PaywallButton';
 import type { SectionId } from '../../../content/types';
 import { usePracticeContext } from '../../../hooks/usePractice';
 import { isTypePack } from '../../../modules/planning/packs';
@@ -33,11 +34,7 @@ export function PackCards({ sectionId }: { sectionId: SectionId }) {
             onPress={() => navigation.navigate('SectionDetail', { sectionId })}
           />
         ) : (
-          <Button
-            label="Unlock every pack"
-            tone="quiet"
-            onPress={() => navigation.navigate('Paywall', {})}
-          />
+          <PaywallButton label="Unlock every pack" tone="quiet" />
         )}
       </Card>
     </>

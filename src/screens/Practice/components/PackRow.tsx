@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/atoms/Chip';
+import { LockedChip } from '../../../components/atoms/LockedChip';
 import { Meter } from '../../../components/atoms/Meter';
 import { ListRow } from '../../../components/molecules/ListRow';
-import { LockIcon } from '../../../config/icons';
 import { describeQuestionCounts } from '../../../config/labels';
 import type { Pack } from '../../../content/types';
 import { useLauncher } from '../../../context/LauncherContext';
@@ -25,7 +25,7 @@ export function PackRow({ pack }: { pack: Pack }) {
       onPress={() => openRequest(request)}
     >
       {pack.isTaster && <Chip label="Free" tone="brand" />}
-      {isLocked && <Chip label="Locked" tone="warning" icon={LockIcon} />}
+      {isLocked && <LockedChip />}
       {!pack.isTaster && !isLocked && (
         <View style={styles.meter}>
           <Meter

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
 import { LockedPanel } from '../../../components/molecules/LockedPanel';
 import { LinePlot } from '../../../components/organisms/figures/LinePlot';
+import { PaywallButton } from '../../../components/organisms/purchases/PaywallButton';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAccess } from '../../../hooks/usePractice';
 import { useProgress } from '../../../hooks/useStoreState';
@@ -15,7 +14,6 @@ import {
 const TITLE = 'Marks lost to time and rushing';
 
 export function LossTrendCard() {
-  const navigation = useNavigation();
   const { cardContentWidth } = useLayout();
   const { isPremium } = useAccess();
   const mocks = getRecentMocks(useProgress(progress => progress.entries));
@@ -25,11 +23,7 @@ export function LossTrendCard() {
         title={TITLE}
         description="How they change from mock to mock"
       >
-        <Button
-          label="Unlock with Premium"
-          tone="quiet"
-          onPress={() => navigation.navigate('Paywall', {})}
-        />
+        <PaywallButton label="Unlock with Premium" tone="quiet" />
       </LockedPanel>
     );
   }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/atoms/Card';
 import { Column, Row } from '../../../components/atoms/Flex';
+import { RowChevron } from '../../../components/atoms/RowChevron';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { SkillMeter } from '../../../components/organisms/SkillMeter';
-import { ChevronRightIcon } from '../../../config/icons';
 import { useLauncher } from '../../../context/LauncherContext';
 import { usePracticeContext } from '../../../hooks/usePractice';
 import {
@@ -14,7 +14,6 @@ import {
   isAccuracySkillKey,
   type SkillKey,
 } from '../../../modules/skills/skills';
-import { useTheme } from '../../../theme';
 
 export function SkillsCard({
   title,
@@ -24,7 +23,6 @@ export function SkillsCard({
   skillKeys: readonly SkillKey[];
 }) {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { openRequest } = useLauncher();
   const context = usePracticeContext();
 
@@ -54,7 +52,7 @@ export function SkillsCard({
             <Column fill>
               <SkillMeter skill={context.summary.skills[skillKey]} />
             </Column>
-            <ChevronRightIcon size={18} color={colors.outline} />
+            <RowChevron />
           </Row>
         </Touchable>
       ))}

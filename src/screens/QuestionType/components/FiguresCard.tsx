@@ -3,15 +3,9 @@ import { Text } from '../../../components/atoms/Text';
 import { TypeChange } from '../../../components/organisms/questionTypes/TypeChange';
 import { TypeStats } from '../../../components/organisms/questionTypes/TypeStats';
 import { joinSentences } from '../../../config/findingPhrases';
-import type { SectionId } from '../../../content/types';
+import { SHARED_STIMULUS_NOUNS } from '../../../config/labels';
 import type { TypeAssessment } from '../../../modules/questionTypes/typeAssessment';
 import { formatCount } from '../../../utils/format';
-
-const SHARED_STIMULUS_NOUNS: Partial<Record<SectionId, string>> = {
-  VR: 'passage',
-  QR: 'data set',
-  SJ: 'scenario',
-};
 
 export function FiguresCard({
   assessment: { sectionId, figures, figuresBeforeDrill },

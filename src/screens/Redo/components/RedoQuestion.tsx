@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { Button } from '../../../components/atoms/Button';
-import { IconButton } from '../../../components/atoms/IconButton';
 import { Text } from '../../../components/atoms/Text';
 import { ReasonPicker } from '../../../components/organisms/mistakes/ReasonPicker';
 import { Calculator } from '../../../components/organisms/player/Calculator';
+import { CalculatorButton } from '../../../components/organisms/player/CalculatorButton';
 import { MarkedQuestion } from '../../../components/organisms/question/MarkedQuestion';
 import { QuestionBody } from '../../../components/organisms/question/QuestionBody';
 import { QuestionPanes } from '../../../components/organisms/question/QuestionPanes';
 import { ResultHeader } from '../../../components/organisms/question/ResultHeader';
 import { StimulusView } from '../../../components/organisms/question/StimulusView';
 import { Screen } from '../../../components/templates/Screen';
-import { CalculatorIcon } from '../../../config/icons';
 import { QUESTION_TYPE_NAMES } from '../../../config/questionTypeNames';
 import { getSection } from '../../../content/sections';
 import { useStores } from '../../../context/StoresContext';
@@ -89,11 +88,9 @@ export function RedoQuestion({
   }
 
   const calculatorButton = getSection(question.sectionId).calculator && (
-    <IconButton
-      icon={CalculatorIcon}
-      label="Calculator"
-      isExpanded={isCalculatorOpen}
-      onPress={() => setIsCalculatorOpen(!isCalculatorOpen)}
+    <CalculatorButton
+      isOpen={isCalculatorOpen}
+      onToggle={() => setIsCalculatorOpen(!isCalculatorOpen)}
     />
   );
   const footer = (

@@ -1,5 +1,6 @@
-import { Column, Row } from '../../../components/atoms/Flex';
+import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
+import { IconLabel } from '../../../components/molecules/IconLabel';
 import { LeadCard } from '../../../components/molecules/LeadCard';
 import {
   EqualIcon,
@@ -9,7 +10,7 @@ import {
   TrendingUpIcon,
 } from '../../../config/icons';
 import type { Coaching } from '../../../modules/findings/coaching';
-import { createThemedStyles, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import { describeFinding } from '../wording/finding';
 import {
   describeChange,
@@ -24,7 +25,7 @@ const CHANGE_ICONS = {
 };
 
 function Highlight({
-  icon: HighlightIcon,
+  icon,
   title,
   text,
 }: {
@@ -32,16 +33,12 @@ function Highlight({
   title: string;
   text: string;
 }) {
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <Column accessible gap="xs" style={styles.highlight}>
-      <Row>
-        <HighlightIcon size={16} color={colors.onHeroAccent} />
-        <Text variant="label" color="onHeroAccent" fill>
-          {title}
-        </Text>
-      </Row>
+      <IconLabel icon={icon} iconSize={16} color="onHeroAccent">
+        {title}
+      </IconLabel>
       <Text color="onHero">{text}</Text>
     </Column>
   );

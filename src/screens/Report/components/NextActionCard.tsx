@@ -3,18 +3,13 @@ import { Button } from '../../../components/atoms/Button';
 import { AdviceCard } from '../../../components/molecules/AdviceCard';
 import { getTypePlural } from '../../../config/questionTypePhrases';
 import { useLauncher } from '../../../context/LauncherContext';
-import { useDailyDrill } from '../../../hooks/useDailyDrill';
 import { usePracticeContext } from '../../../hooks/usePractice';
 import type { Finding } from '../../../modules/findings/types';
 import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
 import { createNextActionRequest } from '../../../modules/planning/requests';
 import type { NextAction } from '../../../modules/reports/nextAction';
 import { describeNextAction } from '../wording/nextAction';
-
-function DailyDrillButton() {
-  const { actionLabel, openDailyDrill } = useDailyDrill();
-  return <Button label={actionLabel} onPress={openDailyDrill} />;
-}
+import { DailyDrillButton } from './DailyDrillButton';
 
 function ActionButton({ action }: { action: NextAction }) {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { memo, useState } from 'react';
 import { Card } from '../../../components/atoms/Card';
-import { PillGroup } from '../../../components/molecules/PillGroup';
-import { createSectionOption } from '../../../components/molecules/SectionPills';
+import { SectionPills } from '../../../components/molecules/SectionPills';
 import { SessionTimeBars } from '../../../components/organisms/timeBars/SessionTimeBars';
 import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
 
@@ -17,11 +16,8 @@ export const QuestionTimesCard = memo(function QuestionTimesCardView({
   return (
     <Card testID="time-bars" title="Time on each question">
       {report.pacing.length > 1 && (
-        <PillGroup
-          label="Section"
-          options={report.pacing.map(pacing =>
-            createSectionOption(pacing.sectionId),
-          )}
+        <SectionPills
+          sectionIds={report.pacing.map(pacing => pacing.sectionId)}
           value={sectionId}
           onChange={setSectionId}
         />

@@ -2,9 +2,9 @@ import { sumBy, upperFirst } from 'es-toolkit';
 import {
   describeDuration,
   describePart,
-  QUESTION_TYPE_NOUNS,
   type Sentences,
 } from '../../../config/findingPhrases';
+import { getTypePlural } from '../../../config/questionTypePhrases';
 import type { AccuracyFinding, Finding } from '../../../modules/findings/types';
 import {
   formatCount,
@@ -52,7 +52,7 @@ function describeErrors(finding: AccuracyFinding): Sentences {
     case 'costlyType':
       return [
         lead,
-        `${upperFirst(QUESTION_TYPE_NOUNS[finding.questionType])}s that you worked through cost ${describeLosses(finding.typeMarksLost)}, so start with their method.`,
+        `${upperFirst(getTypePlural(finding.questionType))} that you worked through cost ${describeLosses(finding.typeMarksLost)}, so start with their method.`,
       ];
     case 'nearMisses':
       return [

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { QUESTION_TYPE_NOUNS } from '../../../config/findingPhrases';
+import { getTypePlural } from '../../../config/questionTypePhrases';
 import type { Strength } from '../../../modules/findings/strengths';
 import type { MockChange } from '../../../modules/reports/mockChange';
 import { getMarkShare } from '../../../modules/reports/score';
@@ -21,7 +21,7 @@ export function describeStrength(strength: Strength): string {
     case 'bestSection':
       return `Your best section was ${nameSection(strength.score)}, at ${formatScore(strength.score)}.`;
     case 'strongType':
-      return `You scored ${formatScore(strength.questions)} on ${QUESTION_TYPE_NOUNS[strength.questions.questionType!]}s.`;
+      return `You scored ${formatScore(strength.questions)} on ${getTypePlural(strength.questions.questionType!)}.`;
     case 'nothingBlank':
       return 'You gave every question an answer. Keep doing that: a blank can never score.';
     case 'steadyPace':

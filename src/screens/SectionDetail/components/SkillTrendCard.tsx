@@ -4,6 +4,7 @@ import { Text } from '../../../components/atoms/Text';
 import { LabelledMeter } from '../../../components/molecules/LabelledMeter';
 import { LinePlot } from '../../../components/organisms/figures/LinePlot';
 import { SkillMeter } from '../../../components/organisms/SkillMeter';
+import { BAND_NAMES } from '../../../config/labels';
 import type { SectionId } from '../../../content/types';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProgress } from '../../../hooks/useStoreState';
@@ -16,9 +17,9 @@ import { sectionRoles } from '../../../theme';
 import { describeRecentAccuracy, describeTrend } from '../wording';
 
 const BANDS = [
-  { label: 'Building', min: 0, max: CLOSE_THRESHOLD },
-  { label: 'Close', min: CLOSE_THRESHOLD, max: READY_THRESHOLD },
-  { label: 'Ready', min: READY_THRESHOLD, max: 100 },
+  { label: BAND_NAMES.building, min: 0, max: CLOSE_THRESHOLD },
+  { label: BAND_NAMES.close, min: CLOSE_THRESHOLD, max: READY_THRESHOLD },
+  { label: BAND_NAMES.ready, min: READY_THRESHOLD, max: 100 },
 ];
 
 export function SkillTrendCard({ sectionId }: { sectionId: SectionId }) {

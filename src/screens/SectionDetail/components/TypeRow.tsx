@@ -2,22 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { Chip, type ChipProps } from '../../../components/atoms/Chip';
 import { Column, Row } from '../../../components/atoms/Flex';
 import { Meter } from '../../../components/atoms/Meter';
+import { RowChevron } from '../../../components/atoms/RowChevron';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { TypeStats } from '../../../components/organisms/questionTypes/TypeStats';
-import { ChevronRightIcon } from '../../../config/icons';
 import { QUESTION_TYPE_NAMES } from '../../../config/questionTypeNames';
 import { useLayout } from '../../../hooks/useLayout';
 import type {
   TypeAssessment,
   TypeVerdict,
 } from '../../../modules/questionTypes/typeAssessment';
-import {
-  createThemedStyles,
-  sectionRoles,
-  spacing,
-  useTheme,
-} from '../../../theme';
+import { createThemedStyles, sectionRoles, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { describeDrillChange } from '../wording';
 
@@ -39,7 +34,6 @@ function describeAnswerCount({ figures, verdict }: TypeAssessment): string {
 export function TypeRow({ assessment }: { assessment: TypeAssessment }) {
   const { questionType, sectionId, figures, verdict } = assessment;
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { isTextLarge } = useLayout();
   const styles = useStyles();
   const chip = VERDICT_CHIPS[verdict];
@@ -60,7 +54,7 @@ export function TypeRow({ assessment }: { assessment: TypeAssessment }) {
             {chip && <Chip {...chip} />}
           </ListRow>
         </Column>
-        <ChevronRightIcon size={18} color={colors.outline} />
+        <RowChevron />
       </Row>
       {figures && (
         <>

@@ -2,9 +2,10 @@ import { TouchableCard } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
 import { Column, Row } from '../../../components/atoms/Flex';
 import { SectionTile } from '../../../components/atoms/IconTile';
+import { LockedChip } from '../../../components/atoms/LockedChip';
+import { RowChevron } from '../../../components/atoms/RowChevron';
 import { Text } from '../../../components/atoms/Text';
 import { ListRow } from '../../../components/molecules/ListRow';
-import { ChevronRightIcon, LockIcon } from '../../../config/icons';
 import { describePlanSize } from '../../../config/labels';
 import { getSection } from '../../../content/sections';
 import type { MockTemplate, SectionId } from '../../../content/types';
@@ -18,7 +19,6 @@ import {
   measurePlan,
   planMock,
 } from '../../../modules/planning/mockPlan';
-import { useTheme } from '../../../theme';
 
 function describeUnseen(paper: MockTemplate, seenIds: ReadonlySet<string>) {
   const unseenCount = countUnseen(paper.sections, seenIds);
@@ -30,7 +30,6 @@ function describeUnseen(paper: MockTemplate, seenIds: ReadonlySet<string>) {
 
 /** Lists a section's papers, and opens the one that is next. */
 export function SectionPapersCard({ sectionId }: { sectionId: SectionId }) {
-  const { colors } = useTheme();
   const { openRequest } = useLauncher();
   const context = usePracticeContext();
   const request = { type: 'mock', kind: 'section', sectionId } as const;
@@ -44,7 +43,7 @@ export function SectionPapersCard({ sectionId }: { sectionId: SectionId }) {
         title={getSection(sectionId).name}
         subtitle={describePlanSize(measurePlan(plan, context))}
       >
-        {!isUnlocked && <Chip label="Locked" tone="warning" icon={LockIcon} />}
+        {!isUnlocked && <LockedChip />}
       </ListRow>
       <Row>
         <Column gap="xs" fill>
@@ -59,7 +58,7 @@ export function SectionPapersCard({ sectionId }: { sectionId: SectionId }) {
             </Row>
           ))}
         </Column>
-        {isUnlocked && <ChevronRightIcon size={18} color={colors.outline} />}
+        {isUnlocked && <RowChevron />}
       </Row>
     </TouchableCard>
   );

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { Dialog } from '../../../components/molecules/Dialog';
 import { Wheel } from '../../../components/molecules/Wheel';
-import { styles } from '../styles';
 
 const toOption = (value: number) => ({ value: String(value).padStart(2, '0') });
 
@@ -50,3 +50,5 @@ export function ReminderTimeDialog({ time, onChange, onClose }: Props) {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ wheels: { justifyContent: 'center' } });

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { TouchableCard } from '../../../components/atoms/Card';
-import { Chip } from '../../../components/atoms/Chip';
 import { Row } from '../../../components/atoms/Flex';
 import { IconTile } from '../../../components/atoms/IconTile';
+import { LockedChip } from '../../../components/atoms/LockedChip';
 import { Text } from '../../../components/atoms/Text';
 import { ListRow } from '../../../components/molecules/ListRow';
-import { LockIcon } from '../../../config/icons';
 import {
   describeStanding,
   formatRoundLength,
@@ -57,7 +56,7 @@ export function TrainerCard({ trainerId }: { trainerId: TrainerId }) {
       />
       <Row wrap>
         {isLocked ? (
-          <Chip label="Locked" tone="warning" icon={LockIcon} />
+          <LockedChip />
         ) : (
           <>
             <LevelMeter level={record.level} />
