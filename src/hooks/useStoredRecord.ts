@@ -14,16 +14,22 @@ export function useStoredRecord<Id, Value>(
     status: 'loading',
   });
   useEffect(() => {
-    load(id).then(
-      value =>
-        setResult(
-          value === null ? { status: 'failed' } : { status: 'loaded', value },
-        ),
-      error => {
-        logger.logError(`Loading record "${id}" failed`, error);
-        setResult({ status: 'failed' });
-      },
-    );
+    let isCurrent = true;
+    load(id)
+      .catch(error => {
+        logger.logError(`Loading record ${JSON.stringify(id)} failed`, error);
+        return null;
+      })
+      .then(value => {
+        if (isCurrent) {
+          setResult(
+            value === null ? { status: 'failed' } : { status: 'loaded', value },
+          );
+        }
+      });
+    return () => {
+      isCurrent = false;
+    };
   }, [load, logger, id]);
   return result;
 }

@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Icon } from '../../config/icons';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { Column } from '../atoms/Flex';
 import { IconTile } from '../atoms/IconTile';
+import { Spinner } from '../atoms/Spinner';
 import { Text } from '../atoms/Text';
 
 interface Props extends PropsWithChildren {
@@ -29,17 +30,7 @@ export function Message({ icon, title, text, children }: Props) {
 }
 
 export function LoadingMessage({ label }: { label: string }) {
-  const { colors } = useTheme();
-  return (
-    <ActivityIndicator
-      accessible
-      // Unlike View, this component does not map `aria-label` on phones.
-      accessibilityLabel={label}
-      size="large"
-      color={colors.action}
-      style={styles.message}
-    />
-  );
+  return <Spinner label={label} size="large" style={styles.message} />;
 }
 
 const styles = StyleSheet.create({ message: { padding: spacing.lg } });

@@ -1,5 +1,5 @@
 import { describeSessionStatus } from '../../config/sessionStatus';
-import { getRules } from '../../modules/exam/sessionKinds';
+import { areRepeatsCounted, getRules } from '../../modules/exam/sessionKinds';
 import type { SessionOutcome } from '../../modules/history/sessionOutcome';
 import { Banner } from '../molecules/Banner';
 import { RepeatNotice } from './RepeatNotice';
@@ -15,7 +15,7 @@ export function SessionNotices({ outcome }: { outcome: SessionOutcome }) {
         <RepeatNotice
           repeatCount={report.repeatCount}
           questionCount={entry.questionCount}
-          areRepeatsCounted={getRules(entry).measures === 'guessOnly'}
+          areRepeatsCounted={areRepeatsCounted(getRules(entry))}
         />
       )}
     </>

@@ -111,6 +111,11 @@ export function getRules(format: SessionFormat): SessionRules {
   return SESSION_RULES[getSessionKind(format)];
 }
 
+/** True if a question that the user has seen before still gives evidence. */
+export function areRepeatsCounted({ measures }: SessionRules): boolean {
+  return measures === 'guessOnly';
+}
+
 /** Returns the fields of the format alone, from any record that includes them. */
 export function getSessionFormat(format: SessionFormat): SessionFormat {
   return format.type === 'drill'

@@ -5,7 +5,7 @@ import {
 import { isOverBudget } from '../../modules/exam/grading';
 import type { SessionState } from '../../modules/exam/records';
 import { getCurrentResponse } from '../../modules/exam/selectors';
-import { getRules } from '../../modules/exam/sessionKinds';
+import { areRepeatsCounted, getRules } from '../../modules/exam/sessionKinds';
 import {
   getRemainingSeconds,
   getSecondsAhead,
@@ -32,7 +32,7 @@ export function getDrillPrompt(state: SessionState): string | null {
 /** Returns the most useful fact for this moment of a drill, or an empty string. */
 export function getDrillHint(state: SessionState): string {
   const { session } = state;
-  const { targetCue, measures } = getRules(session);
+  const rules = getRules(session);
   const response = getCurrentResponse(state);
   const { isFirstSight } = response;
   const parkedCount = session.deferredIndexes.length;
@@ -47,13 +47,13 @@ export function getDrillHint(state: SessionState): string {
       ? 'A change now is late'
       : 'Late: blank for skills';
   }
-  if (targetCue === 'paceWindow') {
+  if (rules.targetCue === 'paceWindow') {
     return describePace(getSecondsAhead(state));
   }
   if (session.isSecondPass) {
     return `Parked: ${parkedCount + 1} left`;
   }
-  if (!isFirstSight && measures !== 'guessOnly') {
+  if (!isFirstSight && !areRepeatsCounted(rules)) {
     return 'Repeat: not counted';
   }
   return parkedCount > 0 ? `${parkedCount} parked` : '';

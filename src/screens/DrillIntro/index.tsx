@@ -12,7 +12,10 @@ import { getSessionTitle } from '../../config/labels';
 import type { ScreenProps } from '../../config/routes';
 import { useLauncher } from '../../context/LauncherContext';
 import { useIntroContext } from '../../hooks/usePractice';
-import { SESSION_RULES } from '../../modules/exam/sessionKinds';
+import {
+  areRepeatsCounted,
+  SESSION_RULES,
+} from '../../modules/exam/sessionKinds';
 import {
   countDrillQuestions,
   getSourceId,
@@ -66,7 +69,7 @@ export function DrillIntroScreen({
         <BulletList items={rules} />
         <DrillMethodLink request={request} />
       </Card>
-      {SESSION_RULES[request.mode].measures !== 'guessOnly' && (
+      {!areRepeatsCounted(SESSION_RULES[request.mode]) && (
         <RepeatNotice
           repeatCount={counts.questionCount - counts.unseenCount}
           questionCount={counts.questionCount}

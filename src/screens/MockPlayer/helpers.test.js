@@ -1,10 +1,17 @@
 import { describeOutstandingQuestions, matchesFilter } from './helpers';
 
+const SKIPPED = {
+  answer: null,
+  marksAvailable: 1,
+  wasDisplayed: true,
+  flagged: false,
+};
+
 const RESPONSES = {
-  answered: { answer: [1], wasDisplayed: true, flagged: true },
-  partial: { answer: [1, null], wasDisplayed: true, flagged: false },
-  skipped: { answer: null, wasDisplayed: true, flagged: false },
-  unseen: { answer: null, wasDisplayed: false, flagged: false },
+  answered: { ...SKIPPED, answer: [1], flagged: true },
+  partial: { ...SKIPPED, answer: [1, null] },
+  skipped: SKIPPED,
+  unseen: { ...SKIPPED, wasDisplayed: false },
 };
 
 test.each([

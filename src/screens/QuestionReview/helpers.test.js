@@ -47,6 +47,15 @@ describe('a wrong guess with a flag', () => {
   });
 });
 
+test.each([
+  ['pack', 'Repeat: not counted'],
+  ['guess', 'Repeat'],
+])('a repeat in a %s drill is labelled "%s"', (sessionKind, expected) => {
+  const result = gradeInDrill({ seconds: 30 });
+  const response = { ...result.response, isFirstSight: false };
+  expect(listLabels({ ...result, response }, sessionKind)).toEqual([expected]);
+});
+
 describe('a drill answer after the budget', () => {
   test('is marked as late, not as a loss to accuracy', () => {
     expect(

@@ -14,7 +14,10 @@ import {
   isShownAsParked,
   wasGuessed,
 } from '../../modules/exam/grading';
-import type { SessionRules } from '../../modules/exam/sessionKinds';
+import {
+  areRepeatsCounted,
+  type SessionRules,
+} from '../../modules/exam/sessionKinds';
 import {
   type ReviewFilter,
   wasFlagged,
@@ -73,7 +76,9 @@ export function listBehaviourChips(
             ? 'Parked: a planned loss'
             : FILTER_NAMES[lossCause],
       },
-    !response.isFirstSight && { label: 'Repeat: not counted' },
+    !response.isFirstSight && {
+      label: areRepeatsCounted(rules) ? 'Repeat' : 'Repeat: not counted',
+    },
   ]);
 }
 

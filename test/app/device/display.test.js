@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
   Appearance,
@@ -12,6 +12,7 @@ import { getNativeScreenProps, openScreen } from '../support/navigation';
 import {
   advanceSeconds,
   getAppStorage,
+  getStores,
   pressButton,
   pressDialogButton,
   renderHome,
@@ -91,6 +92,17 @@ test('a spinner has a native label', async () => {
   expect(screen.UNSAFE_getByType('ActivityIndicator').props).toMatchObject({
     accessible: true,
     accessibilityLabel: expect.stringMatching(/\w/),
+  });
+});
+
+test('the spinner of the Today card has a native label', async () => {
+  await renderHome();
+
+  act(() => getStores().studyPlan.setState({ tasks: [] }));
+
+  expect(screen.UNSAFE_getByType('ActivityIndicator').props).toMatchObject({
+    accessible: true,
+    accessibilityLabel: 'Planning today',
   });
 });
 

@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Column, Row } from '../../../components/atoms/Flex';
+import { Spinner } from '../../../components/atoms/Spinner';
 import { Text } from '../../../components/atoms/Text';
 import { ActivePacerCard } from '../../../components/organisms/pacer/ActivePacerCard';
 import { describePlanDate, getPaperName } from '../../../config/planPhrases';
@@ -10,7 +11,7 @@ import { usePacer, useToday } from '../../../hooks/useStoreState';
 import { usePlannedPapers, useTodayPlan } from '../../../hooks/useStudyPlan';
 import { getItemId } from '../../../modules/studyPlan/planItems';
 import { listOpenTasks } from '../../../modules/studyPlan/tasks';
-import { spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useOpenTask } from '../hooks/useOpenTask';
 import { getActionLabel } from '../wording/tasks';
 import { describeEmptyState, getHeadline } from '../wording/today';
@@ -32,7 +33,6 @@ function NextPaperText() {
 }
 
 export function TodayCard() {
-  const { colors } = useTheme();
   const { isTextLarge } = useLayout();
   const { tasks, inputs, doneDate } = useTodayPlan();
   const openTask = useOpenTask();
@@ -63,9 +63,9 @@ export function TodayCard() {
       <ResumeCard />
       <ActivePacerCard />
       {!isPlanned && (
-        <ActivityIndicator
-          aria-label="Planning today"
-          color={colors.onHero}
+        <Spinner
+          label="Planning today"
+          color="onHero"
           style={styles.placeholder}
         />
       )}
