@@ -1,4 +1,5 @@
-import { meanBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
+import { resolveSet } from '../../src/content/resolveSet';
 import {
   getSection,
   getSectionMinutes,
@@ -17,22 +18,28 @@ import { getSetSizes, isTasterId, parsePaperSetId } from './bank';
 const getQuestionIds = (set: QuestionSet) =>
   set.questions.map(question => question.id);
 
+function buildPack(set: QuestionSet): Pack {
+  const questions = resolveSet(set, 'served');
+  return {
+    id: set.id,
+    sectionId: set.sectionId,
+    title: set.title ?? '',
+    isTaster: isTasterId(set.id),
+    questionIds: getQuestionIds(set),
+    questionTypes: set.questions.map(question => question.type),
+    setSizes: getSetSizes(set),
+    readingSeconds: uniqBy(questions, question => question.stimulusId).map(
+      question => question.readingSeconds,
+    ),
+    workSeconds: questions.map(question => question.workSeconds),
+  };
+}
+
 function buildPacks(sets: QuestionSet[]): Pack[] {
   return SECTIONS.flatMap(section =>
     sets
       .filter(set => set.sectionId === section.id && !parsePaperSetId(set.id))
-      .map(set => ({
-        id: set.id,
-        sectionId: set.sectionId,
-        title: set.title ?? '',
-        isTaster: isTasterId(set.id),
-        questionIds: getQuestionIds(set),
-        questionTypes: set.questions.map(question => question.type),
-        setSizes: getSetSizes(set),
-        meanTargetSeconds: Math.round(
-          meanBy(set.questions, question => question.targetSeconds),
-        ),
-      }))
+      .map(buildPack)
       .sort((a, b) => Number(b.isTaster) - Number(a.isTaster)),
   );
 }

@@ -1,4 +1,4 @@
-import { resolveSet } from '../../src/content';
+import { resolveSet } from '../../src/content/resolveSet';
 import type { Question } from '../../src/content/types';
 import {
   listSetIds,

@@ -1,7 +1,7 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import catalogue from './generated/catalogue.json';
 import { RETIRED_SET_LOADERS, SET_LOADERS } from './generated/loaders';
-import { estimateReadingSeconds } from './readingTime';
+import { resolveSet } from './resolveSet';
 import type { Catalogue, Question, QuestionSet, SectionId } from './types';
 
 export interface Content {
@@ -18,26 +18,6 @@ const LOADERS = { served: SET_LOADERS, retired: RETIRED_SET_LOADERS };
 /** A question id is `<setId>-<number>`. */
 function getSetId(questionId: string): string {
   return questionId.slice(0, questionId.lastIndexOf('-'));
-}
-
-/** Joins each question of `set` to its stimulus, in the order of the set. */
-export function resolveSet(
-  set: QuestionSet,
-  availability: Question['availability'],
-): Question[] {
-  const groups = groupBy(set.questions, question => question.stimulusId);
-  return Object.entries(groups).flatMap(([stimulusId, questions]) => {
-    const stimulus = set.stimuli.find(({ id }) => id === stimulusId)!;
-    const readingSeconds = estimateReadingSeconds(stimulus, questions);
-    return questions.map((question, index) => ({
-      ...question,
-      sectionId: set.sectionId,
-      stimulus,
-      readingSeconds,
-      workSeconds: question.targetSeconds - (index === 0 ? readingSeconds : 0),
-      availability,
-    }));
-  });
 }
 
 // `npm run content:check` validates the bundled files, so they are not validated again here.

@@ -42,6 +42,12 @@ export type Question = QuestionRecord & {
   availability: 'served' | 'retired' | 'missing';
 };
 
+/** The part of a pack's question that the catalogue holds, which is enough to select and time a drill. */
+export type QuestionTiming = Pick<
+  Question,
+  'id' | 'stimulusId' | 'readingSeconds' | 'workSeconds'
+>;
+
 export interface Section {
   id: SectionId;
   name: string;
@@ -69,7 +75,10 @@ export interface Pack {
   questionTypes: QuestionType[];
   /** The number of consecutive questions on each stimulus. */
   setSizes: number[];
-  meanTargetSeconds: number;
+  /** Parallel to `setSizes`. */
+  readingSeconds: number[];
+  /** Parallel to `questionIds`. */
+  workSeconds: number[];
 }
 
 export type MockKind = 'sprint' | 'section' | 'full';

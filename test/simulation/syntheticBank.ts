@@ -1,6 +1,6 @@
 import { keyBy, range } from 'es-toolkit';
 import { buildCatalogue } from '../../scripts/content/catalogue';
-import { resolveSet } from '../../src/content';
+import { resolveSet } from '../../src/content/resolveSet';
 import { QUESTION_TYPES_BY_SECTION } from '../../src/content/questionTypes';
 import { SECTIONS } from '../../src/content/sections';
 import type {

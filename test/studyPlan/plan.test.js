@@ -1,6 +1,7 @@
 import { countDaysUntil } from '../../src/modules/schedule/testDate';
 import { filterByKind } from '../../src/modules/studyPlan/papers';
 import { findItem, isRequired } from '../../src/modules/studyPlan/planItems';
+import { updateTodayList } from '../../src/modules/studyPlan/todayList';
 import {
   canToggleRestDay,
   toggleMockDay,
@@ -252,4 +253,12 @@ describe('weekdays', () => {
       false,
     );
   });
+});
+
+test('an unstarted drill’s stored minutes are recomputed', () => {
+  const { inputs, list } = createPlan();
+  const items = list.items.map(item =>
+    item.kind === 'dailyDrill' ? { ...item, minutes: 1 } : item,
+  );
+  expect(updateTodayList({ ...list, items }, inputs)).toEqual(list);
 });

@@ -117,7 +117,8 @@ export function createPack(id) {
     questionIds,
     questionTypes: questionIds.map((_, index) => types[index % types.length]),
     setSizes: questionIds.map(() => 1),
-    meanTargetSeconds: 60,
+    readingSeconds: questionIds.map(() => 0),
+    workSeconds: questionIds.map(() => 60),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Question } from '../../content/types';
+import type { QuestionTiming } from '../../content/types';
 import { GUESS_THRESHOLD } from './grading';
 import type { Response, SessionState } from './records';
 import { getCurrentResponse } from './selectors';
@@ -6,7 +6,7 @@ import { updateCurrentResponse, updateResponse } from './updates';
 
 /** Returns the reading time that the question at `index` starts with: all of it if it is the first on its stimulus. */
 export function getInitialReadingSeconds(
-  questions: readonly Question[],
+  questions: readonly QuestionTiming[],
   index: number,
 ): number {
   const { stimulusId, readingSeconds } = questions[index];
@@ -17,7 +17,9 @@ export function getInitialReadingSeconds(
 }
 
 /** Returns the targets that `questions` start with in this order, before extra time. */
-export function getInitialTargets(questions: readonly Question[]): number[] {
+export function getInitialTargets(
+  questions: readonly QuestionTiming[],
+): number[] {
   return questions.map(
     (question, index) =>
       question.workSeconds + getInitialReadingSeconds(questions, index),

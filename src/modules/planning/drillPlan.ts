@@ -1,8 +1,14 @@
-import { mean, partition, sortBy, sum, sumBy } from 'es-toolkit';
-import type { Pack, Question } from '../../content/types';
+import { partition, sortBy, sum, sumBy } from 'es-toolkit';
+import type {
+  Pack,
+  Question,
+  QuestionTiming,
+  SectionId,
+} from '../../content/types';
 import type { SessionPlan } from '../exam/lifecycle';
 import { getInitialTargets } from '../exam/readingTime';
 import { countUnseen, getLastSeenMs } from '../history/seenLog';
+import { listQuestionTimings } from './packs';
 import { getSectionPacks, type PracticeContext } from './practiceContext';
 import {
   groupByStimulus,
@@ -14,10 +20,10 @@ import type { DrillRequest } from './requests';
 export const DRILL_QUESTION_COUNT = 10;
 
 /** The questions of one pack that a drill may serve. */
-type QuestionSource = Pick<
-  Pack,
-  'questionIds' | 'isTaster' | 'meanTargetSeconds'
->;
+interface QuestionSource {
+  pack: Pack;
+  questionIds: string[];
+}
 
 interface DrillRecipe {
   questionLimit: number;
@@ -46,23 +52,41 @@ export const DRILL_RECIPES: Record<DrillRequest['mode'], DrillRecipe> = {
   stamina: { ...DEFAULT_RECIPE, questionLimit: 20, tasterQuestionLimit: 20 },
 };
 
+function createSource(pack: Pack): QuestionSource {
+  return { pack, questionIds: pack.questionIds };
+}
+
 function getSources(
   request: DrillRequest,
   { access: { unlockedPacks } }: PracticeContext,
 ): QuestionSource[] {
   switch (request.mode) {
     case 'pack':
-      return unlockedPacks.filter(pack => pack.id === request.packId);
+      return unlockedPacks
+        .filter(pack => pack.id === request.packId)
+        .map(createSource);
     case 'type':
-      return unlockedPacks.map(pack => ({
-        ...pack,
-        questionIds: pack.questionIds.filter(
-          (_, index) => pack.questionTypes[index] === request.questionType,
-        ),
-      }));
+      return unlockedPacks
+        .filter(pack => pack.questionTypes.includes(request.questionType))
+        .map(pack => ({
+          pack,
+          questionIds: pack.questionIds.filter(
+            (_, index) => pack.questionTypes[index] === request.questionType,
+          ),
+        }));
     default:
-      return getSectionPacks(unlockedPacks, request.sectionId);
+      return getSectionPacks(unlockedPacks, request.sectionId).map(
+        createSource,
+      );
   }
+}
+
+/** `request` must have a candidate question. */
+export function getDrillSectionId(
+  request: DrillRequest,
+  context: PracticeContext,
+): SectionId {
+  return getSources(request, context)[0].pack.sectionId;
 }
 
 /** Lists the questions that `planDrill` needs to have loaded. */
@@ -81,7 +105,7 @@ function getQuestionLimit(
     return DRILL_QUESTION_COUNT;
   }
   const recipe = DRILL_RECIPES[request.mode];
-  return sources.every(source => source.isTaster)
+  return sources.every(source => source.pack.isTaster)
     ? recipe.tasterQuestionLimit
     : recipe.questionLimit;
 }
@@ -107,27 +131,11 @@ export function countDrillQuestions(
   };
 }
 
-/** Estimates a drill's clock from the catalogue alone. `request` must have a candidate question. */
-export function estimateDrillSeconds(
-  request: DrillRequest,
-  context: PracticeContext,
-): number {
-  const targets = getSources(request, context).flatMap(source =>
-    source.questionIds.map(() => source.meanTargetSeconds),
-  );
-  return (
-    countDrillQuestions(request, context).questionCount *
-    mean(targets) *
-    DRILL_RECIPES[request.mode].clockFraction *
-    context.settings.timeMultiplier
-  );
-}
-
 /** Takes one stimulus from each pack in turn, so that a drill mixes question types. */
-function interleaveSources(
+function interleaveSources<Item extends QuestionTiming>(
   sources: readonly QuestionSource[],
-  questions: readonly Question[],
-): Question[] {
+  questions: readonly Item[],
+): Item[] {
   const rankedGroups = sources.flatMap(source => {
     const sourceQuestions = questions.filter(({ id }) =>
       source.questionIds.includes(id),
@@ -146,11 +154,11 @@ function interleaveSources(
 }
 
 /** Repeats are taken from the least recently seen. */
-function selectQuestions(
+function selectQuestions<Item extends QuestionTiming>(
   request: DrillRequest,
   context: PracticeContext,
-  candidates: readonly Question[],
-): Question[] {
+  candidates: readonly Item[],
+): Item[] {
   const [seenCandidates, unseenCandidates] = partition(candidates, ({ id }) =>
     context.seenIds.has(id),
   );
@@ -166,6 +174,32 @@ function selectQuestions(
       ? [...unseen, ...seen]
       : [...seen, ...unseen];
   return ranked.slice(0, countDrillQuestions(request, context).questionCount);
+}
+
+function getClockSeconds(
+  request: DrillRequest,
+  { settings }: PracticeContext,
+  questions: readonly QuestionTiming[],
+): number {
+  const budgetSeconds =
+    sum(getInitialTargets(questions)) * settings.timeMultiplier;
+  return Math.ceil(budgetSeconds * DRILL_RECIPES[request.mode].clockFraction);
+}
+
+/** Returns the clock that `planDrill` would set, from the catalogue alone. */
+export function getDrillSeconds(
+  request: DrillRequest,
+  context: PracticeContext,
+): number {
+  const candidates = getSources(request, context).flatMap(
+    ({ pack, questionIds }) =>
+      listQuestionTimings(pack).filter(({ id }) => questionIds.includes(id)),
+  );
+  return getClockSeconds(
+    request,
+    context,
+    selectQuestions(request, context, candidates),
+  );
 }
 
 /** Returns the `templateOrPackId` of the drill that `request` starts. */
@@ -187,7 +221,7 @@ export function planDrill(
   candidates: readonly Question[],
 ): { plan: SessionPlan; questions: Question[] } {
   const { timeMultiplier } = context.settings;
-  const { orderQuestions, clockFraction } = DRILL_RECIPES[request.mode];
+  const { orderQuestions } = DRILL_RECIPES[request.mode];
   if (candidates.length === 0) {
     throw new Error(
       `No questions are available for request ${JSON.stringify(request)}`,
@@ -196,7 +230,6 @@ export function planDrill(
   const questions = orderQuestions(
     selectQuestions(request, context, candidates),
   );
-  const budgetSeconds = sum(getInitialTargets(questions)) * timeMultiplier;
   const plan: SessionPlan = {
     type: 'drill',
     drillMode: request.mode,
@@ -207,7 +240,7 @@ export function planDrill(
       {
         sectionId: questions[0].sectionId,
         questionIds: questions.map(question => question.id),
-        durationSeconds: Math.ceil(budgetSeconds * clockFraction),
+        durationSeconds: getClockSeconds(request, context, questions),
       },
     ],
   };

@@ -1,5 +1,5 @@
-import { countBy } from 'es-toolkit';
-import type { Pack } from '../../content/types';
+import { countBy, memoize } from 'es-toolkit';
+import type { Pack, QuestionTiming } from '../../content/types';
 
 const MAIN_TYPE_SHARE = 0.6;
 
@@ -11,3 +11,16 @@ export function isTypePack({ isTaster, questionTypes }: Pack): boolean {
     Math.max(...typeCounts) >= MAIN_TYPE_SHARE * questionTypes.length
   );
 }
+
+/** A `stimulusId` here only groups the questions of one set. */
+export const listQuestionTimings = memoize((pack: Pack): QuestionTiming[] => {
+  const setIndexes = pack.setSizes.flatMap((size, setIndex) =>
+    Array<number>(size).fill(setIndex),
+  );
+  return pack.questionIds.map((id, index) => ({
+    id,
+    stimulusId: `${pack.id}:${setIndexes[index]}`,
+    readingSeconds: pack.readingSeconds[setIndexes[index]],
+    workSeconds: pack.workSeconds[index],
+  }));
+});

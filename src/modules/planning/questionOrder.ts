@@ -1,11 +1,13 @@
 import { difference, groupBy, sortBy, sumBy } from 'es-toolkit';
-import type { Question } from '../../content/types';
+import type { Question, QuestionTiming } from '../../content/types';
 import { getInitialTargets } from '../exam/readingTime';
 
 const LONG_QUESTION_COUNT = 3;
 
 /** Groups are in the order of their first question. */
-export function groupByStimulus(questions: readonly Question[]): Question[][] {
+export function groupByStimulus<Item extends QuestionTiming>(
+  questions: readonly Item[],
+): Item[][] {
   return Object.values(groupBy(questions, question => question.stimulusId));
 }
 

@@ -6,10 +6,7 @@ import {
 } from '../../content/sections';
 import type { MockTemplate } from '../../content/types';
 import { SESSION_RULES } from '../exam/sessionKinds';
-import {
-  DRILL_QUESTION_COUNT,
-  estimateDrillSeconds,
-} from '../planning/drillPlan';
+import { DRILL_QUESTION_COUNT, getDrillSeconds } from '../planning/drillPlan';
 import type { PracticeContext } from '../planning/practiceContext';
 import type { DrillRequest } from '../planning/requests';
 import type { Settings } from '../settings/settings';
@@ -41,7 +38,7 @@ export function getDrillMinutes(
   request: DrillRequest,
   context: PracticeContext,
 ): number {
-  return toWholeMinutes(estimateDrillSeconds(request, context));
+  return toWholeMinutes(getDrillSeconds(request, context));
 }
 
 /** For a later day's drill, whose section is not yet known. */

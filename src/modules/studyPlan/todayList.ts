@@ -132,7 +132,8 @@ function reviseItem(item: PlanItem, inputs: PlanInputs): PlanItem[] {
       ? [createRedoItem(questionCount, context.settings)]
       : [];
   }
-  if (isStarted(createTask(item, inputs))) {
+  const task = createTask(item, inputs);
+  if (isStarted(task)) {
     return [item];
   }
   if (item.kind === 'paper') {
@@ -144,7 +145,13 @@ function reviseItem(item: PlanItem, inputs: PlanInputs): PlanItem[] {
   const isSuperseded =
     item.kind === 'nextAction' &&
     item.mockSequenceNumber !== findPendingAction(context)?.mockSequenceNumber;
-  return isSuperseded ? [] : [item];
+  if (isSuperseded) {
+    return [];
+  }
+  // Other practice changes the questions that a drill would serve.
+  return task.request?.type === 'drill'
+    ? [{ ...item, minutes: getDrillMinutes(task.request, context) }]
+    : [item];
 }
 
 /** A new report's action takes a free slot, or else that of the last filler not yet started. */

@@ -18,6 +18,7 @@ import {
 } from '../../modules/exam/sessionKinds';
 import {
   countDrillQuestions,
+  getDrillSectionId,
   getSourceId,
 } from '../../modules/planning/drillPlan';
 import { canStart } from '../../modules/planning/launch';
@@ -60,7 +61,12 @@ export function DrillIntroScreen({
         />
       )}
       {canStart(request, context) ? (
-        <BudgetCard request={request} icon={icon} {...counts} />
+        <BudgetCard
+          request={request}
+          sectionId={getDrillSectionId(request, context)}
+          icon={icon}
+          {...counts}
+        />
       ) : (
         <Banner icon={LockIcon} message="This drill needs Premium." />
       )}

@@ -5,6 +5,7 @@ import { Text } from '../../../components/atoms/Text';
 import type { Icon } from '../../../config/icons';
 import { describeQuestionCounts } from '../../../config/labels';
 import { getSection } from '../../../content/sections';
+import type { SectionId } from '../../../content/types';
 import { useLayout } from '../../../hooks/useLayout';
 import { SESSION_RULES } from '../../../modules/exam/sessionKinds';
 import type { DrillRequest } from '../../../modules/planning/requests';
@@ -15,6 +16,7 @@ import { useDrillBudget } from '../hooks/useDrillBudget';
 
 interface Props {
   request: DrillRequest;
+  sectionId: SectionId;
   icon: Icon;
   questionCount: number;
   unseenCount: number;
@@ -22,6 +24,7 @@ interface Props {
 
 export function BudgetCard({
   request,
+  sectionId,
   icon,
   questionCount,
   unseenCount,
@@ -33,9 +36,7 @@ export function BudgetCard({
       <Row>
         <Column gap="none" fill>
           <Text variant="captionBold" color="onHeroAccent">
-            {'sectionId' in request
-              ? `Time budget · ${getSection(request.sectionId).name}`
-              : 'Time budget'}
+            {`Time budget · ${getSection(sectionId).name}`}
           </Text>
           <Text
             testID="budget-time"
