@@ -1,5 +1,8 @@
-import { countDueOn, findNextDueDate } from '../modules/mistakes/dueMistakes';
-import type { MistakeList } from '../modules/mistakes/mistakeList';
+import {
+  countDueOn,
+  findNextDueDate,
+  type RedoSchedule,
+} from '../modules/mistakes/dueMistakes';
 import type { MistakeReason } from '../modules/mistakes/notes';
 import { countDaysUntil } from '../modules/schedule/testDate';
 
@@ -44,7 +47,7 @@ export function describeFutureDate(date: string, today: string): string {
 }
 
 /** Says how many questions are due next, and when: "3 due today". */
-export function describeNextDue(list: MistakeList): string {
+export function describeNextDue(list: RedoSchedule): string {
   const dueCount = countDueOn(list, list.today);
   if (dueCount > 0) {
     return `${dueCount} due today`;

@@ -150,6 +150,21 @@ describe('on the second day', () => {
     expect(listDoneFlags()).toEqual([true, true, true]);
   });
 
+  test('the next day’s first launch has its final list before the mistakes are loaded', async () => {
+    await completeDay(app, { accuracy: 0.4 });
+    await app.waitForWrites();
+    const records = killApp(app);
+    app.services.clock.skipSeconds(24 * 3600);
+    app = await createApp({ services: app.services, records });
+    await app.loadStores();
+    const provisionalItems = getItems(app);
+
+    await app.mistakes.loadMistakes();
+
+    expect(listKinds()).toContain('redo');
+    expect(provisionalItems).toEqual(getItems(app));
+  });
+
   test('fewer minutes shorten the rest of the day, and keep what is done', async () => {
     await completeTask(app, getTasks(app)[0]);
     app.settings.updateSettings({ minutesPerDay: 20 });

@@ -33,7 +33,7 @@ interface StudyPlanSources {
 
 export interface StudyPlanState {
   inputs: PlanInputs;
-  /** Empty until today is planned, which needs the mistakes. Launch does not wait for them. */
+  /** Launch does not wait for the mistakes. Until they load, it is empty if no earlier list is stored. */
   tasks: Task[];
   /** Today's date once it asks for nothing more, and otherwise null. */
   doneDate: string | null;
@@ -48,13 +48,17 @@ export function createStudyPlanStore(
 ) {
   const savedLists = createRecordStore(database, 'todayLists', []);
   const redoDays = createRecordStore(database, 'redoDays', []);
+  let isPlanning = false;
+  let needsMistakes = true;
   const store = createStore<StudyPlanState>(() => ({
     inputs: collectInputs(),
     tasks: [],
     doneDate: null,
   }));
-  let isPlanning = false;
-  let needsMistakes = true;
+
+  function findStoredRedos(): TodayList['nextRedos'] {
+    return needsMistakes ? savedLists.getState().at(-1)?.nextRedos : undefined;
+  }
 
   function collectInputs(): PlanInputs {
     const context = practice.getState();
@@ -68,6 +72,7 @@ export function createStudyPlanStore(
         : {
             ...mistakeList,
             today,
+            mistakes: findStoredRedos() ?? [],
             redoneTodayCount: getRedoCount(redoDays.getState(), today),
           },
       trainerProgress: trainers.getState(),
@@ -107,7 +112,10 @@ export function createStudyPlanStore(
     if (mistakes.getState().isLoaded || !needsMistakes) {
       saveTodayList(updateTodayList(findTodayList(), inputs));
     }
-    const list = findTodayList();
+    // A list planned from the stored redos is provisional, and is not saved.
+    const list =
+      findTodayList() ??
+      (findStoredRedos() && updateTodayList(undefined, inputs));
     const tasks = list?.items.map(item => createTask(item, inputs)) ?? [];
     const doneDate =
       list && listOpenTasks(tasks).length === 0 ? list.date : null;

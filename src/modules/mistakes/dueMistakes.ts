@@ -1,9 +1,33 @@
-import { countBy, orderBy, partition } from 'es-toolkit';
-import { addDays } from '../../utils/time';
+import { countBy, orderBy, partition, sortBy } from 'es-toolkit';
+import * as v from 'valibot';
+import { countSchema } from '../../utils/schemas';
+import { addDays, localDateSchema } from '../../utils/time';
 import { type Mistake, SECOND_INTERVAL_DAYS } from './mistake';
 import type { MistakeList } from './mistakeList';
 
 export const DAILY_REDO_LIMIT = 10;
+
+export const scheduledRedoSchema = v.object({
+  dueDate: localDateSchema,
+  rightCount: countSchema,
+});
+
+type ScheduledRedo = v.InferOutput<typeof scheduledRedoSchema>;
+
+/** The part of a `MistakeList` that says how many redos are due, and when. */
+export interface RedoSchedule extends Pick<
+  MistakeList,
+  'today' | 'redoneTodayCount'
+> {
+  mistakes: readonly ScheduledRedo[];
+}
+
+/** Lists the earliest redos. Until the list changes, they give the due count of any later day. */
+export function listNextRedos({ mistakes }: RedoSchedule): ScheduledRedo[] {
+  return sortBy(mistakes, ['dueDate'])
+    .slice(0, DAILY_REDO_LIMIT)
+    .map(({ dueDate, rightCount }) => ({ dueDate, rightCount }));
+}
 
 function getRemainingLimit(redoneCount: number): number {
   return Math.max(0, DAILY_REDO_LIMIT - redoneCount);
@@ -35,7 +59,7 @@ export function listDueMistakes({
  * to do. A later day assumes that every redo before it is done and right.
  */
 export function countDueByDate(
-  { mistakes, today, redoneTodayCount }: MistakeList,
+  { mistakes, today, redoneTodayCount }: RedoSchedule,
   lastDate: string,
 ): Record<string, number> {
   const [firstRedosByDate, secondRedosByDate] = partition(
@@ -64,7 +88,7 @@ export function countDueByDate(
 }
 
 /** A date before today has none. */
-export function countDueOn(list: MistakeList, date: string): number {
+export function countDueOn(list: RedoSchedule, date: string): number {
   return countDueByDate(list, date)[date] ?? 0;
 }
 
@@ -72,7 +96,7 @@ export function countDueOn(list: MistakeList, date: string): number {
 export function findNextDueDate({
   mistakes,
   today,
-}: MistakeList): string | null {
+}: RedoSchedule): string | null {
   const tomorrow = addDays(today, 1);
   const dates = mistakes.map(({ dueDate }) =>
     dueDate > today ? dueDate : tomorrow,
@@ -85,7 +109,7 @@ export function findNextDueDate({
  * answered. "none" means that nothing is due today or tomorrow.
  */
 export function getDailyRedoStatus(
-  list: MistakeList,
+  list: RedoSchedule,
 ): 'open' | 'done' | 'none' {
   const { mistakes, today, redoneTodayCount } = list;
   if (redoneTodayCount > 0 && redoneTodayCount >= countDueOn(list, today)) {

@@ -1,8 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { localDateSchema } from '../../utils/time';
-import { getDailyRedoStatus } from '../mistakes/dueMistakes';
-import type { MistakeList } from '../mistakes/mistakeList';
+import { getDailyRedoStatus, type RedoSchedule } from '../mistakes/dueMistakes';
 import {
   ACCURACY_SKILL_KEYS,
   type DrillTarget,
@@ -115,7 +114,7 @@ function hasEquivalentDrill(
 export function getDailyTask(
   dailyDrill: DailyDrill,
   context: PracticeContext,
-  mistakeList: MistakeList,
+  mistakeList: RedoSchedule,
 ): { request: DrillRequest | null; isDone: boolean } {
   const redoStatus =
     dailyDrill.pick || context.activeSession?.isDailyDrill

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { toTimestamp } from '../../utils/time';
 import type { Session } from '../exam/records';
 import { getDrillKey, getPaperKey, getTypeKey } from '../history/completions';
-import type { MistakeList } from '../mistakes/mistakeList';
+import type { RedoSchedule } from '../mistakes/dueMistakes';
 import { type DailyDrill, getDailyTask } from '../planning/dailyDrill';
 import type { PracticeContext } from '../planning/practiceContext';
 import {
@@ -22,7 +22,7 @@ import { isRequired, type PlanItem } from './planItems';
 export interface PlanInputs {
   context: PracticeContext;
   dailyDrill: DailyDrill;
-  mistakeList: MistakeList;
+  mistakeList: RedoSchedule;
   trainerProgress: TrainerProgress;
 }
 

@@ -2,7 +2,11 @@ import { pick, without } from 'es-toolkit';
 import * as v from 'valibot';
 import { addDays, localDateSchema } from '../../utils/time';
 import { findLatestDrillDate } from '../history/completions';
-import { countDueOn } from '../mistakes/dueMistakes';
+import {
+  countDueOn,
+  listNextRedos,
+  scheduledRedoSchema,
+} from '../mistakes/dueMistakes';
 import { getDailyTask } from '../planning/dailyDrill';
 import { countDrillQuestions } from '../planning/drillPlan';
 import { decideLaunch } from '../planning/launch';
@@ -29,6 +33,8 @@ export const todayListSchema = v.object({
   /** The serialised choices that the list was planned for. */
   signature: v.string(),
   items: v.pipe(v.array(planItemSchema), v.maxLength(MAX_ITEM_COUNT)),
+  /** Lets a later day's first launch show its list before the mistakes are loaded. */
+  nextRedos: v.optional(v.array(scheduledRedoSchema)),
 });
 
 export type TodayList = v.InferOutput<typeof todayListSchema>;
@@ -209,5 +215,6 @@ export function updateTodayList(
     date: inputs.context.today,
     signature,
     items: [...addNextAction(items, inputs)],
+    nextRedos: listNextRedos(inputs.mistakeList),
   };
 }
