@@ -1,6 +1,6 @@
 import type { LossCause } from '../exam/grading';
 import { getRules } from '../exam/sessionKinds';
-import { getMarksLost, sumScores } from '../reports/score';
+import { getUnplannedLoss, sumScores } from '../reports/score';
 import type { HistoryEntry } from './historyEntry';
 
 const MAX_CHARTED_MOCK_COUNT = 10;
@@ -18,6 +18,7 @@ export function getRecentMocks(
     .slice(-MAX_CHARTED_MOCK_COUNT);
 }
 
+/** Leaves out planned losses, which rise when a candidate learns to guess, flag and move on. */
 export function getLossPercentages(
   mocks: readonly HistoryEntry[],
   cause: LossCause,
@@ -25,6 +26,6 @@ export function getLossPercentages(
   return mocks
     .map(mock => sumScores(mock.sectionScores))
     .map(score =>
-      Math.round((100 * getMarksLost(score, cause)) / score.marksAvailable),
+      Math.round((100 * getUnplannedLoss(score, cause)) / score.marksAvailable),
     );
 }

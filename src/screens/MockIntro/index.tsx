@@ -8,6 +8,7 @@ import { Banner } from '../../components/molecules/Banner';
 import { BulletList } from '../../components/molecules/BulletList';
 import { ListRow } from '../../components/molecules/ListRow';
 import { CheckpointsCard } from '../../components/organisms/checkpoints/CheckpointsCard';
+import { RankedOrderCard } from '../../components/organisms/questionTypes/RankedOrderCard';
 import { RepeatNotice } from '../../components/organisms/RepeatNotice';
 import { Screen } from '../../components/templates/Screen';
 import { describePlanSize, getSessionTitle } from '../../config/labels';
@@ -17,6 +18,7 @@ import { useLauncher } from '../../context/LauncherContext';
 import { useIntroContext } from '../../hooks/usePractice';
 import { usePlannedPapers } from '../../hooks/useStudyPlan';
 import { getSectionSize } from '../../modules/checkpoints/checkpoints';
+import { getRules } from '../../modules/exam/sessionKinds';
 import { measurePlan, planMock } from '../../modules/planning/mockPlan';
 import { formatCount, formatDuration } from '../../utils/format';
 import { CueSwitch } from './components/CueSwitch';
@@ -76,6 +78,10 @@ export function MockIntroScreen({ route }: ScreenProps<'MockIntro'>) {
         repeatCount={size.questionCount - size.unseenCount}
         questionCount={size.questionCount}
       />
+      {!getRules(plan).hasInstructions &&
+        plan.sections.map(({ sectionId }) => (
+          <RankedOrderCard key={sectionId} sectionId={sectionId} />
+        ))}
       <Card>
         <CueSwitch kind={request.kind} />
       </Card>

@@ -53,6 +53,8 @@ export function SessionTimeBars({ format, results }: Props) {
         {joinSentences(
           hasWindow &&
             'Aim to end each bar in its window. A quick right answer is no fault.',
+          bars.some(bar => bar.isParked) &&
+            'Parked means flagged or skipped for later.',
           bars.some(bar => bar.isLate) &&
             'A late answer keeps its marks, but counts as blank for your skills.',
           'Tap a bar to open its question.',

@@ -7,6 +7,7 @@ import { Footer } from '../../../components/molecules/Footer';
 import { CheckpointsCard } from '../../../components/organisms/checkpoints/CheckpointsCard';
 import { LeaveGuard } from '../../../components/organisms/player/LeaveGuard';
 import { PlayerHeader } from '../../../components/organisms/player/PlayerHeader';
+import { RankedOrderCard } from '../../../components/organisms/questionTypes/RankedOrderCard';
 import { ScrollingContent } from '../../../components/templates/Screen';
 import { describePlanSize } from '../../../config/labels';
 import { getSection } from '../../../content/sections';
@@ -55,6 +56,7 @@ export function Instructions() {
           </Text>
         </Card>
         <CheckpointsCard sizes={[size]} />
+        <RankedOrderCard sectionId={section.sectionId} />
         <Card title="How this section works">
           <BulletList items={SECTION_INSTRUCTIONS[section.sectionId]} />
         </Card>

@@ -57,6 +57,9 @@ export function LossTrendCard() {
         minAxisMax={20}
         points="marked"
       />
+      <Text variant="caption">
+        Planned losses, on questions that you parked, are left out.
+      </Text>
     </Card>
   );
 }

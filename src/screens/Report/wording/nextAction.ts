@@ -11,12 +11,22 @@ import { getPlannedLoss } from '../../../modules/reports/score';
 import { formatMarkCount, formatMarks } from '../../../utils/format';
 import { nameSection } from './sectionNames';
 
-function describeAdvice({ cause, questionType }: NextAction): string {
+function describeAdvice({
+  cause,
+  questionType,
+  typeMarksLost,
+  sectionMarksLost,
+}: NextAction): string {
   const typePlural = getTypePlural(questionType);
+  // A figure stays true when several types tie.
+  const share =
+    typeMarksLost < sectionMarksLost
+      ? `, which cost ${formatMarks(typeMarksLost)}`
+      : '';
   return {
     time: 'Practise the habit that reaches every question: guess, flag, move on.',
     rushing: 'Practise giving each question the time that it needs.',
-    accuracy: `Start with ${typePlural}, which cost most: read the method, then drill them.`,
+    accuracy: `Start with ${typePlural}${share}: read the method, then drill them.`,
     parked: `Practise ${typePlural}, and you will need to park fewer.`,
   }[cause];
 }
