@@ -12,12 +12,19 @@ import {
   TASTER_QUESTION_COUNT,
   VR_TASTER,
 } from '../support/appActions';
-import { advanceDays, completeDay } from '../support/planActions';
+import {
+  advanceDays,
+  completeDay,
+  findTask,
+  playRounds,
+} from '../support/planActions';
 import { playScript } from '../support/scriptedCandidates';
 import { killApp, launchApp } from '../support/testApp';
+import { openScreen } from './support/navigation';
 import { device } from './support/nativeModules';
 import {
   advanceSeconds,
+  expectText,
   getAppStorage,
   pressButton,
   renderAppWithBilling,
@@ -49,6 +56,12 @@ async function playFullMock(app, wrongSectionId) {
     app.services.clock.skipSeconds,
   );
   await app.waitForWrites();
+}
+
+/** Follows the plan with many wrong answers, then lets `dayCount` days pass. */
+async function playFirstDay(app, dayCount) {
+  await completeDay(app, { accuracy: 0.4 });
+  await advanceDays(app, dayCount);
 }
 
 const playNothing = () => {};
@@ -165,6 +178,54 @@ describe('Today', () => {
     await pressButton('Back');
 
     expect(getToday()).toHaveTextContent(/Done for today/);
+  });
+});
+
+describe('Today agrees with the rest of the app', () => {
+  test('a daily drill stops calling its section unrated once a mock has rated it', async () => {
+    await renderAfter(playFullMock);
+    expect(getToday()).toHaveTextContent(/Picked before your latest results/);
+  });
+
+  test('a full mock’s day is given in hours', async () => {
+    await renderAfter(app => playFirstDay(app, 5));
+    expect(getToday()).toHaveTextContent(/About 2 hours/);
+  });
+
+  test.each([
+    ['a redo task', 1, '10 due today'],
+    ['a paper', 5, '10 due, optional today'],
+  ])(
+    'the Mistakes tile follows the plan on a day with %s',
+    async (_, dayCount, expected) => {
+      await renderAfter(app => playFirstDay(app, dayCount));
+      expectText(expected);
+    },
+  );
+
+  test.each([
+    [0, 'In today’s plan: 3 rounds.'],
+    [1, 'In today’s plan: 1 of 3 rounds done.'],
+    [4, 'You have done today’s 3 rounds.'],
+  ])(
+    'a planned trainer shows its progress after %d rounds',
+    async (roundCount, expected) => {
+      let trainerId;
+      await renderAfter(async app => {
+        await playFirstDay(app, 1);
+        trainerId = findTask(app, 'trainer').item.trainerId;
+        await playRounds(app, trainerId, roundCount);
+      });
+      await openScreen('TrainerIntro', { trainerId });
+      expectText(expected);
+    },
+  );
+
+  test('Plan gives the same minutes to go', async () => {
+    await renderAfter(playDailyDrill);
+    const headline = screen.getByText(/min to go$/).props.children;
+    await pressButton('Plan');
+    expectText(headline.replace('About ', ''));
   });
 });
 

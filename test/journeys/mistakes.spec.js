@@ -28,7 +28,7 @@ test('a mistake is cleared by two right redos in a row, a week apart', async ({
   await expect(getButton(page, 'Mistakes 1 due tomorrow')).toBeVisible();
 
   await restartApp(page, DAY_SECONDS);
-  await tapButton(page, 'Mistakes 1 due today');
+  await tapButton(page, /^Mistakes 1 due.* today$/);
   await redoDueQuestions(page, ['wrong']);
   await expect(todayCard).toContainText('1 due tomorrow');
 
@@ -37,7 +37,7 @@ test('a mistake is cleared by two right redos in a row, a week apart', async ({
   await expect(todayCard).toContainText('1 due in 7 days');
 
   await restartApp(page, 7 * DAY_SECONDS);
-  await tapButton(page, 'Mistakes 1 due today');
+  await tapButton(page, /^Mistakes 1 due.* today$/);
   await redoDueQuestions(page, ['correct']);
   await expect(getText(page, 'Nothing to redo')).toBeVisible();
 });

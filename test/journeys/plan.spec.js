@@ -10,13 +10,14 @@ import {
 import { backgroundApp, DAY_SECONDS } from './support/clock';
 import { startDailyDrill, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
-import { enterSection, finishMock } from './support/mock';
+import { enterSection, finishMock, startMock } from './support/mock';
 import {
   getDailyTask,
   getTasks,
   getTodayCard,
   toggleWeekday,
 } from './support/plan';
+import { leavePlayer } from './support/player';
 
 test('one button leads a newcomer through the day, and then to the report’s next action', async ({
   page,
@@ -39,6 +40,18 @@ test('one button leads a newcomer through the day, and then to the report’s ne
   ]);
   await tapButton(page, 'Take your next action');
   await expect(getHeading(page, 'Triage drill')).toBeVisible();
+});
+
+test('Resume is in view after leaving a mock that was started from the end of Home', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, 'premium');
+  await startMock(page, 'sprint');
+
+  await leavePlayer(page);
+
+  await expect(getButton(page, 'Resume')).toBeInViewport();
 });
 
 test('a trainer on the list opens its intro', async ({ page }) => {

@@ -109,7 +109,7 @@ describe('the calendar', () => {
   test.each(['2027-03-01', '2027-03-07'])(
     'on %s, shows two past weeks and three to come',
     today => {
-      expect(getCalendarPage(0, [], today)).toMatchObject({
+      expect(getCalendarPage(0, ['2027-02-15'], today)).toMatchObject({
         firstDate: '2027-02-15',
         lastDate: '2027-03-28',
         hasPrevious: false,
@@ -117,6 +117,13 @@ describe('the calendar', () => {
       });
     },
   );
+
+  test('shows a newcomer this week, and a test five weeks away', () => {
+    expect(getCalendarPage(0, ['2027-04-06'], '2027-03-02')).toMatchObject({
+      firstDate: '2027-03-01',
+      hasNext: false,
+    });
+  });
 
   test('pages to a marked date on either side', () => {
     expect(

@@ -19,6 +19,7 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
   /** Set to false if `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen({
@@ -28,6 +29,7 @@ export function Screen({
   banner,
   footer,
   isScrollable = true,
+  scrollRef,
   children,
 }: Props) {
   const navigation = useNavigation();
@@ -46,7 +48,7 @@ export function Screen({
       <PurchaseBanner />
       {banner}
       {isScrollable ? (
-        <ScrollingContent bottomInset={footer ? 0 : bottom}>
+        <ScrollingContent ref={scrollRef} bottomInset={footer ? 0 : bottom}>
           {children}
         </ScrollingContent>
       ) : (

@@ -69,6 +69,13 @@ export function upsertPaper(
     : [...papers, paper].slice(-MAX_PACER_PAPER_COUNT);
 }
 
+/** Returns the paper that saving a new one would drop. */
+export function findPaperToDrop(
+  papers: readonly PacerPaper[],
+): PacerPaper | undefined {
+  return papers.at(-MAX_PACER_PAPER_COUNT);
+}
+
 export function findQuestionNumber(
   { positions }: PacerSection,
   secondsLeft: number,

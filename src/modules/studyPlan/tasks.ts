@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { toTimestamp } from '../../utils/time';
 import type { Session } from '../exam/records';
 import { getDrillKey, getPaperKey, getTypeKey } from '../history/completions';
-import type { RedoSchedule } from '../mistakes/dueMistakes';
+import { countDueOn, type RedoSchedule } from '../mistakes/dueMistakes';
 import { type DailyDrill, getDailyTask } from '../planning/dailyDrill';
 import type { PracticeContext } from '../planning/practiceContext';
 import {
@@ -128,4 +128,16 @@ export function isStarted({ isDone, isActive, doneCount }: Task): boolean {
 /** Lists the tasks that the day still asks for. The day is done when there are none. */
 export function listOpenTasks(tasks: readonly Task[]): Task[] {
   return tasks.filter(({ item, isDone }) => isRequired(item) && !isDone);
+}
+
+/** Counts the due mistakes if no open task asks for them, as on a day with a paper. */
+export function countOptionalRedos(
+  tasks: readonly Task[],
+  mistakeList: RedoSchedule,
+): number {
+  const hasOpenRedo = listOpenTasks(tasks).some(
+    ({ item }) =>
+      item.kind === 'redo' || (item.kind === 'dailyDrill' && item.isReview),
+  );
+  return hasOpenRedo ? 0 : countDueOn(mistakeList, mistakeList.today);
 }

@@ -12,13 +12,16 @@ import { ReminderOffer } from './components/ReminderOffer';
 import { SessionEndNotice } from './components/SessionEndNotice';
 import { SetAsideSprintCard } from './components/SetAsideSprintCard';
 import { TodayCard } from './components/TodayCard';
+import { useScrollToToday } from './hooks/useScrollToToday';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   useFocusEffect(useStores().today.refreshToday);
+  const scrollRef = useScrollToToday();
   return (
     <Screen
       title="Pacemark"
       hasBackButton={false}
+      scrollRef={scrollRef}
       headerRight={
         <IconButton
           icon={SettingsIcon}

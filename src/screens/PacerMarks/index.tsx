@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Text } from '../../components/atoms/Text';
+import { Banner } from '../../components/molecules/Banner';
 import { Dialog } from '../../components/molecules/Dialog';
 import { FormScreen } from '../../components/templates/FormScreen';
 import { LogOutIcon, TrashIcon } from '../../config/icons';
@@ -12,6 +13,11 @@ import {
   formatPaperEntries,
   parsePaperEntries,
 } from '../../modules/pacer/entries';
+import {
+  findPaperToDrop,
+  MAX_PACER_PAPER_COUNT,
+} from '../../modules/pacer/records';
+import { formatDate } from '../../utils/format';
 import { SectionFields } from './components/SectionFields';
 
 export function PacerMarksScreen({
@@ -24,6 +30,7 @@ export function PacerMarksScreen({
   const [{ run, papers }] = useState(getState);
   const savedPaper = papers.find(({ id }) => id === paperId);
   const paper = savedPaper ?? run!.paper;
+  const paperToDrop = !savedPaper && findPaperToDrop(papers);
   const form = useTextForm(formatPaperEntries(paper));
   const [dialog, setDialog] = useState<'leave' | 'discard' | null>(null);
   useBackInterceptor(() => setDialog('leave'), form.isEdited);
@@ -63,6 +70,12 @@ export function PacerMarksScreen({
       <Text>
         Fill in what you know, and leave the rest. You can add to it later.
       </Text>
+      {paperToDrop && (
+        <Banner
+          tone="warning"
+          message={`Your history holds ${MAX_PACER_PAPER_COUNT} pacer papers at most. Saving this one removes the oldest, from ${formatDate(paperToDrop.startedAt)}.`}
+        />
+      )}
       {paper.sections.map((section, index) => (
         <SectionFields
           key={index}

@@ -19,7 +19,7 @@ export interface ComparisonRow {
 
 export const COACHING_ROWS: readonly ComparisonRow[] = [
   {
-    feature: 'Full mock report',
+    feature: 'The full report',
     detail: 'Time bars, lost marks, guesses, fatigue and your next action',
     free: false,
     premium: true,
@@ -32,7 +32,7 @@ export const COACHING_ROWS: readonly ComparisonRow[] = [
     premium: true,
   },
   {
-    feature: 'Plan to test day',
+    feature: 'Study plan',
     free: 'Free practice',
     premium: 'All practice',
   },

@@ -12,19 +12,24 @@ import {
 const PAGE_DAY_COUNT = 6 * WEEK_DAY_COUNT;
 const PAST_DAY_COUNT = 2 * WEEK_DAY_COUNT;
 
+function getMonday(date: string): string {
+  return addDays(date, -WEEKDAYS.indexOf(getWeekday(date)));
+}
+
 /**
- * Returns six whole weeks. Page 0 starts two weeks before this one, so that recent practice is in view
- * on any date. Paging reaches `markedDates`, but no month whose sessions may have been dropped.
+ * Returns six whole weeks. Page 0 starts two weeks before this one, or with the first week that
+ * has a mark. Paging reaches `markedDates`, but no month whose sessions may have been dropped.
  */
 export function getCalendarPage(
   pageIndex: number,
   markedDates: readonly string[],
   today: string,
 ) {
-  const monday = addDays(today, -WEEKDAYS.indexOf(getWeekday(today)));
+  const recentDate = addDays(today, -PAST_DAY_COUNT);
+  const [firstMarkedDate] = [today, ...markedDates].sort();
   const firstDate = addDays(
-    monday,
-    pageIndex * PAGE_DAY_COUNT - PAST_DAY_COUNT,
+    getMonday(firstMarkedDate > recentDate ? firstMarkedDate : recentDate),
+    pageIndex * PAGE_DAY_COUNT,
   );
   const lastDate = addDays(firstDate, PAGE_DAY_COUNT - 1);
   const earliestDate = toLocalDate(

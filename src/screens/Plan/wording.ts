@@ -18,12 +18,13 @@ import {
   type Paper,
   type ScheduledPaper,
 } from '../../modules/studyPlan/papers';
-import { isRequired } from '../../modules/studyPlan/planItems';
+import { isRequired, sumMinutes } from '../../modules/studyPlan/planItems';
 import type {
   SkillMove,
   WeekSummary,
 } from '../../modules/studyPlan/practiceLog';
 import type { PlannedDay } from '../../modules/studyPlan/studyPlan';
+import { listOpenTasks, type Task } from '../../modules/studyPlan/tasks';
 import { formatCount, formatList } from '../../utils/format';
 
 function describeApproach(
@@ -44,7 +45,7 @@ function describeApproach(
   }
   return lastMock
     ? `Your last full mock is ${describePlanDate(lastMock.date, today)}, ${formatCount(countDaysUntil(testDate, lastMock.date), 'day')} before the test.`
-    : 'A little on most days, and an easy last day.';
+    : 'Short, regular practice, and an easy last day.';
 }
 
 export function describePlan(
@@ -67,13 +68,22 @@ export function describePlan(
 }
 
 export function describeDay({ kind, items }: PlannedDay): string {
-  const names = items.filter(isRequired).map(getItemName).join(' · ');
+  const names = items.filter(isRequired).map(getItemName).join('\n');
   return {
     rest: 'Rest day',
     test: 'Your test',
-    light: `Light day: ${names}`,
+    light: `Light day:\n${names}`,
     study: names,
   }[kind];
+}
+
+/** Returns null until a required task of today's is done. */
+export function describeTodayProgress(tasks: readonly Task[]): string | null {
+  if (!tasks.some(({ item, isDone }) => isDone && isRequired(item))) {
+    return null;
+  }
+  const minutes = sumMinutes(listOpenTasks(tasks).map(({ item }) => item));
+  return minutes === 0 ? 'Done' : `${minutes} min to go`;
 }
 
 /** Says why an unseen paper has no date. Returns null if each has one. */

@@ -1,5 +1,6 @@
 import { Button } from '../../components/atoms/Button';
 import { AdviceCard } from '../../components/molecules/AdviceCard';
+import { PlannedRounds } from '../../components/organisms/trainers/PlannedRounds';
 import { StartRoundButton } from '../../components/organisms/trainers/StartRoundButton';
 import { Screen } from '../../components/templates/Screen';
 import type { ScreenProps } from '../../config/routes';
@@ -33,6 +34,7 @@ export function TrainerResultScreen({
   return (
     <Screen title={TRAINERS[trainerId].name} footer={footer}>
       <ScoreHero result={result} />
+      <PlannedRounds trainerId={trainerId} />
       <AdviceCard testID="round-advice" {...getAdvice(result)} />
       {misses.length > 0 && <MissesCard misses={misses} />}
       {shortcuts.length > 0 && <ShortcutsCard shortcuts={shortcuts} />}

@@ -22,8 +22,8 @@ const CHANNEL: AndroidChannel = {
 };
 
 const NOTIFICATION: Notification = {
-  title: 'Time for today’s drill',
-  body: 'A few minutes on the skill that needs it most.',
+  title: 'Time for today’s practice',
+  body: 'See what is left in today’s plan.',
   android: {
     channelId: CHANNEL.id,
     smallIcon: 'ic_notification',

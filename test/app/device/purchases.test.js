@@ -202,13 +202,13 @@ describe('a monthly subscriber', () => {
   });
 
   test('is warned against paying twice before changing plan', async () => {
-    await pressButton(/Change plan/);
+    await pressButton(/Change Premium plan/);
 
     expectText(/Don’t pay twice/);
   });
 
   test('is led to cancel Monthly after buying Lifetime', async () => {
-    await pressButton(/Change plan/);
+    await pressButton(/Change Premium plan/);
     await selectPlan(/Lifetime/);
 
     await pressButton(/^Buy Lifetime/);

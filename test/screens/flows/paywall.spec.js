@@ -27,7 +27,7 @@ defineFlow('paywall', 'free', async (page, inspect) => {
   await tapButton(page, 'Settings');
   await tapButton(page, 'Restore purchases');
   await inspect('subscriber', 'Premium is restored');
-  await tapButton(page, /^Change plan/);
+  await tapButton(page, /^Change Premium plan/);
   await inspect('change', 'pay twice');
   await startPurchase(page, 'Lifetime');
   await inspect('changed', 'Cancel Monthly');

@@ -6,6 +6,7 @@ import { ClipboardListIcon, LockIcon, ZapIcon } from '../../../config/icons';
 import { describePlanSize } from '../../../config/labels';
 import { useLauncher } from '../../../context/LauncherContext';
 import { usePracticeContext } from '../../../hooks/usePractice';
+import { SESSION_RULES } from '../../../modules/exam/sessionKinds';
 import { decideLaunch } from '../../../modules/planning/launch';
 import { measurePlan, planMock } from '../../../modules/planning/mockPlan';
 
@@ -13,9 +14,8 @@ function MockButton({ kind }: { kind: 'sprint' | 'full' }) {
   const { openRequest } = useLauncher();
   const context = usePracticeContext();
   const request = { type: 'mock', kind } as const;
-  const sizeText = describePlanSize(
-    measurePlan(planMock(request, context), context),
-  );
+  const size = measurePlan(planMock(request, context), context);
+  const sizeText = `${describePlanSize(size)}${SESSION_RULES[kind].hasInstructions ? ' plus instructions' : ''}`;
   const decision = decideLaunch(request, context);
   const isLocked = decision === 'locked';
   const label =

@@ -9,7 +9,9 @@ import {
 import { describeNextDue } from '../../../config/mistakePhrases';
 import { useMistakes } from '../../../hooks/useMistakes';
 import { useProgress } from '../../../hooks/useStoreState';
+import { useTodayPlan } from '../../../hooks/useStudyPlan';
 import { findFocusSection } from '../../../modules/skills/weakness';
+import { countOptionalRedos } from '../../../modules/studyPlan/tasks';
 
 /** A fixed subtitle is a hint, which a screen reader's user can turn off. */
 function createFixedText(title: string, subtitle: string) {
@@ -19,6 +21,11 @@ function createFixedText(title: string, subtitle: string) {
 export function NavigationTiles() {
   const navigation = useNavigation();
   const mistakeList = useMistakes();
+  const optionalCount = countOptionalRedos(useTodayPlan().tasks, mistakeList);
+  const dueText =
+    optionalCount > 0
+      ? `${optionalCount} due, optional today`
+      : describeNextDue(mistakeList);
   const sectionId = useProgress(({ summary }) =>
     findFocusSection(summary.skills),
   );
@@ -37,11 +44,7 @@ export function NavigationTiles() {
       <Tile
         icon={RotateCcwIcon}
         title="Mistakes"
-        subtitle={
-          mistakeList.isLoaded
-            ? describeNextDue(mistakeList)
-            : 'Questions to redo'
-        }
+        subtitle={mistakeList.isLoaded ? dueText : 'Questions to redo'}
         onPress={() => navigation.navigate('Mistakes')}
       />
       <Tile

@@ -2,7 +2,10 @@ import { joinSentences } from '../../../config/findingPhrases';
 import { getSkillName } from '../../../config/labels';
 import { describeNextDue } from '../../../config/mistakePhrases';
 import { SEEN_DAY_COUNT } from '../../../modules/history/seenLog';
-import type { DailyDrill } from '../../../modules/planning/dailyDrill';
+import {
+  chooseDailyDrill,
+  type DailyDrill,
+} from '../../../modules/planning/dailyDrill';
 import { countDrillQuestions } from '../../../modules/planning/drillPlan';
 import type { PracticeContext } from '../../../modules/planning/practiceContext';
 import { findUnseenSource } from '../../../modules/planning/readinessOutlook';
@@ -10,6 +13,7 @@ import type { DrillRequest } from '../../../modules/planning/requests';
 import {
   getSkillSectionId,
   isAccuracySkillKey,
+  isRated,
   type SkillKey,
 } from '../../../modules/skills/skills';
 import {
@@ -33,12 +37,13 @@ export function describeDrillSize(
   context: PracticeContext,
 ): string {
   const { questionCount, unseenCount } = countDrillQuestions(request, context);
+  const noun = context.access.isPremium ? 'question' : 'taster question';
   if (unseenCount === 0) {
-    return `${formatCount(questionCount, 'question')} seen before.`;
+    return `${formatCount(questionCount, noun)} seen before.`;
   }
   return unseenCount === questionCount
-    ? `${formatCount(questionCount, 'new question')}.`
-    : `${formatCount(questionCount, 'question')}, ${unseenCount} of them new.`;
+    ? `${formatCount(questionCount, `new ${noun}`)}.`
+    : `${formatCount(questionCount, noun)}, ${unseenCount} of them new.`;
 }
 
 function describePassedOver(
@@ -61,11 +66,23 @@ function describePassedOver(
 }
 
 function describePick(
-  { reason, passedOverSkillKey }: NonNullable<DailyDrill['pick']>,
+  {
+    target: { skillKey },
+    reason,
+    passedOverSkillKey,
+  }: NonNullable<DailyDrill['pick']>,
   hasStrongResults: boolean,
+  context: PracticeContext,
 ): string {
-  if (reason === 'unrated') {
-    return 'Picked as this section had no rating yet.';
+  if (reason === 'unrated' && !isRated(context.summary.skills[skillKey])) {
+    return 'This section has no rating yet.';
+  }
+  // The pick is fixed for the day, so its reason may no longer hold.
+  if (
+    reason === 'unrated' ||
+    chooseDailyDrill(context).pick?.target.skillKey !== skillKey
+  ) {
+    return 'Picked before your latest results.';
   }
   if (hasStrongResults) {
     return 'Picked to confirm your strong recent results.';
@@ -91,7 +108,7 @@ export function explainDailyDrill(
   const actionItem = findPendingAction(context);
   return joinSentences(
     describeDrillSize(request, context),
-    describePick(pick, hasStrongResults),
+    describePick(pick, hasStrongResults, context),
     actionItem !== null &&
       isActionDailyDrill(actionItem, dailyDrill) &&
       'It is also your report’s next action.',

@@ -8,6 +8,15 @@ import {
   type Task,
 } from '../../../modules/studyPlan/tasks';
 
+const MIN_MINUTES_AS_HOURS = 90;
+
+/** Rounds a long day to the nearest half hour. */
+function describeMinutes(minutes: number): string {
+  return minutes < MIN_MINUTES_AS_HOURS
+    ? `About ${minutes} min`
+    : `About ${Math.round(minutes / 30) / 2} hours`;
+}
+
 function isNewcomer({ summary, activeSession }: PracticeContext): boolean {
   return summary.completedSessionCount === 0 && !activeSession;
 }
@@ -28,11 +37,11 @@ export function getHeadline(
     return 'A light last day';
   }
   if (tasks.some(isStarted)) {
-    return `About ${sumMinutes(openItems)} min to go`;
+    return `${describeMinutes(sumMinutes(openItems))} to go`;
   }
   return isNewcomer(context)
     ? 'Start here'
-    : `About ${sumMinutes(openItems)} min`;
+    : describeMinutes(sumMinutes(openItems));
 }
 
 /** Returns null once the user has begun. */

@@ -45,7 +45,7 @@ export function CalendarCard({
   }
 
   return (
-    <Card title="Days practised" gap="none">
+    <Card title="Calendar" gap="none">
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <Row gap="none">
           <View style={styles.arrow}>

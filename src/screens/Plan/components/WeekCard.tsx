@@ -3,11 +3,12 @@ import { Text } from '../../../components/atoms/Text';
 import { useTodayPlan } from '../../../hooks/useStudyPlan';
 import { findItem, sumMinutes } from '../../../modules/studyPlan/planItems';
 import type { PlannedDay } from '../../../modules/studyPlan/studyPlan';
-import { describeDay } from '../wording';
+import { describeDay, describeTodayProgress } from '../wording';
 import { DatedRow } from './DatedRow';
 
 export function WeekCard({ week }: { week: readonly PlannedDay[] }) {
-  const { doneDate } = useTodayPlan();
+  const { tasks, inputs } = useTodayPlan();
+  const progress = describeTodayProgress(tasks);
   return (
     <Card title="This week" gap="sm">
       {week.map(day => {
@@ -23,9 +24,9 @@ export function WeekCard({ week }: { week: readonly PlannedDay[] }) {
             <Text variant={isKeyDay ? 'label' : 'body'}>
               {describeDay(day)}
             </Text>
-            {day.date === doneDate && minutes > 0 && (
+            {day.date === inputs.context.today && progress !== null && (
               <Text variant="captionBold" color="good">
-                Done
+                {progress}
               </Text>
             )}
           </DatedRow>

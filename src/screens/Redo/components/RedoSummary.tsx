@@ -31,7 +31,7 @@ export function RedoSummary({
             ? `${rightCount} of ${outcomes.length} right this time`
             : undefined
         }
-        text="That is enough for today."
+        text="That is enough redoing for today."
       />
       {outcomes.length > 0 && (
         <Card gap="none">

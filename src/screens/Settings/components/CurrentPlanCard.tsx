@@ -34,7 +34,9 @@ export function CurrentPlanCard() {
       {plan && listOfferedPlanIds(plan).length > 0 && (
         <ListRow
           leading={<IconTile icon={CalendarPlusIcon} />}
-          title={plan.planId === 'monthly' ? 'Change plan' : 'Extend Premium'}
+          title={
+            plan.planId === 'monthly' ? 'Change Premium plan' : 'Extend Premium'
+          }
           subtitle={waitingText ?? 'Pay once for 3 months or Lifetime'}
           onPress={openPaywall}
         />

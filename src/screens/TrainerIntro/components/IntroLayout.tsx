@@ -5,6 +5,7 @@ import { IconTile } from '../../../components/atoms/IconTile';
 import { Text } from '../../../components/atoms/Text';
 import { BulletList } from '../../../components/molecules/BulletList';
 import { HeroStats } from '../../../components/organisms/trainers/HeroStats';
+import { PlannedRounds } from '../../../components/organisms/trainers/PlannedRounds';
 import { StartRoundButton } from '../../../components/organisms/trainers/StartRoundButton';
 import { Screen } from '../../../components/templates/Screen';
 import { describeLevel, TRAINER_COPY } from '../../../config/trainers';
@@ -50,6 +51,7 @@ export function IntroLayout({ trainerId, children, ...buttonProps }: Props) {
         </Row>
         <HeroStats stats={listIntroStats(trainerId, record)} />
       </Card>
+      <PlannedRounds trainerId={trainerId} />
       {children}
       <Card title="How it works">
         <Text variant="stem">{coaching}</Text>
