@@ -229,6 +229,16 @@ describe('Today agrees with the rest of the app', () => {
   });
 });
 
+test('Plan has no last week on the first day of practice', async () => {
+  await renderAfter(playDailyDrill);
+
+  await pressButton('Plan');
+  await advanceSeconds(1);
+
+  expectText('Calendar');
+  expect(screen.queryByTestId('last-week')).toBeNull();
+});
+
 test('a full mock ahead of plan says what it leaves', async () => {
   await renderAfter(playNothing, { testDate: '2027-04-15' });
 

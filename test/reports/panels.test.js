@@ -225,6 +225,19 @@ describe('the next action', () => {
     );
   });
 
+  test('gives a tied type’s cost as a figure', () => {
+    const mistakes = ['puzzle', 'venn', 'probability'].map(type => ({
+      type,
+      seconds: 50,
+      outcome: 'wrong',
+    }));
+    const outcome = createPaperOutcome({ DM: fillSection(mistakes) });
+    const { finding } = buildCoaching(outcome, true);
+    expect(describeNextAction(outcome, finding)).toContain(
+      'Start with logic puzzles, which cost 1 mark:',
+    );
+  });
+
   test('names no section in a one-section paper', () => {
     expect(getReason({ VR: SLOW_SECTION })).toBe('Blanks cost you 3 marks');
   });

@@ -9,6 +9,9 @@ defineFlow('types', 'weak-type', async (page, inspect) => {
   await inspect('section', 'Skill trend', 4);
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
+  await tapButton(page, 'Start sprint mock');
+  await inspect('sprint-intro', 'Your order of attack in DM', 2);
+  await tapButton(page, 'Back');
   await tapButton(page, /^Full mock 3/);
   await page.getByTestId('order-adherence').scrollIntoViewIfNeeded();
   await inspect('report', 'Your order of attack');

@@ -21,7 +21,7 @@ function describeAdvice({
   // A figure stays true when several types tie.
   const share =
     typeMarksLost < sectionMarksLost
-      ? `, which cost ${formatMarks(typeMarksLost)}`
+      ? `, which cost ${formatMarkCount(typeMarksLost)}`
       : '';
   return {
     time: 'Practise the habit that reaches every question: guess, flag, move on.',
