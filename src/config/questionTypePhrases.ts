@@ -113,10 +113,10 @@ export function describeOrderInSets({
   questionType,
 }: TypeAssessment): string | null {
   if (questionType === 'true-false') {
-    return 'These come as whole passages, so park each one without reading it. In the other passages, use this order one passage at a time.';
+    return 'These come as whole passages, so park up to two without reading them: there is no time to come back to more. In the other passages, use this order one passage at a time.';
   }
   if (sectionId === 'VR') {
-    return 'Use this order within each passage. If you are on time, come back before you leave the passage, so that you read it only once.';
+    return 'Use this order within each passage. If you are on time, come back before you leave the passage, so that you read it only once. Park no more than a quarter of the section.';
   }
   return sectionId === 'QR'
     ? 'Use this order within each data set, and come back to the flagged questions at the end.'

@@ -28,6 +28,12 @@ test.each([
     'You put off 1. You worked 1 as it came, which took 3 minutes and earned nothing. You still had time for the rest, so it cost you nothing here.',
   ],
   [
+    'parked only as far as the allowance',
+    [PARKED, PARKED, WORKED, ...Array(5).fill(VENN)],
+    'You followed it',
+    'You put off 2. You worked 1 as it came, which took 3 minutes and earned nothing. You still had time for the rest, so it cost you nothing here.',
+  ],
+  [
     'worked at the cost of a blank',
     [WORKED, WORKED, { ...VENN, outcome: 'blank' }],
     'You did not follow it',

@@ -4,6 +4,10 @@ import type { Response } from './records';
 /** The share of a section that can count as parked. */
 const PARKING_ALLOWANCE = 1 / 4;
 
+export function getParkingLimit(questionCount: number): number {
+  return Math.ceil(questionCount * PARKING_ALLOWANCE);
+}
+
 function isParkable(response: Response): boolean {
   return response.wasDeferredBeforeAnswer && response.answer !== null;
 }
@@ -17,7 +21,7 @@ export function findParkedResponses(
 ): Response[] {
   const allowed = sectionResponses
     .filter(isParkable)
-    .slice(0, Math.ceil(sectionResponses.length * PARKING_ALLOWANCE));
+    .slice(0, getParkingLimit(sectionResponses.length));
   const wholeSets = Object.values(
     groupBy(sectionResponses, response => response.stimulusId),
   ).filter(set => set.every(isParkable));

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import type { QuestionType } from '../../content/questionTypes';
 import type { SectionId } from '../../content/types';
 import { type GradedResponse, RUSHING_THRESHOLD } from '../exam/grading';
+import { getParkingLimit } from '../exam/parking';
 import {
   isBlank,
   type QuestionGroup,
@@ -72,6 +73,21 @@ function classifyChoice(
   return wasDeferred ? 'postponed' : null;
 }
 
+/** A type with more questions than can be parked needs only most of them postponed. */
+function getVerdict(
+  postponedCount: number,
+  workedCount: number,
+  parkingLimit: number,
+): OrderAdherence['verdict'] {
+  if (postponedCount === 0) {
+    return 'notFollowed';
+  }
+  const isOverLimit = postponedCount + workedCount > parkingLimit;
+  return workedCount === 0 || (isOverLimit && postponedCount > workedCount)
+    ? 'followed'
+    : 'partlyFollowed';
+}
+
 function measureSectionAdherence(
   questionType: QuestionType,
   sectionResults: readonly GradedResponse[],
@@ -87,12 +103,14 @@ function measureSectionAdherence(
   if (postponed.length + workedInTurn.length === 0) {
     return null;
   }
-  const verdictIfPostponed =
-    workedInTurn.length === 0 ? 'followed' : 'partlyFollowed';
   return {
     sectionId: sectionResults[0].sectionId,
     questionType,
-    verdict: postponed.length === 0 ? 'notFollowed' : verdictIfPostponed,
+    verdict: getVerdict(
+      postponed.length,
+      workedInTurn.length,
+      getParkingLimit(sectionResults.length),
+    ),
     postponedCount: postponed.length,
     blankCount: postponed.filter(isBlank).length,
     workedInTurn: summariseQuestions(workedInTurn),
