@@ -148,6 +148,16 @@ describe('Today', () => {
     );
   });
 
+  test('does not name the new day’s pick as the drill that ended after midnight', async () => {
+    await renderAfter(async app => {
+      await openSession(app, getDailyDrillRequest(app));
+      answerDrillQuestions(app, 9);
+      await advanceDays(app);
+      answerDrillQuestions(app, 1);
+    });
+    expect(getToday()).toHaveTextContent(/Daily drillDone/);
+  });
+
   test('has Resume as its only main button while a session is in progress', async () => {
     await renderAfter(app => openSession(app, SPRINT));
     expect(

@@ -123,11 +123,12 @@ export function describeStatus({
   return item.minutes > 0 ? `${item.minutes} min` : null;
 }
 
+/** A done daily drill is not named, because a change of date or an update may have replaced the pick that was played. */
 export function getTaskTitle(
-  { item }: Task,
+  { item, isDone }: Task,
   { dailyDrill }: PlanInputs,
 ): string {
-  return item.kind === 'dailyDrill' && !item.isReview
+  return item.kind === 'dailyDrill' && !item.isReview && !isDone
     ? getDailyDrillTitle(dailyDrill)
     : getItemName(item);
 }
