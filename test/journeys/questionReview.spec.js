@@ -127,7 +127,7 @@ test('a filter of the map also applies to Next', async ({ page }) => {
 
   await getRadio(page, 'Flagged (2)').click();
   await expect(page.getByTestId('map-summary')).toHaveText(
-    'You lost 1 mark on these 2 questions.',
+    'You lost 1 mark on 1 of these 2 questions.',
   );
   await tapButton(page, 'Review 2 questions');
   await tapButton(page, 'Next');

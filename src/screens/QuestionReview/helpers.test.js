@@ -8,6 +8,7 @@ import { gradeSession } from '../../modules/exam/grading';
 import { SESSION_RULES } from '../../modules/exam/sessionKinds';
 import {
   describeBankChange,
+  describeSelection,
   describeTiming,
   describeUnseen,
   listBehaviourChips,
@@ -92,4 +93,13 @@ test('the map accounts for the marks of unreached questions', () => {
       { ...gradeInDrill({ kind: 'yesno', outcome: 'blank' }), isSeen: false },
     ]),
   ).toBe('Not shown: 1 question that you did not reach, worth 2 marks.');
+});
+
+test('the map relates the lost marks to the count of its "Lost marks" filter', () => {
+  const results = gradeSession(
+    completeMock({ DM: [{ kind: 'yesno', outcome: 'wrong' }, {}, {}] }),
+  );
+  expect(describeSelection(results)).toBe(
+    'You lost 2 marks on 1 of these 3 questions.',
+  );
 });

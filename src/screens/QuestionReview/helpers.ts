@@ -123,13 +123,22 @@ export function describeBankChange(
     : null;
 }
 
+/** Gives both the marks and the questions, since a filter's count is of questions. */
 export function describeSelection(results: readonly GradedResponse[]): string {
   const { marks, marksAvailable } = computeScore(results);
   const lostMarks = marksAvailable - marks;
   if (results.length === 0) {
     return 'No questions match this filter.';
   }
-  return `You lost ${lostMarks === 0 ? 'no marks' : formatMarkCount(lostMarks)} on ${results.length === 1 ? 'this question' : `these ${results.length} questions`}.`;
+  const selection =
+    results.length === 1
+      ? 'this question'
+      : `these ${results.length} questions`;
+  const lossCount = results.filter(result => result.lossCause !== null).length;
+  if (lossCount === 0) {
+    return `You lost no marks on ${selection}.`;
+  }
+  return `You lost ${formatMarkCount(lostMarks)} on ${lossCount < results.length ? `${lossCount} of ` : ''}${selection}.`;
 }
 
 /** Accounts for the difference between the review and the summary of a drill whose clock ran out. */
