@@ -115,6 +115,19 @@ test.describe('the guess drill', () => {
     expect(budgetSeconds).toBe(Math.ceil(0.6 * targetSum));
   });
 
+  test('teaches guessing at once, not leaving blanks for the end', async ({
+    page,
+  }) => {
+    await openBehaviourDrill(page, 'Guess drill', 'DM');
+
+    await expect(
+      getText(
+        page,
+        'Guess, flag and move on, and never leave a blank for later.',
+      ),
+    ).toBeVisible();
+  });
+
   test('guesses, flags and moves on in one tap', async ({ page }) => {
     await startBehaviourDrill(page, 'Guess drill', 'VR');
 

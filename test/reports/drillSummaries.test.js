@@ -62,7 +62,7 @@ describe('a pack drill', () => {
   test('at 1.3 times the target ends on a lesson about pace', () => {
     expect(
       getLesson(completeDrill('pack', repeatAttempt(12, { seconds: 78 }))),
-    ).toEqual({
+    ).toMatchObject({
       lead: 'You took 78 seconds an answer, against a target of 60.',
       detail:
         'On the test’s clock, time would have run out before your last 3 answers.',
@@ -119,6 +119,18 @@ describe('a pack drill', () => {
     expect(getLesson(playWithGuesses('pack', guessCount)).lead).toBe(expected);
   });
 
+  test.each([
+    ['errors', repeatAttempt(2, { ...WRONG, type: 'venn' })],
+    ['time sinks', [{ ...WRONG, type: 'venn', seconds: 120 }]],
+  ])(
+    'whose %s are of one type names that type’s method card',
+    (_, attempts) => {
+      expect(
+        getLesson(completeDrill('pack', fillSection(attempts))).questionType,
+      ).toBe('venn');
+    },
+  );
+
   test('with no answers judges nothing', () => {
     expect(
       getLesson(completeDrill('pack', fillSection([], SKIPPED))).lead,
@@ -169,6 +181,14 @@ describe('a pace drill’s finding agrees with its skill', () => {
         expected,
       );
     },
+  );
+});
+
+test('a pace drill puts its late answers down to the earlier overruns', () => {
+  expect(
+    getLesson(completeDrill('pace', repeatAttempt(10, { seconds: 78 }))).detail,
+  ).toBe(
+    'You ran over the target on 10. You answered 3 after the time was up.',
   );
 });
 
@@ -253,6 +273,12 @@ describe('a stamina drill', () => {
       expect(getSkillText(slowRecord, skillKey)).toEqual(expected);
     },
   );
+
+  test('all right at 1.4 times the target accounts for the question that the clock cut off', () => {
+    expect(getSkillText(slowRecord, 'DM.accuracy')[1]).toMatch(
+      /^You got 14 of 15 questions right, with 1 left blank\./,
+    );
+  });
 
   test.each([
     [1, 'Your accuracy dipped by too little to call a fade.'],

@@ -125,6 +125,16 @@ describe('marks lost to time', () => {
     ]);
   });
 
+  test('a time sink that earned its mark is left out if those that did not explain the overrun', () => {
+    const sinks = [
+      { type: 'venn', seconds: 100 },
+      { ...WRONG, type: 'puzzle', seconds: 300 },
+    ];
+    expect(getPaperFindingText({ DM: fillSection(sinks) })[0]).toBe(
+      'Decision Making question 2 took 5 minutes and earned nothing.',
+    );
+  });
+
   test('an even overrun is told as time an answer, with the other sections that expired', () => {
     expect(
       getPaperFindingText({
@@ -145,6 +155,16 @@ describe('marks lost to time', () => {
     });
     expect(getPaperFindingText({ VR: section })[1]).toBe(
       'You lost 3 marks on answers given as the clock ran down.',
+    );
+  });
+
+  test('an expiry with more last-minute errors than blanks names both', () => {
+    const section = fillSection([
+      ...repeatAttempt(6, { seconds: 95 }),
+      ...repeatAttempt(3, { ...WRONG, seconds: 5 }),
+    ]);
+    expect(getPaperFindingText({ VR: section })[1]).toBe(
+      'You lost 3 marks on answers given as the clock ran down, and left 1 Verbal Reasoning question blank.',
     );
   });
 
@@ -190,15 +210,16 @@ describe('marks lost to time', () => {
 });
 
 describe('marks lost to rushing', () => {
-  test('with time left, the cost is the whole paper’s and the time the worst section’s', () => {
+  test('with time left, the cost and the time are those of every rushed section', () => {
     expect(
       getPaperFindingText({
         VR: fillSection([RUSHED]),
         DM: fillSection(repeatAttempt(4, RUSHED)),
+        QR: fillSection(),
       }),
     ).toEqual([
       'Five rushed answers cost you 5 marks.',
-      'You had time to slow down in Decision Making, which you ended with 4 minutes left.',
+      'You had time to slow down: you ended VR and DM early, with about 6 minutes unused in all.',
     ]);
   });
 
@@ -250,7 +271,7 @@ describe('marks lost to accuracy', () => {
       }),
     ).toEqual([
       'Decision Making was your lowest section, at 6 of 10.',
-      'Venn questions that you worked through cost 3 of the 4 marks that you lost, so start with their method.',
+      'Venn questions that you worked through cost 3 of the 4 marks that you lost there, so start with their method.',
     ]);
   });
 
@@ -259,7 +280,7 @@ describe('marks lost to accuracy', () => {
       getPaperFindingText({ QR: fillSection(repeatAttempt(4, WRONG)) }),
     ).toEqual([
       'You scored 6 of 10 in Quantitative Reasoning.',
-      'That was method more than timing: all 4 marks that you lost went on questions that you worked through.',
+      'That was method more than timing: all 4 marks that you lost there went on questions that you worked through.',
     ]);
   });
 

@@ -37,14 +37,21 @@ test('expired sections are named, with their blanks and the lowest score', () =>
   ]);
 });
 
+test('the one expired section is not named again as the lowest', () => {
+  expect(getPaperFindingText({ VR: SLOW_SECTION, DM: fillSection() })[1]).toBe(
+    'It was your lowest section, at 7 of 10.',
+  );
+});
+
 test.each([
   [
     'You fell 2 minutes behind in Verbal Reasoning, but still answered every question there.',
     fillSection(repeatAttempt(3, { ...WRONG, seconds: 94 }), { seconds: 35 }),
   ],
   [
-    'You kept up with the clock in Verbal Reasoning.',
-    fillSection(repeatAttempt(3, WRONG)),
+    // 24 s behind, which misses a checkpoint, so the sentence must not praise the pace.
+    'You finished Verbal Reasoning in time.',
+    fillSection(repeatAttempt(3, { ...WRONG, seconds: 62 })),
   ],
   [
     'You finished Verbal Reasoning with plenty of time to spare.',
@@ -92,7 +99,7 @@ test.each([
       VR: createSection(vrWrongCount),
       DM: createSection(dmWrongCount),
     }),
-  ).toEqual(['You kept up with the clock in VR and DM.', undefined]);
+  ).toEqual(['You finished VR and DM in time.', undefined]);
 });
 
 test('papers with the same score and curve read the same, whatever lost the marks', () => {

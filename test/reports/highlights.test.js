@@ -44,7 +44,7 @@ describe('what went well', () => {
       { VR: createSection(4), DM: createSection(8) },
     ],
     [
-      'You kept a good pace in VR and DM, with nothing left blank.',
+      'You finished VR and DM in time, with nothing left blank.',
       { VR: createSection(4), DM: createSection(5) },
     ],
     [

@@ -4,6 +4,7 @@ import { gradeSession } from '../../src/modules/exam/grading';
 import { buildCoaching } from '../../src/modules/findings/coaching';
 import { hasFatigueChart } from '../../src/modules/findings/measurability';
 import { listLongTimeSinks } from '../../src/modules/findings/questionGroups';
+import { listReportedTimeSinks } from '../../src/modules/findings/timeFindings';
 import { buildReport } from '../../src/modules/reports/report';
 import {
   describeGuesses,
@@ -90,7 +91,7 @@ test.each([
 
 describe('guess discipline', () => {
   const getGuessText = section =>
-    describeGuesses(buildReport(completePaper({ VR: section })));
+    describeGuesses(createPaperOutcome({ VR: section }));
 
   test('reads a worked answer in the final 10% as no time in reserve', () => {
     expect(getGuessText(fillSection([], { seconds: 59 }))).toBe(
@@ -109,6 +110,24 @@ describe('guess discipline', () => {
       getGuessText(fillSection([PARKED, PARKED], { seconds: 70 })),
     ).toMatch(
       /^You planned both guesses that you made\..* no time in reserve\.$/,
+    );
+  });
+
+  test('accounts for flagged guesses that took a quarter of their target', () => {
+    expect(
+      getGuessText(fillSection(repeatAttempt(2, { ...PARKED, seconds: 15 }))),
+    ).toMatch(
+      /^You made no unplanned guesses\. You parked 2 questions after a short look, which is no fault/,
+    );
+  });
+
+  test('does not discourage guessing as the clock runs out', () => {
+    const section = fillSection(repeatAttempt(7, { seconds: 80 }), {
+      ...WRONG,
+      seconds: 5,
+    });
+    expect(getGuessText(section)).toContain(
+      'A last-minute guess still beats a blank.',
     );
   });
 
@@ -140,6 +159,21 @@ describe('time sinks', () => {
       { seconds: 30 },
     );
     expect(listSinkNumbers(completePaper({ VR: section }))).toEqual([2, 1]);
+  });
+
+  test('include the one that the finding names, below those that earned nothing', () => {
+    const outcome = createPaperOutcome({
+      VR: fillSection(repeatAttempt(3, { ...WRONG, seconds: 95 }), {
+        seconds: 35,
+      }),
+      DM: fillSection([{ seconds: 400 }]),
+    });
+    const { finding } = buildCoaching(outcome, true);
+    expect(
+      listReportedTimeSinks(outcome.results, finding).map(
+        sink => sink.response.questionId,
+      ),
+    ).toEqual(['vr-1', 'vr-2', 'dm-1']);
   });
 
   test('leave out a short question that overran by under 20 s', () => {
@@ -192,11 +226,14 @@ test.each([
 });
 
 describe('the next action', () => {
-  function getReason(sections) {
+  function getActionText(sections) {
     const outcome = createPaperOutcome(sections);
-    const { finding } = buildCoaching(outcome, true);
-    return describeNextAction(outcome, finding).split('. ')[0];
+    return describeNextAction(outcome, buildCoaching(outcome, true).finding);
   }
+
+  const getReason = sections => getActionText(sections).split('. ')[0];
+  const createErrors = types =>
+    fillSection(types.map(type => ({ ...WRONG, type })));
 
   test('gives a loss that is all in one section only once', () => {
     expect(getReason({ VR: SLOW_SECTION, DM: fillSection() })).toBe(
@@ -214,14 +251,21 @@ describe('the next action', () => {
   });
 
   test('names the type that lost most to accuracy', () => {
-    const mistakes = ['venn', 'puzzle', 'puzzle'].map(type => ({
-      type,
-      outcome: 'wrong',
-    }));
-    const outcome = createPaperOutcome({ DM: fillSection(mistakes) });
-    const { finding } = buildCoaching(outcome, true);
-    expect(describeNextAction(outcome, finding)).toContain(
-      'Start with logic puzzles',
+    expect(
+      getActionText({ DM: createErrors(['venn', 'puzzle', 'puzzle']) }),
+    ).toContain('Start with logic puzzles, which cost 2 marks');
+  });
+
+  test('does not say that a tied type cost most', () => {
+    expect(
+      getActionText({ DM: createErrors(['venn', 'puzzle', 'argument']) }),
+    ).toContain('Start with Venn questions, which cost 1 mark:');
+  });
+
+  test('says why timing comes before a larger loss to accuracy', () => {
+    const section = fillSection([RUSHED, WRONG, WRONG]);
+    expect(getActionText({ VR: section, DM: section, QR: section })).toContain(
+      'Accuracy cost more in all, but these are quicker to win back.',
     );
   });
 

@@ -44,14 +44,17 @@ function listMockSentences(outcome) {
     describePaperPace(verdicts),
     describeMarksLost(outcome),
     describeParking(outcome),
-    describeGuesses(outcome.report),
+    describeGuesses(outcome),
     describeNextAction(outcome, premium.finding),
   ];
 }
 
 function listDrillSentences(outcome) {
+  const { lead, detail, advice } = describeDrill(outcome);
   return [
-    ...Object.values(describeDrill(outcome)),
+    lead,
+    detail,
+    advice,
     describeDrillTime(outcome),
     ...listSkillChanges(outcome).map(change =>
       explainSkillChange(outcome, change),

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { SectionId } from '../../content/types';
+import { FINAL_WINDOW_FRACTION } from '../exam/timing';
 import { findWorstPoint, type SectionPacing } from '../reports/pacing';
 
 /** A smaller gap to the ideal line is neither labelled nor mentioned. */
@@ -30,6 +31,8 @@ export interface PaceVerdict {
   blankCount: number;
   unreachedCount: number;
   secondsLeft: number;
+  /** True if the user ended the section before its final 10%. */
+  hadTimeLeft: boolean;
   /** The reached question furthest behind the ideal line. Null if none is behind it. */
   lag: { number: number; seconds: number } | null;
 }
@@ -61,12 +64,16 @@ function getPaceKind(
 export function getPaceVerdict(pacing: SectionPacing): PaceVerdict {
   const statuses = pacing.pacePoints.map(point => point.status);
   const worstPoint = findWorstPoint(pacing);
+  const secondsLeft = Math.max(0, pacing.durationSeconds - pacing.usedSeconds);
   const figures = {
     sectionId: pacing.sectionId,
     questionCount: statuses.length,
     blankCount: statuses.filter(status => status !== 'answered').length,
     unreachedCount: statuses.filter(status => status === 'unreached').length,
-    secondsLeft: Math.max(0, pacing.durationSeconds - pacing.usedSeconds),
+    secondsLeft,
+    hadTimeLeft:
+      pacing.ending !== 'unfinished' &&
+      secondsLeft > FINAL_WINDOW_FRACTION * pacing.durationSeconds,
     lag:
       worstPoint && worstPoint.secondsBehind >= 1
         ? { number: worstPoint.number, seconds: worstPoint.secondsBehind }

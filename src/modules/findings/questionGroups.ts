@@ -1,4 +1,12 @@
-import { groupBy, maxBy, medianBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import {
+  difference,
+  groupBy,
+  maxBy,
+  medianBy,
+  sortBy,
+  sumBy,
+  uniq,
+} from 'es-toolkit';
 import type { QuestionType } from '../../content/questionTypes';
 import type { GradedResponse, LossCause } from '../exam/grading';
 import { getCause } from '../reports/nextAction';
@@ -112,17 +120,22 @@ export function listLongTimeSinks(
   );
 }
 
-/**
- * Returns time sinks that hold at least half of all the time spent over target: those of one type
- * if possible, or else the fewest. Returns null if the overrun is spread more widely.
- */
-export function findTimeSinkGroup(
+function holdsHalfOfOverrun(
+  sinks: readonly GradedResponse[],
   results: readonly GradedResponse[],
-): QuestionGroup | null {
+): boolean {
+  return sinks.length > 0 && sumOverruns(sinks) >= sumOverruns(results) / 2;
+}
+
+/**
+ * Lists time sinks that hold at least half of all the time spent over target: those of one type
+ * if possible, or else the fewest. The list is empty if the overrun is spread more widely.
+ */
+function listMainSinks(results: readonly GradedResponse[]): GradedResponse[] {
   const sinks = listLongTimeSinks(results);
   const sinksByType = groupBy(sinks, sink => sink.response.questionType);
   const longestFirst = sortBy(sinks, [sink => -sumOverruns([sink])]);
-  const group = [
+  const candidates = [
     maxBy(
       Object.values(sinksByType).filter(typeSinks => typeSinks.length > 1),
       sumOverruns,
@@ -130,19 +143,31 @@ export function findTimeSinkGroup(
     sinks.slice(0, MAX_TIME_SINK_COUNT),
     longestFirst.slice(0, MAX_TIME_SINK_COUNT),
     sinks,
-  ].find(
-    candidate =>
-      candidate.length > 0 &&
-      sumOverruns(candidate) >= sumOverruns(results) / 2,
+  ];
+  return (
+    candidates.find(candidate => holdsHalfOfOverrun(candidate, results)) ?? []
   );
-  return group ? summariseQuestions(group) : null;
 }
 
-/** True if the answers outside the time sink group, of which there are several, kept to their target. */
+/** Returns null if there are no main sinks. Mixed types are narrowed to those that lost marks, if they suffice. */
+export function findTimeSinkGroup(
+  results: readonly GradedResponse[],
+): QuestionGroup | null {
+  const sinks = listMainSinks(results);
+  if (sinks.length === 0) {
+    return null;
+  }
+  const group = summariseQuestions(sinks);
+  const losses = sinks.filter(sink => sink.credit < 1);
+  return group.questionType === null && holdsHalfOfOverrun(losses, results)
+    ? summariseQuestions(losses)
+    : group;
+}
+
+/** True if the answers outside the main sinks, of which there are several, kept to their target. */
 function isOnTargetButForSinks(results: readonly GradedResponse[]): boolean {
-  const sinkNumbers = findTimeSinkGroup(results)?.numbers ?? [];
   const others = summariseQuestions(
-    listAnswered(results).filter(({ number }) => !sinkNumbers.includes(number)),
+    difference(listAnswered(results), listMainSinks(results)),
   );
   return others.count > 1 && others.secondsSpent <= others.targetSeconds;
 }

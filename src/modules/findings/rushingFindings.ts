@@ -1,5 +1,4 @@
 import type { GradedResponse } from '../exam/grading';
-import { FINAL_WINDOW_FRACTION } from '../exam/timing';
 import {
   listDeferredAnswers,
   listUnplannedLosses,
@@ -23,12 +22,10 @@ export function explainRushingLosses(
   section: SectionFigures,
   paperResults: readonly GradedResponse[],
 ): RushingFinding {
-  const { results, pacing, pace } = section;
+  const { results, pace, verdicts } = section;
   const losses = listUnplannedLosses(results, 'rushing');
-  const figures = {
-    pace,
-    rushed: summariseQuestions(listUnplannedLosses(paperResults, 'rushing')),
-  };
+  const paperLosses = listUnplannedLosses(paperResults, 'rushing');
+  const figures = { pace, rushed: summariseQuestions(paperLosses) };
   const deferred = listDeferredAnswers(results);
   const deferredLosses = losses.filter(loss => deferred.includes(loss));
   if (deferredLosses.length > losses.length / 2) {
@@ -52,8 +49,15 @@ export function explainRushingLosses(
       lagSeconds: pace.lag.seconds,
     };
   }
-  const hadTimeLeft =
-    pace.kind !== 'unfinished' &&
-    pace.secondsLeft > FINAL_WINDOW_FRACTION * pacing.durationSeconds;
-  return { kind: hadTimeLeft ? 'rushedWithTimeLeft' : 'rushed', ...figures };
+  if (!pace.hadTimeLeft) {
+    return { kind: 'rushed', ...figures };
+  }
+  return {
+    kind: 'rushedWithTimeLeft',
+    ...figures,
+    verdicts: verdicts.filter(
+      ({ hadTimeLeft, sectionId }) =>
+        hadTimeLeft && paperLosses.some(loss => loss.sectionId === sectionId),
+    ),
+  };
 }

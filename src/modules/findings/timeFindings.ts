@@ -1,15 +1,23 @@
-import { FINAL_WINDOW_FRACTION } from '../exam/timing';
+import { intersection, union } from 'es-toolkit';
+import type { GradedResponse } from '../exam/grading';
 import { listSectionIdsOfKind, type PaceVerdict } from './paceVerdict';
 import {
   findSlowAnswers,
   findTimeSinkGroup,
   isBlank,
   listAnswered,
+  listLongTimeSinks,
   listUnplannedLosses,
+  MAX_TIME_SINK_COUNT,
   MIN_PATTERN_COUNT,
   summariseQuestions,
 } from './questionGroups';
-import type { SectionFigures, TimeFinding, TimeShortage } from './types';
+import type {
+  Finding,
+  SectionFigures,
+  TimeFinding,
+  TimeShortage,
+} from './types';
 
 export function createEndedWithBlanksFinding(
   verdicts: readonly PaceVerdict[],
@@ -38,14 +46,11 @@ function measureShortage({
 
 /** Explains a closed section's unplanned time losses by the first kind that applies. */
 export function explainTimeLosses(section: SectionFigures): TimeFinding {
-  const { results, pacing, pace, verdicts } = section;
+  const { results, pace, verdicts } = section;
   if (pace.kind === 'expiredWhileAway') {
     return { kind: 'expiredWhileAway', pace };
   }
-  if (
-    pace.kind === 'endedWithBlanks' &&
-    pace.secondsLeft > FINAL_WINDOW_FRACTION * pacing.durationSeconds
-  ) {
+  if (pace.kind === 'endedWithBlanks' && pace.hadTimeLeft) {
     return createEndedWithBlanksFinding(verdicts);
   }
   const shortage = measureShortage(section);
@@ -73,4 +78,22 @@ export function explainTimeLosses(section: SectionFigures): TimeFinding {
     answered.secondsSpent - answered.targetSeconds >= answered.count
     ? { kind: 'slowThroughout', answers: answered, shortage }
     : { kind: 'shortOfTime', shortage };
+}
+
+/** Chooses the time sinks that a report lists. Those that `finding` is about displace any others. */
+export function listReportedTimeSinks(
+  results: readonly GradedResponse[],
+  finding: Finding,
+): GradedResponse[] {
+  const sinks = listLongTimeSinks(results);
+  const findingSinks = sinks.filter(
+    ({ sectionId, number }) =>
+      finding.kind === 'timeSinks' &&
+      sectionId === finding.shortage.pace.sectionId &&
+      finding.sinks.numbers.includes(number),
+  );
+  return intersection(
+    sinks,
+    union(findingSinks, sinks).slice(0, MAX_TIME_SINK_COUNT),
+  );
 }

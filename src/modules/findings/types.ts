@@ -64,7 +64,12 @@ export type TimeFinding =
 export type RushingFinding = { pace: PaceVerdict; rushed: QuestionGroup } & (
   | { kind: 'overParked'; deferredCount: number }
   | { kind: 'rushedToCatchUp'; lagSeconds: number }
-  | { kind: 'rushedAndExpired' | 'rushedWithTimeLeft' | 'rushed' }
+  | {
+      kind: 'rushedWithTimeLeft';
+      /** The sections that lost marks to rushing and had time left, including `pace`. */
+      verdicts: PaceVerdict[];
+    }
+  | { kind: 'rushedAndExpired' | 'rushed' }
 );
 
 /** The pattern in the questions that lost marks although they had enough time. */

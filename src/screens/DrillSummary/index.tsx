@@ -4,6 +4,7 @@ import { Column } from '../../components/atoms/Flex';
 import { Text } from '../../components/atoms/Text';
 import { AdviceCard } from '../../components/molecules/AdviceCard';
 import { FatigueCard } from '../../components/organisms/FatigueCard';
+import { MethodCardLink } from '../../components/organisms/MethodCardLink';
 import { ScoreCard } from '../../components/organisms/ScoreCard';
 import { SessionNotices } from '../../components/organisms/SessionNotices';
 import { SessionTimeBars } from '../../components/organisms/timeBars/SessionTimeBars';
@@ -20,7 +21,7 @@ import { describeDrillTime } from './wording/timing';
 function DrillSummary({ outcome }: { outcome: SessionOutcome }) {
   const { session, report, results } = outcome;
   const { isTextLarge } = useLayout();
-  const { lead, detail, advice } = describeDrill(outcome);
+  const { lead, detail, advice, questionType } = describeDrill(outcome);
   return (
     <>
       <ScoreCard outcome={outcome}>
@@ -28,6 +29,7 @@ function DrillSummary({ outcome }: { outcome: SessionOutcome }) {
           <Text variant={isTextLarge ? 'label' : 'cardTitle'}>{lead}</Text>
           {detail && <Text>{detail}</Text>}
         </Column>
+        {questionType && <MethodCardLink cardId={questionType} />}
       </ScoreCard>
       <TypeChangeCard outcome={outcome} />
       <Card testID="time-bars" title="Time on each question">

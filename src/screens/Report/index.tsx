@@ -22,7 +22,7 @@ import { SectionScores } from './components/SectionScores';
 import { TimeSinksCard } from './components/TimeSinksCard';
 
 function MockReport({ outcome }: { outcome: SessionOutcome }) {
-  const { session, report, results } = outcome;
+  const { session, results } = outcome;
   const hasFatigue = getRules(session).measures === 'allSkills';
   const { isPremium } = useAccess();
   const coaching = useMemo(
@@ -45,9 +45,9 @@ function MockReport({ outcome }: { outcome: SessionOutcome }) {
           <>
             <LostMarksCard outcome={outcome} />
             <QuestionTimesCard outcome={outcome} />
-            <TimeSinksCard results={results} />
+            <TimeSinksCard results={results} finding={coaching.finding} />
             <OrderAdherenceCard outcome={outcome} />
-            <GuessCard report={report} />
+            <GuessCard outcome={outcome} />
             {hasFatigue && <PaperFatigueCard outcome={outcome} />}
             <NextActionCard outcome={outcome} finding={coaching.finding} />
           </>

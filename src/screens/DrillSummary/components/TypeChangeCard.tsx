@@ -29,7 +29,7 @@ export function TypeChangeCard({ outcome }: { outcome: SessionOutcome }) {
     >
       {before ? (
         <>
-          <Text>{`This drill added ${answers} to your earlier ${before.answerCount}.`}</Text>
+          <Text>{`This drill added ${answers} to your earlier ${before.answerCount}. Recent ones count for more.`}</Text>
           <TypeChange before={before} after={after} />
         </>
       ) : (

@@ -1,4 +1,5 @@
 import { compact, sumBy } from 'es-toolkit';
+import { joinSentences } from '../../../config/findingPhrases';
 import type {
   BehaviourFinding,
   FaultCounts,
@@ -58,9 +59,17 @@ function describePace({
   faults,
 }: FindingOf<'pace'>): Lesson {
   if (faults.length > 0) {
+    const { detail, advice } = describeFaults(faults);
+    const hasLateAnswer = faults.some(({ fault }) => fault === 'late');
     return {
       lead: `Timing let you down on ${sumBy(faults, ({ count }) => count)} of ${formatCount(questionCount, 'question')}.`,
-      ...describeFaults(faults),
+      detail: joinSentences(
+        hasLateAnswer &&
+          overTargetCount > 0 &&
+          `You ran over the target on ${overTargetCount}.`,
+        detail,
+      ),
+      advice,
     };
   }
   return {

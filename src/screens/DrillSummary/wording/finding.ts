@@ -42,6 +42,7 @@ function describeFinding(finding: DrillFinding): Lesson {
     case 'slowThroughout':
       return {
         lead: `You took ${describeMeanTime(finding.answers)}.`,
+        questionType: finding.answers.questionType,
         advice: ADVICE.moveOn,
       };
     case 'timeSinks': {
@@ -51,6 +52,7 @@ function describeFinding(finding: DrillFinding): Lesson {
         lead: `${count === 1 ? 'Question' : 'Questions'} ${formatList(numbers.map(String))} took ${describeDuration(secondsSpent)} and ${describeEarnings(marks)}.`,
         detail: `The target was ${describeDuration(targetSeconds)}.`,
         advice: ADVICE.parkEarly,
+        questionType: finding.sinks.questionType,
       };
     }
     case 'overBudget':
@@ -87,15 +89,18 @@ function describeFinding(finding: DrillFinding): Lesson {
       return {
         lead: `${upperFirst(getTypePlural(finding.questionType))} that you worked through cost you ${formatMarkCount(finding.typeMarksLost)}.`,
         detail: 'You gave them enough time, so look at the method.',
+        questionType: finding.questionType,
       };
     case 'nearMisses':
       return {
         lead: `You were often close: ${finding.halfCount} answers that you worked through earned half marks.`,
+        questionType: finding.errors.questionType,
       };
     case 'scatteredErrors':
       return {
         lead: `${spellCount(finding.errors.count, 'question')} that you worked through cost you ${formatMarkCount(finding.errors.marksLost)}.`,
         detail: 'That is a matter of method, not of timing.',
+        questionType: finding.errors.questionType,
       };
     case 'parkedOnly':
       return {
@@ -124,7 +129,7 @@ function chooseDefaultAdvice({ results, report }: SessionOutcome): string {
 /** Late answers are told as what the test's clock would have done, in place of any lesser detail. */
 export function describeDrill(outcome: SessionOutcome) {
   const finding = findDrillFinding(outcome);
-  const { lead, detail, advice } = describeFinding(finding);
+  const { lead, detail, advice, questionType } = describeFinding(finding);
   const { overBudgetCount } = outcome.report;
   const lateDetail = `On the test’s clock, time would have run out before ${overBudgetCount === 1 ? 'your last answer' : `your last ${overBudgetCount} answers`}.`;
   return {
@@ -132,5 +137,6 @@ export function describeDrill(outcome: SessionOutcome) {
     detail:
       overBudgetCount > 0 && finding.kind !== 'pace' ? lateDetail : detail,
     advice: advice ?? chooseDefaultAdvice(outcome),
+    questionType,
   };
 }

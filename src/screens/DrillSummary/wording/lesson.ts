@@ -1,9 +1,13 @@
+import type { QuestionType } from '../../../content/questionTypes';
+
 /** A drill's finding in words, and the one thing to do about it. */
 export interface Lesson {
   lead: string;
   detail?: string;
   /** Left out if the finding names no fault. */
   advice?: string;
+  /** The type whose method card would help, if the fault lies in one type. */
+  questionType?: QuestionType | null;
 }
 
 export const ADVICE = {

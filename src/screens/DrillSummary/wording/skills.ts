@@ -1,5 +1,9 @@
+import { compact } from 'es-toolkit';
 import { joinSentences } from '../../../config/findingPhrases';
-import { listUnplannedLosses } from '../../../modules/findings/questionGroups';
+import {
+  isBlank,
+  listUnplannedLosses,
+} from '../../../modules/findings/questionGroups';
 import type {
   SessionOutcome,
   SkillChange,
@@ -10,7 +14,7 @@ import {
   isRated,
   type SkillScore,
 } from '../../../modules/skills/skills';
-import { formatCount, formatMarks } from '../../../utils/format';
+import { formatCount, formatList, formatMarks } from '../../../utils/format';
 
 /** Returns null for a skill that has no value to compare yet. */
 export function describeSkillChange({
@@ -35,12 +39,26 @@ function countTimingLosses({ session, results }: SessionOutcome): number {
   );
 }
 
+/** Returns the clause that accounts for counted questions with no answer in time, or an empty string. */
+function describeBlanks({ results }: SessionOutcome): string {
+  const counted = results.filter(
+    ({ isSeen, response }) => isSeen && response.isFirstSight,
+  );
+  const blankCount = counted.filter(isBlank).length;
+  const lateCount = counted.filter(result => result.isOverBudget).length;
+  const phrases = compact([
+    blankCount > 0 && `${blankCount} left blank`,
+    lateCount > 0 &&
+      `${formatCount(lateCount, 'late answer')} counted as blank`,
+  ]);
+  return phrases.length > 0 ? `, with ${formatList(phrases)}` : '';
+}
+
 /** Says what the drill measured. `skill` is its value after the drill. */
 function describeEvidence(outcome: SessionOutcome, skill: SkillScore): string {
-  const { report, results } = outcome;
   const { rawValue, count } = skill.recentResults.at(-1)!;
   const successes = formatMarks(Math.round((2 * rawValue * count) / 100) / 2);
-  const noun = report.repeatCount > 0 ? 'new question' : 'question';
+  const noun = outcome.report.repeatCount > 0 ? 'new question' : 'question';
   const questions = formatCount(count, noun);
   switch (skill.skillKey) {
     case 'pace': {
@@ -55,12 +73,8 @@ function describeEvidence(outcome: SessionOutcome, skill: SkillScore): string {
       return `You planned ${successes} of ${formatCount(count, 'guess', 'guesses')}.`;
     case 'fatigue':
       return `Your accuracy ${rawValue === 100 ? 'did not fall' : `fell ${Math.round(100 - rawValue)} points`} from the first quarter to the last.`;
-    default: {
-      const lateCount = results.filter(
-        ({ isOverBudget, response }) => isOverBudget && response.isFirstSight,
-      ).length;
-      return `You got ${successes} of ${questions} right${lateCount > 0 ? `, with ${formatCount(lateCount, 'late answer')} counted as blank` : ''}.`;
-    }
+    default:
+      return `You got ${successes} of ${questions} right${describeBlanks(outcome)}.`;
   }
 }
 

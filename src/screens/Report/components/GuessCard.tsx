@@ -4,7 +4,7 @@ import { Column } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { LabelledMeter } from '../../../components/molecules/LabelledMeter';
 import { hasGuesses } from '../../../modules/findings/measurability';
-import type { Report } from '../../../modules/reports/report';
+import type { SessionOutcome } from '../../../modules/history/sessionOutcome';
 import { formatCount, formatPercent } from '../../../utils/format';
 import { describeGuesses } from '../wording/losses';
 
@@ -29,22 +29,23 @@ const GUESS_KINDS = [
   },
 ] as const;
 
-export function GuessCard({ report }: { report: Report }) {
-  const { guessCounts } = report;
+export function GuessCard({ outcome }: { outcome: SessionOutcome }) {
+  const { guessCounts } = outcome.report;
   const totalCount = sum(Object.values(guessCounts));
+  const shownKinds = GUESS_KINDS.filter(({ kind }) => guessCounts[kind] > 0);
   return (
     <Card testID="guesses" title="Guess discipline">
-      <Text>{describeGuesses(report)}</Text>
-      {hasGuesses(report) && (
+      <Text>{describeGuesses(outcome)}</Text>
+      {hasGuesses(outcome.report) && (
         <>
           <Text variant="label">
-            {formatCount(totalCount, 'very quick or late answer')}
+            {`${formatCount(totalCount, 'very quick or late answer')}, ${formatPercent(guessCounts.planned / totalCount)} planned`}
           </Text>
-          {GUESS_KINDS.map(({ kind, label, color, definition }) => (
+          {shownKinds.map(({ kind, label, color, definition }) => (
             <Column key={kind} accessible gap="xs">
               <LabelledMeter
                 label={label}
-                valueText={`${guessCounts[kind]} (${formatPercent(guessCounts[kind] / totalCount)})`}
+                valueText={String(guessCounts[kind])}
                 fraction={guessCounts[kind] / totalCount}
                 color={color}
               />

@@ -4,15 +4,19 @@ import { ListRow } from '../../../components/molecules/ListRow';
 import { describeEarnings } from '../../../config/findingPhrases';
 import { useOpenQuestion } from '../../../hooks/useOpenQuestion';
 import type { GradedResponse } from '../../../modules/exam/grading';
-import {
-  listLongTimeSinks,
-  MAX_TIME_SINK_COUNT,
-} from '../../../modules/findings/questionGroups';
+import { listReportedTimeSinks } from '../../../modules/findings/timeFindings';
+import type { Finding } from '../../../modules/findings/types';
 import { formatDuration } from '../../../utils/format';
 
-export function TimeSinksCard({ results }: { results: GradedResponse[] }) {
+export function TimeSinksCard({
+  results,
+  finding,
+}: {
+  results: GradedResponse[];
+  finding: Finding;
+}) {
   const openQuestion = useOpenQuestion();
-  const sinks = listLongTimeSinks(results).slice(0, MAX_TIME_SINK_COUNT);
+  const sinks = listReportedTimeSinks(results, finding);
   return (
     sinks.length > 0 && (
       <Card testID="time-sinks" title="Time sinks">

@@ -46,8 +46,8 @@ function describeErrors(finding: AccuracyFinding): Sentences {
     : `You scored ${formatScore(score)} in ${name}${isSectionUnfinished ? ' before you stopped' : ''}.`;
   const describeLosses = (marks: number) =>
     marksLost > 1
-      ? `${describePart(marks, marksLost)} marks that you lost`
-      : `the ${formatMarkCount(marks)} that you lost`;
+      ? `${describePart(marks, marksLost)} marks that you lost there`
+      : `the ${formatMarkCount(marks)} that you lost there`;
   switch (finding.kind) {
     case 'costlyType':
       return [
@@ -80,8 +80,20 @@ function describeCurve({ pace, verdicts }: FindingOf<'curve'>): string {
     case 'finishedEarly':
       return `You finished ${names} with plenty of time to spare.`;
     default:
-      return `You kept up with the clock in ${names}.`;
+      return `You finished ${names} in time.`;
   }
+}
+
+function describeLowestScore({
+  lowestScore,
+  verdicts,
+}: FindingOf<'curve'>): string | undefined {
+  if (!lowestScore) {
+    return undefined;
+  }
+  return verdicts.every(pace => pace.sectionId === lowestScore.sectionId)
+    ? `It was your lowest section, at ${formatScore(lowestScore)}.`
+    : `Your lowest section was ${nameSection(lowestScore)}, at ${formatScore(lowestScore)}.`;
 }
 
 export function describeFinding(finding: Finding): Sentences {
@@ -133,12 +145,7 @@ export function describeFinding(finding: Finding): Sentences {
     case 'scatteredErrors':
       return describeErrors(finding);
     case 'curve':
-      return [
-        describeCurve(finding),
-        finding.lowestScore
-          ? `Your lowest section was ${nameSection(finding.lowestScore)}, at ${formatScore(finding.lowestScore)}.`
-          : undefined,
-      ];
+      return [describeCurve(finding), describeLowestScore(finding)];
     case 'unusedTime':
       return [
         `You scored ${formatScore(finding.score)} in ${nameSection(finding.pace)}, and ended it with ${describeDuration(finding.pace.secondsLeft)} left.`,

@@ -25,7 +25,7 @@ export function describeStrength(strength: Strength): string {
     case 'nothingBlank':
       return 'You gave every question an answer. Keep doing that: a blank can never score.';
     case 'steadyPace':
-      return `You kept a good pace in ${nameSections(strength.sectionIds)}, with nothing left blank.`;
+      return `You finished ${nameSections(strength.sectionIds)} in time, with nothing left blank.`;
   }
 }
 

@@ -1,6 +1,6 @@
 import { difference, sumBy } from 'es-toolkit';
 import { describePart, joinSentences } from '../../../config/findingPhrases';
-import type { LossCause } from '../../../modules/exam/grading';
+import type { GradedResponse, LossCause } from '../../../modules/exam/grading';
 import { hasGuesses } from '../../../modules/findings/measurability';
 import {
   isPromptlyParked,
@@ -99,13 +99,33 @@ function describePlannedGuesses({ guessCounts }: Report): string {
     : `You planned ${describePart(planned, guessCount)} guesses that you made.`;
 }
 
+/** Accounts for answers that the user guessed and parked after `GUESS_THRESHOLD`, which the guess counts leave out. */
+function describeUncountedGuesses(
+  results: readonly GradedResponse[],
+): string | null {
+  const count = results.filter(
+    ({ isParked, isWorked, guessKind }) =>
+      isParked && !isWorked && guessKind === null,
+  ).length;
+  return count === 0
+    ? null
+    : `You parked ${formatCount(count, 'question')} after a short look, which is no fault, but only a near-instant answer counts as a guess.`;
+}
+
 /** Reads an answer that was worked late as a lack of spare time, never as a guess. */
-export function describeGuesses(report: Report): string {
+export function describeGuesses({ report, results }: SessionOutcome): string {
   const { blankCount, guessCounts } = report;
+  const uncountedGuesses = describeUncountedGuesses(results);
+  const hasLastMinuteGuess = results.some(
+    ({ guessKind, lossCause }) =>
+      guessKind === 'unplanned' && lossCause === 'time',
+  );
   return joinSentences(
     hasGuesses(report)
       ? describePlannedGuesses(report)
-      : 'You made no guesses.',
+      : `You made no ${uncountedGuesses ? 'unplanned ' : ''}guesses.`,
+    hasLastMinuteGuess && 'A last-minute guess still beats a blank.',
+    uncountedGuesses,
     `You left ${blankCount === 0 ? 'nothing' : formatCount(blankCount, 'question')} blank.`,
     guessCounts.workedLate > 0 &&
       `You finished ${formatCount(guessCounts.workedLate, 'answer')} as the clock ran down, with no time in reserve.`,

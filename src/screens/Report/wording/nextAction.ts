@@ -1,4 +1,5 @@
 import { compact, upperFirst } from 'es-toolkit';
+import { joinSentences } from '../../../config/findingPhrases';
 import { getTypePlural } from '../../../config/questionTypePhrases';
 import {
   isBlank,
@@ -83,5 +84,12 @@ export function describeNextAction(
   const hasPlannedLoss =
     action.cause !== 'parked' && getPlannedLoss(report, action.cause) > 0;
   const reason = `${hasPlannedLoss ? 'planned losses aside, ' : ''}${nameLosses(outcome, action)} cost you ${describeCost(outcome, action)}.`;
-  return `${upperFirst(reason)} ${describeAdvice(action)}`;
+  const isAboutTiming = action.cause === 'time' || action.cause === 'rushing';
+  return joinSentences(
+    upperFirst(reason),
+    isAboutTiming &&
+      report.marksLostAccuracy > action.paperMarksLost &&
+      'Accuracy cost more in all, but these are quicker to win back.',
+    describeAdvice(action),
+  );
 }

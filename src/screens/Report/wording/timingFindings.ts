@@ -9,6 +9,7 @@ import {
   type Sentences,
   spellCount,
 } from '../../../config/findingPhrases';
+import type { PaceVerdict } from '../../../modules/findings/paceVerdict';
 import type {
   RushingFinding,
   TimeFinding,
@@ -32,12 +33,12 @@ function describeShortage(
 ) {
   const blanks = `${formatCount(pace.blankCount, noun)} blank`;
   const otherNames = formatList(otherSectionIds);
-  if (pace.kind === 'ranOutOfTime') {
-    return `The clock ran out with ${blanks}${otherNames && `, and it ran out in ${otherNames} too`}.`;
+  if (lateLosses.count > pace.blankCount) {
+    return `You lost ${formatMarkCount(lateLosses.marksLost)} on ${lateLosses.count === 1 ? 'an answer' : 'answers'} given as the clock ran down${pace.blankCount > 0 ? `, and left ${blanks}` : ''}.`;
   }
-  return pace.blankCount > lateLosses.count
-    ? `You reached the last moments with ${blanks}.`
-    : `You lost ${formatMarkCount(lateLosses.marksLost)} on ${lateLosses.count === 1 ? 'an answer' : 'answers'} given as the clock ran down${pace.blankCount > 0 ? `, and left ${blanks}` : ''}.`;
+  return pace.kind === 'ranOutOfTime'
+    ? `The clock ran out with ${blanks}${otherNames && `, and it ran out in ${otherNames} too`}.`
+    : `You reached the last moments with ${blanks}.`;
 }
 
 function describeEndedWithBlanks({
@@ -106,6 +107,12 @@ export function describeTimeLosses(finding: TimeFinding): Sentences {
   }
 }
 
+function describeTimeToSlowDown(verdicts: readonly PaceVerdict[]): string {
+  const names = nameSections(verdicts.map(pace => pace.sectionId));
+  const time = describeDuration(sumBy(verdicts, pace => pace.secondsLeft));
+  return `You had time to slow down: you ended ${names} early, with ${time} unused${verdicts.length > 1 ? ' in all' : ''}.`;
+}
+
 export function describeRushing(finding: RushingFinding): Sentences {
   const { pace, rushed } = finding;
   const name = nameSection(pace);
@@ -127,10 +134,7 @@ export function describeRushing(finding: RushingFinding): Sentences {
         `The clock still ran out in ${name}, so save time by parking the long questions, not by hurrying the rest.`,
       ];
     case 'rushedWithTimeLeft':
-      return [
-        `${cost}.`,
-        `You had time to slow down in ${name}, which you ended with ${describeDuration(pace.secondsLeft)} left.`,
-      ];
+      return [`${cost}.`, describeTimeToSlowDown(finding.verdicts)];
     case 'rushed':
       return [`${cost}.`, describeRushedTime(rushed)];
   }

@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { Card } from '../../../components/atoms/Card';
+import { Text } from '../../../components/atoms/Text';
 import { TrainerLink } from '../../../components/organisms/trainers/TrainerLink';
 import { sortByUrgency } from '../../../modules/questionTypes/sectionFocus';
 import type { TypeAssessment } from '../../../modules/questionTypes/typeAssessment';
@@ -16,6 +17,10 @@ export function TypesCard({ assessments }: { assessments: TypeAssessment[] }) {
           )}
         </Fragment>
       ))}
+      <Text variant="caption">
+        From new questions that you worked on, so guesses are left out. Recent
+        sessions count for more.
+      </Text>
     </Card>
   );
 }
