@@ -1,25 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
-import { HISTORY_PAGE_SIZE } from '../../src/modules/history/historyPages';
 import { computeScore, sumScores } from '../../src/modules/reports/score';
 import { findDefinition } from '../../src/services/storage/database';
 import { parseKey } from '../../src/services/storage/keys';
 import {
-  completeSession,
-  createTasterRequest,
   endSections,
-  fillHistory,
   getSession,
   getSessionState,
   getSummary,
   loadHistoryIds,
-  loadOutcomes,
-  openSession,
-  QR_TASTER,
-  selectOption,
-  SPRINT,
   SPRINT_QUESTION_COUNT,
-  VR_TASTER,
 } from '../support/appActions';
+import { openEverySession, playTwoPageHistory } from '../support/playedHistory';
 import {
   createApp,
   installFakeTimers,
@@ -41,16 +32,9 @@ const truncateValue = value => value.slice(0, value.length / 2);
 const getRole = key => findDefinition(parseKey(key).name).role;
 const getCopyKey = key => `damaged:${LAUNCH_MS}:${key}`;
 
-/** Two history pages with two drills, a drill ended early and a sprint, and a second sprint in progress. */
 let records;
 let historyIds;
 let activeId;
-
-async function openEverySession(app) {
-  await loadOutcomes(app);
-  await app.waitForWrites();
-  return app;
-}
 
 async function launchWithDamage(key, damageValue = truncateValue) {
   const damagedRecords = new Map(records).set(
@@ -69,25 +53,7 @@ async function launchWithEdit(key, editData) {
 
 beforeAll(async () => {
   installFakeTimers();
-  const app = await launchPremiumApp();
-  await completeSession(app, VR_TASTER, { accuracy: 0 });
-  const fillerIds = await fillHistory(
-    app,
-    HISTORY_PAGE_SIZE - 1,
-    createTasterRequest('DM'),
-  );
-  for (const sessionId of fillerIds) {
-    await app.progress.deleteSession(sessionId);
-  }
-  await completeSession(app, VR_TASTER, { accuracy: 1 });
-  await openSession(app, QR_TASTER);
-  await completeSession(app, SPRINT);
-  activeId = await openSession(app, SPRINT);
-  selectOption(app, 2);
-  historyIds = await loadHistoryIds(app);
-  await app.waitForWrites();
-  // This launch stores LAUNCH_MS as the last clock reading, so later launches change no record.
-  records = killApp(await launchPremiumApp({ records: killApp(app) }));
+  ({ records, historyIds, activeId } = await playTwoPageHistory());
 });
 
 beforeEach(installFakeTimers);
