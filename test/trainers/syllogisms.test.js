@@ -74,8 +74,11 @@ test.each([
 test('the diagram satisfies the premises on the strictest reading, and not the conclusion', () => {
   const isValid = ({ premises, conclusion, diagram }) => {
     const population = readDiagram(diagram);
-    const holds = statement => isTrueOf(population, statement, READINGS.at(-1));
-    return premises.every(holds) && !holds(conclusion);
+    const isTrueInPopulation = statement =>
+      isTrueOf(population, statement, READINGS.at(-1));
+    return (
+      premises.every(isTrueInPopulation) && !isTrueInPopulation(conclusion)
+    );
   };
   expect(listFailures(invalidSyllogisms, isValid)).toEqual([]);
 });
@@ -134,12 +137,12 @@ test('a round at level 1 has no double negative', () => {
 });
 
 test('nouns and verbs agree with their quantifier', () => {
-  const agrees = ({ isSingular, noun, verbs }) =>
+  const hasNumberAgreement = ({ isSingular, noun, verbs }) =>
     noun.endsWith('s') !== isSingular &&
     verbs.every(verb => verb.endsWith('s') === isSingular);
   expect(
     listFailures(syllogisms, ({ premises, conclusion }) =>
-      [...premises, conclusion].every(agrees),
+      [...premises, conclusion].every(hasNumberAgreement),
     ),
   ).toEqual([]);
 });

@@ -68,7 +68,11 @@ function showValue(state: CalculatorState, value: number): CalculatorState {
     : { ...state, display: 'Error', phase: 'error' };
 }
 
-function calculate(left: number, operator: Operator, right: number): number {
+function evaluateOperation(
+  left: number,
+  operator: Operator,
+  right: number,
+): number {
   const result = OPERATIONS[operator](left, right);
   // A sum of displayed values has at most seven decimals; the rest is cancellation error.
   return operator === '+' || operator === '−'
@@ -83,7 +87,9 @@ function evaluatePending(
   const { pending } = state;
   return showValue(
     { ...state, pending: null },
-    pending ? calculate(pending.operand, pending.operator, right) : right,
+    pending
+      ? evaluateOperation(pending.operand, pending.operator, right)
+      : right,
   );
 }
 
@@ -130,7 +136,9 @@ function applyEquals(state: CalculatorState): CalculatorState {
   }
   return showValue(
     state,
-    constant ? calculate(value, constant.operator, constant.operand) : value,
+    constant
+      ? evaluateOperation(value, constant.operator, constant.operand)
+      : value,
   );
 }
 
@@ -162,7 +170,11 @@ function updateMemory(
   operator: '+' | '−',
 ): CalculatorState {
   const evaluated = evaluatePending(state);
-  const memory = calculate(state.memory, operator, Number(evaluated.display));
+  const memory = evaluateOperation(
+    state.memory,
+    operator,
+    Number(evaluated.display),
+  );
   return isDisplayable(memory)
     ? { ...evaluated, memory }
     : showValue(evaluated, memory);

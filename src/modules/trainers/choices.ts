@@ -37,12 +37,12 @@ export interface Slip<Working> {
  */
 export function crossSlips<Working>(
   working: Working,
-  calculate: (working: Working) => number,
+  calculateResult: (working: Working) => number,
   firstSlips: Slip<Working>[],
   secondSlips: Slip<Working>[],
 ): Candidate[][] {
   const applySlips = (slips: Slip<Working>[]): Candidate => ({
-    value: calculate(
+    value: calculateResult(
       Object.assign({}, working, ...slips.map(slip => slip.change)),
     ),
     mistake: slips.every(slip => slip.mistake)
@@ -55,7 +55,7 @@ export function crossSlips<Working>(
   return firstSlips
     .flatMap(first =>
       secondSlips.map(second => [
-        { value: calculate(working) },
+        { value: calculateResult(working) },
         ...[[first], [second], [first, second]].map(applySlips),
       ]),
     )

@@ -149,12 +149,16 @@ function insertCrossings(vertices: readonly Vertex[]): Vertex[] {
     if (startGap * endGap >= 0) {
       return end;
     }
-    const interpolate = (field: keyof ChartPoint) =>
+    const interpolateField = (field: keyof ChartPoint) =>
       start[field] +
       ((end[field] - start[field]) * startGap) / (startGap - endGap);
-    const seconds = interpolate('seconds');
+    const seconds = interpolateField('seconds');
     return [
-      { position: interpolate('position'), seconds, idealSeconds: seconds },
+      {
+        position: interpolateField('position'),
+        seconds,
+        idealSeconds: seconds,
+      },
       end,
     ];
   });

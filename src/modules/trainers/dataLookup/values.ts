@@ -140,7 +140,7 @@ function createDraft(grid: Grid, lookup: Lookup): ChoiceDraft {
     trapSlips.length > 0
       ? [[...rowSlips, ...columnSlips], trapSlips]
       : [rowSlips, columnSlips];
-  const calculate = (other: Reading) =>
+  const calculateResult = (other: Reading) =>
     (measure(cells, other.row, other.column) + other.correction) * other.factor;
   return {
     blocks: createBlocks(grid),
@@ -152,7 +152,7 @@ function createDraft(grid: Grid, lookup: Lookup): ChoiceDraft {
     format: formatValue,
     candidateSets: crossSlips<Reading>(
       reading,
-      calculate,
+      calculateResult,
       firstSlips,
       secondSlips,
     ),

@@ -58,11 +58,11 @@ function listNames(sentence: string): string[] {
 
 /** Returns the dates, figures and names in `sentence`. */
 export function listPhrases(sentence: string): Phrase[] {
-  const label = (kind: PhraseKind, texts: string[] | null) =>
+  const labelPhrases = (kind: PhraseKind, texts: string[] | null) =>
     (texts ?? []).map(text => ({ kind, text }));
   return [
-    ...label('numeral', sentence.match(NUMERAL_PATTERN)),
-    ...label('name', listNames(sentence)),
-    ...label('numberWord', sentence.match(NUMBER_WORD_PATTERN)),
+    ...labelPhrases('numeral', sentence.match(NUMERAL_PATTERN)),
+    ...labelPhrases('name', listNames(sentence)),
+    ...labelPhrases('numberWord', sentence.match(NUMBER_WORD_PATTERN)),
   ];
 }

@@ -67,18 +67,18 @@ function listCandidates({ argument, askedTopics }: Scenario, level: Level) {
     listLevelConclusions(argument, level),
     ({ evidence }) => evidence.follows,
   );
-  const select = (conclusions: Conclusion[], isIndirect: boolean) =>
+  const selectUnasked = (conclusions: Conclusion[], isIndirect: boolean) =>
     conclusions.filter(
       other =>
         other.isIndirect === isIndirect && !askedTopics.includes(other.topic),
     );
-  const hasIndirect = select(valid, true).length > 0;
+  const hasIndirect = selectUnasked(valid, true).length > 0;
   // Premises that do not link up are there to tempt an indirect conclusion.
   const isUnlinked =
     argument.premises.length > 1 && !valid.some(other => other.isIndirect);
   return {
-    valid: select(valid, hasIndirect),
-    invalid: select(invalid, hasIndirect || isUnlinked),
+    valid: selectUnasked(valid, hasIndirect),
+    invalid: selectUnasked(invalid, hasIndirect || isUnlinked),
   };
 }
 
