@@ -5,7 +5,7 @@ import { createRoot } from 'react-dom/client';
 import { LETTERS } from '../../src/components/organisms/figures/describeFigure';
 import { QuestionBody } from '../../src/components/organisms/question/QuestionBody';
 import { StimulusView } from '../../src/components/organisms/question/StimulusView';
-import type { Question, QuestionSet } from '../../src/content/types';
+import type { QuestionSet } from '../../src/content/types';
 import { fonts, spacing, ThemeProvider, useTheme } from '../../src/theme';
 import {
   type GalleryEntry,
@@ -66,9 +66,13 @@ function FigureView({ id, figure }: GalleryEntry) {
   );
   return (
     <QuestionBody
-      question={
-        { kind: 'single', stem: '', options, optionFigures } as Question
-      }
+      question={{
+        kind: 'single',
+        stem: '',
+        options,
+        optionFigures,
+        correct: [0],
+      }}
       answer={null}
     />
   );

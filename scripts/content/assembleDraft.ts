@@ -2,17 +2,13 @@
 // Joins a drawn VR draft with its passages and explanations, and writes them into the set's bank file.
 import { readFileSync } from 'node:fs';
 import type { QuestionSet } from '../../src/content/types';
-import {
-  BANK_DIRECTORY,
-  countPassageWords,
-  readJsonFile,
-  readSetFile,
-} from './bank';
+import { BANK_DIRECTORY, readJsonFile, readSetFile } from './bank';
 import { checkSchema, checkStructure } from './checks/structure';
 import { reportErrors, runCommand } from './commandLine';
 import { assemblePassages, mergePassages } from './drafts/assemble';
 import { parseDraft } from './drafts/draft';
 import { writeSetFile } from './generatedFiles';
+import { countPassageWords } from './sets';
 
 runCommand(async ([draftPath, textPath]) => {
   if (!textPath) {

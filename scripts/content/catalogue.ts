@@ -1,10 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { resolveSet } from '../../src/content/resolveSet';
-import {
-  getSection,
-  getSectionMinutes,
-  SECTIONS,
-} from '../../src/content/sections';
+import { getSection, SECTIONS } from '../../src/content/sections';
 import type {
   Catalogue,
   MockKind,
@@ -13,7 +9,12 @@ import type {
   Pack,
   QuestionSet,
 } from '../../src/content/types';
-import { getSetSizes, isTasterId, parsePaperSetId } from './bank';
+import {
+  getSectionMinutes,
+  getSetSizes,
+  isTasterId,
+  parsePaperSetId,
+} from './sets';
 
 const getQuestionIds = (set: QuestionSet) =>
   set.questions.map(question => question.id);
@@ -48,7 +49,6 @@ function buildMockSection(set: QuestionSet): MockSection {
   return {
     sectionId: set.sectionId,
     questionIds: getQuestionIds(set),
-    setSizes: getSetSizes(set),
     minutes: getSectionMinutes(getSection(set.sectionId), set.questions.length),
   };
 }

@@ -2,10 +2,10 @@
 // With set ids, it reads only those sets and skips the whole-bank checks. It prints their summaries
 // and answer patterns, and lists what depends on a solver as pending, without failing on it.
 import { readFileSync } from 'node:fs';
+import { uniq } from 'es-toolkit';
 import type { QuestionSet } from '../../src/content/types';
 import {
   EXPRESSION_DIRECTORY,
-  getSetId,
   listSetIds,
   readJsonFile,
   readQuestionRecords,
@@ -43,6 +43,7 @@ import {
 } from './checks/timing';
 import { printGrouped, reportErrors, runCommand } from './commandLine';
 import { formatSource, getGeneratedFiles } from './generatedFiles';
+import { getSetId } from './sets';
 import { formatSetSummary } from './setSummary';
 import { readBlindSolveLog, readHiddenSolveLog } from './solving/methods';
 
@@ -115,7 +116,7 @@ async function checkBank(requestedSetIds: string[]): Promise<string[]> {
   const isWholeBank = requestedSetIds.length === 0;
   const isRequested = (setId: string) =>
     isWholeBank || requestedSetIds.includes(setId);
-  const setIds = isWholeBank ? listSetIds() : [...new Set(requestedSetIds)];
+  const setIds = isWholeBank ? listSetIds() : uniq(requestedSetIds);
   const retiredSetIds = listSetIds(RETIRED_DIRECTORY).filter(isRequested);
   const sets = setIds.map(readSet);
   const retiredSets = retiredSetIds.map(readRetiredSet);

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { QuestionRecord, QuestionSet } from '../../src/content/types';
-import { findStimulus, getOptionFigures } from './bank';
+import { findStimulus, getOptionFigures } from './sets';
 
 const HASH_LENGTH = 10;
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { QuestionSet, Stimulus } from '../../src/content/types';
-import { findStimulus } from './bank';
+import { findStimulus } from './sets';
 
 /**
  * Returns the retired copy of `stimulus`. A shared stimulus can be edited between two retirements,

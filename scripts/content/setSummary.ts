@@ -1,10 +1,10 @@
-import { meanBy, sumBy } from 'es-toolkit';
+import { countBy, meanBy, sum } from 'es-toolkit';
 import { getMeanTargetSeconds, getSection } from '../../src/content/sections';
 import type { QuestionSet } from '../../src/content/types';
 import { formatPercent } from '../../src/utils/format';
-import { countPassageWords, groupByStimulus } from './bank';
 import type { BlindSolveLog } from './checks/blindSolves';
 import { getEstimates } from './checks/timing';
+import { countPassageWords, groupByStimulus } from './sets';
 
 /** Multiples of the section's mean target. */
 const QUICK_THRESHOLD = 0.8;
@@ -38,7 +38,7 @@ export function describeDifficulty(
     Number(ratio > TIME_SINK_THRESHOLD),
   );
   return [
-    `${sumBy(durations, seconds => seconds)} s against a typical ${durations.length * meanTarget} s`,
+    `${sum(durations)} s against a typical ${durations.length * meanTarget} s`,
     `${formatPercent(quickShare)} quick`,
     `${formatPercent(1 - quickShare - sinkShare)} standard`,
     `${formatPercent(sinkShare)} time sinks`,
@@ -50,8 +50,8 @@ export function formatSetSummary(set: QuestionSet, log: BlindSolveLog): string {
   if (types.length === 0) {
     return `${set.id}: no questions`;
   }
-  const typeCounts = [...new Set(types)].map(
-    type => `${types.filter(other => other === type).length} ${type}`,
+  const typeCounts = Object.entries(countBy(types, type => type)).map(
+    ([type, count]) => `${count} ${type}`,
   );
   const targets = set.questions.map(question => question.targetSeconds);
   const lines = [

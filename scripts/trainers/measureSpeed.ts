@@ -1,6 +1,7 @@
 // Usage: npm run trainers:speed
 // Times a right answer, which includes generating the next item. It runs without a JIT, as Hermes does.
 import { range, round as roundNumber } from 'es-toolkit';
+import { getRightAnswer } from '../../dev/scenarios/playRound';
 import { getItemGenerator } from '../../src/modules/trainers/generators';
 import { INITIAL_TRAINER_RECORD } from '../../src/modules/trainers/record';
 import {
@@ -20,7 +21,7 @@ function measureRound(options: RoundOptions): number[] {
   let round = startRound(options, 0);
   while (round.item) {
     const { item, lastEventMs } = round;
-    const answer = item.kind === 'calculator' ? item.keys : item.correctIndex;
+    const answer = getRightAnswer(item);
     const startMs = performance.now();
     round = applyRoundEvent(
       round,

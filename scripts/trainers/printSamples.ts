@@ -2,12 +2,6 @@
 // Prints `count` items of each trainer, spread over the levels, with their feedback.
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
-import {
-  describePieChart,
-  describeSeriesChart,
-  describeVennDiagram,
-} from '../../src/components/organisms/figures/describeFigure';
-import type { Block } from '../../src/content/types';
 import { groupKeys } from '../../src/modules/trainers/calculator/keys';
 import { getItemGenerator } from '../../src/modules/trainers/generators';
 import type { TrainerItem } from '../../src/modules/trainers/items';
@@ -19,27 +13,9 @@ import {
   TRAINER_IDS,
   TRAINERS,
 } from '../../src/modules/trainers/trainers';
+import { formatBlock } from '../content/blockText';
 import { generateItems } from './generateItems';
 import { readVerbalQuestions } from './verbalQuestions';
-
-function describeBlock(block: Block): string {
-  switch (block.type) {
-    case 'paragraph':
-      return block.text;
-    case 'list':
-      return block.items.join('\n');
-    case 'table':
-      return [[block.title], block.columns, ...block.rows]
-        .map(cells => cells.join(' | '))
-        .join('\n');
-    case 'pie':
-      return describePieChart(block);
-    case 'venn':
-      return describeVennDiagram(block);
-    default:
-      return describeSeriesChart(block);
-  }
-}
 
 function listQuestionLines(item: TrainerItem): string[] {
   switch (item.kind) {
@@ -56,7 +32,7 @@ function listQuestionLines(item: TrainerItem): string[] {
       ];
     default:
       return [
-        ...item.blocks.map(describeBlock),
+        ...item.blocks.map(formatBlock),
         item.stem,
         ...item.options.map(
           ({ text, mistake }) => `- ${text}${mistake ? `  (${mistake})` : ''}`,
@@ -71,7 +47,7 @@ function listFeedbackLines(item: TrainerItem): string[] {
     `Answer: ${rightAnswer}`,
     ...(keys ? [`Keys: ${groupKeys(keys).join(' ')}`] : []),
     explanation,
-    ...(diagram ? [describeBlock(diagram)] : []),
+    ...(diagram ? [formatBlock(diagram)] : []),
   ];
 }
 

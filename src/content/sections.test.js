@@ -1,9 +1,4 @@
-import {
-  getMeanTargetSeconds,
-  getSection,
-  getSectionMinutes,
-  SECTION_IDS,
-} from './sections';
+import { getMeanTargetSeconds, getSection, SECTION_IDS } from './sections';
 
 test('the sections are in exam order', () => {
   expect(SECTION_IDS).toEqual(['VR', 'DM', 'QR', 'SJ']);
@@ -32,21 +27,4 @@ test.each([
   ['SJ', 23],
 ])('%s has a mean target of %d s', (sectionId, expected) => {
   expect(getMeanTargetSeconds(getSection(sectionId))).toBe(expected);
-});
-
-describe('getSectionMinutes is proportional, rounded up to a whole minute', () => {
-  test.each([
-    ['VR', 12, 6],
-    ['DM', 9, 10],
-    ['QR', 9, 7],
-    ['SJ', 17, 7],
-    ['SJ', 69, 26],
-  ])(
-    '%s with %d questions has %d minutes',
-    (sectionId, questionCount, expected) => {
-      expect(getSectionMinutes(getSection(sectionId), questionCount)).toBe(
-        expected,
-      );
-    },
-  );
 });

@@ -14,14 +14,6 @@ export function getSection(sectionId: SectionId): Section {
   return sectionsById[sectionId];
 }
 
-/** The section's time, in proportion to `questionCount`, rounded up to a whole minute. */
-export function getSectionMinutes(
-  section: Section,
-  questionCount: number,
-): number {
-  return Math.ceil((section.minutes * questionCount) / section.questionCount);
-}
-
 export function getMeanTargetSeconds(section: Section): number {
   return Math.round((section.minutes * 60) / section.questionCount);
 }

@@ -86,8 +86,6 @@ export type MockKind = 'sprint' | 'section' | 'full';
 export interface MockSection {
   sectionId: SectionId;
   questionIds: string[];
-  /** The number of consecutive questions on each stimulus. */
-  setSizes: number[];
   minutes: number;
 }
 

@@ -2,12 +2,13 @@ import {
   buildCatalogue,
   buildLoaderSource,
 } from '../../scripts/content/catalogue';
+import { getSectionMinutes } from '../../scripts/content/sets';
+import { getSection } from '../../src/content/sections';
 import { getIds } from '../support/questionFixtures';
 import { createSizedSet } from './fixtures';
 
 test('a section paper is a mock of one section, with the id of its set', () => {
-  const setSizes = Array(11).fill(4);
-  const set = createSizedSet('section-2-vr', 'VR', setSizes);
+  const set = createSizedSet('section-2-vr', 'VR', Array(11).fill(4));
   expect(buildCatalogue([set])).toEqual({
     packs: [],
     mocks: [
@@ -18,7 +19,6 @@ test('a section paper is a mock of one section, with the id of its set', () => {
           {
             sectionId: 'VR',
             questionIds: getIds(set.questions),
-            setSizes,
             minutes: 22,
           },
         ],
@@ -47,5 +47,22 @@ test('a full paper that lacks a section is rejected', () => {
 test('a retired set has a loader in RETIRED_SET_LOADERS', () => {
   expect(buildLoaderSource([], [{ id: 'vr-old' }])).toContain(
     "RETIRED_SET_LOADERS: SetLoaders = {\n'vr-old': () => import('../retired/vr-old.json'),",
+  );
+});
+
+describe('getSectionMinutes is proportional, rounded up to a whole minute', () => {
+  test.each([
+    ['VR', 12, 6],
+    ['DM', 9, 10],
+    ['QR', 9, 7],
+    ['SJ', 17, 7],
+    ['SJ', 69, 26],
+  ])(
+    '%s with %d questions has %d minutes',
+    (sectionId, questionCount, expected) => {
+      expect(getSectionMinutes(getSection(sectionId), questionCount)).toBe(
+        expected,
+      );
+    },
   );
 });

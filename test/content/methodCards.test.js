@@ -1,9 +1,10 @@
 import { sumBy } from 'es-toolkit';
 import * as v from 'valibot';
-import { getParagraphs, readSets } from '../../scripts/content/bank';
+import { readSets } from '../../scripts/content/bank';
 import { checkBlock } from '../../scripts/content/checks/figures';
 import { checkKeys } from '../../scripts/content/checks/keys';
 import { findSimilarStimuli } from '../../scripts/content/checks/nearDuplicates';
+import { getParagraphs } from '../../scripts/content/sets';
 import { loadMethodCards } from '../../src/content/methods';
 import { TECHNIQUE_IDS } from '../../src/content/methods/cardIds';
 import { METHOD_CARDS } from '../../src/content/methods/cards';

@@ -1,4 +1,5 @@
 import { getRightAnswer } from '../../dev/scenarios/playRound';
+import { groupByStimulus } from '../../src/modules/planning/questionOrder';
 import { INITIAL_TRAINER_PROGRESS } from '../../src/modules/trainers/progress';
 import {
   advanceSeconds,
@@ -185,8 +186,11 @@ describe('scanning', () => {
     const sprint = app.content.catalogue.mocks.find(
       mock => mock.kind === 'sprint',
     );
+    const questions = await app.content.loadQuestions(
+      sprint.sections[0].questionIds,
+    );
     expect(await listServedPassageIds(app)).toHaveLength(
-      sprint.sections[0].setSizes.length,
+      groupByStimulus(questions).length,
     );
   });
 });

@@ -142,7 +142,6 @@ export function createPaper(id, sectionIds = SECTION_IDS) {
     sections: sectionIds.map(sectionId => ({
       sectionId,
       questionIds: listQuestionIds(`${id}-${sectionId.toLowerCase()}`, 1, 4),
-      setSizes: [1, 1, 1, 1],
       minutes: 4,
     })),
   };

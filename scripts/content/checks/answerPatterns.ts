@@ -1,5 +1,7 @@
+import { mean } from 'es-toolkit';
 import { SECTION_IDS } from '../../../src/content/sections';
 import type { QuestionRecord, QuestionSet } from '../../../src/content/types';
+import { getKey } from '../../../src/modules/exam/marking';
 import { isNumericOption, parseOptionNumbers } from './keys';
 import { pickSurroundedOption } from './surroundedOption';
 
@@ -21,8 +23,7 @@ interface Choice {
 /** Returns the option indexes that a strategy picks among, with equal probability. */
 type Strategy = (options: string[]) => number[];
 
-const getMeanPercent = (values: number[]) =>
-  (100 * values.reduce((a, b) => a + b, 0)) / values.length;
+const getMeanPercent = (values: number[]) => 100 * mean(values);
 
 function createLengthStrategy(
   selectLength: (...lengths: number[]) => number,
@@ -46,19 +47,9 @@ const pickMiddleNumber: Strategy = options => {
 
 /** A most/least question counts as its choice of the most appropriate action. */
 function getChoices(question: QuestionRecord): Choice[] {
-  const { options } = question;
-  if (question.kind === 'yesno') {
-    return [];
-  }
-  return [
-    {
-      options,
-      keyIndex:
-        question.kind === 'rating'
-          ? options.indexOf(question.correct)
-          : question.correct[0],
-    },
-  ];
+  return question.kind === 'yesno'
+    ? []
+    : [{ options: question.options, keyIndex: getKey(question)[0] }];
 }
 
 function measureStrategy(

@@ -1,7 +1,7 @@
 import type { QuestionType } from '../../../src/content/questionTypes';
 import type { QuestionRecord, QuestionSet } from '../../../src/content/types';
-import { isFirstOnStimulus } from '../bank';
 import { hashWording } from '../hashes';
+import { isFirstOnStimulus } from '../sets';
 import { formatKey } from '../solving/notation';
 
 /** A solver's time estimate and type label. */

@@ -1,6 +1,6 @@
 import { getSection } from '../../../src/content/sections';
 import type { QuestionSet, SectionId } from '../../../src/content/types';
-import { isFullLengthId, isTasterId, parsePaperSetId } from '../bank';
+import { isFullLengthId, isTasterId, parsePaperSetId } from '../sets';
 
 const TASTER_QUESTION_COUNT = 12;
 const PACK_QUESTION_COUNT = 20;

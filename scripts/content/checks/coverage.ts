@@ -1,6 +1,6 @@
 import { QUESTION_TYPES } from '../../../src/content/questionTypes';
 import type { QuestionSet } from '../../../src/content/types';
-import { countPassageWords, isTasterId, parsePaperSetId } from '../bank';
+import { countPassageWords, isTasterId, parsePaperSetId } from '../sets';
 
 const MIN_PACK_QUESTIONS_PER_TYPE = 12;
 const MIN_LENGTH_BAND_PERCENT = 15;

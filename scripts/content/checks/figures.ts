@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { findOptionVennLayout } from '../../../src/components/organisms/figures/optionVennLayouts';
 import { findVennLayout } from '../../../src/components/organisms/figures/vennLayouts';
 import {
@@ -10,7 +11,7 @@ import type {
   BlockOfType,
   QuestionRecord,
 } from '../../../src/content/types';
-import { findDuplicates, getOptionFigures } from '../bank';
+import { findDuplicates, getOptionFigures } from '../sets';
 
 const DIAGRAM_OPTIONS = ['Diagram A', 'Diagram B', 'Diagram C', 'Diagram D'];
 
@@ -61,7 +62,7 @@ export function checkBlock(block: Block): string[] {
             `series "${series.name}" has ${series.values.length} values, expected ${block.categories.length}`,
         );
     case 'pie': {
-      const total = block.slices.reduce((sum, slice) => sum + slice.value, 0);
+      const total = sumBy(block.slices, slice => slice.value);
       const expectedTotal = block.unit
         ? { '%': 100, '°': 360 }[block.unit]
         : total;

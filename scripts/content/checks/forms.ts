@@ -9,7 +9,7 @@ import {
   getOptionFigures,
   groupByStimulus,
   isFullLengthId,
-} from '../bank';
+} from '../sets';
 
 const VR_QUESTIONS_PER_PASSAGE = 4;
 const QR_QUESTIONS_PER_SET = 4;

@@ -1,5 +1,5 @@
 import type { QuestionSet, Stimulus } from '../../../src/content/types';
-import { findStimulus } from '../bank';
+import { findStimulus } from '../sets';
 
 const SHINGLE_LENGTH = 3;
 /** Two texts are near-duplicates above this Jaccard similarity of their word trigrams. */

@@ -11,7 +11,7 @@ import {
   findDuplicates,
   findStimulus,
   getParagraphs,
-} from '../bank';
+} from '../sets';
 import { checkBlock, checkOptionFigures } from './figures';
 
 const MIN_PASSAGE_WORDS = 200;

@@ -3,10 +3,9 @@ import { QUESTION_TYPES } from '../../../src/content/questionTypes';
 import {
   getMeanTargetSeconds,
   getSection,
-  getSectionMinutes,
 } from '../../../src/content/sections';
 import type { QuestionSet } from '../../../src/content/types';
-import { parsePaperSetId } from '../bank';
+import { getSectionMinutes, parsePaperSetId } from '../sets';
 import { type BlindSolveLog, findAssessment } from './blindSolves';
 
 const TARGET_TOLERANCE_PERCENT = 20;

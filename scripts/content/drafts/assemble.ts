@@ -1,9 +1,10 @@
+import { uniq } from 'es-toolkit';
 import type {
   QuestionRecord,
   QuestionSet,
   Stimulus,
 } from '../../../src/content/types';
-import { groupByStimulus } from '../bank';
+import { groupByStimulus } from '../sets';
 import { type Draft, type DraftPassage, getDraftOptions } from './draft';
 
 export interface Passage {
@@ -16,7 +17,7 @@ const collapseWhitespace = (text: string) => text.trim().replace(/\s+/g, ' ');
 /** Every span in double quotation marks is a quotation from the passage. */
 function extractQuotes(explanation: string): string[] {
   const matches = explanation.matchAll(/["“]([^"“”]+)["”]/g);
-  return [...new Set(Array.from(matches, match => match[1]))];
+  return uniq(Array.from(matches, match => match[1]));
 }
 
 function parseQuestionText(text: string) {

@@ -1,17 +1,13 @@
-import {
-  describeOptionDiagram,
-  describePieChart,
-  describeSeriesChart,
-  describeVennDiagram,
-} from '../../../src/components/organisms/figures/describeFigure';
-import type { Block, QuestionRecord } from '../../../src/content/types';
+import { describeOptionDiagram } from '../../../src/components/organisms/figures/describeFigure';
+import type { QuestionRecord } from '../../../src/content/types';
+import type { Selection } from '../bank';
+import { formatBlock } from '../blockText';
 import {
   findStimulus,
   getOptionFigures,
   groupByStimulus,
   isFirstOnStimulus,
-  type Selection,
-} from '../bank';
+} from '../sets';
 import { getBlindInstructions, getHiddenInstructions } from './instructions';
 import { OPTION_LETTERS } from './notation';
 
@@ -23,28 +19,6 @@ const ANSWER_HINTS: Record<QuestionRecord['kind'], string> = {
   yesno: ' (five letters, Y or N)',
   multi: ' (two letters, most then least)',
 };
-
-function formatBlock(block: Block): string {
-  switch (block.type) {
-    case 'paragraph':
-      return block.text;
-    case 'list':
-      return block.items.map(item => `- ${item}`).join('\n');
-    case 'table': {
-      const rows = [block.columns, ...block.rows].map(
-        cells => `| ${cells.join(' | ')} |`,
-      );
-      return [`Table: ${block.title}`, ...rows].join('\n');
-    }
-    case 'bar':
-    case 'line':
-      return describeSeriesChart(block);
-    case 'pie':
-      return describePieChart(block);
-    case 'venn':
-      return describeVennDiagram(block);
-  }
-}
 
 function formatOption(question: QuestionRecord, index: number): string {
   const marker = question.kind === 'yesno' ? index + 1 : OPTION_LETTERS[index];

@@ -6,7 +6,6 @@ import type { QuestionSet, SectionId } from '../../../src/content/types';
 import {
   BLIND_SOLVE_DIRECTORY,
   HIDDEN_SOLVE_DIRECTORY,
-  isFirstOnStimulus,
   readQuestionRecords,
 } from '../bank';
 import {
@@ -21,6 +20,7 @@ import {
   type HiddenSolveLog,
 } from '../checks/hiddenSolves';
 import { hashStemAndOptions, hashWording } from '../hashes';
+import { isFirstOnStimulus } from '../sets';
 import { formatBlindExport, formatHiddenExport } from './exportText';
 import { MIN_ESTIMATE_SECONDS } from './instructions';
 import { formatKey, normaliseAnswer } from './notation';

@@ -6,13 +6,13 @@ import { parseArgs } from 'node:util';
 import type { QuestionRecord, QuestionSet } from '../../../src/content/types';
 import {
   getSetFilePath,
-  getSetId,
   listSetIds,
   readQuestionRecords,
   readSet,
   type Selection,
   selectQuestions,
 } from '../bank';
+import { getSetId } from '../sets';
 
 /** What differs between a blind solve and a hidden-stimulus solve. */
 export interface SolveMethod<Solve> {

@@ -1,13 +1,13 @@
-import { mean, range, round, sumBy } from 'es-toolkit';
+import { mean, range, round, sum } from 'es-toolkit';
 import { MIN_TARGET_SECONDS } from '../../../src/content/schema';
 import type { QuestionSet } from '../../../src/content/types';
-import { parsePaperSetId } from '../bank';
 import type { BlindSolveLog } from '../checks/blindSolves';
 import {
   getEstimates,
   getPaperLimits,
   getTargetTolerance,
 } from '../checks/timing';
+import { parsePaperSetId } from '../sets';
 
 const MIN_SCALE = 0.95;
 const MAX_SCALE = 1.2;
@@ -23,8 +23,6 @@ const SCALES = range(
 
 export type TargetFit =
   { scale: number; targets: number[] } | { error: string };
-
-const sumSeconds = (values: number[]) => sumBy(values, seconds => seconds);
 
 /** Rounding never takes a target outside its tolerance. */
 function scaleEstimates(estimates: number[], scale: number): number[] {
@@ -44,8 +42,8 @@ function fitPaperTargets(set: QuestionSet, estimates: number[]): TargetFit {
   const { minTargetTotal, maxTargetTotal, maxEstimateTotal } =
     getPaperLimits(set);
   const getTargetTotal = (scale: number) =>
-    sumSeconds(scaleEstimates(estimates, scale));
-  const estimateTotal = sumSeconds(estimates);
+    sum(scaleEstimates(estimates, scale));
+  const estimateTotal = sum(estimates);
   const excess = Math.max(
     estimateTotal - maxEstimateTotal,
     Math.ceil((getTargetTotal(MIN_SCALE) - maxTargetTotal) / MIN_SCALE),

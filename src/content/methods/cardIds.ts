@@ -1,4 +1,4 @@
-import { QUESTION_TYPES, type QuestionType } from '../questionTypes';
+import type { QuestionType } from '../questionTypes';
 
 /** The cards that apply to every section. */
 export const TECHNIQUE_IDS = [
@@ -8,8 +8,6 @@ export const TECHNIQUE_IDS = [
   'stamina',
   'calculator',
 ] as const;
-
-export const METHOD_CARD_IDS = [...QUESTION_TYPES, ...TECHNIQUE_IDS];
 
 export type TechniqueId = (typeof TECHNIQUE_IDS)[number];
 export type MethodCardId = QuestionType | TechniqueId;

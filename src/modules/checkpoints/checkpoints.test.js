@@ -1,8 +1,8 @@
-import { sum, windowed } from 'es-toolkit';
+import { windowed } from 'es-toolkit';
 import fc from 'fast-check';
 import { createQuestions } from '../../../test/support/questionFixtures';
 import { startDrill } from '../../../test/support/sessionFixtures';
-import { CATALOGUE } from '../../content';
+import { bundledContent, CATALOGUE } from '../../content';
 import { SECTION_IDS } from '../../content/sections';
 import { formatClock } from '../../utils/format';
 import { CUSTOM_LIMITS } from '../pacer/setup';
@@ -72,23 +72,21 @@ test('every paper in the bank has checkpoints', () => {
   expect(faults.map(({ paperId }) => paperId)).toEqual([]);
 });
 
-test('no checkpoint splits a passage or a data set in the bank', () => {
-  const faults = PAPER_SECTIONS.filter(
-    ({ sectionId, setSizes, checkpoints }) => {
-      const setEnds = setSizes.map((_, index) =>
-        sum(setSizes.slice(0, index + 1)),
-      );
-      return (
+test('no checkpoint splits a passage or a data set in the bank', async () => {
+  const splitStimulusIds = [];
+  for (const { sectionId, questionIds, checkpoints } of PAPER_SECTIONS) {
+    const questions = await bundledContent.loadQuestions(questionIds);
+    for (const { questionCount } of checkpoints) {
+      const { stimulusId } = questions[questionCount - 1];
+      if (
         sectionId !== 'SJ' &&
-        checkpoints.some(
-          ({ questionCount }) => !setEnds.includes(questionCount),
-        )
-      );
-    },
-  );
-  expect(faults.map(fault => `${fault.paperId} ${fault.sectionId}`)).toEqual(
-    [],
-  );
+        questions[questionCount]?.stimulusId === stimulusId
+      ) {
+        splitStimulusIds.push(stimulusId);
+      }
+    }
+  }
+  expect(splitStimulusIds).toEqual([]);
 });
 
 test('a drill as long as a sprint section has no checkpoints', () => {

@@ -1,10 +1,12 @@
 import { createPracticeContext } from '../../../test/support/sessionFixtures';
 import { CATALOGUE } from '../../content';
-import { METHOD_CARD_IDS } from '../../content/methods/cardIds';
+import { METHOD_CARDS } from '../../content/methods/cards';
 import { canStart } from './launch';
 import { createMethodDrillRequest, findDrillMethod } from './methodDrills';
 
-const DRILLED_CARD_IDS = METHOD_CARD_IDS.filter(id => id !== 'calculator');
+const DRILLED_CARD_IDS = Object.keys(METHOD_CARDS).filter(
+  id => id !== 'calculator',
+);
 
 function listDrillableCards(isPremium) {
   const context = createPracticeContext({ catalogue: CATALOGUE, isPremium });

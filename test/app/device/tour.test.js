@@ -1,7 +1,7 @@
 // Mounts every screen. A route with no entry in `VISITS` is opened without parameters.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { difference, uniq } from 'es-toolkit';
-import { METHOD_CARD_IDS } from '../../../src/content/methods/cardIds';
+import { METHOD_CARDS } from '../../../src/content/methods/cards';
 import { QUESTION_TYPES } from '../../../src/content/questionTypes';
 import { TRAINER_IDS, TRAINERS } from '../../../src/modules/trainers/trainers';
 import {
@@ -86,9 +86,11 @@ const VISITS = {
     await advanceSeconds(0);
     inspectScreen();
     await visitScreen('Redo', undefined, 'Show answer');
-    await visitScreen('MethodCard', { cardId: METHOD_CARD_IDS[0] });
+    await visitScreen('MethodCard', { cardId: QUESTION_TYPES[0] });
     // The examples, which are the same on every plan, cover each kind of question.
-    for (const cardId of isPremium ? METHOD_CARD_IDS : ['calculator']) {
+    for (const cardId of isPremium
+      ? Object.keys(METHOD_CARDS)
+      : ['calculator']) {
       await visitScreen('WorkedExample', { cardId }, 'First step');
     }
     await visitScreen('Article', { articleId: 'measures' });
