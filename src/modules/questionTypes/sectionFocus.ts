@@ -2,7 +2,7 @@ import { sortBy, uniq } from 'es-toolkit';
 import type { TypeAssessment, TypeVerdict } from './typeAssessment';
 
 /** From the most urgent. */
-const FAULT_VERDICTS: TypeVerdict[] = ['weakAndSlow', 'weak', 'slow'];
+export const FAULT_VERDICTS: TypeVerdict[] = ['weakAndSlow', 'weak', 'slow'];
 /** With this many slow types, and none on target, the fault is the user's pace and no one type's. */
 const MIN_SLOW_THROUGHOUT_COUNT = 3;
 

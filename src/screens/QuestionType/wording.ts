@@ -11,6 +11,7 @@ import type {
 import type { NextAction } from '../../modules/reports/nextAction';
 import { isAccuracySkillKey } from '../../modules/skills/skills';
 import { formatMarkCount } from '../../utils/format';
+import { FAULT_VERDICTS } from '../../modules/questionTypes/sectionFocus';
 
 const ADVICE_BY_VERDICT: Record<TypeVerdict, string> = {
   weakAndSlow:
@@ -23,8 +24,6 @@ const ADVICE_BY_VERDICT: Record<TypeVerdict, string> = {
   tooEarly:
     'Read the method, then drill this type. It is the quickest way to find out.',
 };
-
-const FAULT_VERDICTS: TypeVerdict[] = ['weakAndSlow', 'weak', 'slow'];
 
 function describeAction({
   questionType,
