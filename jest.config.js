@@ -13,9 +13,24 @@ const ES_MODULE_PACKAGES = [
   'yocto-queue',
 ];
 
+// Reading a global through Jest's sandbox is slow, which dominates the tests that play many sessions or rounds.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+];
+
 const baseProject = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   transform: {
     '\\.(m?js|tsx?)$': '<rootDir>/test/support/sharedTransformer.js',
   },
@@ -36,6 +51,10 @@ function createAppProject(platform, directories) {
 }
 
 module.exports = {
+  // The default is one worker on two cores.
+  maxWorkers: 2,
+  // This timeout only bounds a failure, so it allows for a slow machine and an empty Babel cache.
+  testTimeout: 180_000,
   projects: [
     {
       ...baseProject,
