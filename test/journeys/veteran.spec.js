@@ -53,7 +53,20 @@ test('the readiness band follows the lowest of the section skills and pace', asy
   await expect(
     card.getByText(getBandName(lowestValue), { exact: true }),
   ).toBeVisible();
-  await expect(card).toContainText(`at ${lowestValue}`);
+  for (const name of READINESS_SKILL_NAMES) {
+    await expect(
+      getImage(card, `${name}: Skill ${values[name]}`),
+    ).toBeVisible();
+  }
+  // The bank decides whether the veteran's recent results would earn the next band.
+  const namePattern = READINESS_SKILL_NAMES.filter(
+    name => values[name] === lowestValue,
+  ).join('|');
+  await expect(card).toContainText(
+    new RegExp(
+      `(${namePattern}) holds you back: that skill is at ${lowestValue}|More evidence needed: your recent (${namePattern}) results`,
+    ),
+  );
   await expect(card).toContainText(/Rising|Steady|Falling/);
 });
 
