@@ -37,6 +37,9 @@ defineFlow('trainers', 'premium', async (page, inspect) => {
   await tapButton(page, 'Continue');
   await expireRound(page);
   await inspect('result', 'accuracy', 3);
+  await page.getByTestId('round-misses').getByRole('button').click();
+  await inspect('miss', 'Miss 1 of 1');
+  await tapButton(page, 'Close');
   await tapButton(page, 'Done');
 
   await openTrainer(page, 'mentalMaths');
