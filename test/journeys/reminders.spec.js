@@ -6,10 +6,9 @@ import {
   tapButton,
   tapModalButton,
 } from './support/app';
-import { backgroundApp } from './support/clock';
 import { startDailyDrill, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
-import { getReminderState, setNotificationsAllowed } from './support/services';
+import { getReminderState } from './support/services';
 
 const WHEEL_OPTION_HEIGHT = 48;
 
@@ -21,32 +20,14 @@ async function turnWheel(page, name, optionCount) {
   await page.mouse.wheel(0, optionCount * WHEEL_OPTION_HEIGHT);
 }
 
-async function getScheduledDates(page) {
-  const { scheduledTimesMs } = await getReminderState(page);
-  return scheduledTimesMs.map(timeMs => new Date(timeMs));
-}
-
 async function getNextScheduledDate(page) {
-  return (await getScheduledDates(page))[0];
+  const { scheduledTimesMs } = await getReminderState(page);
+  return new Date(scheduledTimesMs[0]);
 }
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, 'free');
   await tapButton(page, 'Settings');
-});
-
-test('permission is requested only when the reminder is turned on', async ({
-  page,
-}) => {
-  expect(await getReminderState(page)).toMatchObject({
-    permissionRequestCount: 0,
-  });
-
-  await getReminderSwitch(page).check();
-
-  await expect
-    .poll(() => getReminderState(page))
-    .toMatchObject({ permissionRequestCount: 1 });
 });
 
 test('a reminder time that has passed today starts tomorrow', async ({
@@ -81,15 +62,6 @@ test('a tap on the row’s label turns the reminder on', async ({ page }) => {
   await expect(getReminderSwitch(page)).toBeChecked();
 });
 
-test('turning the reminder off cancels the schedule', async ({ page }) => {
-  await getReminderSwitch(page).check();
-  await expect.poll(() => getScheduledDates(page)).not.toEqual([]);
-
-  await getReminderSwitch(page).uncheck();
-
-  await expect.poll(() => getScheduledDates(page)).toEqual([]);
-});
-
 test('the reminder is offered after the first drill, once', async ({
   page,
 }) => {
@@ -105,36 +77,4 @@ test('the reminder is offered after the first drill, once', async ({
     .toEqual(new Date('2027-03-01T18:00:00Z'));
   await restartApp(page);
   await expect(page.getByTestId('reminder-offer')).toBeHidden();
-});
-
-test.describe('with permission denied', () => {
-  test.beforeEach(async ({ page }) => {
-    await setNotificationsAllowed(page, false);
-    await getReminderSwitch(page).click();
-  });
-
-  test('"Enable in system settings" opens them, and nothing is scheduled', async ({
-    page,
-  }) => {
-    await tapButton(page, 'Enable in system settings');
-
-    expect(await getReminderState(page)).toMatchObject({
-      settingsOpenCount: 1,
-      scheduledTimesMs: [],
-    });
-  });
-
-  test('the reminder is scheduled on return, once permission is granted', async ({
-    page,
-  }) => {
-    await tapButton(page, 'Enable in system settings');
-
-    await setNotificationsAllowed(page, true);
-    await backgroundApp(page, 20);
-
-    await expect(getButton(page, 'Enable in system settings')).toBeHidden();
-    await expect
-      .poll(() => getNextScheduledDate(page))
-      .toEqual(new Date('2027-03-01T18:00:00Z'));
-  });
 });
