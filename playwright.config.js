@@ -21,6 +21,8 @@ export default defineConfig({
     reducedMotion: 'reduce',
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    // Otherwise Vite compresses the bundle again for every page load.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: getLaunchOptions(),

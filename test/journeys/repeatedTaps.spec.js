@@ -42,9 +42,10 @@ async function tapInSeries(page, name, count) {
   );
 }
 
-test.use({ reducedMotion: 'no-preference' });
-
-test.use({ viewport: { width: 320, height: 568 } });
+test.use({
+  reducedMotion: 'no-preference',
+  viewport: { width: 320, height: 568 },
+});
 
 test.describe('in a mock', () => {
   test.beforeEach(({ page }) => openApp(page, 'premium'));

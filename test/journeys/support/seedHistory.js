@@ -1,15 +1,25 @@
 import { execFileSync } from 'node:child_process';
+import { memoize } from 'es-toolkit';
 import { restartApp } from './app';
 import { waitForWrites } from './storage';
 
+/** `command` is a script's path and its arguments. Each worker runs a command once. */
+const runScript = memoize(
+  // Runs under tsx, because Playwright's loader rejects the bank's dynamic JSON imports.
+  command =>
+    execFileSync(process.execPath, ['--import=tsx', ...command], {
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+    }),
+  { getCacheKey: command => command.join(' ') },
+);
+
 /** Stores the records that the script at `scriptPath` prints, and restarts the app. */
 async function seedRecords(page, scriptPath, scriptArguments) {
-  // Runs under tsx, because Playwright's loader rejects the bank's dynamic JSON imports.
-  const recordsJson = execFileSync(
-    process.execPath,
-    ['--import=tsx', require.resolve(scriptPath), ...scriptArguments],
-    { encoding: 'utf8', maxBuffer: Infinity },
-  );
+  const recordsJson = runScript([
+    require.resolve(scriptPath),
+    ...scriptArguments,
+  ]);
   await waitForWrites(page);
   await page.evaluate(
     json => window.pacemarkDev.appStorage.setMany(JSON.parse(json)),
