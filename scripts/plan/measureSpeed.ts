@@ -69,9 +69,6 @@ function createInputs(
     mistakeList: {
       today: TODAY,
       mistakes,
-      lockedCount: 0,
-      withheldCount: 0,
-      savedIds: new Set(),
       redoneTodayCount: 0,
     },
     trainerProgress: INITIAL_TRAINER_PROGRESS,

@@ -20,8 +20,8 @@ import {
 } from '../support/planActions';
 import { playScript } from '../support/scriptedCandidates';
 import { killApp, launchApp } from '../support/testApp';
-import { openScreen } from './support/navigation';
 import { device } from './support/nativeModules';
+import { openScreen } from './support/navigation';
 import {
   advanceSeconds,
   expectText,

@@ -1,7 +1,7 @@
 import { keyBy, range } from 'es-toolkit';
 import { buildCatalogue } from '../../scripts/content/catalogue';
-import { resolveSet } from '../../src/content/resolveSet';
 import { QUESTION_TYPES_BY_SECTION } from '../../src/content/questionTypes';
+import { resolveSet } from '../../src/content/resolveSet';
 import { SECTIONS } from '../../src/content/sections';
 import type {
   Catalogue,

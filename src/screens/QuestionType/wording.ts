@@ -33,7 +33,7 @@ function describeAction({
   const verb = cause === 'parked' ? 'parked' : 'worked through';
   return [
     `${upperFirst(getTypePlural(questionType))} are your next action.`,
-    `Those that you ${verb} cost you ${formatMarkCount(typeMarksLost)} in your latest paper. One paper does not make a weak spot, but it is a good place to win marks back.`,
+    `Those that you ${verb} cost you ${formatMarkCount(typeMarksLost)} in your latest paper. One paper does not make a weak spot, but they are a good place to win marks back.`,
   ];
 }
 
