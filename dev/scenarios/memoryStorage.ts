@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from '../../src/services/storage/writeQueue';
 
+export type MemoryStorage = ReturnType<typeof createMemoryStorage>;
+
 export function createMemoryStorage(values = new Map<string, string>()) {
   const storage: KeyValueStorage = {
     getMany: async keys =>
