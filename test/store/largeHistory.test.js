@@ -67,6 +67,7 @@ describe('with 200 full mocks in a storage that cannot read a value over 2 MB', 
 describe('whatever the history size', () => {
   const SESSION_COUNTS = [1, 51, 1000];
   const recordsBySessionCount = new Map();
+  const sessionIds = [];
 
   const launchWithHistory = sessionCount =>
     launchPremiumApp({ records: recordsBySessionCount.get(sessionCount) });
@@ -93,7 +94,7 @@ describe('whatever the history size', () => {
 
   async function deleteSessionAt(sessionCount, index) {
     const app = await launchWithHistory(sessionCount);
-    await app.progress.deleteSession((await loadHistoryIds(app))[index]);
+    await app.progress.deleteSession(sessionIds[index]);
     await app.waitForWrites();
     return app;
   }
@@ -111,10 +112,10 @@ describe('whatever the history size', () => {
 
   beforeAll(async () => {
     const app = await launchPremiumApp();
-    let storedCount = 0;
     for (const sessionCount of SESSION_COUNTS) {
-      await fillHistory(app, sessionCount - storedCount);
-      storedCount = sessionCount;
+      sessionIds.push(
+        ...(await fillHistory(app, sessionCount - sessionIds.length)),
+      );
       recordsBySessionCount.set(sessionCount, new Map(app.storage.records));
     }
   });
@@ -160,6 +161,23 @@ describe('whatever the history size', () => {
     const { storage } = await deleteSessionAt(1000, 999);
     const writtenRecords = new Map(storage.writtenBatches.flat());
     expect(findKeys(writtenRecords, /^history:/)).toHaveLength(1);
+  });
+
+  test('deleting the newest of 1000 sessions reads only the last history page', async () => {
+    const { storage } = await deleteSessionAt(1000, 999);
+    expect(
+      uniq(storage.readKeys).filter(key => key.startsWith('history:')),
+    ).toEqual(['history:49']);
+  });
+
+  test('a partly loaded history loads the rest in order, after a new session', async () => {
+    const app = await launchWithHistory(51);
+    await app.progress.loadHistory(entries => entries.length > 0);
+    const [newId] = await fillHistory(app, 1);
+    expect(await loadHistoryIds(app)).toEqual([
+      ...sessionIds.slice(0, 51),
+      newId,
+    ]);
   });
 
   test.each([0, 20, 21, 50])(

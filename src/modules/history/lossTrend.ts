@@ -3,7 +3,7 @@ import { getRules } from '../exam/sessionKinds';
 import { getUnplannedLoss, sumScores } from '../reports/score';
 import type { HistoryEntry } from './historyEntry';
 
-const MAX_CHARTED_MOCK_COUNT = 10;
+export const MAX_CHARTED_MOCK_COUNT = 10;
 
 export function getRecentMocks(
   entries: readonly HistoryEntry[],

@@ -3,7 +3,6 @@ import {
   type PropsWithChildren,
   useCallback,
   useEffect,
-  useMemo,
   useState,
 } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +18,6 @@ import { ClockIcon, TrashIcon } from '../../config/icons';
 import { LIST_OVERRIDE_PROPS } from '../../config/lists';
 import { RESULT_ROUTES, type ScreenProps } from '../../config/routes';
 import { useStores } from '../../context/StoresContext';
-import { usePacer, useProgress } from '../../hooks/useStoreState';
 import { getRules } from '../../modules/exam/sessionKinds';
 import {
   ACCURACY_SKILL_KEYS,
@@ -33,9 +31,12 @@ import {
   getItemId,
   type HistoryItem,
   isPacerPaper,
-  mergeNewestFirst,
 } from './historyItems';
+import { useHistoryItems } from './hooks/useHistoryItems';
 import { useStyles } from './styles';
+
+/** Older rows are read once the list's end is within this many screens. */
+const PRELOADED_SCREEN_COUNT = 2;
 
 const SUMMARY_CARDS = (
   <>
@@ -74,31 +75,17 @@ const FAILURE_MESSAGES = {
 };
 
 export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
-  const { loadHistory, deleteSession } = useStores().progress;
+  const { deleteSession } = useStores().progress;
   const { dismissNotices } = useStores().session;
   const { logger, pacer } = useStores();
   const { bottom } = useSafeAreaInsets();
-  const entries = useProgress(progress => progress.entries);
-  const papers = usePacer(state => state.papers);
-  const items = useMemo(
-    () => mergeNewestFirst(entries, papers),
-    [entries, papers],
-  );
+  const { items, hasReadFailed, loadMore } = useHistoryItems();
   const [itemToDelete, setItemToDelete] = useState<HistoryItem | null>(null);
   const [isEditing, setIsEditing] = useState(false);
-  const [failure, setFailure] = useState<keyof typeof FAILURE_MESSAGES | null>(
-    null,
-  );
+  const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
 
   // Home's notice of an ended session points here, so it has been acted on.
   useEffect(dismissNotices, [dismissNotices]);
-
-  useEffect(() => {
-    loadHistory().catch(error => {
-      logger.logError('Reading the history failed', error);
-      setFailure('read');
-    });
-  }, [loadHistory, logger]);
 
   function deleteItem(item: HistoryItem) {
     if (isPacerPaper(item)) {
@@ -106,10 +93,10 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
       return;
     }
     const { sessionId } = item;
-    setFailure(null);
+    setHasDeletionFailed(false);
     deleteSession(sessionId).then(dismissNotices, error => {
       logger.logError(`Deleting session "${sessionId}" failed`, error);
-      setFailure('deletion');
+      setHasDeletionFailed(true);
     });
   }
 
@@ -140,8 +127,12 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
       isScrollable={false}
       headerRight={<MeasuresButton articleId="measures" />}
     >
-      {failure && (
-        <Banner isFixed tone="danger" message={FAILURE_MESSAGES[failure]} />
+      {(hasDeletionFailed || hasReadFailed) && (
+        <Banner
+          isFixed
+          tone="danger"
+          message={FAILURE_MESSAGES[hasDeletionFailed ? 'deletion' : 'read']}
+        />
       )}
       <FlashList
         testID="history-list"
@@ -149,6 +140,8 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
         data={items}
         keyExtractor={getItemId}
         renderItem={renderRow}
+        onEndReached={loadMore}
+        onEndReachedThreshold={PRELOADED_SCREEN_COUNT}
         ListHeaderComponent={
           <ListHeader>
             {items.length > 0 && (

@@ -133,8 +133,10 @@ export function createHistoryActions(database: Database, state: ProgressState) {
     sessionId: string | null,
   ): Promise<Removal | null> {
     await state.loadQuestionLog();
-    const entries = await state.loadHistory();
-    const index = entries.findIndex(entry => entry.sessionId === sessionId);
+    const findIndex = (entries: readonly HistoryEntry[]) =>
+      entries.findIndex(entry => entry.sessionId === sessionId);
+    const entries = await state.loadHistory(latest => findIndex(latest) > 0);
+    const index = findIndex(entries);
     if (index === -1) {
       return null;
     }

@@ -1,4 +1,4 @@
-import { pick, rangeRight } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { HistoryEntry } from '../../modules/history/historyEntry';
 import { EMPTY_SUMMARY } from '../../modules/history/progressSummary';
@@ -22,9 +22,10 @@ export interface Progress extends RecordData<'overview'> {
   /** Empty until loaded, which launch does not wait for. */
   questionLog: QuestionLog;
   isQuestionLogLoaded: boolean;
-  /** The latest entries, oldest first: all of them once `isHistoryLoaded`. */
+  /** The latest entries, oldest first: all of them once `firstLoadedPageIndex` is 0. */
   entries: readonly HistoryEntry[];
-  isHistoryLoaded: boolean;
+  /** Null until a page is read. */
+  firstLoadedPageIndex: number | null;
   /** Lets the result screen of a session that has just ended open without a read. */
   latestOutcome: SessionOutcome | null;
 }
@@ -42,7 +43,7 @@ export function createProgressState(database: Database) {
     questionLog: EMPTY_QUESTION_LOG,
     isQuestionLogLoaded: false,
     entries: [],
-    isHistoryLoaded: false,
+    firstLoadedPageIndex: null,
     latestOutcome: null,
   }));
 
@@ -50,7 +51,7 @@ export function createProgressState(database: Database) {
     store.setState({
       ...(await rebuildProgress(database, onProgress)),
       isQuestionLogLoaded: true,
-      isHistoryLoaded: true,
+      firstLoadedPageIndex: 0,
       latestOutcome: null,
     });
   }
@@ -94,14 +95,18 @@ export function createProgressState(database: Database) {
     return store.getState().questionLog;
   }
 
-  /** Reads one page per storage call, so that parsing never blocks input for long. The latest are published first. */
-  async function loadHistory(): Promise<readonly HistoryEntry[]> {
-    const { isHistoryLoaded, historyPageCount } = store.getState();
-    if (isHistoryLoaded) {
-      return store.getState().entries;
-    }
-    let entries: HistoryEntry[] = [];
-    for (const pageIndex of rangeRight(historyPageCount)) {
+  /**
+   * Reads earlier pages until the entries satisfy `isEnough`, or else all of them. It reads one page per
+   * storage call, so that parsing never blocks input for long. The latest are published first.
+   */
+  async function loadHistory(
+    isEnough?: (entries: readonly HistoryEntry[]) => boolean,
+  ): Promise<readonly HistoryEntry[]> {
+    const { firstLoadedPageIndex, historyPageCount } = store.getState();
+    let entries = firstLoadedPageIndex === null ? [] : store.getState().entries;
+    let pageIndex = firstLoadedPageIndex ?? historyPageCount;
+    while (pageIndex > 0 && (entries.length === 0 || !isEnough?.(entries))) {
+      pageIndex -= 1;
       const page = await database.readRecord('history', pageIndex);
       if (!page) {
         await rebuildState();
@@ -109,10 +114,10 @@ export function createProgressState(database: Database) {
       }
       entries = [...page.entries, ...entries];
       if (pageIndex === historyPageCount - 2) {
-        store.setState({ entries });
+        store.setState({ entries, firstLoadedPageIndex: pageIndex });
       }
     }
-    store.setState({ entries, isHistoryLoaded: true });
+    store.setState({ entries, firstLoadedPageIndex: pageIndex });
     return entries;
   }
 
