@@ -50,6 +50,11 @@ export function QuestionPanes({
   }, [expandedPane, question.id, isStimulusLocked]);
   const fittedPane = chooseFittedPane(question.stimulus, layout, isCompact);
 
+  function measurePanes(): void {
+    stimulusOverflow.measurePane();
+    questionOverflow.measurePane();
+  }
+
   function getPaneStyle(pane: PaneName) {
     if (layout.isTwoColumn) {
       return styles.column;
@@ -68,6 +73,7 @@ export function QuestionPanes({
   return (
     <View
       testID="question-panes"
+      onLayout={measurePanes}
       style={[styles.panes, layout.isTwoColumn && styles.twoColumns]}
     >
       <ScrollPane

@@ -1,4 +1,4 @@
-import { type ComponentRef, memo, useLayoutEffect, useRef } from 'react';
+import { memo, type RefObject, useLayoutEffect, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 
@@ -6,19 +6,22 @@ interface Props extends ScrollViewProps {
   /** The pane returns to its top when this changes, and keeps its offset otherwise. */
   contentId: string;
   testID: string;
+  ref?: RefObject<ScrollView | null>;
 }
 
 export const ScrollPane = memo(function ScrollPaneView({
   contentId,
   contentContainerStyle,
+  ref,
   children,
   ...props
 }: Props) {
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const ownRef = useRef<ScrollView>(null);
+  const scrollView = ref ?? ownRef;
   useLayoutEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });
     scrollView.current?.flashScrollIndicators();
-  }, [contentId]);
+  }, [contentId, scrollView]);
   return (
     <ScrollView
       ref={scrollView}

@@ -1,43 +1,44 @@
-import { debounce } from 'es-toolkit';
-import { useMemo } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { spacing } from '../../../theme';
 
 /** A pane that hides no more than this hides only its padding. */
 const OVERFLOW_TOLERANCE = spacing.compact;
-/** The two heights arrive separately, and a pane can seem to overflow in between. */
-const DEBOUNCE_MS = 20;
 
 export type PaneOverflow = ReturnType<typeof usePaneOverflow>;
 
 /**
- * Tracks how the content of the pane that takes `paneProps` exceeds it. The results are shared
- * values, so that measuring a new question renders nothing.
+ * Tracks how the content of the pane that takes `paneProps` exceeds it. It measures after each render
+ * of the caller, who must also call `measurePane` when the space around the pane changes. The results
+ * are shared values, so that measuring a new question renders nothing.
  */
 export function usePaneOverflow() {
+  const scrollViewRef = useRef<ScrollView>(null);
   const isOverflowing = useSharedValue(false);
   const hasMoreBelow = useSharedValue(false);
-  return useMemo(() => {
-    const metrics = { paneHeight: Infinity, contentHeight: 0, offset: 0 };
-    const publishOverflow = debounce(() => {
-      const hiddenHeight = metrics.contentHeight - metrics.paneHeight;
+  const overflow = useMemo(() => {
+    let hiddenHeight = 0;
+    let offset = 0;
+
+    function publishOverflow(): void {
       isOverflowing.set(hiddenHeight > OVERFLOW_TOLERANCE);
-      hasMoreBelow.set(hiddenHeight - metrics.offset > OVERFLOW_TOLERANCE);
-    }, DEBOUNCE_MS);
-    function updateMetrics(changes: Partial<typeof metrics>) {
-      Object.assign(metrics, changes);
+      hasMoreBelow.set(hiddenHeight - offset > OVERFLOW_TOLERANCE);
+    }
+
+    function measurePane(): void {
+      const pane = scrollViewRef.current?.getNativeScrollRef();
+      hiddenHeight = pane ? pane.scrollHeight - pane.clientHeight : 0;
       publishOverflow();
     }
-    const paneProps = {
-      onLayout: ({ nativeEvent }) =>
-        updateMetrics({ paneHeight: nativeEvent.layout.height }),
-      onContentSizeChange: (_, contentHeight) =>
-        updateMetrics({ contentHeight }),
-      onScroll: ({ nativeEvent }) =>
-        updateMetrics({ offset: nativeEvent.contentOffset.y }),
-      scrollEventThrottle: 16,
-    } satisfies ScrollViewProps;
-    return { isOverflowing, hasMoreBelow, paneProps };
+
+    const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+      offset = nativeEvent.contentOffset.y;
+      publishOverflow();
+    };
+    const paneProps = { ref: scrollViewRef, onScroll, scrollEventThrottle: 16 };
+    return { isOverflowing, hasMoreBelow, paneProps, measurePane };
   }, [hasMoreBelow, isOverflowing]);
+  useLayoutEffect(() => overflow.measurePane());
+  return overflow;
 }
