@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
+import { DeferredContent } from '../../../components/atoms/DeferredContent';
 import { Row } from '../../../components/atoms/Flex';
 import { SectionTile } from '../../../components/atoms/IconTile';
 import { Text } from '../../../components/atoms/Text';
@@ -60,6 +61,26 @@ export function PaperMap({
       matches: matches.filter(result => result.sectionId === score.sectionId),
     }))
     .filter(section => section.matches.length > 0);
+  const [firstCard, ...laterCards] = sections.map(section => (
+    <Card key={section.sectionId}>
+      <ListRow
+        leading={<SectionTile sectionId={section.sectionId} />}
+        title={getSection(section.sectionId).name}
+        subtitle={`You scored ${formatScore(section)}`}
+      />
+      <Row gap="xs" wrap>
+        {section.matches.map(result => (
+          <MapCell
+            key={result.response.orderInSession}
+            result={result}
+            width={cellWidth}
+            isCurrent={result === currentResult}
+            onPress={() => onSelect(filter, result)}
+          />
+        ))}
+      </Row>
+    </Card>
+  ));
   return (
     <Screen
       title="Question map"
@@ -82,26 +103,8 @@ export function PaperMap({
       <Text testID="map-summary" variant="label">
         {describeSelection(matches)}
       </Text>
-      {sections.map(section => (
-        <Card key={section.sectionId}>
-          <ListRow
-            leading={<SectionTile sectionId={section.sectionId} />}
-            title={getSection(section.sectionId).name}
-            subtitle={`You scored ${formatScore(section)}`}
-          />
-          <Row gap="xs" wrap>
-            {section.matches.map(result => (
-              <MapCell
-                key={result.response.orderInSession}
-                result={result}
-                width={cellWidth}
-                isCurrent={result === currentResult}
-                onPress={() => onSelect(filter, result)}
-              />
-            ))}
-          </Row>
-        </Card>
-      ))}
+      {firstCard}
+      <DeferredContent>{laterCards}</DeferredContent>
       {unseenText && <Text variant="caption">{unseenText}</Text>}
     </Screen>
   );
