@@ -19,7 +19,7 @@ import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/gestures';
 import { leavePlayer } from './support/player';
 import { getHistoryRows } from './support/progress';
-import { seedHistory } from './support/seedHistory';
+import { seedHistory, seedScriptedSessions } from './support/seedHistory';
 import { readVersion1Records, replaceRecords } from './support/storage';
 
 /** One session a day for 50 days, newest first. */
@@ -55,6 +55,20 @@ async function expectRowClosed(page, index) {
     .poll(() => getRow(page, index).boundingBox())
     .toMatchObject({ x: CLOSED_ROW_X });
 }
+
+test('scrolling reads older sessions, back to the first', async ({ page }) => {
+  const drill = [{ type: 'drill', mode: 'pace', sectionId: 'QR' }, 'mixed'];
+  const sprint = [{ type: 'mock', kind: 'sprint' }, 'mixed'];
+  await openApp(page, 'premium');
+  await seedScriptedSessions(page, [drill, ...Array(60).fill(sprint)]);
+  await tapButton(page, 'Progress');
+
+  await page.getByTestId('history-list').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(getText(page, 'Pace drill')).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
+});
 
 test.describe('a history of 50 sessions', () => {
   test.beforeEach(async ({ page }) => {
