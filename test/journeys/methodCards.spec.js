@@ -6,7 +6,7 @@ import {
   openApp,
   tapButton,
 } from './support/app';
-import { enterDrill, openBehaviourDrill } from './support/drill';
+import { enterDrill, openBehaviourDrill, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
 import { openMethodCard, revealSteps } from './support/methodCards';
 import { findDisplayedQuestion, getPosition } from './support/player';
@@ -27,6 +27,18 @@ test('a card leads through its worked example to a drill of its type', async ({
   await tapButton(page, 'Drill this type');
   await enterDrill(page);
   expect((await findDisplayedQuestion(page)).type).toBe('puzzle');
+});
+
+test('a summary that blames the method links to its card', async ({ page }) => {
+  await openApp(page, 'premium');
+  await openMethodCard(page, 'DM', 'Logic puzzles');
+  await tapButton(page, 'Drill this type');
+  await enterDrill(page);
+  await submitAnswers(page, 10, { result: 'wrong' });
+
+  await tapButton(page.getByTestId('score'), /^Method: Logic puzzles/);
+
+  await expect(getHeading(page, 'The fast route')).toBeVisible();
 });
 
 test('a free user reads a card, and its drill is locked', async ({ page }) => {

@@ -174,9 +174,14 @@ describe('marks lost to time', () => {
       ...repeatAttempt(9, { seconds: 62 }),
     ];
     expect(getPaperFindingText({ VR: section })).toEqual([
-      'You skipped 3 Verbal Reasoning questions without a guess, and had no time left to answer them.',
+      'You skipped 3 Verbal Reasoning questions without a guess, and never answered them.',
       'Guess first, then flag and move on: a wrong answer costs no more than a blank.',
     ]);
+  });
+
+  test('blanks that were skipped are not put down to slow answers', () => {
+    const section = fillSection(repeatAttempt(3, SKIPPED), { seconds: 80 });
+    expect(getPaperFindingText({ VR: section })[0]).toMatch(/^You skipped 3 /);
   });
 
   test.each([
@@ -280,8 +285,17 @@ describe('marks lost to accuracy', () => {
       getPaperFindingText({ QR: fillSection(repeatAttempt(4, WRONG)) }),
     ).toEqual([
       'You scored 6 of 10 in Quantitative Reasoning.',
-      'That was method more than timing: all 4 marks that you lost there went on questions that you worked through.',
+      'Method cost more than timing: all 4 marks that you lost there went on questions that you worked through.',
     ]);
+  });
+
+  test('an expiry is still named when errors cost more', () => {
+    const section = fillSection(repeatAttempt(5, { ...WRONG, seconds: 70 }), {
+      seconds: 70,
+    });
+    expect(getPaperFindingText({ VR: section })[0]).toBe(
+      'You scored 3 of 10 in Verbal Reasoning, and ran out of time with 2 questions blank.',
+    );
   });
 
   test('mostly half marks are told as near misses', () => {

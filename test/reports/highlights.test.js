@@ -86,6 +86,13 @@ describe('what went well', () => {
     );
   });
 
+  test('is not the parking of questions that were worked through and then flagged', () => {
+    const section = fillSection(
+      repeatAttempt(3, { ...WRONG, firstAction: 'flag' }),
+    );
+    expect(getStrength({ VR: section }).kind).toBe('steadyPace');
+  });
+
   test('gives a free user no figure from a locked panel', () => {
     expect(
       getStrength({ VR: SLOW_SECTION, DM: SLOW_SECTION }, false),

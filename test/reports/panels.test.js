@@ -117,7 +117,7 @@ describe('guess discipline', () => {
     expect(
       getGuessText(fillSection(repeatAttempt(2, { ...PARKED, seconds: 15 }))),
     ).toMatch(
-      /^You made no unplanned guesses\. You parked 2 questions after a short look, which is no fault/,
+      /^You made no unplanned guesses\. You parked 2 questions after a short look, but only a near-instant answer counts/,
     );
   });
 

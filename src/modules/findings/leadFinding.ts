@@ -61,10 +61,9 @@ function explainNextAction(
     pace: verdicts[index],
     verdicts,
   };
-  const isSectionUnfinished = section.pace.kind === 'unfinished';
   if (cause === 'time') {
     // Questions that were blank when the user stopped say nothing about pace.
-    return isSectionUnfinished
+    return section.pace.kind === 'unfinished'
       ? { kind: 'stoppedEarly', answeredCount: countAnswers(figures) }
       : explainTimeLosses(section);
   }
@@ -75,7 +74,7 @@ function explainNextAction(
     ...findErrorPattern(section.results),
     score: scores[index],
     isLowestSection: findLowestScore(figures)?.sectionId === sectionId,
-    isSectionUnfinished,
+    pace: section.pace,
   };
 }
 

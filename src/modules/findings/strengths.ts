@@ -1,5 +1,6 @@
 import { maxBy, orderBy } from 'es-toolkit';
 import type { SectionId } from '../../content/types';
+import { RUSHING_THRESHOLD } from '../exam/grading';
 import type { SessionOutcome } from '../history/sessionOutcome';
 import { getMarkShare } from '../reports/score';
 import {
@@ -9,7 +10,6 @@ import {
 } from './freeFindings';
 import { listSectionIdsOfKind } from './paceVerdict';
 import {
-  isPromptlyParked,
   type QuestionGroup,
   summariseQuestions,
   summariseTypes,
@@ -31,11 +31,16 @@ export type Strength =
   | { kind: 'steadyPace'; sectionIds: SectionId[] }
   | { kind: 'nothingBlank' };
 
+/** A flag on a question that was worked through marks a doubt, and saves no time. */
 export function findPromptParking({
   results,
   report,
 }: SessionOutcome): Strength | null {
-  const parkedCount = results.filter(isPromptlyParked).length;
+  const parkedCount = results.filter(
+    result =>
+      result.isParked &&
+      result.firstVisitSeconds < RUSHING_THRESHOLD * result.targetSeconds,
+  ).length;
   return parkedCount >= MIN_PARKED_COUNT && report.blankCount === 0
     ? { kind: 'promptParking', parkedCount }
     : null;

@@ -54,14 +54,7 @@ export function explainTimeLosses(section: SectionFigures): TimeFinding {
     return createEndedWithBlanksFinding(verdicts);
   }
   const shortage = measureShortage(section);
-  const answers = findSlowAnswers(results);
-  if (answers) {
-    return { kind: 'slowThroughout', answers, shortage };
-  }
-  const sinks = findTimeSinkGroup(results);
-  if (sinks) {
-    return { kind: 'timeSinks', sinks, shortage };
-  }
+  // A guess takes no time, so slowness does not explain a skipped question's blank.
   const skippedCount = results.filter(
     result => isBlank(result) && result.response.wasDeferred,
   ).length;
@@ -71,6 +64,14 @@ export function explainTimeLosses(section: SectionFigures): TimeFinding {
       sectionId: pace.sectionId,
       skippedCount,
     };
+  }
+  const answers = findSlowAnswers(results);
+  if (answers) {
+    return { kind: 'slowThroughout', answers, shortage };
+  }
+  const sinks = findTimeSinkGroup(results);
+  if (sinks) {
+    return { kind: 'timeSinks', sinks, shortage };
   }
   // With no clearer cause, a mean overrun of a second or more is the explanation.
   const answered = summariseQuestions(listAnswered(results));

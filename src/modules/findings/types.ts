@@ -82,7 +82,7 @@ export type ErrorPattern = { errors: QuestionGroup } & (
 export type AccuracyFinding = ErrorPattern & {
   score: SectionMarks;
   isLowestSection: boolean;
-  isSectionUnfinished: boolean;
+  pace: PaceVerdict;
 };
 
 export type FreeFinding =

@@ -38,12 +38,16 @@ function describeGoodTriage({
 }
 
 function describeErrors(finding: AccuracyFinding): Sentences {
-  const { score, errors, isLowestSection, isSectionUnfinished } = finding;
+  const { score, errors, isLowestSection, pace } = finding;
   const name = nameSection(score);
   const marksLost = score.marksAvailable - score.marks;
+  const expiry =
+    pace.kind === 'ranOutOfTime'
+      ? `, and ran out of time with ${formatCount(pace.blankCount, 'question')} blank`
+      : '';
   const lead = isLowestSection
-    ? `${name} was your lowest section, at ${formatScore(score)}.`
-    : `You scored ${formatScore(score)} in ${name}${isSectionUnfinished ? ' before you stopped' : ''}.`;
+    ? `${name} was your lowest section, at ${formatScore(score)}${expiry}.`
+    : `You scored ${formatScore(score)} in ${name}${pace.kind === 'unfinished' ? ' before you stopped' : expiry}.`;
   const describeLosses = (marks: number) =>
     marksLost > 1
       ? `${describePart(marks, marksLost)} marks that you lost there`
@@ -63,7 +67,7 @@ function describeErrors(finding: AccuracyFinding): Sentences {
       return [
         lead,
         errors.marksLost > marksLost / 2
-          ? `That was method more than timing: ${describeLosses(errors.marksLost)} went on ${errors.count === 1 ? 'a question' : 'questions'} that you worked through.`
+          ? `Method cost more than timing: ${describeLosses(errors.marksLost)} went on ${errors.count === 1 ? 'a question' : 'questions'} that you worked through.`
           : `Questions that you worked through cost ${describeLosses(errors.marksLost)}.`,
       ];
   }

@@ -109,7 +109,7 @@ function describeUncountedGuesses(
   ).length;
   return count === 0
     ? null
-    : `You parked ${formatCount(count, 'question')} after a short look, which is no fault, but only a near-instant answer counts as a guess.`;
+    : `You parked ${formatCount(count, 'question')} after a short look, but only a near-instant answer counts as a guess.`;
 }
 
 /** Reads an answer that was worked late as a lack of spare time, never as a guess. */

@@ -96,7 +96,7 @@ export function describeTimeLosses(finding: TimeFinding): Sentences {
       return describeTimeSinks(finding);
     case 'skippedWithoutGuess':
       return [
-        `You skipped ${formatCount(finding.skippedCount, `${nameSection(finding)} question`)} without a guess, and had no time left to answer ${finding.skippedCount === 1 ? 'it' : 'them'}.`,
+        `You skipped ${formatCount(finding.skippedCount, `${nameSection(finding)} question`)} without a guess, and never answered ${finding.skippedCount === 1 ? 'it' : 'them'}.`,
         'Guess first, then flag and move on: a wrong answer costs no more than a blank.',
       ];
     case 'shortOfTime':
