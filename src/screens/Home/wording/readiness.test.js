@@ -28,6 +28,15 @@ test.each([
     { band: 'ready', limitingSkill: { skillKey: 'pace', value: 72.5 } },
     'Every section and your pace are at 70 or more.',
   ],
+  [
+    {
+      band: 'close',
+      trend: 'down',
+      needsOnlyEvidence: true,
+      limitingSkill: { skillKey: 'pace', value: 57 },
+    },
+    'More evidence needed: Pace has dipped, but your recent results as a whole are good enough for Ready, which starts at 70. Keep answering new questions.',
+  ],
 ])('explains readiness %#', (readiness, expected) => {
   expect(explainBand(readiness)).toBe(expected);
 });

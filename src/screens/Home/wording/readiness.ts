@@ -47,9 +47,13 @@ export function explainBand(readiness: Readiness): string {
     readiness.band === 'close'
       ? ['ready', READY_THRESHOLD]
       : ['close', CLOSE_THRESHOLD];
-  return readiness.needsOnlyEvidence
-    ? `More evidence needed: your recent ${name} results are good enough for ${BAND_NAMES[nextBand]}, which starts at ${threshold}. Skills rise in steps, so keep answering new questions.`
-    : `${name} holds you back: that skill is at ${value}, and ${BAND_NAMES[nextBand]} starts at ${threshold}.`;
+  if (!readiness.needsOnlyEvidence) {
+    return `${name} holds you back: that skill is at ${value}, and ${BAND_NAMES[nextBand]} starts at ${threshold}.`;
+  }
+  const verdict = `good enough for ${BAND_NAMES[nextBand]}, which starts at ${threshold}`;
+  return readiness.trend === 'down'
+    ? `More evidence needed: ${name} has dipped, but your recent results as a whole are ${verdict}. Keep answering new questions.`
+    : `More evidence needed: your recent ${name} results are ${verdict}. Skills rise in steps, so keep answering new questions.`;
 }
 
 export function explainReadiness(
