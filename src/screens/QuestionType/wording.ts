@@ -4,6 +4,7 @@ import {
   describeAssessment,
   getTypePlural,
 } from '../../config/questionTypePhrases';
+import { FAULT_VERDICTS } from '../../modules/questionTypes/sectionFocus';
 import type {
   TypeAssessment,
   TypeVerdict,
@@ -11,7 +12,6 @@ import type {
 import type { NextAction } from '../../modules/reports/nextAction';
 import { isAccuracySkillKey } from '../../modules/skills/skills';
 import { formatMarkCount } from '../../utils/format';
-import { FAULT_VERDICTS } from '../../modules/questionTypes/sectionFocus';
 
 const ADVICE_BY_VERDICT: Record<TypeVerdict, string> = {
   weakAndSlow:
