@@ -7,7 +7,8 @@ export default defineConfig({
   testDir: 'test',
   testMatch: '*.spec.js',
   fullyParallel: true,
-  workers: 2,
+  // A journey often waits for a frame or a clock tick, so a third worker keeps two cores busy.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // These timeouts only bound a failure, so they allow for a slow machine.
