@@ -55,7 +55,6 @@ module.exports = {
   maxWorkers: 2,
   // This timeout only bounds a failure, so it allows for a slow machine and an empty Babel cache.
   testTimeout: 180_000,
-  testSequencer: '<rootDir>/test/support/cacheWarmingSequencer.js',
   projects: [
     {
       ...baseProject,
