@@ -22,5 +22,5 @@ defineFlow('today', 'free', async (page, inspect) => {
   await tapButton(page, 'Home');
   await inspectCard('done', 'Done for today');
   await tapButton(page, 'Plan');
-  await inspect('free-plan', 'Last week', 3);
+  await inspect('free-plan', 'This week', 3);
 });
