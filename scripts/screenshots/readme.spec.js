@@ -1,7 +1,7 @@
 // Writes the README's screenshots, of the veteran scenario.
 import {
+  getButton,
   getHeading,
-  getRadio,
   openApp,
   tapButton,
 } from '../../test/journeys/support/app';
@@ -12,6 +12,7 @@ import {
   skipToSection,
   startMock,
 } from '../../test/journeys/support/mock';
+import { getSkillBar } from '../../test/journeys/support/progress';
 
 test('README screenshots', async ({ page }) => {
   async function saveScreenshot(name, landmark) {
@@ -20,14 +21,16 @@ test('README screenshots', async ({ page }) => {
   }
 
   await openApp(page, 'veteran');
-  await saveScreenshot('home', getHeading(page, 'Readiness'));
+  await saveScreenshot('home', getButton(page, /^Daily drill/));
 
   await tapButton(page, 'Progress');
-  await saveScreenshot('progress', getHeading(page, 'Behaviours'));
+  await getSkillBar(page, 'Decision Making').tap();
+  await saveScreenshot('types', getHeading(page, 'Question types'));
+  await tapButton(page, 'Back');
   await tapButton(page, 'Back');
 
-  await tapButton(page, /^Full mock 2/);
-  await saveScreenshot('report', getRadio(page, 'All'));
+  await tapButton(page, /^Full mock 2: /);
+  await saveScreenshot('report', getButton(page, 'Home'));
   await tapButton(page, 'Home');
 
   await startMock(page, 'sprint');
