@@ -28,15 +28,15 @@ const TEXT_SIZES = [
 ];
 
 /**
- * Registers one test for each text size. `visitStates(page, inspect)` starts from `scenario`, and calls
- * `inspect(stateName, expectedText, maxPageCount = 1)` at every state that it reaches.
+ * Registers one test for each text size. `visitStates(page, inspectState)` starts from `scenario`, and calls
+ * `inspectState(stateName, expectedText, maxPageCount = 1)` at every state that it reaches.
  */
 export function defineFlow(flowName, scenario, visitStates) {
   for (const { name, query, displays } of TEXT_SIZES) {
     test(`${flowName} passes the inspection at the ${name} text size`, async ({
       page,
     }) => {
-      async function inspect(stateName, expectedText, maxPageCount = 1) {
+      async function inspectState(stateName, expectedText, maxPageCount = 1) {
         await getText(page, expectedText).first().waitFor();
         const screenName = `${flowName}-${stateName}`;
         for (const display of displays) {
@@ -46,7 +46,7 @@ export function defineFlow(flowName, scenario, visitStates) {
 
       await page.setViewportSize(displays.at(-1).viewport);
       await page.goto(`/?scenario=${scenario}${query}`);
-      await visitStates(page, inspect);
+      await visitStates(page, inspectState);
     });
   }
 }

@@ -11,9 +11,9 @@ import {
 import { readClockSeconds } from '../../journeys/support/player';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('drills', 'premium', async (page, inspect) => {
+defineFlow('drills', 'premium', async (page, inspectState) => {
   async function inspectIntro(stateName) {
-    await inspect(stateName, /^\d+ min/, 2);
+    await inspectState(stateName, /^\d+ min/, 2);
     await enterDrill(page);
   }
 
@@ -27,33 +27,33 @@ defineFlow('drills', 'premium', async (page, inspect) => {
   await page.getByRole('radio').first().click();
   await tapButton(page, 'Flag');
   await tapButton(page, 'Leave');
-  await inspect('leave', 'comes out of its budget');
+  await inspectState('leave', 'comes out of its budget');
   await tapModalButton(page, 'Stay');
   await submitAnswers(page, getQuestions('vr-taster').length - 1, {
     seconds: 40,
   });
-  await inspect('late', 'over budget');
+  await inspectState('late', 'over budget');
   await tapButton(page, 'Answer');
   await tapButton(page, 'Home');
 
   await openBehaviourDrill(page, 'Triage drill', 'QR');
   await inspectIntro('triage-intro');
   await skipSeconds(page, 0.75 * (await readTargetSeconds(page)));
-  await inspect('triage', 'Solve, or guess and flag?');
+  await inspectState('triage', 'Solve, or guess and flag?');
   await expireDrill();
 
   await openBehaviourDrill(page, 'Guess drill', 'VR');
   await inspectIntro('guess-intro');
   await skipSeconds(page, await readTargetSeconds(page));
-  await inspect('guess', 'Time to commit');
+  await inspectState('guess', 'Time to commit');
   await skipSeconds(page, (await readClockSeconds(page)) - 15);
   await tapButton(page, 'Guess and flag');
-  await inspect('guess-now', 'still blank');
+  await inspectState('guess-now', 'still blank');
   await expireDrill();
 
   await openBehaviourDrill(page, 'Pace drill', 'QR');
   await inspectIntro('pace-intro');
   await submitAnswers(page, 1);
   await tapButton(page, 'Calculator');
-  await inspect('pace', / ahead$/);
+  await inspectState('pace', / ahead$/);
 });

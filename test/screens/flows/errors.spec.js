@@ -3,11 +3,11 @@ import { finishMock, startMock } from '../../journeys/support/mock';
 import { failWrites } from '../../journeys/support/storage';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('errors', 'premium', async (page, inspect) => {
+defineFlow('errors', 'premium', async (page, inspectState) => {
   await startMock(page, 'sprint');
   const restoreWrites = await failWrites(page);
   await tapButton(page, 'Next');
-  await inspect('write', 'Couldn’t save');
+  await inspectState('write', 'Couldn’t save');
   await restoreWrites();
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await finishMock(page);
@@ -25,8 +25,8 @@ defineFlow('errors', 'premium', async (page, inspect) => {
   };
   await page.evaluate(failAppReads);
   await tapButton(page, /^Sprint mock 1/);
-  await inspect('session', 'couldn’t be opened');
+  await inspectState('session', 'couldn’t be opened');
   await page.addInitScript(failAppReads);
   await page.reload();
-  await inspect('launch', 'couldn’t be read', 2);
+  await inspectState('launch', 'couldn’t be read', 2);
 });

@@ -1,15 +1,15 @@
 import { tapButton } from '../../journeys/support/app';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('history', 'veteran', async (page, inspect) => {
-  await inspect('home', 'Latest report', 4);
+defineFlow('history', 'veteran', async (page, inspectState) => {
+  await inspectState('home', 'Latest report', 4);
   await tapButton(page, 'Progress');
-  await inspect('progress', 'History', 6);
+  await inspectState('progress', 'History', 6);
   await tapButton(page, 'Edit');
-  await inspect('edit', 'Done', 2);
+  await inspectState('edit', 'Done', 2);
   await page
     .getByRole('button', { name: /^Delete/ })
     .first()
     .click();
-  await inspect('delete', 'Delete this session?');
+  await inspectState('delete', 'Delete this session?');
 });

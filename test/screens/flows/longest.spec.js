@@ -9,7 +9,7 @@ import {
 } from '../../journeys/support/mock';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('longest', 'premium', async (page, inspect) => {
+defineFlow('longest', 'premium', async (page, inspectState) => {
   await startMock(page, 'full');
   for (const sectionId of SECTION_IDS) {
     const questions = getQuestions(`full-1-${sectionId.toLowerCase()}`);
@@ -20,8 +20,8 @@ defineFlow('longest', 'premium', async (page, inspect) => {
     const number = questions.indexOf(longest) + 1;
     await skipToSection(page, sectionId);
     await goToQuestion(page, number);
-    await inspect(sectionId, `${sectionId} · ${number} of`, 2);
+    await inspectState(sectionId, `${sectionId} · ${number} of`, 2);
   }
   await tapButton(page, 'Navigator');
-  await inspect('navigator', 'Unseen');
+  await inspectState('navigator', 'Unseen');
 });

@@ -5,19 +5,19 @@ import {
 } from '../../journeys/support/methodCards';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('methods', 'free', async (page, inspect) => {
+defineFlow('methods', 'free', async (page, inspectState) => {
   await openMethodCard(page, 'VR', 'Inference');
-  await inspect('card', 'The fast route', 2);
+  await inspectState('card', 'The fast route', 2);
   await tapButton(page, 'Worked example');
   await revealSteps(page, 2);
-  await inspect('example', 'Step 2 of');
+  await inspectState('example', 'Step 2 of');
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
 
   await getRadio(page, 'General').click();
-  await inspect('list', 'Exam technique');
+  await inspectState('list', 'Exam technique');
   await tapButton(page, /^The calculator/);
   await tapButton(page, 'Worked example');
   await revealSteps(page, 4);
-  await inspect('keystrokes', 'Step 4 of');
+  await inspectState('keystrokes', 'Step 4 of');
 });

@@ -15,7 +15,7 @@ import {
 } from '../../journeys/support/mock';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('mistakes', 'premium', async (page, inspect) => {
+defineFlow('mistakes', 'premium', async (page, inspectState) => {
   const statements = findQuestion(
     'sprint-1-dm',
     ({ kind }) => kind === 'yesno',
@@ -35,11 +35,11 @@ defineFlow('mistakes', 'premium', async (page, inspect) => {
   await finishMock(page);
 
   await tapButton(page, 'Review questions');
-  await inspect('review', 'Planned guess', 2);
+  await inspectState('review', 'Planned guess', 2);
   await tapButton(page, /^Map/);
-  await inspect('map', 'Question map');
+  await inspectState('map', 'Question map');
   await tapButton(page, `DM question ${statements.number}, Incomplete`);
-  await inspect('statements', 'You left the first and second blank');
+  await inspectState('statements', 'You left the first and second blank');
   await tapButton(page, 'Back');
   await tapButton(page, 'Home');
 
@@ -48,16 +48,16 @@ defineFlow('mistakes', 'premium', async (page, inspect) => {
   await getButton(page, /, \d questions?$/)
     .first()
     .click();
-  await inspect('list', /^Due today/);
+  await inspectState('list', /^Due today/);
   await tapButton(page, /^Redo \d/);
-  await inspect('redo', 'Redo 1 of');
+  await inspectState('redo', 'Redo 1 of');
   await answerRedo(page, 'wrong');
-  await inspect('redo-result', 'Explanation');
+  await inspectState('redo-result', 'Explanation');
   while (await getButton(page, 'Finish').isHidden()) {
     await tapButton(page, 'Next question');
     await answerRedo(page, 'correct');
     await page.getByTestId('explanation').waitFor();
   }
   await tapButton(page, 'Finish');
-  await inspect('redo-summary', 'right this time');
+  await inspectState('redo-summary', 'right this time');
 });

@@ -12,10 +12,10 @@ import { setAccountPlan } from '../../journeys/support/services';
 import { withdrawQuestion } from '../../journeys/support/storage';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('notices', 'free', async (page, inspect) => {
+defineFlow('notices', 'free', async (page, inspectState) => {
   async function inspectCard(testId, expectedText) {
     await page.getByTestId(testId).evaluate(card => card.scrollIntoView());
-    await inspect(testId, expectedText);
+    await inspectState(testId, expectedText);
   }
 
   await startMock(page, 'sprint');
@@ -31,15 +31,15 @@ defineFlow('notices', 'free', async (page, inspect) => {
   await restartApp(page);
   await inspectCard('resume', 'Paused');
   await tapButton(page, 'Continue free sprint');
-  await inspect('conflict', 'in progress');
+  await inspectState('conflict', 'in progress');
   await tapModalButton(page, 'Resume it');
   await submitAnswers(page, 1);
-  await inspect('withdrawn', 'has been withdrawn');
+  await inspectState('withdrawn', 'has been withdrawn');
 
   await restartApp(page);
   await page.evaluate(() =>
     window.pacemarkDev.appStorage.setItem('seenQuestions', '{'),
   );
   await restartApp(page);
-  await inspect('damaged', 'was damaged');
+  await inspectState('damaged', 'was damaged');
 });

@@ -7,30 +7,30 @@ import {
 } from '../../journeys/support/rehearsal';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('pacer', 'premium', async (page, inspect) => {
+defineFlow('pacer', 'premium', async (page, inspectState) => {
   const fillField = (name, text) => getField(page, name).first().fill(text);
 
   await openPacerSetup(page);
-  await inspect('setup', 'What are you sitting?', 2);
+  await inspectState('setup', 'What are you sitting?', 2);
   await getRadio(page, 'Your own').click();
   await tapButton(page, 'Start pacer');
-  await inspect('custom', 'Enter the minutes');
+  await inspectState('custom', 'Enter the minutes');
   await getRadio(page, 'Section').click();
   await tapButton(page, 'Start pacer');
-  await inspect('lead-in', 'Get ready');
+  await inspectState('lead-in', 'Get ready');
   await skipSeconds(page, 475);
   await fillField('Your question', '9');
   await tapButton(page, 'Save');
-  await inspect('running', 'questions behind', 2);
+  await inspectState('running', 'questions behind', 2);
   await skipSeconds(page, 760);
-  await inspect('sweep', 'Sweep now');
+  await inspectState('sweep', 'Sweep now');
   await tapButton(page, 'Back');
-  await inspect('leave', 'Leave the pacer?');
+  await inspectState('leave', 'Leave the pacer?');
   await restartApp(page, DAY_SECONDS);
   await tapButton(page, 'Add your marks');
   await fillField('Raw marks', '680');
   await tapButton(page, 'Save');
-  await inspect('marks', 'scaled score');
+  await inspectState('marks', 'scaled score');
   await fillField('Raw marks', '26');
   await tapButton(page, 'Save');
 
@@ -43,5 +43,5 @@ defineFlow('pacer', 'premium', async (page, inspect) => {
   await fillField('with 11:00 left', '22');
   await fillField('with 6:00 left', '35');
   await tapButton(page, 'Save');
-  await inspect('result', 'From paper to paper', 3);
+  await inspectState('result', 'From paper to paper', 3);
 });

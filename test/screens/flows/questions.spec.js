@@ -8,7 +8,7 @@ import {
 import { defineFlow } from '../defineFlow';
 
 // A full paper holds every form of question.
-defineFlow('questions', 'premium', async (page, inspect) => {
+defineFlow('questions', 'premium', async (page, inspectState) => {
   async function inspectQuestion(stateName, sectionId, predicate) {
     const { number } = findQuestion(
       `full-1-${sectionId.toLowerCase()}`,
@@ -16,7 +16,7 @@ defineFlow('questions', 'premium', async (page, inspect) => {
     );
     await skipToSection(page, sectionId);
     await goToQuestion(page, number);
-    await inspect(stateName, `${sectionId} · ${number} of`);
+    await inspectState(stateName, `${sectionId} · ${number} of`);
   }
 
   await startMock(page, 'full');
@@ -31,7 +31,7 @@ defineFlow('questions', 'premium', async (page, inspect) => {
   );
   await inspectQuestion('table', 'QR', question => hasBlock(question, 'table'));
   await tapButton(page, 'Calculator');
-  await inspect('calculator', 'MRC');
+  await inspectState('calculator', 'MRC');
   await inspectQuestion('rating', 'SJ', ({ kind }) => kind === 'rating');
   await inspectQuestion('most-least', 'SJ', ({ kind }) => kind === 'multi');
 });

@@ -6,7 +6,7 @@ import { openTestDayPlan } from '../../journeys/support/rehearsal';
 import { seedScriptedSessions } from '../../journeys/support/seedHistory';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('rehearsal', 'premium', async (page, inspect) => {
+defineFlow('rehearsal', 'premium', async (page, inspectState) => {
   await getButton(page, 'Progress').waitFor();
   await seedScriptedSessions(page, [
     [{ type: 'mock', kind: 'section', sectionId: 'VR' }, 'slow'],
@@ -14,22 +14,22 @@ defineFlow('rehearsal', 'premium', async (page, inspect) => {
   ]);
   await tapButton(page, 'Progress');
   await openSession(page, 'DM section paper');
-  await inspect('report', 'Your next action', 2);
+  await inspectState('report', 'Your next action', 2);
   await restartApp(page);
   await openTestDayPlan(page);
-  await inspect('plan', 'Your order of attack', 2);
+  await inspectState('plan', 'Your order of attack', 2);
   await tapButton(page, 'Rehearse a section');
-  await inspect('papers', 'Paper 1');
+  await inspectState('papers', 'Paper 1');
   await tapButton(page, /^Quantitative Reasoning/);
-  await inspect('intro', 'Checkpoint cues', 2);
+  await inspectState('intro', 'Checkpoint cues', 2);
   await restartApp(page);
   await tapButton(page, 'Start full mock');
   await page.getByRole('switch').click();
   await tapButton(page, 'Start');
-  await inspect('instructions', 'How this section works', 2);
+  await inspectState('instructions', 'How this section works', 2);
   await enterSection(page, 'VR');
   await skipSeconds(page, 400);
-  await inspect('cue', 'was due');
+  await inspectState('cue', 'was due');
   await backgroundApp(page, 1000);
-  await inspect('next-instructions', 'while you were away');
+  await inspectState('next-instructions', 'while you were away');
 });

@@ -5,7 +5,7 @@ import { defineFlow } from '../defineFlow';
 
 const SPRINT = { type: 'mock', kind: 'sprint' };
 
-defineFlow('results', 'premium', async (page, inspect) => {
+defineFlow('results', 'premium', async (page, inspectState) => {
   async function openNextSession(title) {
     await tapButton(page, 'Back');
     await openSession(page, title);
@@ -26,17 +26,17 @@ defineFlow('results', 'premium', async (page, inspect) => {
   await getRadio(page.getByTestId('time-bars'), /^SJ/).click();
   await getRadio(page, /^All/).click();
   await page.getByTestId('score').scrollIntoViewIfNeeded();
-  await inspect('full-mock', 'Your next action', 10);
+  await inspectState('full-mock', 'Your next action', 10);
   await openNextSession('Sprint mock 3');
-  await inspect('triaged', 'Since your paper');
+  await inspectState('triaged', 'Since your paper');
   await openNextSession('Sprint mock 2');
-  await inspect('abandoned', 'Not finished');
+  await inspectState('abandoned', 'Not finished');
   await openNextSession('.*[Pp]ace drill');
-  await inspect('pace', 'For next time', 2);
+  await inspectState('pace', 'For next time', 2);
   await openNextSession('.*[Ss]tamina drill');
-  await inspect('stamina', 'For next time', 3);
+  await inspectState('stamina', 'For next time', 3);
   await openNextSession('Sprint mock 1');
-  await inspect('slow', 'Your next action', 2);
+  await inspectState('slow', 'Your next action', 2);
   await openNextSession('Verbal Reasoning taster');
-  await inspect('taster', 'For next time', 2);
+  await inspectState('taster', 'For next time', 2);
 });

@@ -2,17 +2,17 @@ import { tapButton, tapModalButton } from '../../journeys/support/app';
 import { setNotificationsAllowed } from '../../journeys/support/services';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('settings', 'free', async (page, inspect) => {
+defineFlow('settings', 'free', async (page, inspectState) => {
   await tapButton(page, 'Settings');
-  await inspect('free', 'Your test', 5);
+  await inspectState('free', 'Your test', 5);
   await setNotificationsAllowed(page, false);
   await page.getByRole('switch').click();
-  await inspect('blocked', 'Enable in system settings');
+  await inspectState('blocked', 'Enable in system settings');
   await tapButton(page, /^Reminder time/);
-  await inspect('time', 'Remind me at');
+  await inspectState('time', 'Remind me at');
   await tapModalButton(page, 'Cancel');
   await tapButton(page, 'Reset all progress');
-  await inspect('reset', 'Type RESET', 2);
+  await inspectState('reset', 'Type RESET', 2);
   await tapModalButton(page, 'Cancel');
   for (const title of [
     'How this is measured',
@@ -21,7 +21,7 @@ defineFlow('settings', 'free', async (page, inspect) => {
     'Privacy',
   ]) {
     await tapButton(page, title);
-    await inspect(title.replaceAll(' ', '-').toLowerCase(), title);
+    await inspectState(title.replaceAll(' ', '-').toLowerCase(), title);
     await tapButton(page, 'Back');
   }
 });

@@ -7,17 +7,17 @@ import {
 } from '../../journeys/support/storage';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('startup', 'free', async (page, inspect) => {
+defineFlow('startup', 'free', async (page, inspectState) => {
   await tapButton(page, 'Settings');
   const version = FORMAT_VERSION + 1;
   await replaceRecords(page, {
     formatVersion: JSON.stringify({ version, data: version }),
   });
   await page.reload();
-  await inspect('update', 'Update Pacemark');
+  await inspectState('update', 'Update Pacemark');
 
   await replaceRecords(page, readVersion1Records());
   await failWritesAfterReload(page);
   await page.reload();
-  await inspect('upgrade', 'Free some space', 2);
+  await inspectState('upgrade', 'Free some space', 2);
 });

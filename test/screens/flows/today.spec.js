@@ -4,16 +4,16 @@ import { finishMock, startMock } from '../../journeys/support/mock';
 import { leavePlayer } from '../../journeys/support/player';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('today', 'free', async (page, inspect) => {
+defineFlow('today', 'free', async (page, inspectState) => {
   async function inspectCard(stateName, expectedText, maxPageCount) {
     await page.getByTestId('today').evaluate(card => card.scrollIntoView());
-    await inspect(stateName, expectedText, maxPageCount);
+    await inspectState(stateName, expectedText, maxPageCount);
   }
 
   await startDailyDrill(page);
   await submitAnswers(page, 10);
   await tapButton(page, 'Home');
-  await inspect('reminder-offer', 'A reminder at', 2);
+  await inspectState('reminder-offer', 'A reminder at', 2);
   await startMock(page, 'sprint');
   await leavePlayer(page);
   await inspectCard('resume', 'In progress');
@@ -22,5 +22,5 @@ defineFlow('today', 'free', async (page, inspect) => {
   await tapButton(page, 'Home');
   await inspectCard('done', 'Done for today');
   await tapButton(page, 'Plan');
-  await inspect('free-plan', 'This week', 3);
+  await inspectState('free-plan', 'This week', 3);
 });

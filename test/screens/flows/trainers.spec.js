@@ -14,15 +14,15 @@ async function leaveRound(page) {
   await tapModalButton(page, 'Leave round');
 }
 
-defineFlow('trainers', 'premium', async (page, inspect) => {
+defineFlow('trainers', 'premium', async (page, inspectState) => {
   await openTrainers(page);
-  await inspect('list', 'Get faster');
+  await inspectState('list', 'Get faster');
 
   await openTrainer(page, 'calculator');
   let answerItem = await startRound(page, 'calculator');
   await answerItem('right');
   await backgroundApp(page, 60);
-  await inspect('paused', 'Paused');
+  await inspectState('paused', 'Paused');
   await tapButton(page, 'Resume');
   await expireRound(page);
   answerItem = await startRound(page, 'calculator', {
@@ -31,42 +31,42 @@ defineFlow('trainers', 'premium', async (page, inspect) => {
   await answerItem('right');
   await answerItem('long');
   await expect(page.getByTestId('right-flash')).toHaveCSS('opacity', '0');
-  await inspect('calculator', 'The last one took you');
+  await inspectState('calculator', 'The last one took you');
   await answerItem('wrong');
-  await inspect('calculator-miss', 'Right answer');
+  await inspectState('calculator-miss', 'Right answer');
   await tapButton(page, 'Continue');
   await expireRound(page);
-  await inspect('result', 'accuracy', 3);
+  await inspectState('result', 'accuracy', 3);
   await page.getByTestId('round-misses').getByRole('button').click();
-  await inspect('miss', 'Miss 1 of 1');
+  await inspectState('miss', 'Miss 1 of 1');
   await tapButton(page, 'Close');
   await tapButton(page, 'Done');
 
   await openTrainer(page, 'mentalMaths');
   await startRound(page, 'mentalMaths');
-  await inspect('mental-maths', 'Pass');
+  await inspectState('mental-maths', 'Pass');
   await leaveRound(page);
 
   await openTrainer(page, 'dataLookup');
   answerItem = await startRound(page, 'dataLookup');
-  await inspect('data-lookup', 'Pass');
+  await inspectState('data-lookup', 'Pass');
   await answerItem('wrong');
-  await inspect('data-lookup-miss', 'Right answer');
+  await inspectState('data-lookup-miss', 'Right answer');
   await leaveRound(page);
 
   await openTrainer(page, 'syllogisms');
   answerItem = await startRound(page, 'syllogisms');
-  await inspect('syllogisms', 'Pass');
+  await inspectState('syllogisms', 'Pass');
   while (!(await answerItem('wrong')).diagram) {
     await tapButton(page, 'Continue');
   }
-  await inspect('counter-example', 'Right answer', 2);
+  await inspectState('counter-example', 'Right answer', 2);
   await leaveRound(page);
 
   await openTrainer(page, 'scanning');
-  await inspect('intro', 'Passages are limited');
+  await inspectState('intro', 'Passages are limited');
   answerItem = await startRound(page, 'scanning');
-  await inspect('scanning', 'New passage');
+  await inspectState('scanning', 'New passage');
   await answerItem('wrong');
-  await inspect('scanning-miss', 'Right answer');
+  await inspectState('scanning-miss', 'Right answer');
 });

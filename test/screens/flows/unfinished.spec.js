@@ -4,7 +4,7 @@ import { startTaster, submitAnswers } from '../../journeys/support/drill';
 import { leavePlayer } from '../../journeys/support/player';
 import { defineFlow } from '../defineFlow';
 
-defineFlow('unfinished', 'free', async (page, inspect) => {
+defineFlow('unfinished', 'free', async (page, inspectState) => {
   await startTaster(page, 'QR');
   await submitAnswers(page, 1);
   await leavePlayer(page);
@@ -17,9 +17,9 @@ defineFlow('unfinished', 'free', async (page, inspect) => {
   await leavePlayer(page);
 
   await tapButton(page, 'Progress');
-  await inspect('history', 'Ended early', 6);
+  await inspectState('history', 'Ended early', 6);
   await tapButton(page, 'Back');
   await tapButton(page, 'Settings');
   await tapButton(page, 'Reset all progress');
-  await inspect('reset', 'which is in progress', 3);
+  await inspectState('reset', 'which is in progress', 3);
 });
