@@ -35,7 +35,13 @@ export function DataTable({ block, width }: Props) {
       {isScrollable && (
         <Text variant="caption">Scroll sideways for more columns.</Text>
       )}
-      <ScrollView horizontal scrollEnabled={isScrollable} persistentScrollbar>
+      {/* The key resets the scroll offset. A table that fits has none, and reuses the last one's cells. */}
+      <ScrollView
+        key={isScrollable ? block.title : undefined}
+        horizontal
+        scrollEnabled={isScrollable}
+        persistentScrollbar
+      >
         <View role="table" aria-label={block.title} style={styles.table}>
           {rows.map((row, rowIndex) => (
             <View

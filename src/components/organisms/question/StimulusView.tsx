@@ -28,8 +28,7 @@ function BlockView({
     case 'list':
       return <BulletList items={block.items} variant="passage" />;
     case 'table':
-      // The key resets the horizontal scroll offset for a new table.
-      return <DataTable key={block.title} block={block} width={width} />;
+      return <DataTable block={block} width={width} />;
     case 'bar':
       return <BarChart block={block} />;
     case 'pie':
