@@ -1,4 +1,4 @@
-import { countBy, orderBy, partition, sortBy } from 'es-toolkit';
+import { orderBy, sortBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { countSchema } from '../../utils/schemas';
 import { addDays, localDateSchema } from '../../utils/time';
@@ -62,12 +62,13 @@ export function countDueByDate(
   { mistakes, today, redoneTodayCount }: RedoSchedule,
   lastDate: string,
 ): Record<string, number> {
-  const [firstRedosByDate, secondRedosByDate] = partition(
-    mistakes,
-    mistake => mistake.rightCount === 0,
-  ).map(group =>
-    countBy(group, ({ dueDate }) => (dueDate > today ? dueDate : today)),
-  );
+  const firstRedosByDate: Record<string, number> = {};
+  const secondRedosByDate: Record<string, number> = {};
+  for (const { dueDate, rightCount } of mistakes) {
+    const counts = rightCount === 0 ? firstRedosByDate : secondRedosByDate;
+    const date = dueDate > today ? dueDate : today;
+    counts[date] = (counts[date] ?? 0) + 1;
+  }
   let firstBacklog = 0;
   let secondBacklog = 0;
   const dueCounts: Record<string, number> = {};
