@@ -27,6 +27,7 @@ import {
 } from '../modules/mistakes/notes';
 import type { Database } from '../services/storage/database';
 import type { Clock } from '../services/types';
+import { isHistoryBehind } from './dailyDrillStore';
 import type { PracticeStore } from './practiceStore';
 import type { ProgressStore } from './progressStore';
 import { createRecordStore } from './recordStore';
@@ -174,8 +175,13 @@ export function createMistakesStore({
     return outcome;
   }
 
-  for (const source of [practice, savedNotes]) {
-    source.subscribe(() => store.getState().isLoaded && refreshList());
+  const refreshIfLoaded = () => store.getState().isLoaded && refreshList();
+  savedNotes.subscribe(refreshIfLoaded);
+  for (const source of [practice, progress]) {
+    // A session that has ended changes the list again once it is recorded.
+    source.subscribe(
+      () => !isHistoryBehind(practice, progress) && refreshIfLoaded(),
+    );
   }
   return {
     ...store,

@@ -4,7 +4,7 @@ import {
   repeatAttempt,
 } from '../../../test/support/sessionFixtures';
 import { buildHistoryEntry } from './historyEntry';
-import { paginateHistory } from './historyPages';
+import { extendHistory, paginateHistory } from './historyPages';
 import { EMPTY_SUMMARY, summariseHistory } from './progressSummary';
 
 const DRILL_ENTRIES = ['correct', 'wrong', 'blank'].map(outcome =>
@@ -54,3 +54,18 @@ test('whichever sessions remain, the last page alone gives the summary of them a
     { seed: 20270301, numRuns: 50 },
   );
 });
+
+test.each([5, 20, 45])(
+  'extending a history with session %d equals paginating all of it',
+  sequenceNumber => {
+    const entries = createEntries([0, 4, sequenceNumber]);
+    const { pages, summary } = paginateHistory(
+      entries.slice(0, -1),
+      0,
+      EMPTY_SUMMARY,
+    );
+    expect(extendHistory(pages[0], 0, summary, entries.at(-1))).toEqual(
+      paginateHistory(entries, 0, EMPTY_SUMMARY),
+    );
+  },
+);

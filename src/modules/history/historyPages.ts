@@ -44,3 +44,21 @@ export function paginateHistory(
   });
   return { pages, summary };
 }
+
+/** As `paginateHistory`, for `entry` after `lastPage`. `summary` is the fold up to the end of that page. */
+export function extendHistory(
+  lastPage: HistoryPage,
+  lastPageIndex: number,
+  summary: ProgressSummary,
+  entry: HistoryEntry,
+): { pages: HistoryPage[]; summary: ProgressSummary } {
+  const extension = paginateHistory([entry], lastPageIndex, summary);
+  const [{ entries }, ...newPages] = extension.pages;
+  return {
+    pages: [
+      { ...lastPage, entries: [...lastPage.entries, ...entries] },
+      ...newPages,
+    ],
+    summary: extension.summary,
+  };
+}

@@ -4,6 +4,7 @@ import {
   type HistoryEntry,
 } from '../../modules/history/historyEntry';
 import {
+  extendHistory,
   getPageIndex,
   type HistoryPage,
   paginateHistory,
@@ -60,10 +61,11 @@ export function createHistoryActions(database: Database, state: ProgressState) {
     const seenLog = logSeenQuestions(progress.seenLog, [record]);
     const questionLog = logAttempts(progress.questionLog, [record]);
     const lastPageIndex = Math.max(0, progress.historyPageCount - 1);
-    const { pages, summary } = paginateHistory(
-      [...lastPage.entries, entry],
+    const { pages, summary } = extendHistory(
+      lastPage,
       lastPageIndex,
-      lastPage.openingSummary,
+      progress.summary,
+      entry,
     );
     writeSeenLog(database, seenLog);
     writeQuestionLog(database, questionLog, progress.questionLog);
