@@ -60,12 +60,11 @@ function hasFaultImproved(
 }
 
 function getVerdict(
+  { weakness, slowness }: Pick<TypeAssessment, 'weakness' | 'slowness'>,
   tally: WeightedTally,
   tallyBeforeDrill: WeightedTally | null,
   rest: WeightedTally,
 ): TypeVerdict {
-  const weakness = testWeakness(tally, rest);
-  const slowness = testSlowness(tally);
   if (weakness === 'confirmed') {
     return slowness === 'confirmed' ? 'weakAndSlow' : 'weak';
   }
@@ -92,6 +91,7 @@ export function assessType(
     records,
     without(QUESTION_TYPES_BY_SECTION[sectionId], questionType),
   );
+  const weakness = testWeakness(tally, rest);
   const slowness = testSlowness(tally);
   return {
     questionType,
@@ -99,10 +99,10 @@ export function assessType(
     figures: computeFigures(tally),
     figuresBeforeDrill: computeFigures(tallyBeforeDrill),
     restFigures: computeFigures(rest),
-    weakness: testWeakness(tally, rest),
+    weakness,
     slowness,
     lowYield: testLowYield(tally, rest),
-    verdict: getVerdict(tally, tallyBeforeDrill, rest),
+    verdict: getVerdict({ weakness, slowness }, tally, tallyBeforeDrill, rest),
     trainerId:
       slowness === 'confirmed'
         ? TRAINER_BY_QUESTION_TYPE[questionType]
