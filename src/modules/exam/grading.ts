@@ -72,6 +72,12 @@ export function getOutcome({
   return ({ 0: 'wrong', 0.5: 'half', 1: 'right' } as const)[credit];
 }
 
+export function isTimingCause(
+  cause: LossCause | 'parked' | null | undefined,
+): boolean {
+  return cause === 'time' || cause === 'rushing';
+}
+
 /** An answer that was worked late is no guess, and neither is a blank. */
 export function wasGuessed({ guessKind, outcome }: GradedResponse): boolean {
   return (

@@ -1,4 +1,5 @@
 import type { SectionId } from '../../content/types';
+import { isTimingCause } from '../exam/grading';
 import type { SessionOutcome } from '../history/sessionOutcome';
 import { findMockChange, type MockChange } from '../reports/mockChange';
 import { findFreeFinding, getFreeFigures } from './freeFindings';
@@ -57,8 +58,7 @@ function buildPremiumCoaching(
     return buildFreeCoaching(figures);
   }
   const { cause, sectionId } = nextAction;
-  const mistimedSectionId =
-    cause === 'time' || cause === 'rushing' ? sectionId : null;
+  const mistimedSectionId = isTimingCause(cause) ? sectionId : null;
   const finding = findLeadFinding(outcome, figures);
   const isAboutParking = ['goodTriage', 'overParked'].includes(finding.kind);
   const worstPace = findWorstPace(figures.verdicts, mistimedSectionId);

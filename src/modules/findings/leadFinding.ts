@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit';
+import { isTimingCause } from '../exam/grading';
 import type { SessionOutcome } from '../history/sessionOutcome';
 import { findErrorPattern } from './errorPatterns';
 import {
@@ -22,8 +23,7 @@ function findGoodTriage(
   if (
     plannedMarksLost <= marksLost / 2 ||
     report.blankCount > 0 ||
-    cause === 'time' ||
-    cause === 'rushing'
+    isTimingCause(cause)
   ) {
     return null;
   }

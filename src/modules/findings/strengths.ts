@@ -1,6 +1,6 @@
 import { maxBy, orderBy } from 'es-toolkit';
 import type { SectionId } from '../../content/types';
-import { RUSHING_THRESHOLD } from '../exam/grading';
+import { isTimingCause, RUSHING_THRESHOLD } from '../exam/grading';
 import type { SessionOutcome } from '../history/sessionOutcome';
 import { getMarkShare } from '../reports/score';
 import {
@@ -53,7 +53,7 @@ export function findAccurateWork({
 }: SessionOutcome): Strength | null {
   const cause = report.nextAction?.cause;
   const worked = summariseQuestions(results.filter(result => result.isWorked));
-  return (cause === 'time' || cause === 'rushing') &&
+  return isTimingCause(cause) &&
     worked.count >= MIN_WORKED_COUNT &&
     getMarkShare(worked) >= STRONG_MARK_SHARE
     ? { kind: 'accurateWhenWorked', worked }

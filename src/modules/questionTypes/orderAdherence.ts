@@ -1,7 +1,11 @@
 import { uniq } from 'es-toolkit';
 import type { QuestionType } from '../../content/questionTypes';
 import type { SectionId } from '../../content/types';
-import { type GradedResponse, RUSHING_THRESHOLD } from '../exam/grading';
+import {
+  type GradedResponse,
+  isTimingCause,
+  RUSHING_THRESHOLD,
+} from '../exam/grading';
 import { getParkingLimit } from '../exam/parking';
 import {
   isBlank,
@@ -114,8 +118,8 @@ function measureSectionAdherence(
     postponedCount: postponed.length,
     blankCount: postponed.filter(isBlank).length,
     workedInTurn: summariseQuestions(workedInTurn),
-    hasTimingLoss: sectionResults.some(
-      ({ lossCause }) => lossCause === 'time' || lossCause === 'rushing',
+    hasTimingLoss: sectionResults.some(({ lossCause }) =>
+      isTimingCause(lossCause),
     ),
   };
 }

@@ -1,7 +1,11 @@
 import { maxBy, minBy, sumBy, uniq } from 'es-toolkit';
 import * as v from 'valibot';
 import { questionTypeSchema, sectionIdSchema } from '../../content/schema';
-import { type GradedResponse, LOSS_CAUSES } from '../exam/grading';
+import {
+  type GradedResponse,
+  isTimingCause,
+  LOSS_CAUSES,
+} from '../exam/grading';
 import { getAccuracySkillKey, skillKeySchema } from '../skills/skills';
 import {
   computeSectionScores,
@@ -34,9 +38,7 @@ const sumLosses = (results: readonly GradedResponse[]) =>
 
 /** Returns a question's loss cause, with planned losses set apart as "parked". */
 export function getCause({ lossCause, isParked }: GradedResponse) {
-  return isParked && (lossCause === 'time' || lossCause === 'rushing')
-    ? 'parked'
-    : lossCause;
+  return isParked && isTimingCause(lossCause) ? 'parked' : lossCause;
 }
 
 /** `scores` must hold a lost mark. */

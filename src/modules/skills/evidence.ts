@@ -4,6 +4,7 @@ import {
   type GradedResponse,
   gradeSession,
   isOverBudget,
+  isTimingCause,
 } from '../exam/grading';
 import type { Response, Session, SessionRecord } from '../exam/records';
 import { getRules } from '../exam/sessionKinds';
@@ -84,8 +85,7 @@ function measureAccuracy(results: GradedResponse[]): Evidence[] {
 function measurePace(results: GradedResponse[]): Evidence {
   const lostCredit = sumBy(
     results.filter(
-      ({ lossCause, isParked }) =>
-        !isParked && (lossCause === 'time' || lossCause === 'rushing'),
+      ({ lossCause, isParked }) => !isParked && isTimingCause(lossCause),
     ),
     result => 1 - result.credit,
   );

@@ -1,6 +1,7 @@
 import { compact, upperFirst } from 'es-toolkit';
 import { joinSentences } from '../../../config/findingPhrases';
 import { getTypePlural } from '../../../config/questionTypePhrases';
+import { isTimingCause } from '../../../modules/exam/grading';
 import {
   isBlank,
   listUnplannedLosses,
@@ -84,7 +85,7 @@ export function describeNextAction(
   const hasPlannedLoss =
     action.cause !== 'parked' && getPlannedLoss(report, action.cause) > 0;
   const reason = `${hasPlannedLoss ? 'planned losses aside, ' : ''}${nameLosses(outcome, action)} cost you ${describeCost(outcome, action)}.`;
-  const isAboutTiming = action.cause === 'time' || action.cause === 'rushing';
+  const isAboutTiming = isTimingCause(action.cause);
   return joinSentences(
     upperFirst(reason),
     isAboutTiming &&
