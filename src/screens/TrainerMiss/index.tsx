@@ -1,4 +1,5 @@
 import { Button } from '../../components/atoms/Button';
+import { PreviousButton } from '../../components/molecules/PreviousButton';
 import { MissFeedback } from '../../components/organisms/trainers/MissFeedback';
 import { Screen } from '../../components/templates/Screen';
 import type { ScreenProps } from '../../config/routes';
@@ -13,11 +14,7 @@ export function TrainerMissScreen({
   const isLast = index === misses.length - 1;
   const footer = (
     <>
-      <Button
-        label="Previous"
-        tone="quiet"
-        shape="footer"
-        isRepeatable
+      <PreviousButton
         disabled={index === 0}
         onPress={() => navigation.setParams({ index: index - 1 })}
       />

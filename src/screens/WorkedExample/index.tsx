@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Button } from '../../components/atoms/Button';
+import { PreviousButton } from '../../components/molecules/PreviousButton';
 import { MethodCardsLoader } from '../../components/organisms/methodCards/MethodCardsLoader';
 import { MethodDrillButton } from '../../components/organisms/methodCards/MethodDrillButton';
 import { QuestionBody } from '../../components/organisms/question/QuestionBody';
@@ -38,11 +39,7 @@ function ExamplePlayer({
 
   const footer = (
     <>
-      <Button
-        label="Previous"
-        tone="quiet"
-        shape="footer"
-        isRepeatable
+      <PreviousButton
         disabled={!step}
         onPress={() => setStepCount(stepCount - 1)}
       />

@@ -1,5 +1,6 @@
 import { Button } from '../../../components/atoms/Button';
 import { Footer } from '../../../components/molecules/Footer';
+import { PreviousButton } from '../../../components/molecules/PreviousButton';
 import { FlagIcon } from '../../../config/icons';
 import { useStores } from '../../../context/StoresContext';
 import { useSessionState } from '../../../hooks/useStoreState';
@@ -28,11 +29,7 @@ export function QuestionFooter({ onOpenReview }: { onOpenReview(): void }) {
 
   return (
     <Footer>
-      <Button
-        label="Previous"
-        tone="quiet"
-        shape="footer"
-        isRepeatable
+      <PreviousButton
         disabled={isFirst}
         onPress={() => dispatchEvent({ type: 'previous' })}
       />

@@ -3,6 +3,7 @@ import { Button } from '../../../components/atoms/Button';
 import { Row } from '../../../components/atoms/Flex';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
+import { PreviousButton } from '../../../components/molecules/PreviousButton';
 import { LayoutGridIcon } from '../../../config/icons';
 import { useTheme } from '../../../theme';
 
@@ -22,11 +23,7 @@ export function ReviewFooter({
   const { colors } = useTheme();
   return (
     <>
-      <Button
-        label="Previous"
-        tone="quiet"
-        shape="footer"
-        isRepeatable
+      <PreviousButton
         disabled={index === 0}
         onPress={() => onIndexChange(index - 1)}
       />
