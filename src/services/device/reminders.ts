@@ -31,7 +31,17 @@ const NOTIFICATION: Notification = {
     sound: 'default',
     timeoutAfter: DISPLAY_TIMEOUT_MS,
   },
-  ios: { sound: 'default' },
+  ios: {
+    sound: 'default',
+    // notifee's default is a banner over the open app, where it would cover a player's clock.
+    foregroundPresentationOptions: {
+      alert: false,
+      badge: false,
+      banner: false,
+      list: false,
+      sound: false,
+    },
+  },
 };
 
 // notifee expects this handler to be registered outside React. A reminder only opens the app.

@@ -73,6 +73,16 @@ describe('with permission', () => {
     expectText('Enable in system settings');
   });
 
+  if (Platform.OS === 'ios') {
+    test('a reminder does not interrupt the open app', () => {
+      const [{ notification }] = device.pendingNotifications;
+
+      expect(
+        Object.values(notification.ios.foregroundPresentationOptions),
+      ).not.toContain(true);
+    });
+  }
+
   if (Platform.OS === 'android') {
     test('an ignored reminder times out before the next, even if an hour late on a 23-hour day', () => {
       const [{ notification }] = device.pendingNotifications;
