@@ -1,6 +1,7 @@
 import {
   getButton,
   getHeading,
+  getRadio,
   getText,
   openApp,
   tapButton,
@@ -37,6 +38,16 @@ test.describe('the Paywall', () => {
       /^3 months.*£22\.99/,
       /^Lifetime.*£39\.99/,
     ]);
+  });
+
+  test('shows that there is a choice of plans on a small phone', async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await openPaywall(page);
+
+    await expect(getRadio(page, /^3 months.*£/)).toBeInViewport({ ratio: 0.5 });
   });
 
   test('opened offline, loads the prices on a retry', async ({ page }) => {
