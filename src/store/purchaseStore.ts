@@ -25,6 +25,8 @@ export type PurchaseOutcome =
 
 interface PurchaseState {
   openPurchase: OpenPurchase | null;
+  /** Remains after the purchase has closed. */
+  latestPurchase: OpenPurchase | null;
   isRestoring: boolean;
   /** The result of the latest purchase or restore, for as long as it is true. */
   outcome: PurchaseOutcome | null;
@@ -49,10 +51,10 @@ export function createPurchaseStore(
   const { clock } = services;
   const store = createStore<PurchaseState>(() => ({
     openPurchase: null,
+    latestPurchase: null,
     isRestoring: false,
     outcome: null,
   }));
-  let latestPurchase: OpenPurchase | null = null;
 
   /** Only a pending purchase is stored. The entitlement check at launch settles the others. */
   function setOpenPurchase(
@@ -68,7 +70,7 @@ export function createPurchaseStore(
   }
 
   function applyAnswer(purchase: OpenPurchase, failure: CallFailure | null) {
-    if (purchase !== latestPurchase) {
+    if (purchase !== store.getState().latestPurchase) {
       return;
     }
     if (isPurchaseGranted(purchase, entitlement.getState().currentPlan)) {
@@ -91,7 +93,7 @@ export function createPurchaseStore(
       startedAt: toTimestamp(clock.getEpochMs()),
       previousPlan: entitlement.getState().currentPlan,
     };
-    latestPurchase = purchase;
+    store.setState({ latestPurchase: purchase });
     setOpenPurchase(purchase, null);
 
     const answer = entitlement.runTransaction(adapter =>
@@ -112,11 +114,11 @@ export function createPurchaseStore(
     if (!canRestore(store.getState())) {
       return;
     }
-    const purchaseAtStart = latestPurchase;
+    const purchaseAtStart = store.getState().latestPurchase;
     store.setState({ isRestoring: true, outcome: null });
 
     function showResult({ failure }: { failure: CallFailure | null }): void {
-      if (latestPurchase === purchaseAtStart) {
+      if (store.getState().latestPurchase === purchaseAtStart) {
         const { isPremium } = entitlement.getState();
         store.setState({
           outcome: failure ?? (isPremium ? 'restored' : 'nothingToRestore'),
@@ -148,9 +150,8 @@ export function createPurchaseStore(
   }
 
   async function loadPendingPurchase(): Promise<void> {
-    store.setState({
-      openPurchase: await database.readRecord('pendingPurchase'),
-    });
+    const purchase = await database.readRecord('pendingPurchase');
+    store.setState({ openPurchase: purchase, latestPurchase: purchase });
   }
 
   entitlement.subscribe(({ currentPlan, isPremium }, previous) => {

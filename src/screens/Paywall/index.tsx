@@ -19,7 +19,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { openRequest } = useLauncher();
   const outcome = usePurchaseOutcome();
   const plan = useCurrentPlan();
-  const [initialPlan] = useState(plan);
+  const [previousPlan, setPreviousPlan] = useState(plan);
+  // A plan that ends during this visit is not one that a purchase replaces.
+  if (previousPlan && !plan) {
+    setPreviousPlan(null);
+  }
 
   // The user may have bought on another device since the last check.
   useEffect(() => {
@@ -50,12 +54,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
   const isFinished =
     outcome === 'purchased' ||
-    plan?.planId !== initialPlan?.planId ||
+    plan?.planId !== previousPlan?.planId ||
     listOfferedPlanIds(plan).length === 0;
   return plan && isFinished ? (
     <Confirmation
       plan={plan}
-      previousPlan={initialPlan}
+      previousPlan={previousPlan}
       onContinue={continueToRequest}
     />
   ) : (

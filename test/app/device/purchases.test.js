@@ -46,6 +46,13 @@ async function startTrial(outcome) {
   await pressButton('Start 7-day free trial');
 }
 
+async function changeToLifetime(outcome) {
+  billing.setOutcome(outcome, ['purchase']);
+  await pressButton(/Change Premium plan|Extend Premium/);
+  await selectPlan(/Lifetime/);
+  await pressButton(/^Buy Lifetime/);
+}
+
 beforeEach(() => {
   mockPublisher = null;
   Linking.openURL.mockReset().mockResolvedValue();
@@ -208,12 +215,45 @@ describe('a monthly subscriber', () => {
   });
 
   test('is led to cancel Monthly after buying Lifetime', async () => {
-    await pressButton(/Change Premium plan/);
-    await selectPlan(/Lifetime/);
-
-    await pressButton(/^Buy Lifetime/);
+    await changeToLifetime('success');
 
     expectText('Cancel Monthly');
+  });
+
+  test.each([
+    ['on another screen', () => advanceSeconds(10)],
+    ['at the next launch', killAndRelaunch],
+  ])(
+    'is told to cancel Monthly when Lifetime is granted %s',
+    async (_, waitForGrant) => {
+      await changeToLifetime('pending');
+      await pressButton('Back');
+
+      billing.approvePendingPurchase();
+      await waitForGrant();
+
+      expectText(/went through.*Monthly keeps renewing/);
+    },
+  );
+
+  test.each(['pending', 'noAnswer'])(
+    'is promised a change of plan, not an unlock, with outcome %s',
+    async outcome => {
+      await changeToLifetime(outcome);
+
+      await advanceSeconds(15);
+
+      expectText(/your plan changes/i);
+    },
+  );
+
+  test('whose plan ends as the Paywall opens then buys as a free user', async () => {
+    billing.setAccountPlan(null);
+
+    await changeToLifetime('success');
+
+    expectText('Premium is unlocked');
+    expect(screen.queryByText('Cancel Monthly')).toBeNull();
   });
 
   test('in grace is told when Premium locks', async () => {

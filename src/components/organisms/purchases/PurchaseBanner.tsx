@@ -1,14 +1,15 @@
+import { useStore } from 'zustand';
 import {
   CheckIcon,
   HourglassIcon,
   type Icon,
   WifiOffIcon,
 } from '../../../config/icons';
-import { PURCHASE_MESSAGES } from '../../../config/purchaseText';
 import { useStores } from '../../../context/StoresContext';
 import { usePurchaseOutcome } from '../../../hooks/usePurchaseOutcome';
 import type { PurchaseOutcome } from '../../../store/purchaseStore';
 import { Banner } from '../../molecules/Banner';
+import { describeOutcome } from './outcomeText';
 
 const ICONS: Partial<Record<PurchaseOutcome, Icon>> = {
   purchased: CheckIcon,
@@ -25,13 +26,17 @@ export function OutcomeBanner({
   outcome: PurchaseOutcome;
   onDismiss?(): void;
 }) {
+  const previousPlanId = useStore(
+    useStores().purchase,
+    state => state.latestPurchase?.previousPlan?.planId,
+  );
   const isSuccess = outcome === 'purchased' || outcome === 'restored';
   return (
     <Banner
       isFixed
       tone={isSuccess ? 'good' : 'warning'}
       icon={ICONS[outcome]}
-      message={PURCHASE_MESSAGES[outcome]}
+      message={describeOutcome(outcome, previousPlanId)}
       onDismiss={onDismiss}
     />
   );
