@@ -4,10 +4,17 @@ import {
   Appearance,
   NativeModules,
   Platform,
+  StyleSheet,
 } from 'react-native';
-import { MAX_FIXED_FONT_SCALE, typography } from '../../../src/theme';
+import { MAX_FIXED_FONT_SCALE, spacing, typography } from '../../../src/theme';
 import { blockCall } from '../../support/testStorage';
-import { setReminderOn, startMock } from '../support/actions';
+import {
+  finishMock,
+  getSession,
+  setReminderOn,
+  startDrill,
+  startMock,
+} from '../support/actions';
 import { getNativeScreenProps, openScreen } from '../support/navigation';
 import {
   advanceSeconds,
@@ -79,6 +86,30 @@ describe('a mock’s clock', () => {
       fontSize: expectedScale * typography.digits.fontSize,
       lineHeight: expectedScale * typography.digits.lineHeight,
     });
+  });
+});
+
+test('the calculator’s readout is larger than the clock', async () => {
+  await renderHome();
+  await startDrill();
+
+  await pressButton('Calculator');
+
+  const readout = screen.getByTestId('calculator-display');
+  expect(StyleSheet.flatten(readout.props.style).fontSize).toBeGreaterThan(
+    typography.digits.fontSize,
+  );
+});
+
+test('an option’s label in a review is inset from its border', async () => {
+  await renderHome();
+  await startMock();
+  await finishMock();
+
+  await openScreen('QuestionReview', { sessionId: getSession().id });
+
+  expect(screen.getByRole('radio', { name: /Correct answer/ })).toHaveStyle({
+    padding: spacing.sm,
   });
 });
 

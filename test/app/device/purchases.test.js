@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { finishMock, startMock } from '../support/actions';
 import { setAppState, suspendApp } from '../support/deviceEvents';
 import { openScreen } from '../support/navigation';
 import {
@@ -282,6 +283,25 @@ test('a second 3-month block extends the first', async () => {
 
   expectText('Your plan is updated');
   expectText(/Ends on 1 September 2027/);
+});
+
+test('a locked report says what each panel would tell', async () => {
+  await renderHome();
+  await startMock();
+
+  await finishMock();
+
+  for (const titleAndDescription of [
+    /Where your marks went\s*How many marks/,
+    /Time on each question\s*Which questions/,
+    /Guess discipline\s*Whether you guessed/,
+    /Fatigue\s*Whether your accuracy/,
+    /Your next action\s*The habit/,
+  ]) {
+    expect(screen.getByTestId('locked-coaching')).toHaveTextContent(
+      titleAndDescription,
+    );
+  }
 });
 
 describe('the publisher', () => {
