@@ -93,7 +93,10 @@ describe('a purchase that the store confirms after 18 s', () => {
 });
 
 test('the check after a timeout finds a purchase whose answer was lost', async () => {
-  await startPurchase('lifetime', 'lostAnswer', 15);
+  // The grant falls between the polls at 10 s and 20 s.
+  await startPurchase('lifetime', 'noAnswer', 12);
+  billing.setAccountPlan('lifetime');
+  await advanceSeconds(3);
   expect([getOutcome(), isUnlocked()]).toEqual(['purchased', true]);
 });
 
