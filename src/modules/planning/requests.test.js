@@ -7,6 +7,7 @@ import {
   createPracticeContext,
   createSkills,
 } from '../../../test/support/sessionFixtures';
+import { getDrillKey } from '../history/completions';
 import {
   createDrillRequest,
   createNextActionRequest,
@@ -46,6 +47,27 @@ describe('getSkillTarget', () => {
       sectionId,
     });
   });
+
+  test.each([
+    [[], 'QR'],
+    [['QR'], 'SJ'],
+    [['DM', 'QR', 'SJ', 'VR'], 'DM'],
+  ])(
+    'after guess drills in %j, trains guessing in %s',
+    (drilledIds, expected) => {
+      const completions = Object.fromEntries(
+        drilledIds.map((sectionId, sequenceNumber) => [
+          getDrillKey('guess', sectionId),
+          { date: '2027-03-01', sequenceNumber },
+        ]),
+      );
+      const context = createPracticeContext({
+        skills,
+        summary: { completions },
+      });
+      expect(getSkillTarget('guess', context).sectionId).toBe(expected);
+    },
+  );
 });
 
 describe('createDrillRequest', () => {

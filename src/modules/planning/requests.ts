@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 import type { QuestionType } from '../../content/questionTypes';
 import type { Pack, SectionId } from '../../content/types';
 import type { DrillMode } from '../exam/sessionKinds';
@@ -12,6 +12,7 @@ import {
   isAccuracySkillKey,
   type SkillKey,
 } from '../skills/skills';
+import { rankSections } from '../skills/weakness';
 import {
   findWeakestOpenSection,
   getSectionPacks,
@@ -56,13 +57,30 @@ export const BEHAVIOUR_MODES: Record<BehaviourSkillKey, BehaviourMode> = {
   fatigue: 'stamina',
 };
 
+/**
+ * Returns the section whose guess drill was done longest ago, the weakest first. The guess drill
+ * changes no accuracy, so the weakest section would otherwise be chosen every time.
+ */
+function findNextGuessSection({ summary }: PracticeContext): SectionId {
+  return minBy(
+    rankSections(summary.skills),
+    sectionId =>
+      summary.completions[getDrillKey('guess', sectionId)]?.sequenceNumber ??
+      -1,
+  )!;
+}
+
 export function getSkillTarget(
   skillKey: SkillKey,
   context: PracticeContext,
 ): DrillTarget {
-  const sectionId = isAccuracySkillKey(skillKey)
-    ? getSkillSectionId(skillKey)
-    : findWeakestOpenSection(context);
+  if (isAccuracySkillKey(skillKey)) {
+    return { skillKey, sectionId: getSkillSectionId(skillKey) };
+  }
+  const sectionId =
+    skillKey === 'guess'
+      ? findNextGuessSection(context)
+      : findWeakestOpenSection(context);
   return { skillKey, sectionId };
 }
 
