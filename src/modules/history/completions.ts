@@ -3,7 +3,11 @@ import { QUESTION_TYPES } from '../../content/questionTypes';
 import type { MockKind, SectionId } from '../../content/types';
 import { countSchema } from '../../utils/schemas';
 import { addDays, localDateSchema } from '../../utils/time';
-import { getRules, type DrillMode } from '../exam/sessionKinds';
+import {
+  type DrillMode,
+  getRules,
+  type SessionFormat,
+} from '../exam/sessionKinds';
 import type { HistoryEntry } from './historyEntry';
 
 /** The latest completion of each kind of session. Equivalent sessions share a key, so the number of keys is fixed. */
@@ -29,21 +33,30 @@ export function getTypeKey(questionType: string): string {
   return `type:${questionType}`;
 }
 
-/** A drill also completes a question type that made up most of it. */
-function listKeys(entry: HistoryEntry): string[] {
-  if (entry.type !== 'drill') {
-    return [getPaperKey(entry.type, entry.sectionId)];
+/** Lists the keys that a session completes whatever its answers are. `sectionId` is its first section. */
+export function listSessionKeys(
+  session: SessionFormat & { templateOrPackId: string },
+  sectionId: SectionId,
+): string[] {
+  if (session.type !== 'drill') {
+    return [getPaperKey(session.type, sectionId)];
   }
+  const drillKey = getDrillKey(session.drillMode, sectionId);
+  return session.drillMode === 'type'
+    ? [drillKey, getTypeKey(session.templateOrPackId)]
+    : [drillKey];
+}
+
+/** A drill also completes a question type that made up most of it. */
+function listEntryKeys(entry: HistoryEntry): string[] {
+  const keys = listSessionKeys(entry, entry.sectionId);
   const mainType =
-    entry.drillMode === 'type'
-      ? entry.templateOrPackId
-      : QUESTION_TYPES.find(
-          type =>
-            (entry.typeTallies[type]?.answerCount ?? 0) >
-            entry.questionCount / 2,
-        );
-  const drillKey = getDrillKey(entry.drillMode, entry.sectionId);
-  return mainType ? [drillKey, getTypeKey(mainType)] : [drillKey];
+    getRules(entry).player === 'drill' &&
+    QUESTION_TYPES.find(
+      type =>
+        (entry.typeTallies[type]?.answerCount ?? 0) > entry.questionCount / 2,
+    );
+  return mainType ? [...keys, getTypeKey(mainType)] : keys;
 }
 
 /** A session counts once half is answered. So does a paper that ran to its end, however little was. */
@@ -62,7 +75,7 @@ export function applyCompletion(
   };
   return {
     ...completions,
-    ...Object.fromEntries(listKeys(entry).map(key => [key, completion])),
+    ...Object.fromEntries(listEntryKeys(entry).map(key => [key, completion])),
   };
 }
 

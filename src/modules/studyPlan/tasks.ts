@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import { toTimestamp } from '../../utils/time';
-import type { Session } from '../exam/records';
-import { getDrillKey, getPaperKey, getTypeKey } from '../history/completions';
+import { listSessionKeys } from '../history/completions';
 import { countDueOn, type RedoSchedule } from '../mistakes/dueMistakes';
 import { type DailyDrill, getDailyTask } from '../planning/dailyDrill';
 import type { PracticeContext } from '../planning/practiceContext';
@@ -38,16 +37,6 @@ export interface Task {
   doneCount: number;
 }
 
-function listSessionKeys(session: Session): string[] {
-  const { sectionId } = session.sections[0];
-  return session.type === 'drill'
-    ? [
-        getDrillKey(session.drillMode, sectionId),
-        getTypeKey(session.templateOrPackId),
-      ]
-    : [getPaperKey(session.type, sectionId)];
-}
-
 function getSessionStatus(
   key: string,
   { activeSession, summary, today }: PracticeContext,
@@ -55,7 +44,11 @@ function getSessionStatus(
   return {
     isDone: summary.completions[key]?.date === today,
     isActive:
-      activeSession !== null && listSessionKeys(activeSession).includes(key),
+      activeSession !== null &&
+      listSessionKeys(
+        activeSession,
+        activeSession.sections[0].sectionId,
+      ).includes(key),
   };
 }
 
