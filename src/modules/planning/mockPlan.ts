@@ -73,13 +73,3 @@ export function measurePlan(plan: SessionPlan, { seenIds }: PracticeContext) {
     durationSeconds: sumBy(plan.sections, section => section.durationSeconds),
   };
 }
-
-/** Lists the papers of the request's kind that have no seen question. */
-export function listUnseenPapers(
-  request: MockRequest,
-  { catalogue, seenIds }: PracticeContext,
-): MockTemplate[] {
-  return filterPapers(catalogue.mocks, request).filter(paper =>
-    getQuestionIds(paper).every(id => !seenIds.has(id)),
-  );
-}

@@ -1,11 +1,12 @@
 import { joinSentences } from '../../config/findingPhrases';
 import { describePlanDate } from '../../config/planPhrases';
-import { listUnseenPapers } from '../../modules/planning/mockPlan';
 import type { PracticeContext } from '../../modules/planning/practiceContext';
 import { countDaysUntil } from '../../modules/schedule/testDate';
 import { getComingTestDate } from '../../modules/studyPlan/days';
 import {
   filterByKind,
+  isUnseen,
+  listPapers,
   type ScheduledPaper,
 } from '../../modules/studyPlan/papers';
 import { formatCount } from '../../utils/format';
@@ -34,10 +35,8 @@ export function describeFullMockUse(
   context: PracticeContext,
   plannedPapers: readonly ScheduledPaper[],
 ): string | null {
-  const unseenCount = listUnseenPapers(
-    { type: 'mock', kind: 'full' },
-    context,
-  ).length;
+  const papers = listPapers(context.catalogue.mocks, context);
+  const unseenCount = filterByKind(papers, 'full').filter(isUnseen).length;
   const plannedDate = filterByKind(plannedPapers, 'full').at(0)?.date;
   return unseenCount === 0
     ? null
