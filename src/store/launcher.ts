@@ -11,7 +11,6 @@ import type {
 } from '../modules/planning/requests';
 import {
   listRequiredQuestionIds,
-  planRequest,
   startRequestedSession,
 } from '../modules/planning/sessionStart';
 import type { Clock } from '../services/types';
@@ -48,15 +47,6 @@ export function createLauncher({
     // Premium ends at its deadline, whether or not a timer has fired since.
     entitlement.applyExpiry();
     return decideLaunch(request, practice.getState());
-  }
-
-  /** Resolves to the plan and the questions that `request` would start with now. */
-  async function planSession(request: DrillRequest | MockRequest) {
-    const context = practice.getState();
-    const questions = await content.loadQuestions(
-      listRequiredQuestionIds(request, context),
-    );
-    return planRequest(request, context, questions);
   }
 
   async function createSessionState(
@@ -137,7 +127,6 @@ export function createLauncher({
 
   return {
     getLaunchDecision,
-    planSession,
     launchSession,
     syncFreeSprintUsed,
     runBetweenLaunches: (action: () => Promise<void>) => runInOrder(action),

@@ -1,4 +1,9 @@
-import { getDrillSeconds } from '../../src/modules/planning/drillPlan';
+import { bundledContent } from '../../src/content';
+import {
+  getDrillSeconds,
+  listCandidateIds,
+  planDrill,
+} from '../../src/modules/planning/drillPlan';
 import {
   completeSession,
   getPracticeContext,
@@ -17,7 +22,11 @@ const INFERENCE_DRILL = {
 let app;
 
 async function loadClockSeconds(request) {
-  const { plan } = await app.launcher.planSession(request);
+  const context = getPracticeContext(app);
+  const candidates = await bundledContent.loadQuestions(
+    listCandidateIds(request, context),
+  );
+  const { plan } = planDrill(request, context, candidates);
   return plan.sections[0].durationSeconds;
 }
 

@@ -1,5 +1,5 @@
 import type { Question } from '../../content/types';
-import { type SessionPlan, startSession } from '../exam/lifecycle';
+import { startSession } from '../exam/lifecycle';
 import type { Session, SessionState } from '../exam/records';
 import { getQuestionIds } from '../exam/selectors';
 import { listCandidateIds, planDrill } from './drillPlan';
@@ -7,7 +7,7 @@ import { planMock } from './mockPlan';
 import type { PracticeContext } from './practiceContext';
 import type { DrillRequest, MockRequest } from './requests';
 
-/** Lists the ids of the `loadedQuestions` that `planRequest` and `startRequestedSession` need. */
+/** Lists the ids of the `loadedQuestions` that `startRequestedSession` needs. */
 export function listRequiredQuestionIds(
   request: DrillRequest | MockRequest,
   context: PracticeContext,
@@ -17,16 +17,6 @@ export function listRequiredQuestionIds(
     : listCandidateIds(request, context);
 }
 
-export function planRequest(
-  request: DrillRequest | MockRequest,
-  context: PracticeContext,
-  loadedQuestions: Question[],
-): { plan: SessionPlan; questions: Question[] } {
-  return request.type === 'mock'
-    ? { plan: planMock(request, context), questions: loadedQuestions }
-    : planDrill(request, context, loadedQuestions);
-}
-
 export function startRequestedSession(
   request: DrillRequest | MockRequest,
   context: PracticeContext,
@@ -34,7 +24,10 @@ export function startRequestedSession(
   identity: Pick<Session, 'id' | 'sequenceNumber'>,
   nowMs: number,
 ): SessionState {
-  const { plan, questions } = planRequest(request, context, loadedQuestions);
+  const { plan, questions } =
+    request.type === 'mock'
+      ? { plan: planMock(request, context), questions: loadedQuestions }
+      : planDrill(request, context, loadedQuestions);
   const isFreeSprint = plan.type === 'sprint' && !context.access.isPremium;
   return startSession(
     { ...identity, isFreeSprint, plan, questions, seenIds: context.seenIds },

@@ -18,6 +18,7 @@ import {
 } from '../../modules/exam/sessionKinds';
 import {
   countDrillQuestions,
+  getDrillSeconds,
   getDrillSectionId,
   getSourceId,
 } from '../../modules/planning/drillPlan';
@@ -65,6 +66,7 @@ export function DrillIntroScreen({
           request={request}
           sectionId={getDrillSectionId(request, context)}
           icon={icon}
+          budgetSeconds={getDrillSeconds(request, context)}
           {...counts}
         />
       ) : (

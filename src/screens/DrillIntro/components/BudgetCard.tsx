@@ -12,12 +12,12 @@ import type { DrillRequest } from '../../../modules/planning/requests';
 import { MAX_FIXED_FONT_SCALE } from '../../../theme';
 import { formatDuration } from '../../../utils/format';
 import { describeLateAnswers } from '../helpers';
-import { useDrillBudget } from '../hooks/useDrillBudget';
 
 interface Props {
   request: DrillRequest;
   sectionId: SectionId;
   icon: Icon;
+  budgetSeconds: number;
   questionCount: number;
   unseenCount: number;
 }
@@ -26,11 +26,11 @@ export function BudgetCard({
   request,
   sectionId,
   icon,
+  budgetSeconds,
   questionCount,
   unseenCount,
 }: Props) {
   const { isTextLarge } = useLayout();
-  const budgetSeconds = useDrillBudget(request);
   return (
     <Card testID="budget" isHero>
       <Row>
@@ -44,7 +44,7 @@ export function BudgetCard({
             color="onHero"
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
-            {budgetSeconds === null ? '…' : formatDuration(budgetSeconds)}
+            {formatDuration(budgetSeconds)}
           </Text>
           <Text color="onHeroMuted">
             {describeQuestionCounts(questionCount, unseenCount)}
