@@ -17,8 +17,13 @@ function describeMinutes(minutes: number): string {
     : `About ${Math.round(minutes / 30) / 2} hours`;
 }
 
+/** An abandoned session is practice if it has an answer. */
 function isNewcomer({ summary, activeSession }: PracticeContext): boolean {
-  return summary.completedSessionCount === 0 && !activeSession;
+  return (
+    summary.completedSessionCount === 0 &&
+    summary.practiceDays.recentDays.length === 0 &&
+    !activeSession
+  );
 }
 
 export function getHeadline(
