@@ -36,7 +36,7 @@ test('a summary that blames the method links to its card', async ({ page }) => {
   await enterDrill(page);
   await submitAnswers(page, 10, { result: 'wrong' });
 
-  await tapButton(page.getByTestId('score'), /^Method: Logic puzzles/);
+  await tapButton(page, /^Method: Logic puzzles/);
 
   await expect(getHeading(page, 'The fast route')).toBeVisible();
 });

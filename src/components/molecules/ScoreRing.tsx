@@ -5,8 +5,8 @@ import { typography, useTheme } from '../../theme';
 import { formatMarks, formatScore } from '../../utils/format';
 import { SvgLabel } from '../atoms/SvgLabel';
 
-const SIZE = 88;
-const STROKE_WIDTH = 7;
+const SIZE = 64;
+const STROKE_WIDTH = 5;
 const CENTRE = SIZE / 2;
 const RADIUS = CENTRE - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -35,15 +35,15 @@ export function ScoreRing({ score }: { score: Score }) {
         />
         <SvgLabel
           x={CENTRE}
-          y={CENTRE - 8}
+          y={CENTRE - 7}
           text={formatMarks(score.marks)}
-          size={typography.hero.fontSize}
+          size={typography.title.fontSize}
           color="heading"
           isBold
         />
         <SvgLabel
           x={CENTRE}
-          y={CENTRE + 15}
+          y={CENTRE + 11}
           text={`of ${score.marksAvailable}`}
         />
       </Svg>

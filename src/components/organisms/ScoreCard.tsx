@@ -37,22 +37,24 @@ export function ScoreCard({
   const totalledIds = getHeadlineSections(entry).map(score => score.sectionId);
   return (
     <Card testID="score">
-      <Layout gap="md">
+      <Layout gap="compact">
         <ScoreRing score={getHeadlineScore(entry)} />
         <Column gap="xs" fill={!isTextLarge}>
           <Text
             role="heading"
-            variant={isTextLarge ? 'label' : 'header'}
+            variant={isTextLarge ? 'label' : 'cardTitle'}
             color="heading"
           >
             {getSessionTitle(entry)}
           </Text>
-          <Text>
-            {totalledIds.length < entry.sectionScores.length
-              ? `Marks in ${totalledIds.join(' + ')}`
-              : `Marks from ${formatCount(entry.questionCount, 'question')}`}
-          </Text>
-          <Text variant="caption">{formatDateTime(entry.endedAt)}</Text>
+          <Column gap="none">
+            <Text variant="caption" color="textBody">
+              {totalledIds.length < entry.sectionScores.length
+                ? `Marks in ${totalledIds.join(' + ')}`
+                : `Marks from ${formatCount(entry.questionCount, 'question')}`}
+            </Text>
+            <Text variant="caption">{formatDateTime(entry.endedAt)}</Text>
+          </Column>
           {qualifiers.length > 0 && (
             <Row gap="xs" wrap>
               {qualifiers.map(label => (

@@ -29,14 +29,21 @@ function DrillSummary({ outcome }: { outcome: SessionOutcome }) {
           <Text variant={isTextLarge ? 'label' : 'cardTitle'}>{lead}</Text>
           {detail && <Text>{detail}</Text>}
         </Column>
-        {questionType && <MethodCardLink cardId={questionType} />}
+        <Column testID="time-bars" gap="sm">
+          <Text role="heading" variant="label" color="heading">
+            Time on each question
+          </Text>
+          <SessionTimeBars format={session} results={results} />
+          <Text>{describeDrillTime(outcome)}</Text>
+        </Column>
       </ScoreCard>
-      <TypeChangeCard outcome={outcome} />
-      <Card testID="time-bars" title="Time on each question">
-        <Text>{describeDrillTime(outcome)}</Text>
-        <SessionTimeBars format={session} results={results} />
-      </Card>
       <DeferredContent>
+        {questionType && (
+          <Card>
+            <MethodCardLink cardId={questionType} />
+          </Card>
+        )}
+        <TypeChangeCard outcome={outcome} />
         {hasFatigueChart(outcome) && (
           <FatigueCard title="Accuracy by quarter" report={report} />
         )}

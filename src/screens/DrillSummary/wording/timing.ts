@@ -20,7 +20,7 @@ function describeUnreached({ results }: SessionOutcome): string | null {
   return `You did not reach ${formatCount(unreached.length, 'question')}${newCount > 0 ? unseen : ''}.`;
 }
 
-/** Returns the sentence above a drill's time bars. */
+/** Returns the sentence below a drill's time bars. */
 export function describeDrillTime(outcome: SessionOutcome): string {
   const { session, results, report } = outcome;
   const [{ ending, usedSeconds, durationSeconds }] = report.pacing;
