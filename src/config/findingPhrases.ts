@@ -2,7 +2,13 @@
 import { compact, upperFirst } from 'es-toolkit';
 import type { QuestionType } from '../content/questionTypes';
 import type { QuestionGroup } from '../modules/findings/questionGroups';
-import { formatCount, formatMarkCount, formatMarks } from '../utils/format';
+import {
+  attachUnit,
+  describeSeconds,
+  formatCount,
+  formatMarkCount,
+  formatMarks,
+} from '../utils/format';
 
 /** A finding in words: its point, then at most one more sentence. */
 export type Sentences = [lead: string, detail?: string];
@@ -46,11 +52,11 @@ export function spellCount(count: number, noun: string): string {
 export function describeDuration(exactSeconds: number): string {
   const seconds = Math.round(exactSeconds);
   if (seconds < 90) {
-    return formatCount(seconds, 'second');
+    return describeSeconds(seconds);
   }
   const stepSeconds = seconds < 300 ? 30 : 60;
   const roundedSeconds = stepSeconds * Math.round(seconds / stepSeconds);
-  return `${roundedSeconds === seconds ? '' : 'about '}${formatMarks(roundedSeconds / 60)} minutes`;
+  return `${roundedSeconds === seconds ? '' : 'about '}${attachUnit(formatMarks(roundedSeconds / 60), 'minutes')}`;
 }
 
 export function describeEarnings(marks: number): string {
@@ -62,7 +68,7 @@ export function describeMeanTime({
   secondsSpent,
   targetSeconds,
 }: QuestionGroup): string {
-  return `${formatCount(Math.round(secondsSpent / count), 'second')} an answer, against a target of ${Math.round(targetSeconds / count)}`;
+  return `${describeSeconds(secondsSpent / count)} an answer, against a target of ${Math.round(targetSeconds / count)}`;
 }
 
 export function describeRushedTime(rushed: QuestionGroup): string {

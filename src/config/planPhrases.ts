@@ -8,7 +8,12 @@ import type { Settings } from '../modules/settings/settings';
 import { type DrillTarget, isAccuracySkillKey } from '../modules/skills/skills';
 import type { PlanItem } from '../modules/studyPlan/planItems';
 import { TRAINERS } from '../modules/trainers/trainers';
-import { formatCount, formatList, formatShortDate } from '../utils/format';
+import {
+  attachUnit,
+  formatCount,
+  formatList,
+  formatShortDate,
+} from '../utils/format';
 import { BEHAVIOUR_DRILLS } from './behaviourDrills';
 import { MOCK_NAMES } from './labels';
 import { QUESTION_TYPE_NAMES } from './questionTypeNames';
@@ -54,7 +59,7 @@ export function describePlanSettings({
   ).map(weekday => formatWeekday(weekday, 'ddd'));
   const rest =
     restNames.length > 0 ? `rest on ${formatList(restNames)}` : 'no rest day';
-  return `Up to ${minutesPerDay} min a day, ${rest}`;
+  return `Up to ${attachUnit(minutesPerDay, 'min')} a day, ${rest}`;
 }
 
 /** A full mock with extra time takes longer than two hours. */

@@ -23,7 +23,7 @@ test.each([
   [
     'a slow type',
     [createPuzzles(16, 20, 90), REST],
-    'Logic puzzles take you too long. Each takes you 90 seconds, for a target of 60.',
+    'Logic puzzles take you too long. Each takes you 90\u00a0seconds, for a target of 60.',
   ],
   [
     'a poor start',

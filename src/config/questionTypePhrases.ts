@@ -4,7 +4,7 @@ import type { QuestionType } from '../content/questionTypes';
 import type { OrderOfAttack } from '../modules/questionTypes/orderOfAttack';
 import type { TypeAssessment } from '../modules/questionTypes/typeAssessment';
 import type { TypeFigures } from '../modules/questionTypes/typeFigures';
-import { formatCount, formatPercent } from '../utils/format';
+import { describeSeconds, formatCount, formatPercent } from '../utils/format';
 import {
   joinSentences,
   QUESTION_TYPE_NOUNS,
@@ -35,7 +35,7 @@ function describeAccuracy(figures: TypeFigures, rest: TypeFigures | null) {
 }
 
 function describeTime({ seconds, targetSeconds }: TypeFigures): string {
-  return `Each takes you ${formatCount(Math.round(seconds), 'second')}, for a target of ${Math.round(targetSeconds)}.`;
+  return `Each takes you ${describeSeconds(seconds)}, for a target of ${Math.round(targetSeconds)}.`;
 }
 
 function explainUncertainty(

@@ -25,7 +25,7 @@ export const SAMPLE_QUESTIONS: readonly SampleQuestion[] = [
 ];
 
 export const SAMPLE_FINDING = {
-  lead: 'Two logic puzzles took 6 minutes and earned nothing.',
+  lead: 'Two logic puzzles took 6\u00a0minutes and earned nothing.',
   detail: 'The clock ran out with 3 Decision Making questions blank.',
 };
 

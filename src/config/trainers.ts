@@ -1,5 +1,6 @@
 import { getBestScore, type TrainerRecord } from '../modules/trainers/record';
 import { LEVELS, type TrainerId } from '../modules/trainers/trainers';
+import { formatDuration, formatSeconds } from '../utils/format';
 import {
   BlendIcon,
   CalculatorIcon,
@@ -67,9 +68,7 @@ export const TRAINER_COPY: Record<TrainerId, TrainerCopy> = {
 
 /** Formats a round's length as "2 min" or "90 s". */
 export function formatRoundLength(seconds: number): string {
-  return seconds % 60 === 0
-    ? `${seconds / 60} min`
-    : `${Math.round(seconds)} s`;
+  return seconds % 60 === 0 ? formatDuration(seconds) : formatSeconds(seconds);
 }
 
 export function describeLevel(level: number): string {

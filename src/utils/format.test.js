@@ -71,11 +71,11 @@ test.each([
 });
 
 test.each([
-  [0, '0 s'],
-  [45.4, '45 s'],
-  [59.6, '1 min'],
-  [120, '2 min'],
-  [125, '2 min 5 s'],
+  [0, '0\u00a0s'],
+  [45.4, '45\u00a0s'],
+  [59.6, '1\u00a0min'],
+  [120, '2\u00a0min'],
+  [125, '2\u00a0min 5\u00a0s'],
 ])('formatDuration(%d) is "%s"', (seconds, expected) => {
   expect(formatDuration(seconds)).toBe(expected);
 });

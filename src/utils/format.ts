@@ -47,14 +47,35 @@ export function describeMinutesLeft(seconds: number): string {
   return `Up to ${formatCount(Math.ceil(seconds / 60), 'minute')} left`;
 }
 
+/** Joins `value` and `unit` with a no-break space, so that they stay on one line. */
+export function attachUnit(value: number | string, unit: string): string {
+  return `${value}\u00a0${unit}`;
+}
+
+/** Formats a duration as "45 s" or "125 s". */
+export function formatSeconds(seconds: number): string {
+  return attachUnit(Math.round(seconds), 's');
+}
+
+/** Formats a duration as "1 second" or "125 seconds". */
+export function describeSeconds(seconds: number): string {
+  const rounded = Math.round(seconds);
+  return attachUnit(
+    formatNumber(rounded),
+    rounded === 1 ? 'second' : 'seconds',
+  );
+}
+
 /** Formats a duration as "45 s", "2 min" or "2 min 5 s". */
 export function formatDuration(seconds: number): string {
   const rounded = Math.round(seconds);
   if (rounded < 60) {
-    return `${rounded} s`;
+    return formatSeconds(rounded);
   }
-  const minutes = `${Math.floor(rounded / 60)} min`;
-  return rounded % 60 === 0 ? minutes : `${minutes} ${rounded % 60} s`;
+  const minutes = attachUnit(Math.floor(rounded / 60), 'min');
+  return rounded % 60 === 0
+    ? minutes
+    : `${minutes} ${formatSeconds(rounded % 60)}`;
 }
 
 export function formatDate(dateOrTimestamp: string): string {

@@ -31,12 +31,12 @@ test.describe('the pace drill', () => {
     await submitAnswers(page, 1, {
       seconds: (await readTargetSeconds(page)) - 12,
     });
-    await expect(getText(page, /^12 s ahead$/)).toBeVisible();
+    await expect(getText(page, /^12\ss ahead$/)).toBeVisible();
 
     await submitAnswers(page, 1, {
       seconds: (await readTargetSeconds(page)) + 32,
     });
-    await expect(getText(page, /^20 s behind$/)).toBeVisible();
+    await expect(getText(page, /^20\ss behind$/)).toBeVisible();
   });
 
   test('marks the second half of the bar as the window', async ({ page }) => {

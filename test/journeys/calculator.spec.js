@@ -112,7 +112,7 @@ test.describe('in a drill', () => {
 
     await skipSeconds(page, 25);
 
-    await expect(getText(page, /^25 s of \d+ s target$/)).toBeVisible();
+    await expect(getText(page, /^25\ss of \d+\ss target$/)).toBeVisible();
   });
 
   test('SJ has no calculator', async ({ page }) => {

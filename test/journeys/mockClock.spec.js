@@ -44,7 +44,7 @@ test('time in the background counts against the section but not the question', a
   await expect(page.getByRole('timer')).toHaveText('4:45');
   await finishMock(page);
   await tapButton(page, 'Review questions');
-  await expect(getText(page, /^15 s against a target/)).toBeVisible();
+  await expect(getText(page, /^15\ss against a target/)).toBeVisible();
 });
 
 test('time in the navigator and the section review does not count against the question', async ({
@@ -60,7 +60,7 @@ test('time in the navigator and the section review does not count against the qu
   await expect(page.getByRole('timer')).toHaveText('4:50');
   await finishMock(page);
   await tapButton(page, 'Review questions');
-  await expect(getText(page, /^10 s against a target/)).toBeVisible();
+  await expect(getText(page, /^10\ss against a target/)).toBeVisible();
 });
 
 test('setting the device clock back gains no time', async ({ page }) => {
@@ -71,7 +71,7 @@ test('setting the device clock back gains no time', async ({ page }) => {
   await expect(page.getByRole('timer')).toHaveText('5:30');
   await finishMock(page);
   await tapButton(page, 'Review questions');
-  await expect(getText(page, /^30 s against a target/)).toBeVisible();
+  await expect(getText(page, /^30\ss against a target/)).toBeVisible();
 });
 
 test('setting the device clock back does not reopen an expired section', async ({

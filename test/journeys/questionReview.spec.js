@@ -76,7 +76,7 @@ test('Question review shows both answers, the explanation, the time and the tria
   await expect(
     getText(
       page,
-      /^40 s against a target of .+ Your first move was to flag it\.$/,
+      /^40\ss against a target of .+ Your first move was to flag it\.$/,
     ),
   ).toBeVisible();
 });

@@ -97,7 +97,7 @@ test('the pacing curve labels the gap, for one section or the whole paper', asyn
   await expect(curve).toHaveAccessibleName(
     /ran out of time with .* not reached/,
   );
-  await expect(curve).toContainText(/\d (min|s) behind/);
+  await expect(curve).toContainText(/\d\s(min|s) behind/);
 
   await getRadio(page, /^All/).click();
 

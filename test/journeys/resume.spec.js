@@ -71,7 +71,7 @@ test.describe('after a restart', () => {
 
     await expect(getPosition(page)).toHaveText('VR · 3 of 12');
     await expect(getChoice(page, question, 'correct')).toBeChecked();
-    await expect(getText(page, /^9 s of \d+ s target$/)).toBeVisible();
+    await expect(getText(page, /^9\ss of \d+\ss target$/)).toBeVisible();
   });
 });
 

@@ -49,15 +49,23 @@ const traceRecord = record =>
 describe('the cue', () => {
   test.each([
     ['at the start', [], 'Finish question 4 with 4:00 left'],
-    ['on an early finish', answerEach(4, 20), 'Checkpoint met · 40 s ahead'],
-    ['on a finish 12 s late', answerEach(4, 33), 'Checkpoint met · On time'],
     [
-      'on a finish 40 s late',
-      answerEach(4, 40),
-      '40 s behind · Park a long one',
+      'on an early finish',
+      answerEach(4, 20),
+      'Checkpoint met · 40\u00a0s ahead',
     ],
     [
-      '15 s after an unmet checkpoint',
+      'on a finish 12\u00a0s late',
+      answerEach(4, 33),
+      'Checkpoint met · On time',
+    ],
+    [
+      'on a finish 40\u00a0s late',
+      answerEach(4, 40),
+      '40\u00a0s behind · Park a long one',
+    ],
+    [
+      '15\u00a0s after an unmet checkpoint',
       [waitSeconds(135)],
       'Question 4 was due with 4:00 left',
     ],
@@ -104,7 +112,7 @@ describe('the report', () => {
       'a steady paper',
       [...answerEach(12, 26), ...END],
       [
-        [true, '16 s ahead'],
+        [true, '16\u00a0s ahead'],
         [true, 'On time'],
         [true, 'No blanks'],
       ],
@@ -113,7 +121,7 @@ describe('the report', () => {
       'a slow paper',
       [...answerEach(8, 60), ...END],
       [
-        [false, '2 min behind'],
+        [false, '2\u00a0min behind'],
         [false, 'Not reached'],
         [false, '7 blanks'],
       ],
@@ -140,7 +148,7 @@ describe('the report', () => {
       'a skip that is never answered',
       [goToNext(), ...answerEach(11, 29), ...END],
       [
-        [true, '33 s ahead'],
+        [true, '33\u00a0s ahead'],
         [true, 'On time'],
         [false, '1 blank'],
       ],

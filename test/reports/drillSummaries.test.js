@@ -63,7 +63,7 @@ describe('a pack drill', () => {
     expect(
       getLesson(completeDrill('pack', repeatAttempt(12, { seconds: 78 }))),
     ).toMatchObject({
-      lead: 'You took 78 seconds an answer, against a target of 60.',
+      lead: 'You took 78\u00a0seconds an answer, against a target of 60.',
       detail:
         'On the test’s clock, time would have run out before your last 3 answers.',
       advice: ADVICE.moveOn,
@@ -73,7 +73,7 @@ describe('a pack drill', () => {
   test.each([
     ['Every answer was right.', 'carryOn', []],
     [
-      'Question 2 took 2 minutes and earned nothing.',
+      'Question 2 took 2\u00a0minutes and earned nothing.',
       'parkEarly',
       [RIGHT, { ...WRONG, seconds: 120 }],
     ],
@@ -196,7 +196,7 @@ test('a slow pace drill that is ended before its budget runs out is not called g
   expect(
     getLesson(playDrill('pace', [...submitAnswers(5, 85), endSessionNow()]))
       .lead,
-  ).toBe('You took 85 seconds an answer, against a target of 60.');
+  ).toBe('You took 85\u00a0seconds an answer, against a target of 60.');
 });
 
 describe('a triage drill', () => {
@@ -306,7 +306,7 @@ test.each([
     );
     expect(
       describeDrillTime(createOutcome(completeDrill('triage', attempts))),
-    ).toBe(`The clock ran out at 10 min. ${expected}`);
+    ).toBe(`The clock ran out at 10\u00a0min. ${expected}`);
   },
 );
 

@@ -89,7 +89,7 @@ describe('three planned guesses and seven right answers', () => {
 
   test('with 165 s unused, bring the advice to go back', () => {
     expect(getTriageText(60)[1]).toBe(
-      'You ended Verbal Reasoning with about 3 minutes left, so next time use that to go back.',
+      'You ended Verbal Reasoning with about 3\u00a0minutes left, so next time use that to go back.',
     );
   });
 });
@@ -102,7 +102,7 @@ describe('marks lost to time', () => {
     expect(
       getPaperFindingText({ DM: fillSection(puzzles, { seconds: 25 }) }),
     ).toEqual([
-      'Three logic puzzles took 9 minutes and earned 1 mark.',
+      'Three logic puzzles took 9\u00a0minutes and earned 1 mark.',
       'The clock ran out with 5 Decision Making questions blank.',
     ]);
   });
@@ -111,7 +111,7 @@ describe('marks lost to time', () => {
     const puzzles = repeatAttempt(3, createPuzzle('correct'));
     expect(
       getPaperFindingText({ DM: fillSection(puzzles, { seconds: 25 }) })[0],
-    ).toBe('Three logic puzzles ran 6 minutes over target.');
+    ).toBe('Three logic puzzles ran 6\u00a0minutes over target.');
   });
 
   test('a single time sink is named by its number', () => {
@@ -120,7 +120,7 @@ describe('marks lost to time', () => {
         QR: fillSection([RIGHT, { ...WRONG, seconds: 360 }]),
       }),
     ).toEqual([
-      'Quantitative Reasoning question 2 took 6 minutes and earned nothing.',
+      'Quantitative Reasoning question 2 took 6\u00a0minutes and earned nothing.',
       'The clock ran out with 5 questions blank.',
     ]);
   });
@@ -131,7 +131,7 @@ describe('marks lost to time', () => {
       { ...WRONG, type: 'puzzle', seconds: 300 },
     ];
     expect(getPaperFindingText({ DM: fillSection(sinks) })[0]).toBe(
-      'Decision Making question 2 took 5 minutes and earned nothing.',
+      'Decision Making question 2 took 5\u00a0minutes and earned nothing.',
     );
   });
 
@@ -143,7 +143,7 @@ describe('marks lost to time', () => {
         QR: SLOW_SECTION,
       }),
     ).toEqual([
-      'In Verbal Reasoning you took 80 seconds an answer, against a target of 60.',
+      'In Verbal Reasoning you took 80\u00a0seconds an answer, against a target of 60.',
       'The clock ran out with 3 questions blank, and it ran out in QR too.',
     ]);
   });
@@ -187,7 +187,7 @@ describe('marks lost to time', () => {
   test.each([
     [
       62,
-      'In Verbal Reasoning you took 62 seconds an answer, against a target of 60.',
+      'In Verbal Reasoning you took 62\u00a0seconds an answer, against a target of 60.',
     ],
     [59, 'You ran short of time in Verbal Reasoning.'],
   ])('an expiry at %d s an answer blames no question', (seconds, expected) => {
@@ -199,7 +199,7 @@ describe('marks lost to time', () => {
     expect(
       getPaperFindingText({ VR: fillSection(repeatAttempt(3, SKIPPED)) })[0],
     ).toBe(
-      'You ended Verbal Reasoning with about 4 minutes left and 3 questions blank.',
+      'You ended Verbal Reasoning with about 4\u00a0minutes left and 3 questions blank.',
     );
   });
 
@@ -224,7 +224,7 @@ describe('marks lost to rushing', () => {
       }),
     ).toEqual([
       'Five rushed answers cost you 5 marks.',
-      'You had time to slow down: you ended VR and DM early, with about 6 minutes unused in all.',
+      'You had time to slow down: you ended VR and DM early, with about 6\u00a0minutes unused in all.',
     ]);
   });
 
@@ -235,7 +235,7 @@ describe('marks lost to rushing', () => {
       }),
     ).toEqual([
       'Three rushed answers cost you 3 marks.',
-      'On those you took 15 seconds an answer, against a target of 60.',
+      'On those you took 15\u00a0seconds an answer, against a target of 60.',
     ]);
   });
 
@@ -252,7 +252,7 @@ describe('marks lost to rushing', () => {
       ...repeatAttempt(3, RUSHED),
     ]);
     expect(getPaperFindingText({ VR: section })).toEqual([
-      'You fell 2 minutes behind in Verbal Reasoning, and hurried to catch up.',
+      'You fell 2\u00a0minutes behind in Verbal Reasoning, and hurried to catch up.',
       'Three rushed answers cost you 3 marks in this paper.',
     ]);
   });

@@ -45,7 +45,7 @@ test('the one expired section is not named again as the lowest', () => {
 
 test.each([
   [
-    'You fell 2 minutes behind in Verbal Reasoning, but still answered every question there.',
+    'You fell 2\u00a0minutes behind in Verbal Reasoning, but still answered every question there.',
     fillSection(repeatAttempt(3, { ...WRONG, seconds: 94 }), { seconds: 35 }),
   ],
   [
@@ -58,11 +58,11 @@ test.each([
     fillSection([WRONG, WRONG], { seconds: 30 }),
   ],
   [
-    'You scored 6 of 10 in Verbal Reasoning, and ended it with 4 minutes left.',
+    'You scored 6 of 10 in Verbal Reasoning, and ended it with 4\u00a0minutes left.',
     fillSection(repeatAttempt(4, RUSHED)),
   ],
   [
-    'You ended Verbal Reasoning with about 4 minutes left and 3 questions blank.',
+    'You ended Verbal Reasoning with about 4\u00a0minutes left and 3 questions blank.',
     fillSection(repeatAttempt(3, SKIPPED)),
   ],
   ['A very strong paper: you dropped only 1 mark.', fillSection([WRONG])],

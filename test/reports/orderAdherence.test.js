@@ -25,19 +25,19 @@ test.each([
     'worked with time to spare',
     [PARKED, WORKED, VENN],
     'You partly followed it',
-    'You put off 1. You worked 1 as it came, which took 3 minutes and earned nothing. You still had time for the rest, so it cost you nothing here.',
+    'You put off 1. You worked 1 as it came, which took 3\u00a0minutes and earned nothing. You still had time for the rest, so it cost you nothing here.',
   ],
   [
     'parked only as far as the allowance',
     [PARKED, PARKED, WORKED, ...Array(5).fill(VENN)],
     'You followed it',
-    'You put off 2. You worked 1 as it came, which took 3 minutes and earned nothing. You still had time for the rest, so it cost you nothing here.',
+    'You put off 2. You worked 1 as it came, which took 3\u00a0minutes and earned nothing. You still had time for the rest, so it cost you nothing here.',
   ],
   [
     'worked at the cost of a blank',
     [WORKED, WORKED, { ...VENN, outcome: 'blank' }],
     'You did not follow it',
-    'You worked 2 as they came, which took 6 minutes and earned nothing.',
+    'You worked 2 as they came, which took 6\u00a0minutes and earned nothing.',
   ],
 ])('with puzzles last in the order, and %s', (_, attempts, lead, detail) => {
   const [adherence] = measureOrderAdherence(

@@ -86,7 +86,7 @@ describe('a section that fell two minutes behind', () => {
 
   test('has the same gap in its sentence', () => {
     expect(getSentence(record)).toBe(
-      'You answered all of Verbal Reasoning, with 1 min 13 s left. You were furthest behind at VR question 3, by 2 min.',
+      'You answered all of Verbal Reasoning, with 1\u00a0min 13\u00a0s left. You were furthest behind at VR question 3, by 2\u00a0min.',
     );
   });
 
@@ -174,7 +174,7 @@ describe('the whole paper’s curve', () => {
 
   test('names the expired section and the widest gap', () => {
     expect(describePaperPace(getVerdicts(record))).toBe(
-      'You ran out of time in Decision Making. You were furthest behind at DM question 7, by 3 min 2 s.',
+      'You ran out of time in Decision Making. You were furthest behind at DM question 7, by 3\u00a0min 2\u00a0s.',
     );
   });
 });

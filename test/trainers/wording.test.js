@@ -23,11 +23,11 @@ function getResult(outcomes, { trainerId, level = 3, answerMs = 4000 } = {}) {
 }
 
 test.each([
-  ['calculator', 'RRR', '3 right in 90 s.'],
-  ['mentalMaths', 'RRRM', '3 right in 2 min, less 1 for 1 miss.'],
-  ['syllogisms', 'RRRRRMM', '5 right in 2 min, less 4 for 2 misses.'],
-  ['syllogisms', 'RMM', '1 right in 2 min, cancelled by 2 misses.'],
-  ['mentalMaths', 'MM', '0 right in 2 min, with 2 misses.'],
+  ['calculator', 'RRR', '3 right in 90\u00a0s.'],
+  ['mentalMaths', 'RRRM', '3 right in 2\u00a0min, less 1 for 1 miss.'],
+  ['syllogisms', 'RRRRRMM', '5 right in 2\u00a0min, less 4 for 2 misses.'],
+  ['syllogisms', 'RMM', '1 right in 2\u00a0min, cancelled by 2 misses.'],
+  ['mentalMaths', 'MM', '0 right in 2\u00a0min, with 2 misses.'],
 ])('the score of %s after %s reads "%s"', (trainerId, outcomes, expected) => {
   expect(describeScore(getResult(outcomes, { trainerId }))).toBe(expected);
 });

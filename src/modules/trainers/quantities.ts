@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit';
-import { formatCount, formatNumber } from '../../utils/format';
+import { attachUnit, formatCount, formatNumber } from '../../utils/format';
 
 export type Formatter = (value: number) => string;
 
@@ -40,9 +40,12 @@ export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) {
-    return `${minutes} min`;
+    return attachUnit(minutes, 'min');
   }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  const hoursText = attachUnit(hours, 'h');
+  return minutes === 0
+    ? hoursText
+    : `${hoursText} ${attachUnit(minutes, 'min')}`;
 }
 
 /** `unit` is a symbol or a regular plural, such as "km" or "litres". */

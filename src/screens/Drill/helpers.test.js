@@ -20,9 +20,9 @@ const answerAfter = seconds =>
   );
 
 test.each([
-  [12, '12 s ahead'],
-  [-20, '20 s behind'],
-  [-75, '1 min 15 s behind'],
+  [12, '12\u00a0s ahead'],
+  [-20, '20\u00a0s behind'],
+  [-75, '1\u00a0min 15\u00a0s behind'],
   [-0.4, 'On pace'],
 ])('describes %d seconds ahead', (secondsAhead, expected) => {
   expect(describePace(secondsAhead)).toBe(expected);

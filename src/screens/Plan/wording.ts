@@ -25,7 +25,7 @@ import type {
 } from '../../modules/studyPlan/practiceLog';
 import type { PlannedDay } from '../../modules/studyPlan/studyPlan';
 import { listOpenTasks, type Task } from '../../modules/studyPlan/tasks';
-import { formatCount, formatList } from '../../utils/format';
+import { attachUnit, formatCount, formatList } from '../../utils/format';
 
 function describeApproach(
   testDate: string,
@@ -83,7 +83,7 @@ export function describeTodayProgress(tasks: readonly Task[]): string | null {
     return null;
   }
   const minutes = sumMinutes(listOpenTasks(tasks).map(({ item }) => item));
-  return minutes === 0 ? 'Done' : `${minutes} min to go`;
+  return minutes === 0 ? 'Done' : `${attachUnit(minutes, 'min')} to go`;
 }
 
 /** Says why an unseen paper has no date. Returns null if each has one. */

@@ -55,12 +55,9 @@ export async function startBehaviourDrill(page, title, sectionId) {
 
 /** Reads the budget that a drill's intro states. */
 export async function readBudgetSeconds(page) {
-  const text = await page
-    .getByTestId('budget-time')
-    .filter({ hasText: /\d/ })
-    .textContent();
+  const text = await page.getByTestId('budget-time').textContent();
   const [, minutes = 0, seconds = 0] = text.match(
-    /^(?:(\d+) min)? ?(?:(\d+) s)?$/,
+    /^(?:(\d+)\smin)? ?(?:(\d+)\ss)?$/,
   );
   return 60 * Number(minutes) + Number(seconds);
 }
@@ -68,7 +65,7 @@ export async function readBudgetSeconds(page) {
 /** Reads the current question's target, which includes any reading time that it carries. */
 export async function readTargetSeconds(page) {
   const text = await page.getByTestId('target-time').textContent();
-  return Number(text.match(/of (\d+) s target/)[1]);
+  return Number(text.match(/of (\d+)\ss target/)[1]);
 }
 
 /** Submits the next `count` answers, with the `options` of `answerQuestion`. Resolves to their questions. */

@@ -13,7 +13,7 @@ import { defineFlow } from '../defineFlow';
 
 defineFlow('drills', 'premium', async (page, inspectState) => {
   async function inspectIntro(stateName) {
-    await inspectState(stateName, /^\d+ min/, 2);
+    await inspectState(stateName, /^\d+\smin/, 2);
     await enterDrill(page);
   }
 

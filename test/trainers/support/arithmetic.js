@@ -13,10 +13,12 @@ export function listNumbers(text) {
 
 /** Rewrites "1 h 20 min" as "80 min". */
 export function convertHoursToMinutes(text) {
-  return text.replace(
-    /(\d+) h\b(?: (\d+) min)?/g,
-    (_, hours, minutes = 0) => `${60 * hours + Number(minutes)} min`,
-  );
+  return text
+    .replaceAll('\u00a0', ' ')
+    .replace(
+      /(\d+) h\b(?: (\d+) min)?/g,
+      (_, hours, minutes = 0) => `${60 * hours + Number(minutes)} min`,
+    );
 }
 
 export function parseQuantity(text) {

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 /** The widest advance of each character class in the app's bold font, in em. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/[ijlI.,:;' ]/, 0.3],
+  [/[ijlI.,:;'\s]/, 0.3],
   [/[frtJ()/?²³-]/, 0.44],
   [/[aceksvxz]/, 0.6],
   [/[mwMW%]/, 1],

@@ -1,7 +1,7 @@
 import { formatMarksPerMinute } from '../../../config/questionTypePhrases';
 import { useLayout } from '../../../hooks/useLayout';
 import type { TypeFigures } from '../../../modules/questionTypes/typeFigures';
-import { formatPercent } from '../../../utils/format';
+import { formatPercent, formatSeconds } from '../../../utils/format';
 import { Column, Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 
@@ -17,8 +17,8 @@ export function TypeStats({ figures, valueVariant }: Props) {
   const stats = [
     { value: formatPercent(figures.accuracy), caption: 'accuracy', flex: 3 },
     {
-      value: `${Math.round(figures.seconds)} s`,
-      caption: `target ${Math.round(figures.targetSeconds)} s`,
+      value: formatSeconds(figures.seconds),
+      caption: `target ${formatSeconds(figures.targetSeconds)}`,
       flex: 4,
     },
     {

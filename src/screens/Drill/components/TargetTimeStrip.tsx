@@ -9,6 +9,7 @@ import { getCurrentResponse } from '../../../modules/exam/selectors';
 import { getRules } from '../../../modules/exam/sessionKinds';
 import { isOverTarget } from '../../../modules/exam/timing';
 import { MAX_FIXED_FONT_SCALE } from '../../../theme';
+import { formatSeconds } from '../../../utils/format';
 import { getDrillHint, getDrillPrompt } from '../helpers';
 import { useStyles } from '../styles';
 
@@ -59,7 +60,7 @@ export function TargetTimeStrip() {
               fill
               style={styles.line}
             >
-              {`${secondsSpent} s of ${Math.round(targetSeconds)} s target`}
+              {`${formatSeconds(secondsSpent)} of ${formatSeconds(targetSeconds)} target`}
             </Text>
             <Text
               variant={isPaceDrill ? 'label' : 'captionBold'}

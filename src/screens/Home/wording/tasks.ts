@@ -9,7 +9,7 @@ import type {
   PlanItem,
 } from '../../../modules/studyPlan/planItems';
 import type { PlanInputs, Task } from '../../../modules/studyPlan/tasks';
-import { formatCount } from '../../../utils/format';
+import { attachUnit, formatCount } from '../../../utils/format';
 import {
   describeDrillSize,
   explainDailyDrill,
@@ -120,7 +120,7 @@ export function describeStatus({
   if (isDone || isActive) {
     return isDone ? 'Done' : 'In progress';
   }
-  return item.minutes > 0 ? `${item.minutes} min` : null;
+  return item.minutes > 0 ? attachUnit(item.minutes, 'min') : null;
 }
 
 /** A done daily drill is not named, because a change of date or an update may have replaced the pick that was played. */

@@ -7,14 +7,15 @@ import {
   listOpenTasks,
   type Task,
 } from '../../../modules/studyPlan/tasks';
+import { attachUnit } from '../../../utils/format';
 
 const MIN_MINUTES_AS_HOURS = 90;
 
 /** Rounds a long day to the nearest half hour. */
 function describeMinutes(minutes: number): string {
   return minutes < MIN_MINUTES_AS_HOURS
-    ? `About ${minutes} min`
-    : `About ${Math.round(minutes / 30) / 2} hours`;
+    ? `About ${attachUnit(minutes, 'min')}`
+    : `About ${attachUnit(Math.round(minutes / 30) / 2, 'hours')}`;
 }
 
 /** An abandoned session is practice if it has an answer. */

@@ -5,7 +5,7 @@ import { Text } from '../../../components/atoms/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useToday } from '../../../hooks/useStoreState';
 import { createThemedStyles, spacing } from '../../../theme';
-import { formatDayAndMonth } from '../../../utils/format';
+import { attachUnit, formatDayAndMonth } from '../../../utils/format';
 
 const DATE_WIDTH = 52;
 
@@ -40,7 +40,9 @@ export function DatedRow({ date, minutes, testID, children }: Props) {
       <Column gap="none" fill={!isTextLarge}>
         {children}
       </Column>
-      {minutes > 0 && <Text variant="captionBold">{`${minutes} min`}</Text>}
+      {minutes > 0 && (
+        <Text variant="captionBold">{attachUnit(minutes, 'min')}</Text>
+      )}
     </Outer>
   );
 }
