@@ -39,7 +39,7 @@ export const ARTICLES: Record<ArticleId, Article> = {
       'Guess discipline':
         'The share of your guesses that were planned, with a flag or a skip. A guess is an almost instant answer, or a hurried one in the last 10% of a section. The guess drill moves only this skill. There, repeats count too, and a blank is an unplanned guess.',
       Stamina:
-        'How well your accuracy holds from the first quarter of a sprint, full mock or stamina drill to the last. Quarters also differ because sections do, so a report says that you fade only if your latest full mocks show a clear drop against your own usual level.',
+        'How well your accuracy holds from the first quarter of a sprint, full mock or stamina drill to the last. A report’s fatigue line draws all four. Quarters also differ because sections do, so a report says that you fade only if your latest full mocks show a clear drop against your own usual level.',
       'A drill’s time budget':
         'It is the total of the questions’ target times. An answer after it keeps its marks, but counts as blank for your skills. Time away from a paused drill uses the budget too, up to the target of the question that you left.',
     },

@@ -61,6 +61,9 @@ export const LOSS_CAUSE_NAMES: Record<LossCause, string> = {
   accuracy: 'Accuracy',
 };
 
+/** Names both the skill and its chart, so that they are not taken for two measures. */
+export const FATIGUE_PANEL_TITLE = 'Stamina: your fatigue line';
+
 export const EXTRA_TIME_NAMES: Record<TimeMultiplier, string> = {
   1: 'Standard',
   1.25: '+25%',
@@ -118,7 +121,7 @@ export function describeQuestionCounts(
   questionCount: number,
   unseenCount: number,
 ): string {
-  return `${formatCount(questionCount, 'question')} · ${unseenCount} unseen`;
+  return `${formatCount(questionCount, 'question')} · ${unseenCount} new`;
 }
 
 export function describeSkill(skill: SkillScore): string {

@@ -118,7 +118,7 @@ describe('Practice', () => {
 
     expect(
       screen.getByText(
-        `${TASTER_QUESTION_COUNT} questions · ${TASTER_QUESTION_COUNT - 3} unseen`,
+        `${TASTER_QUESTION_COUNT} questions · ${TASTER_QUESTION_COUNT - 3} new`,
       ),
     ).toBeOnTheScreen();
   });

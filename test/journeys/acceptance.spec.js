@@ -198,7 +198,11 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
 
     await expect(getHeadlineScore(page, 'sprint-1', 2)).toBeVisible();
     await expect(getImage(page, /^Pacing curve/)).toBeVisible();
-    for (const title of ['Fatigue', 'Guess discipline', 'Your next action']) {
+    for (const title of [
+      'Stamina: your fatigue line',
+      'Guess discipline',
+      'Your next action',
+    ]) {
       // The lines of a locked panel are its title, its description and its badge.
       await expect(page.getByRole('main')).toContainText(
         new RegExp(`${title}\n.+\nLocked`),

@@ -30,10 +30,10 @@ test('a free user has one free taster in each section, and its other packs are l
   for (const sectionId of SECTION_IDS) {
     await openPractice(page, sectionId);
     await expect(
-      getButton(page, /taster (\d+) questions · \1 unseen Free$/),
+      getButton(page, /taster (\d+) questions · \1 new Free$/),
     ).toHaveCount(1);
     await expect(
-      getButton(page, / (\d+) questions · \1 unseen Locked$/),
+      getButton(page, / (\d+) questions · \1 new Locked$/),
     ).toHaveCount(getThemedPacks(sectionId).length);
     await tapButton(page, 'Back');
   }

@@ -166,7 +166,7 @@ test.describe('the guess drill', () => {
 
     await openBehaviourDrill(page, 'Guess drill', 'DM');
 
-    await expect(getText(page, '10 questions · 7 unseen')).toBeVisible();
+    await expect(getText(page, '10 questions · 7 new')).toBeVisible();
     await expect(getText(page, 'do not count')).toBeHidden();
   });
 });

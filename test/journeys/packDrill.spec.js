@@ -124,7 +124,7 @@ test.describe('a pack drill', () => {
     await openTaster(page, 'VR');
 
     await expect(page.getByTestId('budget')).toContainText(
-      `${length} questions · ${length - 3} unseen`,
+      `${length} questions · ${length - 3} new`,
     );
   });
 

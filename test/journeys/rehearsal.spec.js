@@ -194,7 +194,7 @@ test.describe('a section paper', () => {
     await openSectionPapers(page);
 
     await expect(getButton(page, /^Verbal Reasoning/)).toContainText(
-      /Paper 1: 42 of 44 unseen\s*Paper 2: 44 of 44 unseen\s*Next/,
+      /Paper 1: 42 of 44 new\s*Paper 2: 44 of 44 new\s*Next/,
     );
   });
 

@@ -163,7 +163,7 @@ test.describe('in a drill', () => {
   test.beforeEach(({ page }) => openApp(page, 'premium'));
 
   test('a double tap on a pack stops at its intro', async ({ page }) => {
-    const packButtons = getButton(page, /questions · \d+ unseen/);
+    const packButtons = getButton(page, /questions · \d+ new/);
     await openTaster(page, 'VR');
     const startBoxes = await getBoxes(getButton(page, 'Start'));
     await tapButton(page, 'Back');

@@ -294,8 +294,8 @@ describe('a stamina drill', () => {
 });
 
 test.each([
-  [0, 'You did not reach 8 questions, which stay unseen.'],
-  [7, 'You did not reach 8 questions, of which 3 stay unseen.'],
+  [0, 'You did not reach 8 questions, which still count as new.'],
+  [7, 'You did not reach 8 questions, of which 3 still count as new.'],
   [10, 'You did not reach 8 questions.'],
 ])(
   'a drill of %d repeats that expires on question 2 says "%s"',

@@ -20,7 +20,7 @@ export interface ComparisonRow {
 export const COACHING_ROWS: readonly ComparisonRow[] = [
   {
     feature: 'The full report',
-    detail: 'Time bars, lost marks, guesses, fatigue and your next action',
+    detail: 'Time bars, lost marks, guesses, stamina and your next action',
     free: false,
     premium: true,
   },

@@ -52,5 +52,5 @@ function describeUnscanned({
 export function describePassageSupply(counts: ScanningCounts): string {
   return counts.passageCount === 0
     ? 'There is no passage to scan yet. One is added when you have seen all of its Verbal Reasoning questions.'
-    : `Passages are limited: this level has ${counts.passageCount}. ${describeUnscanned(counts)} None spoils an unseen question.`;
+    : `Passages are limited: this level has ${counts.passageCount}. ${describeUnscanned(counts)} None spoils a new question.`;
 }

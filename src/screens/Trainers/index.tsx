@@ -7,7 +7,7 @@ export function TrainersScreen() {
   return (
     <Screen title="Speed trainers">
       <Text>
-        Get faster at the small steps inside a question. Trainers use no unseen
+        Get faster at the small steps inside a question. Trainers use up no new
         questions, and don’t change your skills or readiness.
       </Text>
       {TRAINER_IDS.map(trainerId => (

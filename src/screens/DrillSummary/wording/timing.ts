@@ -16,7 +16,7 @@ function describeUnreached({ results }: SessionOutcome): string | null {
   }
   const subject =
     newCount === unreached.length ? 'which' : `of which ${newCount}`;
-  const unseen = `, ${subject} ${newCount === 1 ? 'stays' : 'stay'} unseen`;
+  const unseen = `, ${subject} still ${newCount === 1 ? 'counts' : 'count'} as new`;
   return `You did not reach ${formatCount(unreached.length, 'question')}${newCount > 0 ? unseen : ''}.`;
 }
 

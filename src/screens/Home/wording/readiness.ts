@@ -61,7 +61,7 @@ export function explainReadiness(
   context: PracticeContext,
 ): string {
   const obstacle = context.access.isPremium
-    ? 'Too few unseen questions are left for that.'
+    ? 'Too few new questions are left for that.'
     : 'What is left of your free practice is not enough for that, so it needs Premium.';
   return joinSentences(
     explainBand(readiness),
@@ -79,7 +79,7 @@ export function describeLastMeasurement(
   }
   const reason = {
     idle: 'New questions will bring it up to date.',
-    noUnseenQuestion: `You have no unseen ${context.access.isPremium ? '' : 'free '}questions left to measure it with.`,
+    noUnseenQuestion: `You have no new ${context.access.isPremium ? '' : 'free '}questions left to measure it with.`,
   }[measurement.reason];
   return `Last measured on ${formatDate(measurement.measuredAt)}. ${reason}`;
 }

@@ -69,7 +69,7 @@ function explainTrainer(
   }
   return weakSectionId
     ? `${rounds}. Picked to build speed in ${weakSectionId}, your lowest section.`
-    : `${rounds}. It builds speed, and uses no unseen questions.`;
+    : `${rounds}. It builds speed, and uses up no new questions.`;
 }
 
 function explainItem(

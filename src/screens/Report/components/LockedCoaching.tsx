@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import { LockedPanels } from '../../../components/organisms/LockedPanels';
+import { FATIGUE_PANEL_TITLE } from '../../../config/labels';
 
 /** What each panel of the full report would tell, by its title. */
 const PANEL_DESCRIPTIONS = {
@@ -9,7 +10,8 @@ const PANEL_DESCRIPTIONS = {
     'Which questions drained your time, and whether they earned it back.',
   'Guess discipline':
     'Whether you guessed by choice, or because the clock forced you to.',
-  Fatigue: 'Whether your accuracy held from the first quarter to the last.',
+  [FATIGUE_PANEL_TITLE]:
+    'Whether your accuracy held from the first quarter to the last.',
   'Your next action':
     'The habit that cost you most in this paper, and the drill that trains it.',
 };
@@ -23,7 +25,9 @@ export function LockedCoaching({ hasFatigue }: { hasFatigue: boolean }) {
       text="Premium shows where your time and marks went, and what to practise next, for this paper and every later one."
       buttonLabel="Unlock the full report"
       descriptions={
-        hasFatigue ? PANEL_DESCRIPTIONS : omit(PANEL_DESCRIPTIONS, ['Fatigue'])
+        hasFatigue
+          ? PANEL_DESCRIPTIONS
+          : omit(PANEL_DESCRIPTIONS, [FATIGUE_PANEL_TITLE])
       }
     />
   );

@@ -25,7 +25,7 @@ function describeUnseen(paper: MockTemplate, seenIds: ReadonlySet<string>) {
   const questionCount = getQuestionIds(paper).length;
   return unseenCount === 0
     ? `all ${questionCount} seen`
-    : `${unseenCount} of ${questionCount} unseen`;
+    : `${unseenCount} of ${questionCount} new`;
 }
 
 /** Lists a section's papers, and opens the one that is next. */
