@@ -1,4 +1,11 @@
-import { getImage, getRadio, getText, openApp, tapButton } from './support/app';
+import {
+  getButton,
+  getImage,
+  getRadio,
+  getText,
+  openApp,
+  tapButton,
+} from './support/app';
 import { getQuestions } from './support/bank';
 import { enterDrill, submitAnswers } from './support/drill';
 import { expect, test } from './support/fixtures';
@@ -69,6 +76,20 @@ test.describe('on a screen 320 points wide', () => {
     ).toBeInViewport({
       ratio: 1,
     });
+  });
+
+  test('a drill summary’s first screenful holds its first bars', async ({
+    page,
+  }) => {
+    await openApp(page, 'premium');
+    await seedScriptedSessions(page, [
+      [{ type: 'drill', mode: 'type', questionType: 'puzzle' }, 'mixed'],
+    ]);
+    await tapButton(page, 'Progress');
+
+    await openSession(page, '.*Logic puzzles');
+
+    await expect(getButton(page, /^Question 2\./)).toBeInViewport({ ratio: 1 });
   });
 
   test('the last of SJ’s bars opens its question in three taps', async ({
