@@ -1,7 +1,11 @@
-import { sumBy } from 'es-toolkit';
+import { keyBy, sumBy } from 'es-toolkit';
 import { CATALOGUE } from '../../src/content';
 import { countDaysUntil } from '../../src/modules/schedule/testDate';
-import { findItem, sumMinutes } from '../../src/modules/studyPlan/planItems';
+import {
+  findItem,
+  getItemId,
+  sumMinutes,
+} from '../../src/modules/studyPlan/planItems';
 import { addDays, getWeekday } from '../../src/utils/time';
 import { getSeenIds } from '../support/appActions';
 import {
@@ -19,6 +23,14 @@ const FULL_PAPER_IDS = CATALOGUE.mocks
   .filter(({ kind }) => kind === 'full')
   .map(({ id }) => id);
 
+/** Practice can revise a later drill's minutes, so each of `items` counts as in `morningItems` if it was there. */
+function sumPlannedMinutes(items, morningItems) {
+  const morningItemsById = keyBy(morningItems, getItemId);
+  return sumMinutes(
+    items.map(item => morningItemsById[getItemId(item)] ?? item),
+  );
+}
+
 /** Resolves to what happened on each day before the test, and to the papers sat. */
 async function followPlan({
   planId = 'lifetime',
@@ -34,12 +46,14 @@ async function followPlan({
   const days = [];
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     const seenCount = getSeenIds(app).size;
+    const morningItems = getItems(app);
     if (!isMissed(dayIndex)) {
       await completeDay(app, { seed: dayIndex, accuracy: 0.65 });
     }
     days.push({
       date: app.today.getState(),
       items: getItems(app),
+      plannedMinutes: sumPlannedMinutes(getItems(app), morningItems),
       newCount: getSeenIds(app).size - seenCount,
       redoneCount: app.mistakes.getState().redoneTodayCount,
     });
@@ -100,7 +114,7 @@ describe('a premium candidate with the default settings', () => {
   test('exceeds 45 minutes only on the days of the full mocks', () => {
     expect(
       result.days
-        .filter(({ items }) => sumMinutes(items) > 45)
+        .filter(({ plannedMinutes }) => plannedMinutes > 45)
         .map(({ date }) => date),
     ).toEqual(result.fullMocks.map(({ date }) => date));
   });
@@ -131,7 +145,9 @@ describe('a candidate with 20 minutes, extra time and a rest day, who misses eve
   });
 
   test('exceeds 20 minutes only for a paper on a mock day', () => {
-    const longDays = result.days.filter(({ items }) => sumMinutes(items) > 20);
+    const longDays = result.days.filter(
+      ({ plannedMinutes }) => plannedMinutes > 20,
+    );
     expect(
       longDays.filter(
         ({ date, items }) =>
