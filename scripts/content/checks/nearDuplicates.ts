@@ -38,32 +38,46 @@ function collectText(value: unknown): string {
 const getStimulusText = (stimulus: Stimulus | undefined) =>
   collectText(stimulus?.blocks);
 
-function getSimilarity(first: Set<string>, second: Set<string>): number {
-  let sharedCount = 0;
-  for (const shingle of first) {
-    sharedCount += Number(second.has(shingle));
+const createStimulusDocument = (stimulus: Stimulus, groupId: string) =>
+  createDocument(stimulus.id, groupId, getStimulusText(stimulus));
+
+/** Maps each shingle to the indexes of the documents that contain it. */
+function indexShingles(documents: Document[]): Map<string, number[]> {
+  const indexesByShingle = new Map<string, number[]>();
+  for (const [index, { shingles }] of documents.entries()) {
+    for (const shingle of shingles) {
+      const indexes = indexesByShingle.get(shingle) ?? [];
+      indexes.push(index);
+      indexesByShingle.set(shingle, indexes);
+    }
   }
-  return sharedCount / (first.size + second.size - sharedCount);
+  return indexesByShingle;
 }
 
-const createStimulusDocument = (stimulus: Stimulus) =>
-  createDocument(stimulus.id, stimulus.id, getStimulusText(stimulus));
-
-/** Compares `first` with each of `others` that differs from it in `groupId`. */
-function compareDocument(first: Document, others: Document[]): string[] {
-  return others
-    .filter(second => first.groupId !== second.groupId)
-    .filter(
-      second => getSimilarity(first.shingles, second.shingles) > MAX_SIMILARITY,
-    )
-    .map(second => `${first.id}: near-duplicate of ${second.id}`);
+/** Returns each pair of near-duplicates that differ in `groupId`, the earlier document first. */
+function findSimilarPairs(documents: Document[]): Document[][] {
+  const indexesByShingle = indexShingles(documents);
+  return documents.flatMap((first, firstIndex) => {
+    const sharedCounts = documents.map(() => 0);
+    for (const shingle of first.shingles) {
+      indexesByShingle.get(shingle)?.forEach(index => sharedCounts[index]++);
+    }
+    return documents
+      .filter((second, index) => {
+        const unionSize =
+          first.shingles.size + second.shingles.size - sharedCounts[index];
+        return (
+          index > firstIndex &&
+          first.groupId !== second.groupId &&
+          sharedCounts[index] / unionSize > MAX_SIMILARITY
+        );
+      })
+      .map(second => [first, second]);
+  });
 }
 
-function compareDocuments(documents: Document[]): string[] {
-  return documents.flatMap((first, index) =>
-    compareDocument(first, documents.slice(index + 1)),
-  );
-}
+const describePair = ([first, second]: Document[]) =>
+  `${first.id}: near-duplicate of ${second.id}`;
 
 /** Questions on one stimulus share most of their text, so they are duplicates only if their masked wording is equal. */
 function compareQuestionsWithinStimuli({ questions }: QuestionSet): string[] {
@@ -79,7 +93,9 @@ function compareQuestionsWithinStimuli({ questions }: QuestionSet): string[] {
 }
 
 export function checkNearDuplicates(sets: QuestionSet[]): string[] {
-  const stimuli = sets.flatMap(set => set.stimuli).map(createStimulusDocument);
+  const stimuli = sets
+    .flatMap(set => set.stimuli)
+    .map(stimulus => createStimulusDocument(stimulus, stimulus.id));
   const questions = sets.flatMap(set =>
     set.questions.map(question =>
       createDocument(
@@ -94,8 +110,8 @@ export function checkNearDuplicates(sets: QuestionSet[]): string[] {
     ),
   );
   return [
-    ...compareDocuments(stimuli),
-    ...compareDocuments(questions),
+    ...findSimilarPairs(stimuli).map(describePair),
+    ...findSimilarPairs(questions).map(describePair),
     ...sets.flatMap(compareQuestionsWithinStimuli),
   ];
 }
@@ -105,8 +121,8 @@ export function findSimilarStimuli(
   stimuli: Stimulus[],
   bankStimuli: Stimulus[],
 ): string[] {
-  const bankDocuments = bankStimuli.map(createStimulusDocument);
-  return stimuli.flatMap(stimulus =>
-    compareDocument(createStimulusDocument(stimulus), bankDocuments),
-  );
+  return findSimilarPairs([
+    ...stimuli.map(stimulus => createStimulusDocument(stimulus, 'outside')),
+    ...bankStimuli.map(stimulus => createStimulusDocument(stimulus, 'bank')),
+  ]).map(describePair);
 }
