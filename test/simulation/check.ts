@@ -1,7 +1,8 @@
-import { mean } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
 import type { CandidateKind } from './candidate';
 import {
   type CandidateRun,
+  type GroundTruth,
   simulateCandidates,
   type SimulationOptions,
 } from './simulation';
@@ -41,10 +42,10 @@ export function runKindChecks(
   const results: CheckResult[] = checks
     .filter(check => check.kind === kind)
     .map(check => ({ check, eligibleCount: 0, matchCount: 0 }));
-  const weakestSectionShares: number[] = [];
+  const groundTruthGetters: (() => GroundTruth)[] = [];
   for (const run of simulateCandidates(kind, options)) {
     if (run.candidate.index % GROUND_TRUTH_INTERVAL === 0) {
-      weakestSectionShares.push(run.getGroundTruth().weakestSectionShare);
+      groundTruthGetters.push(run.getGroundTruth);
     }
     for (const result of results) {
       if (result.check.isEligible?.(run) ?? true) {
@@ -53,5 +54,9 @@ export function runKindChecks(
       }
     }
   }
-  return { weakestSectionShare: mean(weakestSectionShares), results };
+  return {
+    results,
+    measureWeakestSectionShare: () =>
+      meanBy(groundTruthGetters, getTruth => getTruth().weakestSectionShare),
+  };
 }

@@ -64,7 +64,7 @@ export function runSimulationCommand(
     const runs = seeds.map(seed =>
       runKindChecks(kind, checks, { seed, candidateCount }),
     );
-    const truth = meanBy(runs, run => run.weakestSectionShare);
+    const truth = meanBy(runs, run => run.measureWeakestSectionShare());
     for (const seedResults of zip(...runs.map(run => run.results))) {
       const { description, comparison, bound } = seedResults[0].check;
       failedCount += Number(!seedResults.every(isPassed));
