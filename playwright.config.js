@@ -3,6 +3,14 @@ import { getLaunchOptions } from './test/journeys/support/chromium';
 
 const VITE_OPTIONS = '--config dev/web/vite.config.mts';
 
+// Each test has a new renderer process, which exits too soon to gain from optimised code.
+const V8_FLAGS = [
+  '--no-maglev',
+  '--no-turbofan',
+  // Otherwise the debugger's stack traces make V8 parse functions a second time.
+  '--no-enable-lazy-source-positions',
+];
+
 export default defineConfig({
   testDir: 'test',
   testMatch: '*.spec.js',
@@ -25,8 +33,7 @@ export default defineConfig({
     // Otherwise Vite compresses the bundle again for every page load.
     extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 20_000,
-    screenshot: 'only-on-failure',
-    launchOptions: getLaunchOptions(),
+    launchOptions: getLaunchOptions([`--js-flags=${V8_FLAGS.join(',')}`]),
   },
   webServer: {
     command: `npx vite build ${VITE_OPTIONS} --logLevel error && npx vite preview ${VITE_OPTIONS} --host 127.0.0.1`,

@@ -71,6 +71,9 @@ test('scrolling reads older sessions, back to the first', async ({ page }) => {
 });
 
 test.describe('a history of 50 sessions', () => {
+  // In one worker, the history is generated once.
+  test.describe.configure({ mode: 'default' });
+
   test.beforeEach(async ({ page }) => {
     await openApp(page, 'free');
     await seedHistory(page, SESSIONS.map(({ startMs }) => startMs).reverse());

@@ -22,6 +22,9 @@ import { seedScriptedSessions } from './support/seedHistory';
 const SPRINT = { type: 'mock', kind: 'sprint' };
 const FULL_MOCK = { type: 'mock', kind: 'full' };
 
+// In one worker, each history is generated once.
+test.describe.configure({ mode: 'default' });
+
 async function openReport(page, scenario, request, candidateName) {
   await openApp(page, scenario);
   await seedScriptedSessions(page, [[request, candidateName]]);

@@ -7,6 +7,8 @@ const CONTEXT = {
 
 const OPTIONS = {
   resultTypes: ['violations'],
+  // A violation is described by its HTML.
+  selectors: false,
   // This rule is about browsers. A native scroll view needs no tab index.
   rules: { 'scrollable-region-focusable': { enabled: false } },
 };

@@ -29,8 +29,21 @@ export function getModal(page) {
   return page.getByRole('dialog').and(page.locator('[aria-modal]'));
 }
 
+export function tapControl(control) {
+  return control.click();
+}
+
 export function tapButton(scope, name) {
-  return getButton(scope, name).click();
+  return tapControl(getButton(scope, name));
+}
+
+/**
+ * Presses `control` without a pointer, as a screen reader does, for a third of a tap's CPU. It does
+ * not check that a finger can reach the control, so it is only for repeated set-up steps.
+ */
+export function activateControl(control) {
+  const enabledElements = control.page().locator(':not([aria-disabled=true])');
+  return control.and(enabledElements).dispatchEvent('click');
 }
 
 /** Also waits for the modal to close, which is when its action runs. */

@@ -48,12 +48,13 @@ function findChromium() {
 }
 
 /** Returns the options that launch the installed Chromium, which can then reach only 127.0.0.1. */
-export function getLaunchOptions() {
+export function getLaunchOptions(extraFlags = []) {
   return {
     executablePath: findChromium(),
     args: [
       ...OFFLINE_FLAGS,
       `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ...extraFlags,
     ],
   };
 }

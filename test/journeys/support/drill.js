@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
-import { getButton, getRadio, tapButton } from './app';
+import {
+  activateControl,
+  getButton,
+  getRadio,
+  tapButton,
+  tapControl,
+} from './app';
 import { answerQuestion, findDisplayedQuestion, getPosition } from './player';
 
 // The `open…` and `start…` functions begin on Home.
@@ -68,13 +74,18 @@ export async function readTargetSeconds(page) {
   return Number(text.match(/of (\d+)\ss target/)[1]);
 }
 
-/** Submits the next `count` answers, with the `options` of `answerQuestion`. Resolves to their questions. */
+/**
+ * Submits the next `count` answers, with the `options` of `answerQuestion`. Resolves to their
+ * questions. The first of each kind is answered by taps.
+ */
 export async function submitAnswers(page, count, options) {
   const questions = [];
   while (questions.length < count) {
     const question = await findDisplayedQuestion(page);
-    await answerQuestion(page, question, options);
-    await tapButton(page, 'Answer');
+    const isFirstOfKind = questions.every(({ kind }) => kind !== question.kind);
+    const pressControl = isFirstOfKind ? tapControl : activateControl;
+    await answerQuestion(page, question, { ...options, pressControl });
+    await pressControl(getButton(page, 'Answer'));
     questions.push(question);
   }
   return questions;

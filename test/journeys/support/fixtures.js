@@ -20,6 +20,19 @@ export const test = baseTest.extend({
     await runTest(page);
   },
 
+  // Playwright's "only-on-failure" takes a screenshot after every test, and discards it if the test passed.
+  failureScreenshot: [
+    async ({ page }, runTest, testInfo) => {
+      await runTest();
+      if (testInfo.status !== testInfo.expectedStatus) {
+        const path = testInfo.outputPath('failure.png');
+        await page.screenshot({ path });
+        await testInfo.attach('screenshot', { path });
+      }
+    },
+    { auto: true },
+  ],
+
   externalRequestGuard: [
     async ({ context, page, baseURL }, runTest) => {
       const urls = [];

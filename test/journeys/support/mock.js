@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
 import {
+  activateControl,
   getButton,
   getHeading,
   getImage,
+  getModal,
   tapButton,
-  tapModalButton,
+  tapControl,
 } from './app';
 import { countPaperMarks, getQuestions } from './bank';
 import { answerQuestion, getPosition } from './player';
@@ -62,12 +64,13 @@ export function createCorrectSteps(count) {
 }
 
 /** Ends the open section, from a question or from the section review. */
-export async function endSection(page) {
+export async function endSection(page, pressControl = tapControl) {
   if (await getSectionReview(page).isHidden()) {
-    await tapButton(page, 'End section');
+    await pressControl(getButton(page, 'End section'));
   }
-  await tapButton(getSectionReview(page), 'End section');
-  await tapModalButton(page, 'End now');
+  await pressControl(getButton(getSectionReview(page), 'End section'));
+  await pressControl(getButton(getModal(page), 'End now'));
+  await expect(getModal(page)).toBeHidden();
 }
 
 /** Gives the keyed answer to every question of the open section, then ends it. */
@@ -85,7 +88,7 @@ export async function skipToSection(page, sectionId) {
     SECTION_IDS.indexOf(sectionId) + 1,
   );
   for (const nextId of nextIds) {
-    await endSection(page);
+    await endSection(page, activateControl);
     await enterSection(page, nextId);
   }
 }
@@ -93,7 +96,7 @@ export async function skipToSection(page, sectionId) {
 /** Ends the open section and every later one, and ends on the report. */
 export async function finishMock(page) {
   await skipToSection(page, 'SJ');
-  await endSection(page);
+  await endSection(page, activateControl);
   await expect(getHeading(page, 'Report')).toBeVisible();
   await expect(getButton(page, 'Home')).toBeVisible();
 }

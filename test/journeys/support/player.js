@@ -1,4 +1,10 @@
-import { getHeading, getRadio, tapButton, tapModalButton } from './app';
+import {
+  getHeading,
+  getRadio,
+  tapButton,
+  tapControl,
+  tapModalButton,
+} from './app';
 import { ALL_QUESTIONS, getChoiceNames } from './bank';
 import { skipSeconds } from './clock';
 
@@ -51,12 +57,13 @@ export async function answerQuestion(
   {
     result = 'correct',
     seconds = Math.ceil(0.6 * question.targetSeconds),
+    pressControl = tapControl,
   } = {},
 ) {
   await skipSeconds(page, seconds);
   if (result !== 'blank') {
     for (const name of getChoiceNames(question, result)) {
-      await getRadio(page, name).click();
+      await pressControl(getRadio(page, name));
     }
   }
 }

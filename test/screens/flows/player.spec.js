@@ -1,6 +1,7 @@
 import { tapButton, tapModalButton } from '../../journeys/support/app';
 import { backgroundApp, skipSeconds } from '../../journeys/support/clock';
 import {
+  endSection,
   enterSection,
   finishMock,
   getSectionReview,
@@ -40,6 +41,8 @@ defineFlow('player', 'free', async (page, inspectState) => {
   await inspectState('expired', 'Time’s up');
   await tapButton(page, 'Continue');
   await enterSection(page, 'QR');
+  await endSection(page);
+  await enterSection(page, 'SJ');
   await finishMock(page);
   await inspectState('locked-report', 'Unlock the full report', 4);
 });
