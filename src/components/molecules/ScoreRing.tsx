@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { useFontScale } from '../../hooks/useLayout';
 import type { Score } from '../../modules/reports/score';
 import { typography, useTheme } from '../../theme';
 import { formatMarks, formatScore } from '../../utils/format';
@@ -20,9 +21,14 @@ const CIRCLE = {
 
 export function ScoreRing({ score }: { score: Score }) {
   const { colors } = useTheme();
+  const scaledSize = SIZE * useFontScale();
   return (
     <View accessible role="img" aria-label={`${formatScore(score)} marks`}>
-      <Svg width={SIZE} height={SIZE}>
+      <Svg
+        width={scaledSize}
+        height={scaledSize}
+        viewBox={`0 0 ${SIZE} ${SIZE}`}
+      >
         <Circle {...CIRCLE} stroke={colors.quietFill} />
         <Circle
           {...CIRCLE}
