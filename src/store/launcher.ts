@@ -49,14 +49,18 @@ export function createLauncher({
     return decideLaunch(request, practice.getState());
   }
 
+  function loadRequiredQuestions(request: DrillRequest | MockRequest) {
+    return content.loadQuestions(
+      listRequiredQuestionIds(request, practice.getState()),
+    );
+  }
+
   async function createSessionState(
     request: DrillRequest | MockRequest,
     sequenceNumber: number,
   ): Promise<SessionState> {
     const context = practice.getState();
-    const questions = await content.loadQuestions(
-      listRequiredQuestionIds(request, context),
-    );
+    const questions = await loadRequiredQuestions(request);
     return startRequestedSession(
       request,
       context,
@@ -127,6 +131,7 @@ export function createLauncher({
 
   return {
     getLaunchDecision,
+    loadRequiredQuestions,
     launchSession,
     syncFreeSprintUsed,
     runBetweenLaunches: (action: () => Promise<void>) => runInOrder(action),

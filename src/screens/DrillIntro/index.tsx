@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Text } from '../../components/atoms/Text';
@@ -11,6 +13,7 @@ import { LockIcon } from '../../config/icons';
 import { getSessionTitle } from '../../config/labels';
 import type { ScreenProps } from '../../config/routes';
 import { useLauncher } from '../../context/LauncherContext';
+import { useStores } from '../../context/StoresContext';
 import { useIntroContext } from '../../hooks/usePractice';
 import {
   areRepeatsCounted,
@@ -23,8 +26,18 @@ import {
   getSourceId,
 } from '../../modules/planning/drillPlan';
 import { canStart } from '../../modules/planning/launch';
+import type { DrillRequest } from '../../modules/planning/requests';
 import { BudgetCard } from './components/BudgetCard';
 import { DrillMethodLink } from './components/DrillMethodLink';
+
+/** Loads the question files while the user reads, so that Start does not wait for them. */
+function useQuestionPreload(request: DrillRequest): void {
+  const { loadRequiredQuestions } = useStores().launcher;
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => {
+    loadRequiredQuestions(request).catch(showBoundary);
+  }, [loadRequiredQuestions, request, showBoundary]);
+}
 
 export function DrillIntroScreen({
   navigation,
@@ -33,6 +46,7 @@ export function DrillIntroScreen({
   const { request } = route.params;
   const { startRequest } = useLauncher();
   const context = useIntroContext();
+  useQuestionPreload(request);
   const isBehaviourDrill = 'sectionId' in request;
   const { icon, coaching, rules } = isBehaviourDrill
     ? BEHAVIOUR_DRILLS[request.mode]
