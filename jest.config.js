@@ -3,7 +3,6 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@notifee',
-  '@quidone',
   '@sayem314',
   '@shopify/flash-list',
   'lucide-react-native',
@@ -36,6 +35,8 @@ const baseProject = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    // CommonJS builds run as they are, except react-native-svg's `class Symbol`, which redeclares an injected global.
+    'node_modules/.+/commonjs/(?!elements/Symbol).+\\.js$',
   ],
 };
 
