@@ -176,11 +176,6 @@ describe('Today', () => {
       },
       { planId: null },
     );
-    console.log(
-      JSON.stringify(
-        screen.getAllByText(/Redo|due today/).map(x => x.props.children),
-      ),
-    );
     const row = screen.getByText(/^Redo \d mistakes$/);
     const [questionCount] = row.props.children.match(/\d/);
 
