@@ -295,7 +295,7 @@ test('a locked report says what each panel would tell', async () => {
     /Where your marks went\s*How many marks/,
     /Time on each question\s*Which questions/,
     /Guess discipline\s*Whether you guessed/,
-    /Fatigue\s*Whether your accuracy/,
+    /Stamina: your fatigue line\s*Whether your accuracy/,
     /Your next action\s*The habit/,
   ]) {
     expect(screen.getByTestId('locked-coaching')).toHaveTextContent(
