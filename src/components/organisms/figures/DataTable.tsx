@@ -22,7 +22,11 @@ export function DataTable({ block, width }: Props) {
   const fontScale = useFontScale();
   const rows = [block.columns, ...block.rows];
   const columnWidths = getColumnWidths(block, width, fontScale);
-  const alignments = getColumnAlignments(block);
+  const cellStyles = getColumnAlignments(block).map((textAlign, index) => [
+    styles.cell,
+    index > 0 && styles.divider,
+    { width: columnWidths[index], textAlign },
+  ]);
   const isScrollable = sum(columnWidths) > width + 1;
   const describeRow = (row: string[], rowIndex: number) =>
     rowIndex === 0
@@ -52,26 +56,15 @@ export function DataTable({ block, width }: Props) {
               style={[styles.row, rowIndex === 0 && styles.headerRow]}
             >
               {row.map((cell, columnIndex) => (
-                <View
+                <Text
                   key={columnIndex}
                   role={rowIndex === 0 ? 'columnheader' : 'cell'}
-                  style={[
-                    styles.cell,
-                    columnIndex > 0 && styles.divider,
-                    { width: columnWidths[columnIndex] },
-                  ]}
+                  variant={rowIndex === 0 ? 'captionBold' : 'body'}
+                  color="text"
+                  style={cellStyles[columnIndex]}
                 >
-                  <Text
-                    variant={rowIndex === 0 ? 'captionBold' : 'body'}
-                    color="text"
-                    style={[
-                      styles.text,
-                      { textAlign: alignments[columnIndex] },
-                    ]}
-                  >
-                    {cell}
-                  </Text>
-                </View>
+                  {cell}
+                </Text>
               ))}
             </View>
           ))}
@@ -94,13 +87,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   headerRow: { backgroundColor: colors.quietFill },
   cell: {
-    justifyContent: 'center',
     paddingHorizontal: CELL_PADDING,
     paddingVertical: spacing.xs,
+    fontVariant: ['tabular-nums'],
   },
   divider: {
     borderLeftWidth: CELL_BORDER_WIDTH,
     borderLeftColor: colors.border,
   },
-  text: { fontVariant: ['tabular-nums'] },
 }));

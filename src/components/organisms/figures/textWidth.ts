@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 
 /** The widest advance of each character class in the app's bold font, in em. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
@@ -10,10 +10,10 @@ const CHARACTER_WIDTHS: [RegExp, number][] = [
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.67;
 
-function getCharacterWidth(character: string): number {
+const getCharacterWidth = memoize((character: string) => {
   const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
   return match ? match[1] : DEFAULT_CHARACTER_WIDTH;
-}
+});
 
 /** Returns an upper estimate, because React Native cannot measure text before it renders. */
 export function estimateMaxWidth(texts: string[], fontSize: number): number {
