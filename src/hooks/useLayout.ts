@@ -1,12 +1,13 @@
-import { useWindowDimensions } from 'react-native';
+import { useContext } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SystemFontScaleContext } from '../context/SystemFontScaleContext';
 import { MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, sizes, spacing } from '../theme';
 
 const PADDING_WIDTH = 2 * spacing.md;
 const CARD_BORDER_WIDTH = 2;
 
 export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return Math.min(useContext(SystemFontScaleContext), MAX_FONT_SCALE);
 }
 
 /** Widths are computed, not measured, so that figures render in the first frame. */

@@ -52,6 +52,15 @@ function getVerdict({ isKey, isSelected, isSlotBlank }: ChoiceProps) {
     : null;
 }
 
+const Indicator = memo(function IndicatorView({
+  isSelected,
+}: Pick<ChoiceProps, 'isSelected'>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+  );
+});
+
 /** One value of one answer slot. */
 export const Choice = memo(function ChoiceView(props: ChoiceProps) {
   const { colors } = useTheme();
@@ -86,9 +95,7 @@ export const Choice = memo(function ChoiceView(props: ChoiceProps) {
       {verdict ? (
         <verdict.icon size={INDICATOR_SIZE} color={colors[verdict.color]} />
       ) : (
-        <View
-          style={[styles.indicator, isSelected && styles.selectedIndicator]}
-        />
+        <Indicator isSelected={isSelected} />
       )}
       <Text color="text" style={styles.label}>
         {isRuledOut ? (
@@ -132,7 +139,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'stretch',
     alignContent: 'space-between',
   },
-  third: { minWidth: '31.4%', gap: spacing.xs, paddingRight: spacing.xs },
+  third: {
+    flexGrow: 1,
+    minWidth: '31.4%',
+    gap: spacing.xs,
+    paddingRight: spacing.xs,
+  },
   fitted: { gap: spacing.xs },
   flexible: { flexGrow: 1, gap: spacing.xs },
   selected: {

@@ -1,10 +1,7 @@
 import { memo, useId } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useStore } from 'zustand';
 import { ChevronDownIcon, ChevronUpIcon } from '../../../config/icons';
 import {
   createThemedStyles,
@@ -17,8 +14,9 @@ import {
 import { Row } from '../../atoms/Flex';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
-import type { PaneName } from './paneLayout';
-import type { PaneOverflow } from './usePaneOverflow';
+import { hasMoreBelow, isOverflowing, type PaneOverflow } from './paneOverflow';
+
+export type PaneName = 'stimulus' | 'question';
 
 export const FADE_HEIGHT = 24;
 /** How far the buttons' touch area reaches into the question pane. */
@@ -41,30 +39,22 @@ interface Props {
 interface PaneButtonProps extends Pick<Props, 'onExpand'> {
   pane: PaneName;
   isExpanded: boolean;
-  isOverflowing: SharedValue<boolean>;
+  overflow: PaneOverflow;
 }
 
-function PaneButton({
-  pane,
-  isExpanded,
-  isOverflowing,
-  onExpand,
-}: PaneButtonProps) {
+function PaneButton({ pane, isExpanded, overflow, onExpand }: PaneButtonProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const visibilityStyle = useAnimatedStyle(() => ({
-    display: isExpanded || isOverflowing.get() ? 'flex' : 'none',
-  }));
+  const isVisible = useStore(overflow, isOverflowing) || isExpanded;
   // The chevron points the way that the divider will move.
   const ChevronIcon =
     isExpanded === (pane === 'stimulus') ? ChevronUpIcon : ChevronDownIcon;
   return (
-    <Animated.View
-      style={[pane === 'question' && styles.trailing, visibilityStyle]}
-    >
+    isVisible && (
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => onExpand(isExpanded ? null : pane)}
+        style={pane === 'question' && styles.trailing}
       >
         <Row gap="xs" style={styles.pill}>
           <Text
@@ -77,26 +67,24 @@ function PaneButton({
           <ChevronIcon size={14} color={colors.action} />
         </Row>
       </Touchable>
-    </Animated.View>
+    )
   );
 }
 
 /** An expanded passage that is cut at the end of a paragraph would otherwise look complete. */
-function ScrollHint({ isVisible }: { isVisible: SharedValue<boolean> }) {
+function ScrollHint({ overflow }: { overflow: PaneOverflow }) {
   const styles = useStyles();
-  const visibilityStyle = useAnimatedStyle(() => ({
-    opacity: isVisible.get() ? 1 : 0,
-  }));
   return (
-    <Animated.View
-      testID="scroll-hint"
-      aria-hidden
-      style={[styles.trailing, styles.hint, visibilityStyle]}
-    >
-      <Text variant="captionBold" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-        Scroll for more
-      </Text>
-    </Animated.View>
+    useStore(overflow, hasMoreBelow) && (
+      <View aria-hidden style={[styles.trailing, styles.hint]}>
+        <Text
+          variant="captionBold"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
+          Scroll for more
+        </Text>
+      </View>
+    )
   );
 }
 
@@ -124,12 +112,12 @@ export const PaneDivider = memo(function PaneDividerView({
   onExpand,
 }: Props) {
   const styles = useStyles();
-  const renderButton = (pane: PaneName, { isOverflowing }: PaneOverflow) =>
+  const renderButton = (pane: PaneName, overflow: PaneOverflow) =>
     (expandedPane ?? pane) === pane && (
       <PaneButton
         pane={pane}
         isExpanded={expandedPane === pane}
-        isOverflowing={isOverflowing}
+        overflow={overflow}
         onExpand={onExpand}
       />
     );
@@ -141,7 +129,7 @@ export const PaneDivider = memo(function PaneDividerView({
       {stimulusOverflow && renderButton('stimulus', stimulusOverflow)}
       {renderButton('question', questionOverflow)}
       {stimulusOverflow && expandedPane === 'stimulus' && (
-        <ScrollHint isVisible={stimulusOverflow.hasMoreBelow} />
+        <ScrollHint overflow={stimulusOverflow} />
       )}
     </View>
   );

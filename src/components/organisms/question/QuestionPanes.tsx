@@ -4,14 +4,13 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Question } from '../../../content/types';
 import { useLayout } from '../../../hooks/useLayout';
 import { createThemedStyles, sizes } from '../../../theme';
-import { FADE_HEIGHT, PaneDivider } from './PaneDivider';
-import { chooseFittedPane, type PaneName } from './paneLayout';
+import { FADE_HEIGHT, PaneDivider, type PaneName } from './PaneDivider';
+import { createPaneOverflow, isOverflowing } from './paneOverflow';
 import { ScrollPane } from './ScrollPane';
-import { usePaneOverflow } from './usePaneOverflow';
 
 /** What a pane keeps while the other is expanded: about three lines. */
 const COLLAPSED_HEIGHT = 84;
@@ -38,9 +37,13 @@ export function QuestionPanes({
   children,
 }: Props) {
   const styles = useStyles();
-  const layout = useLayout();
-  const stimulusOverflow = usePaneOverflow();
-  const questionOverflow = usePaneOverflow();
+  const { isTwoColumn } = useLayout();
+  const [overflows] = useState(() => ({
+    stimulus: createPaneOverflow(),
+    question: createPaneOverflow(),
+  }));
+  // The fitted pane takes its content's height, up to its share, and the other takes what is left.
+  const [fittedPane, setFittedPane] = useState<PaneName>('question');
   const [expandedPane, setExpandedPane] = useState<PaneName | null>(null);
   // Each question opens with both panes. An unconditional reset would commit every question twice.
   useLayoutEffect(() => {
@@ -48,15 +51,23 @@ export function QuestionPanes({
       return () => setExpandedPane(null);
     }
   }, [expandedPane, question.id, isStimulusLocked]);
-  const fittedPane = chooseFittedPane(question.stimulus, layout, isCompact);
+  useLayoutEffect(measurePanes);
 
+  /** Swaps the panes' roles if the fitted one is cut off while the other has height to spare. */
   function measurePanes(): void {
-    stimulusOverflow.measurePane();
-    questionOverflow.measurePane();
+    overflows.stimulus.measurePane();
+    overflows.question.measurePane();
+    const otherPane = fittedPane === 'question' ? 'stimulus' : 'question';
+    if (
+      isOverflowing(overflows[fittedPane].getState()) &&
+      !isOverflowing(overflows[otherPane].getState())
+    ) {
+      setFittedPane(otherPane);
+    }
   }
 
   function getPaneStyle(pane: PaneName) {
-    if (layout.isTwoColumn) {
+    if (isTwoColumn) {
       return styles.column;
     }
     if (expandedPane && pane !== expandedPane) {
@@ -65,16 +76,14 @@ export function QuestionPanes({
     if (expandedPane || pane !== fittedPane) {
       return styles.flexible;
     }
-    return pane === 'question' && !isCompact
-      ? styles.fittedQuestion
-      : styles.fitted;
+    return (isCompact ? compactFittedStyles : fittedStyles)[pane];
   }
 
   return (
     <View
       testID="question-panes"
       onLayout={measurePanes}
-      style={[styles.panes, layout.isTwoColumn && styles.twoColumns]}
+      style={[styles.panes, isTwoColumn && styles.twoColumns]}
     >
       <ScrollPane
         testID="stimulus-pane"
@@ -82,16 +91,16 @@ export function QuestionPanes({
         scrollEnabled={!isStimulusLocked}
         style={getPaneStyle('stimulus')}
         contentContainerStyle={styles.stimulusContent}
-        {...stimulusOverflow.paneProps}
+        {...overflows.stimulus.paneProps}
       >
         {stimulus}
       </ScrollPane>
-      {layout.isTwoColumn ? (
+      {isTwoColumn ? (
         <View style={styles.columnDivider} />
       ) : (
         <PaneDivider
-          stimulusOverflow={isStimulusLocked ? null : stimulusOverflow}
-          questionOverflow={questionOverflow}
+          stimulusOverflow={isStimulusLocked ? null : overflows.stimulus}
+          questionOverflow={overflows.question}
           expandedPane={expandedPane}
           onExpand={setExpandedPane}
         />
@@ -100,13 +109,23 @@ export function QuestionPanes({
         testID="question-pane"
         contentId={question.id}
         style={getPaneStyle('question')}
-        {...questionOverflow.paneProps}
+        {...overflows.question.paneProps}
       >
         {children}
       </ScrollPane>
     </View>
   );
 }
+
+// The maximum heights must sum to 100%, or `measurePanes` could swap the roles back and forth.
+const fittedStyles = StyleSheet.create({
+  stimulus: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  question: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
+});
+const compactFittedStyles = StyleSheet.create({
+  stimulus: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
+  question: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panes: { flex: 1, backgroundColor: colors.page },
@@ -124,8 +143,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   column: { flexGrow: 1, flexBasis: 0 },
   columnDivider: { width: 1, backgroundColor: colors.border },
-  fitted: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  fittedQuestion: { flexGrow: 0, flexShrink: 0, maxHeight: '58%' },
   flexible: { flexGrow: 0, flexShrink: 1 },
   collapsed: { flexGrow: 1, flexShrink: 0, height: COLLAPSED_HEIGHT },
   compactCollapsed: {

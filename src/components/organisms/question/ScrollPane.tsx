@@ -9,31 +9,30 @@ interface Props extends ScrollViewProps {
   ref?: RefObject<ScrollView | null>;
 }
 
-export const ScrollPane = memo(function ScrollPaneView({
-  contentId,
+/** Memoised, so that a new `contentId` alone does not render the scroll view. */
+const PaddedScrollView = memo(function PaddedScrollViewContent({
   contentContainerStyle,
-  ref,
-  children,
   ...props
-}: Props) {
+}: Omit<Props, 'contentId'>) {
+  return (
+    <ScrollView
+      persistentScrollbar
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...props}
+    />
+  );
+});
+
+export function ScrollPane({ contentId, ref, ...props }: Props) {
   const ownRef = useRef<ScrollView>(null);
   const scrollView = ref ?? ownRef;
   useLayoutEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });
     scrollView.current?.flashScrollIndicators();
   }, [contentId, scrollView]);
-  return (
-    <ScrollView
-      ref={scrollView}
-      persistentScrollbar
-      alwaysBounceVertical={false}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      {...props}
-    >
-      {children}
-    </ScrollView>
-  );
-});
+  return <PaddedScrollView ref={scrollView} {...props} />;
+}
 
 const styles = StyleSheet.create({
   content: {
