@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import * as questionBodyModule from '../../src/components/organisms/question/QuestionBody';
+import * as stemModule from '../../src/components/organisms/question/stem';
 import * as announcementModule from '../../src/hooks/useAnnouncement';
 import { expectClock, getSecondsLeft, startMock } from './support/actions';
 import { suspendApp } from './support/deviceEvents';
@@ -19,7 +19,8 @@ let renderSpy;
 let sectionSeconds;
 
 beforeEach(async () => {
-  renderSpy = jest.spyOn(questionBodyModule, 'QuestionBody');
+  // The question calls this function on each render.
+  renderSpy = jest.spyOn(stemModule, 'splitStem');
   await renderHome();
   await startMock();
   sectionSeconds = getSecondsLeft();

@@ -44,6 +44,30 @@ test('a short stimulus sits next to its question, with nothing to expand', async
   await expect(getButton(page, 'Show more')).toBeHidden();
 });
 
+test('a question that is cut off reaches the calculator, with no gap', async ({
+  page,
+}) => {
+  await startMock(page, 'sprint');
+  await skipToSection(page, 'DM');
+
+  await tapButton(page, 'Calculator');
+
+  await expect(getButton(page, 'Expand question')).toBeVisible();
+  const paneBox = await getPaneBox(page, 'question');
+  const calculatorBox = await page.getByTestId('calculator').boundingBox();
+  expect(paneBox.y + paneBox.height).toBeCloseTo(calculatorBox.y, 0);
+});
+
+test('the prerendered following question is hidden', async ({ page }) => {
+  const [, { stem }] = getQuestions('sprint-1-dm');
+  await startMock(page, 'sprint');
+
+  await skipToSection(page, 'DM');
+
+  await expect(page.getByText(stem)).toBeAttached();
+  await expect(page.getByText(stem)).toBeHidden();
+});
+
 test('a shared passage keeps its scroll offset on the next question', async ({
   page,
 }) => {
@@ -92,11 +116,11 @@ test.describe('on a small phone', () => {
     page,
   }) => {
     await tapButton(page, 'Show more');
-    await expect(page.getByTestId('scroll-hint')).toHaveCSS('opacity', '1');
+    await expect(page.getByText('Scroll for more')).toBeVisible();
 
     await scrollDown(page.getByTestId('stimulus-pane'), 5000);
 
-    await expect(page.getByTestId('scroll-hint')).toHaveCSS('opacity', '0');
+    await expect(page.getByText('Scroll for more')).toBeHidden();
   });
 
   test('one tap gives the question most of the screen', async ({ page }) => {

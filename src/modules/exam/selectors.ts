@@ -95,6 +95,15 @@ export function getCurrentQuestion(state: SessionState): Question {
   return state.questions[state.session.currentIndex];
 }
 
+/** Returns the question after the current one, within its section. */
+export function getFollowingQuestion({
+  session,
+  questions,
+}: SessionState): Question | undefined {
+  const index = session.currentIndex + 1;
+  return index < getSectionRange(session).end ? questions[index] : undefined;
+}
+
 /** True if the current question has left the bank. */
 export function isQuestionMissing(state: SessionState): boolean {
   return getCurrentQuestion(state).availability === 'missing';

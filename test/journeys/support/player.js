@@ -33,7 +33,7 @@ export async function findDisplayedQuestion(page) {
   const paneText = await page
     .getByTestId('question-panes')
     .filter({ visible: true })
-    .textContent();
+    .innerText();
   const matches = ALL_QUESTIONS.filter(question =>
     [question.stem, ...question.options, ...getStimulusTexts(question)].every(
       text => paneText.includes(text),

@@ -1,19 +1,27 @@
 import { StyleSheet } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useSessionState } from '../../../hooks/useStoreState';
+import { hasTimeLimit } from '../../../modules/exam/timing';
 import { typography } from '../../../theme';
 import { Text } from '../../atoms/Text';
 import { TimeBar } from '../../atoms/TimeBar';
 import { Timer } from '../../atoms/Timer';
-import { describeClock, getClockPercent, isClockUrgent } from './clockDisplay';
+import {
+  describeClock,
+  getClockPercent,
+  getClockSeconds,
+  isClockUrgent,
+} from './clockDisplay';
 
 /** A clock tick renders this label and nothing around it. */
 export function Countdown() {
-  const { digits, caption, spokenLabel, announcement } = useSessionState(
-    useShallow(describeClock),
-  );
   const isUrgent = useSessionState(isClockUrgent);
+  const { digits, caption, spokenLabel, announcement } = describeClock({
+    seconds: useSessionState(getClockSeconds),
+    phase: useSessionState(({ session }) => session.phase),
+    isBudget: useSessionState(({ session }) => !hasTimeLimit(session)),
+    isUrgent,
+  });
   useAnnouncement(announcement);
   return (
     <Timer spokenLabel={spokenLabel}>

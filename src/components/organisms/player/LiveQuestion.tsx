@@ -1,33 +1,12 @@
-import { type PropsWithChildren, useCallback, useMemo } from 'react';
-import type { Question } from '../../../content/types';
-import { useStores } from '../../../context/StoresContext';
-import { useLayout } from '../../../hooks/useLayout';
+import { type PropsWithChildren, useMemo } from 'react';
 import { useSessionState } from '../../../hooks/useStoreState';
 import { isStimulusHidden } from '../../../modules/exam/drillFlow';
-import {
-  getCurrentQuestion,
-  getCurrentResponse,
-} from '../../../modules/exam/selectors';
-import { QuestionBody } from '../question/QuestionBody';
+import { getCurrentQuestion } from '../../../modules/exam/selectors';
 import { QuestionPanes } from '../question/QuestionPanes';
-import { StimulusView } from '../question/StimulusView';
 import { Calculator } from './Calculator';
-import { HiddenStimulus } from './HiddenStimulus';
+import { LiveQuestionBody } from './LiveQuestionBody';
+import { LiveStimulus } from './LiveStimulus';
 import { MissingQuestion } from './MissingQuestion';
-
-/** Subscribes to the answer separately, so that a selection renders only the controls. */
-function LiveQuestionBody({ question }: { question: Question }) {
-  const { dispatchEvent } = useStores().session;
-  const answer = useSessionState(state => getCurrentResponse(state).answer);
-  const handleSelect = useCallback(
-    (slot: number, value: number) =>
-      dispatchEvent({ type: 'select', slot, value }),
-    [dispatchEvent],
-  );
-  return (
-    <QuestionBody question={question} answer={answer} onSelect={handleSelect} />
-  );
-}
 
 /** The current question of a mock or a drill, with its calculator. `children` go above the stem. */
 export function LiveQuestion({
@@ -36,14 +15,19 @@ export function LiveQuestion({
 }: PropsWithChildren<{ isCalculatorOpen: boolean }>) {
   const question = useSessionState(getCurrentQuestion);
   const isHidden = useSessionState(isStimulusHidden);
-  const { paneContentWidth } = useLayout();
-  // Memoised, so that the stimulus pane does not render between questions that share it.
-  const stimulusView = useMemo(() => {
-    const view = (
-      <StimulusView stimulus={question.stimulus} width={paneContentWidth} />
-    );
-    return isHidden ? <HiddenStimulus>{view}</HiddenStimulus> : view;
-  }, [isHidden, paneContentWidth, question.stimulus]);
+  // The elements are the same for every question, so the scroll views around them do not render.
+  const { stimulus, body } = useMemo(
+    () => ({
+      stimulus: <LiveStimulus />,
+      body: (
+        <>
+          {children}
+          <LiveQuestionBody />
+        </>
+      ),
+    }),
+    [children],
+  );
   if (question.availability === 'missing') {
     return <MissingQuestion />;
   }
@@ -51,12 +35,11 @@ export function LiveQuestion({
     <>
       <QuestionPanes
         question={question}
-        stimulus={stimulusView}
+        stimulus={stimulus}
         isStimulusLocked={isHidden}
         isCompact={isCalculatorOpen}
       >
-        {children}
-        <LiveQuestionBody question={question} />
+        {body}
       </QuestionPanes>
       <Calculator key={question.id} isOpen={isCalculatorOpen} />
     </>

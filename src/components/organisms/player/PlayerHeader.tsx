@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { XIcon } from '../../../config/icons';
 import { getSection } from '../../../content/sections';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -39,7 +38,10 @@ function Position() {
   const sectionId = useSessionState(
     state => getCurrentQuestion(state).sectionId,
   );
-  const { text, spokenText } = useSessionState(useShallow(describePosition));
+  const text = useSessionState(state => describePosition(state).text);
+  const spokenText = useSessionState(
+    state => describePosition(state).spokenText,
+  );
   const spokenLabel = `${getSection(sectionId).name}, ${spokenText}`;
   useAnnouncement(spokenLabel);
   return (

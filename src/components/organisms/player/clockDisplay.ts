@@ -1,15 +1,18 @@
 import { getSection } from '../../../content/sections';
-import type { SessionState } from '../../../modules/exam/records';
-import {
-  getCurrentSection,
-  isSectionOpen,
-} from '../../../modules/exam/selectors';
+import type { Session, SessionState } from '../../../modules/exam/records';
+import { getCurrentSection } from '../../../modules/exam/selectors';
 import {
   getFinalWindowSeconds,
   getRemainingSeconds,
-  hasTimeLimit,
 } from '../../../modules/exam/timing';
 import { describeMinutesLeft, formatClock } from '../../../utils/format';
+
+interface ClockState {
+  seconds: number;
+  phase: Session['phase'];
+  isBudget: boolean;
+  isUrgent: boolean;
+}
 
 interface ClockDescription {
   digits: string;
@@ -20,7 +23,7 @@ interface ClockDescription {
 }
 
 /** A closed section keeps the time at which it closed. A spent budget is negative. */
-function getClockSeconds(state: SessionState): number {
+export function getClockSeconds(state: SessionState): number {
   const { session } = state;
   const ending = session.sectionEndings[session.currentSectionIndex];
   return ending
@@ -64,18 +67,20 @@ function describeBudget(seconds: number): ClockDescription {
       };
 }
 
-export function describeClock(state: SessionState): ClockDescription {
-  const seconds = getClockSeconds(state);
-  if (!hasTimeLimit(state.session)) {
+export function describeClock({
+  seconds,
+  phase,
+  isBudget,
+  isUrgent,
+}: ClockState): ClockDescription {
+  if (isBudget) {
     return describeBudget(seconds);
   }
   return {
     digits: formatClock(seconds),
-    caption: state.session.phase === 'instructions' ? 'until it starts' : null,
+    caption: phase === 'instructions' ? 'until it starts' : null,
     spokenLabel: seconds === 0 ? 'No time left' : describeMinutesLeft(seconds),
     announcement:
-      isSectionOpen(state.session) && isClockUrgent(state)
-        ? 'Time is nearly up'
-        : null,
+      phase === 'questions' && isUrgent ? 'Time is nearly up' : null,
   };
 }
