@@ -35,6 +35,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     minHeight: sizes.footer,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
   },
 }));
