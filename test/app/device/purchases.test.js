@@ -145,6 +145,24 @@ describe('a free user', () => {
     expectText(/Your purchase went through/);
   });
 
+  test('is told on the report of a purchase that was granted during a mock', async () => {
+    await startTrial('lateSuccess');
+    await startMock();
+    await advanceSeconds(18);
+
+    await finishMock();
+
+    expectText(/Your purchase went through/);
+  });
+
+  test('is not told of a purchase again on the next screen', async () => {
+    await startTrial('success');
+
+    await pressButton('Continue');
+
+    expect(screen.queryByText(/Your purchase went through/)).toBeNull();
+  });
+
   test('can buy again after saying that an approval was declined', async () => {
     await startTrial('pending');
 
