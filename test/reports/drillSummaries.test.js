@@ -70,6 +70,16 @@ describe('a pack drill', () => {
     });
   });
 
+  test('ended after only right answers accounts for its missing mark', () => {
+    const record = playDrill('pack', [
+      ...submitAnswers(5, 40),
+      endSessionNow(),
+    ]);
+    expect(getLesson(record).detail).toContain(
+      'The question that you stopped on counts as blank.',
+    );
+  });
+
   test.each([
     ['Every answer was right.', 'carryOn', []],
     [

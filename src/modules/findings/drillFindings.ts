@@ -37,7 +37,7 @@ export type DrillFinding =
   | { kind: 'rushed'; rushed: QuestionGroup }
   | ErrorPattern
   | { kind: 'parkedOnly' }
-  | { kind: 'allRight'; answered: QuestionGroup };
+  | { kind: 'allRight'; answered: QuestionGroup; hasBlank: boolean };
 
 /** Lists the blanks, less the question that was on screen when the user ended the drill. */
 function listBlanks({ session, results }: SessionOutcome): GradedResponse[] {
@@ -73,7 +73,7 @@ function explainLosses(outcome: SessionOutcome): DrillFinding {
   }
   return answered.marksLost > 0
     ? { kind: 'parkedOnly' }
-    : { kind: 'allRight', answered };
+    : { kind: 'allRight', answered, hasBlank: results.some(isBlank) };
 }
 
 /** Time ranks above marks: on the test's clock, an overrun would have cost later questions. */

@@ -4,6 +4,7 @@ import {
   describeEarnings,
   describeMeanTime,
   describeRushedTime,
+  joinSentences,
   spellCount,
 } from '../../../config/findingPhrases';
 import { getTypePlural } from '../../../config/questionTypePhrases';
@@ -109,7 +110,11 @@ function describeFinding(finding: DrillFinding): Lesson {
     case 'allRight':
       return {
         lead: 'Every answer was right.',
-        detail: `You took ${describeMeanTime(finding.answered)}.`,
+        detail: joinSentences(
+          `You took ${describeMeanTime(finding.answered)}.`,
+          finding.hasBlank &&
+            'The question that you stopped on counts as blank.',
+        ),
       };
     default:
       return describeBehaviour(finding);
