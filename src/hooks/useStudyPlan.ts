@@ -13,14 +13,17 @@ import type { PlanInputs } from '../modules/studyPlan/tasks';
 import type { StudyPlanState } from '../store/studyPlanStore';
 import { usePacer, useProgress } from './useStoreState';
 
-export function useTodayPlan(): StudyPlanState {
-  return useStore(useStores().studyPlan);
+export function useTodayPlan<Value>(
+  selector: (plan: StudyPlanState) => Value,
+): Value {
+  return useStore(useStores().studyPlan, selector);
 }
 
 function usePlanResult<Result>(
   compute: (todayItems: PlanItem[], inputs: PlanInputs) => Result,
 ): Result {
-  const { tasks, inputs } = useTodayPlan();
+  const tasks = useTodayPlan(plan => plan.tasks);
+  const inputs = useTodayPlan(plan => plan.inputs);
   return useMemo(
     () =>
       compute(

@@ -84,7 +84,7 @@ export function createMistakesStore({
       catalogue: context.catalogue,
       today: context.today,
       isPremium: context.access.isPremium,
-      questionLog: context.questionLog,
+      questionLog: progress.getState().questionLog,
       notes: savedNotes.getState(),
       activeSections: context.activeSession?.sections ?? null,
     };

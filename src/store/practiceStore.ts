@@ -46,7 +46,7 @@ export function createPracticeStore(
   let activeRecord: SessionState | null = null;
 
   function collectInputs(): PracticeInputs {
-    const { summary, seenLog, questionLog } = progress.getState();
+    const { summary, seenLog } = progress.getState();
     return {
       catalogue,
       today: today.getState(),
@@ -54,7 +54,6 @@ export function createPracticeStore(
       isPremium: entitlement.getState().isPremium,
       summary,
       seenLog,
-      questionLog,
       activeRecord,
     };
   }

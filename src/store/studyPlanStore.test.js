@@ -150,6 +150,18 @@ describe('on the second day', () => {
     expect(listDoneFlags()).toEqual([true, true, true]);
   });
 
+  test('loading the mistakes replaces neither the tasks nor the practice context', async () => {
+    await app.waitForWrites();
+    app = await createApp({ services: app.services, records: killApp(app) });
+    await app.loadStores();
+    const { tasks, inputs } = app.studyPlan.getState();
+
+    await app.mistakes.loadMistakes();
+
+    expect(getTasks(app)).toBe(tasks);
+    expect(app.practice.getState()).toBe(inputs.context);
+  });
+
   test('the next day’s first launch has its final list before the mistakes are loaded', async () => {
     await completeDay(app, { accuracy: 0.4 });
     await app.waitForWrites();

@@ -119,7 +119,11 @@ export function createStudyPlanStore(
     const tasks = list?.items.map(item => createTask(item, inputs)) ?? [];
     const doneDate =
       list && listOpenTasks(tasks).length === 0 ? list.date : null;
-    store.setState({ inputs, tasks, doneDate });
+    store.setState(previous => ({
+      inputs,
+      tasks: isEqual(tasks, previous.tasks) ? previous.tasks : tasks,
+      doneDate,
+    }));
   }
 
   function markTestDayPlanRead(): void {
@@ -153,9 +157,14 @@ export function createStudyPlanStore(
     refreshTasks();
   }
 
-  for (const source of [practice, progress, mistakes, trainers]) {
+  for (const source of [practice, mistakes, trainers]) {
     source.subscribe(refreshTasks);
   }
+  progress.subscribe(({ activeSessionId }, previous) => {
+    if (activeSessionId !== previous.activeSessionId) {
+      refreshTasks();
+    }
+  });
   return {
     ...store,
     redoDays,

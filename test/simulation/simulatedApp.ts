@@ -11,11 +11,6 @@ import {
   summariseHistory,
 } from '../../src/modules/history/progressSummary';
 import {
-  EMPTY_QUESTION_LOG,
-  logAttempts,
-  removeAttempts,
-} from '../../src/modules/history/questionLog';
-import {
   EMPTY_SEEN_LOG,
   logSeenQuestions,
 } from '../../src/modules/history/seenLog';
@@ -67,7 +62,6 @@ export class SimulatedApp {
       isPremium: true,
       summary: EMPTY_SUMMARY,
       seenLog: EMPTY_SEEN_LOG,
-      questionLog: EMPTY_QUESTION_LOG,
       activeRecord: null,
     };
   }
@@ -116,28 +110,18 @@ export class SimulatedApp {
     this.updateInputs({
       summary: summaryAfter,
       seenLog: logSeenQuestions(this.inputs.seenLog, [record]),
-      questionLog: logAttempts(this.inputs.questionLog, [record]),
     });
     return entry;
   }
 
   deleteSession(entry: HistoryEntry): void {
     this.history = this.history.filter(other => other !== entry);
-    this.updateInputs({
-      summary: summariseHistory(this.history),
-      questionLog: removeAttempts(
-        this.inputs.questionLog,
-        entry.sequenceNumber,
-      ),
-    });
+    this.updateInputs({ summary: summariseHistory(this.history) });
   }
 
   resetProgress(): void {
     this.history = [];
-    this.updateInputs({
-      summary: EMPTY_SUMMARY,
-      questionLog: EMPTY_QUESTION_LOG,
-    });
+    this.updateInputs({ summary: EMPTY_SUMMARY });
   }
 
   private launchSession(request: DrillRequest | MockRequest): SessionState {

@@ -3,10 +3,6 @@ import { startSession } from '../../src/modules/exam/lifecycle';
 import { getInitialTargets } from '../../src/modules/exam/readingTime';
 import { buildHistoryEntry } from '../../src/modules/history/historyEntry';
 import { summariseHistory } from '../../src/modules/history/progressSummary';
-import {
-  EMPTY_QUESTION_LOG,
-  logAttempts,
-} from '../../src/modules/history/questionLog';
 import { logSeenQuestions } from '../../src/modules/history/seenLog';
 import { buildOutcome } from '../../src/modules/history/sessionOutcome';
 import { DRILL_RECIPES } from '../../src/modules/planning/drillPlan';
@@ -252,7 +248,6 @@ export function createPracticeContext({
       ...(skills && { skills }),
     },
     seenLog: logSeenQuestions(seenLog, records),
-    questionLog: logAttempts(EMPTY_QUESTION_LOG, records),
     activeRecord: null,
     ...inputs,
   });

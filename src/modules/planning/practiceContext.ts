@@ -3,13 +3,7 @@ import type { Catalogue, Pack, SectionId } from '../../content/types';
 import { type Access, getAccess } from '../access/access';
 import type { Session, SessionRecord } from '../exam/records';
 import type { ProgressSummary } from '../history/progressSummary';
-import type { QuestionLog } from '../history/questionLog';
-import {
-  countUnseen,
-  getSeenIds,
-  logSeenQuestions,
-  type SeenLog,
-} from '../history/seenLog';
+import { getSeenIds, logSeenQuestions, type SeenLog } from '../history/seenLog';
 import type { Settings } from '../settings/settings';
 import { rankSections } from '../skills/weakness';
 
@@ -21,7 +15,6 @@ export interface PracticeInputs {
   isPremium: boolean;
   summary: ProgressSummary;
   seenLog: SeenLog;
-  questionLog: QuestionLog;
   /** The session in progress. */
   activeRecord: SessionRecord | null;
 }
@@ -67,10 +60,10 @@ export function listOpenSections({
   access,
   seenIds,
 }: PracticeContext): SectionId[] {
-  return SECTION_IDS.filter(
-    sectionId =>
-      countUnseen(getSectionPacks(access.unlockedPacks, sectionId), seenIds) >
-      0,
+  return SECTION_IDS.filter(sectionId =>
+    getSectionPacks(access.unlockedPacks, sectionId).some(({ questionIds }) =>
+      questionIds.some(id => !seenIds.has(id)),
+    ),
   );
 }
 

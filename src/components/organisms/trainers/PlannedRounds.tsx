@@ -7,7 +7,7 @@ import { Banner } from '../../molecules/Banner';
 
 /** Renders nothing unless the trainer is one of today's tasks. */
 export function PlannedRounds({ trainerId }: { trainerId: TrainerId }) {
-  const task = useTodayPlan().tasks.find(
+  const task = useTodayPlan(plan => plan.tasks).find(
     ({ item }) => getItemId(item) === trainerId,
   );
   if (task?.item.kind !== 'trainer') {

@@ -18,14 +18,28 @@ function createFixedText(title: string, subtitle: string) {
   return { title, subtitle, 'aria-label': title, accessibilityHint: subtitle };
 }
 
-export function NavigationTiles() {
+/** Only this tile renders again when the mistakes have loaded. */
+function MistakesTile() {
   const navigation = useNavigation();
   const mistakeList = useMistakes();
-  const optionalCount = countOptionalRedos(useTodayPlan().tasks, mistakeList);
+  const tasks = useTodayPlan(plan => plan.tasks);
+  const optionalCount = countOptionalRedos(tasks, mistakeList);
   const dueText =
     optionalCount > 0
       ? `${optionalCount} due, optional today`
       : describeNextDue(mistakeList);
+  return (
+    <Tile
+      icon={RotateCcwIcon}
+      title="Mistakes"
+      subtitle={mistakeList.isLoaded ? dueText : 'Questions to redo'}
+      onPress={() => navigation.navigate('Mistakes')}
+    />
+  );
+}
+
+export function NavigationTiles() {
+  const navigation = useNavigation();
   const sectionId = useProgress(({ summary }) =>
     findFocusSection(summary.skills),
   );
@@ -41,12 +55,7 @@ export function NavigationTiles() {
         {...createFixedText('Plan', 'Your weeks ahead')}
         onPress={() => navigation.navigate('Plan')}
       />
-      <Tile
-        icon={RotateCcwIcon}
-        title="Mistakes"
-        subtitle={mistakeList.isLoaded ? dueText : 'Questions to redo'}
-        onPress={() => navigation.navigate('Mistakes')}
-      />
+      <MistakesTile />
       <Tile
         icon={ChartLineIcon}
         {...createFixedText('Progress', 'Skills and history')}

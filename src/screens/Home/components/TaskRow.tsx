@@ -8,21 +8,32 @@ import {
   CircleIcon,
 } from '../../../config/icons';
 import { useLayout } from '../../../hooks/useLayout';
+import { useTodayPlan } from '../../../hooks/useStudyPlan';
 import { isRequired } from '../../../modules/studyPlan/planItems';
-import type { PlanInputs, Task } from '../../../modules/studyPlan/tasks';
+import type { Task } from '../../../modules/studyPlan/tasks';
 import { useTheme } from '../../../theme';
 import { describeStatus, explainTask, getTaskTitle } from '../wording/tasks';
 
 interface Props {
   task: Task;
-  inputs: PlanInputs;
   onPress(): void;
 }
 
+/** It reads the mistakes, which load after the first render, so it subscribes apart from the row. */
+function TaskExplanation({ task }: Pick<Props, 'task'>) {
+  const inputs = useTodayPlan(plan => plan.inputs);
+  return (
+    <Text variant="caption" color="onHeroMuted">
+      {explainTask(task, inputs)}
+    </Text>
+  );
+}
+
 /** Large text takes the whole row, so the icon is left out. The text says all that it shows. */
-export function TaskRow({ task, inputs, onPress }: Props) {
+export function TaskRow({ task, onPress }: Props) {
   const { colors } = useTheme();
   const { isTextLarge } = useLayout();
+  const dailyDrill = useTodayPlan(plan => plan.inputs.dailyDrill);
   const { item, isDone, isActive } = task;
   const isOpen = !isDone && !isActive;
   const openIcon = isRequired(item) ? CircleIcon : CircleDashedIcon;
@@ -42,7 +53,7 @@ export function TaskRow({ task, inputs, onPress }: Props) {
             color={isDone ? 'onHeroMuted' : 'onHero'}
             style={styles.text}
           >
-            {getTaskTitle(task, inputs)}
+            {getTaskTitle(task, dailyDrill)}
           </Text>
           <Text
             variant="captionBold"
@@ -52,11 +63,7 @@ export function TaskRow({ task, inputs, onPress }: Props) {
             {describeStatus(task)}
           </Text>
         </Row>
-        {isOpen && (
-          <Text variant="caption" color="onHeroMuted">
-            {explainTask(task, inputs)}
-          </Text>
-        )}
+        {isOpen && <TaskExplanation task={task} />}
       </Column>
     </Row>
   );

@@ -8,13 +8,21 @@ import { ActivePacerCard } from '../../../components/organisms/pacer/ActivePacer
 import { describePlanDate, getPaperName } from '../../../config/planPhrases';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePacer, useToday } from '../../../hooks/useStoreState';
-import { usePlannedPapers, useTodayPlan } from '../../../hooks/useStudyPlan';
+import {
+  usePlannedPapers,
+  usePracticeLog,
+  useTodayPlan,
+} from '../../../hooks/useStudyPlan';
 import { getItemId } from '../../../modules/studyPlan/planItems';
 import { listOpenTasks } from '../../../modules/studyPlan/tasks';
 import { spacing } from '../../../theme';
 import { useOpenTask } from '../hooks/useOpenTask';
 import { getActionLabel } from '../wording/tasks';
-import { describeEmptyState, getHeadline } from '../wording/today';
+import {
+  describeEmptyState,
+  getHeadline,
+  hasPractised,
+} from '../wording/today';
 import { ResumeCard } from './ResumeCard';
 import { TaskRow } from './TaskRow';
 import { TestDateChip } from './TestDateChip';
@@ -34,12 +42,14 @@ function NextPaperText() {
 
 export function TodayCard() {
   const { isTextLarge } = useLayout();
-  const { tasks, inputs, doneDate } = useTodayPlan();
+  const tasks = useTodayPlan(plan => plan.tasks);
+  const context = useTodayPlan(plan => plan.inputs.context);
+  const isDayDone = useTodayPlan(plan => plan.doneDate !== null);
   const openTask = useOpenTask();
   const hasPacerRun = usePacer(({ run }) => run !== null);
-  const { context } = inputs;
   const isPlanned = tasks.length > 0;
-  const emptyText = describeEmptyState(context);
+  const practiceLog = usePracticeLog();
+  const isNewcomer = !hasPacerRun && !hasPractised(context, practiceLog);
   // Whatever is in progress has the main button.
   const nextTask =
     !context.activeSession && !hasPacerRun && listOpenTasks(tasks).at(0);
@@ -54,11 +64,13 @@ export function TodayCard() {
         </Row>
         {isPlanned && !context.activeSession && (
           <Text variant={isTextLarge ? 'header' : 'hero'} color="onHero">
-            {getHeadline(tasks, context)}
+            {getHeadline(tasks, context, isNewcomer)}
           </Text>
         )}
-        {emptyText && <Text color="onHero">{emptyText}</Text>}
-        {doneDate !== null && <NextPaperText />}
+        {isNewcomer && (
+          <Text color="onHero">{describeEmptyState(context)}</Text>
+        )}
+        {isDayDone && <NextPaperText />}
       </Column>
       <ResumeCard />
       <ActivePacerCard />
@@ -73,7 +85,6 @@ export function TodayCard() {
         <TaskRow
           key={getItemId(task.item)}
           task={task}
-          inputs={inputs}
           onPress={() => openTask(task)}
         />
       ))}

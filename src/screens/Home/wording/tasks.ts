@@ -2,6 +2,7 @@ import { joinSentences } from '../../../config/findingPhrases';
 import { getItemName } from '../../../config/planPhrases';
 import { getTypePlural } from '../../../config/questionTypePhrases';
 import { SESSION_RULES } from '../../../modules/exam/sessionKinds';
+import type { DailyDrill } from '../../../modules/planning/dailyDrill';
 import type { PracticeContext } from '../../../modules/planning/practiceContext';
 import type { NextAction } from '../../../modules/reports/nextAction';
 import type {
@@ -126,7 +127,7 @@ export function describeStatus({
 /** A done daily drill is not named, because a change of date or an update may have replaced the pick that was played. */
 export function getTaskTitle(
   { item, isDone }: Task,
-  { dailyDrill }: PlanInputs,
+  dailyDrill: DailyDrill,
 ): string {
   return item.kind === 'dailyDrill' && !item.isReview && !isDone
     ? getDailyDrillTitle(dailyDrill)

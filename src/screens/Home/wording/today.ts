@@ -3,6 +3,10 @@ import type { PracticeContext } from '../../../modules/planning/practiceContext'
 import { getDayKind } from '../../../modules/studyPlan/days';
 import { sumMinutes } from '../../../modules/studyPlan/planItems';
 import {
+  getPractisedDates,
+  type PracticeLog,
+} from '../../../modules/studyPlan/practiceLog';
+import {
   isStarted,
   listOpenTasks,
   type Task,
@@ -18,18 +22,22 @@ function describeMinutes(minutes: number): string {
     : `About ${attachUnit(Math.round(minutes / 30) / 2, 'hours')}`;
 }
 
-/** An abandoned session is practice if it has an answer. */
-function isNewcomer({ summary, activeSession }: PracticeContext): boolean {
+/** Practice is whatever the calendar marks, so it includes an abandoned session that has an answer. */
+export function hasPractised(
+  { summary, activeSession }: PracticeContext,
+  log: PracticeLog,
+): boolean {
   return (
-    summary.completedSessionCount === 0 &&
-    summary.practiceDays.recentDays.length === 0 &&
-    !activeSession
+    summary.completedSessionCount > 0 ||
+    activeSession !== null ||
+    getPractisedDates(log).size > 0
   );
 }
 
 export function getHeadline(
   tasks: readonly Task[],
   context: PracticeContext,
+  isNewcomer: boolean,
 ): string {
   const dayKind = getDayKind(context.today, context.settings);
   const openItems = listOpenTasks(tasks).map(({ item }) => item);
@@ -45,18 +53,13 @@ export function getHeadline(
   if (tasks.some(isStarted)) {
     return `${describeMinutes(sumMinutes(openItems))} to go`;
   }
-  return isNewcomer(context)
-    ? 'Start here'
-    : describeMinutes(sumMinutes(openItems));
+  return isNewcomer ? 'Start here' : describeMinutes(sumMinutes(openItems));
 }
 
-/** Returns null once the user has begun. */
-export function describeEmptyState(context: PracticeContext): string | null {
+export function describeEmptyState(context: PracticeContext): string {
   const hasSprint = canStart({ type: 'mock', kind: 'sprint' }, context);
   const sprint = context.access.isPremium
     ? ' or a sprint mock'
     : ' or your free sprint';
-  return isNewcomer(context)
-    ? `No practice yet. Try a taster${hasSprint ? sprint : ''}.`
-    : null;
+  return `No practice yet. Try a taster${hasSprint ? sprint : ''}.`;
 }

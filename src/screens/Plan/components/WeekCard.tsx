@@ -7,7 +7,8 @@ import { describeDay, describeTodayProgress } from '../wording';
 import { DatedRow } from './DatedRow';
 
 export function WeekCard({ week }: { week: readonly PlannedDay[] }) {
-  const { tasks, inputs } = useTodayPlan();
+  const tasks = useTodayPlan(plan => plan.tasks);
+  const inputs = useTodayPlan(plan => plan.inputs);
   const progress = describeTodayProgress(tasks);
   return (
     <Card title="This week" gap="sm">
