@@ -3,7 +3,8 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useState } from 'react';
+import { DeferredContent } from '../components/atoms/DeferredContent';
 import type { RouteParams } from '../config/routes';
 import { useSettings } from '../hooks/useStoreState';
 import { ArticleScreen } from '../screens/Article';
@@ -41,6 +42,7 @@ import { TrainerRoundScreen } from '../screens/TrainerRound';
 import { TrainersScreen } from '../screens/Trainers';
 import { WorkedExampleScreen } from '../screens/WorkedExample';
 import { LauncherProvider } from './LauncherProvider';
+import { ReducedMotionReader } from './ReducedMotionReader';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -52,7 +54,8 @@ export function RootNavigator() {
   const navigation = useNavigationContainerRef<RouteParams>();
   const isOnboarded = useSettings(settings => settings.onboarded);
   const theme = useNavigationTheme();
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  const animation = isMotionReduced ? 'none' : 'default';
   // React Native's StatusBar uses a UIKit call that does nothing with the iOS 27 SDK.
   const statusBarStyle = theme.dark ? 'light' : 'dark';
   return (
@@ -193,6 +196,9 @@ export function RootNavigator() {
           )}
         </Stack.Navigator>
       </LauncherProvider>
+      <DeferredContent>
+        <ReducedMotionReader onRead={setIsMotionReduced} />
+      </DeferredContent>
     </NavigationContainer>
   );
 }

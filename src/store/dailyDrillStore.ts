@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { RETAINED_DATE_COUNT } from '../modules/history/progressSummary';
 import {
   chooseDailyDrill,
+  type DailyDrill,
   isDailyDrillOutdated,
 } from '../modules/planning/dailyDrill';
 import type { Database } from '../services/storage/database';
@@ -30,7 +31,10 @@ export function createDailyDrillStore(
   progress: ProgressStore,
 ) {
   const savedDrills = createRecordStore(database, 'dailyDrills', []);
-  const store = createStore(() => chooseDailyDrill(practice.getState()));
+  const store = createStore<DailyDrill>(() => ({
+    date: practice.getState().today,
+    pick: null,
+  }));
   let isLoaded = false;
 
   function refreshDailyDrill(): void {

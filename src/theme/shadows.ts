@@ -1,3 +1,8 @@
+// React Native would parse a string value again for every card.
 export const shadows = {
-  card: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.03)' },
+  card: {
+    boxShadow: [
+      { offsetX: 0, offsetY: 2, blurRadius: 8, color: 'rgba(0, 0, 0, 0.03)' },
+    ],
+  },
 };

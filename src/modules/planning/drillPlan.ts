@@ -1,4 +1,4 @@
-import { partition, sortBy, sum, sumBy } from 'es-toolkit';
+import { compact, keyBy, partition, sortBy, sum, sumBy } from 'es-toolkit';
 import type {
   Pack,
   Question,
@@ -136,9 +136,10 @@ function interleaveSources<Item extends QuestionTiming>(
   sources: readonly QuestionSource[],
   questions: readonly Item[],
 ): Item[] {
+  const questionsById = keyBy(questions, ({ id }) => id);
   const rankedGroups = sources.flatMap(source => {
-    const sourceQuestions = questions.filter(({ id }) =>
-      source.questionIds.includes(id),
+    const sourceQuestions = compact(
+      source.questionIds.map(id => questionsById[id]),
     );
     return groupByStimulus(sourceQuestions).map((group, rank) => ({
       group,

@@ -93,18 +93,23 @@ function sortByPriority(
     remaining.filter(
       other => getRequestKey(other.request) === getRequestKey(request),
     ).length;
-  return sortBy(
-    remaining.filter(
+  const candidates = remaining
+    .filter(
       paper =>
         isUnseen(paper) ||
         !filterByKind(remaining, paper.request.kind).some(isUnseen),
-    ),
-    [
-      ({ request }) => -getRemainingShare(request.kind),
-      countUsed,
-      ({ request }) =>
-        request.kind === 'section' ? sectionIds.indexOf(request.sectionId) : -1,
-    ],
+    )
+    .map(paper => ({
+      paper,
+      usedShare: 1 - getRemainingShare(paper.request.kind),
+      usedCount: countUsed(paper),
+      sectionRank:
+        paper.request.kind === 'section'
+          ? sectionIds.indexOf(paper.request.sectionId)
+          : -1,
+    }));
+  return sortBy(candidates, ['usedShare', 'usedCount', 'sectionRank']).map(
+    ({ paper }) => paper,
   );
 }
 

@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { DeferredContent } from '../../components/atoms/DeferredContent';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Screen } from '../../components/templates/Screen';
 import { SettingsIcon } from '../../config/icons';
@@ -35,9 +36,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       <ReminderOffer />
       <ReadinessCard />
       <NavigationTiles />
-      <MocksCard />
-      <SetAsideSprintCard />
-      <LatestReportCard />
+      <DeferredContent>
+        <MocksCard />
+        <SetAsideSprintCard />
+        <LatestReportCard />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -17,14 +17,14 @@ interface DatabaseListeners {
 
 export type Database = ReturnType<typeof createDatabase>;
 
-const ALL_RECORDS: RecordTable = { ...VERSION_1_RECORDS, ...RECORDS };
-
 const toRemovals = (keys: readonly string[]) =>
   Object.fromEntries(keys.map(key => [key, null]));
 
 /** Includes the records that a migration has yet to convert. */
 export function findDefinition(name: string): RecordDefinition | undefined {
-  return ALL_RECORDS[name];
+  return (
+    (RECORDS as RecordTable)[name] ?? (VERSION_1_RECORDS as RecordTable)[name]
+  );
 }
 
 /** Stores the versioned JSON records of `RECORDS`. */
