@@ -54,6 +54,8 @@ function createAppProject(platform, directories) {
 module.exports = {
   // The default is one worker on two cores.
   maxWorkers: 2,
+  // A worker would reach 2 GB, and freeing that takes longer than the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '1GB',
   // This timeout only bounds a failure, so it allows for a slow machine and an empty Babel cache.
   testTimeout: 180_000,
   projects: [
