@@ -39,7 +39,9 @@ export const test = baseTest.extend({
       context.on('request', request => urls.push(request.url()));
       page.on('websocket', socket => urls.push(socket.url()));
       await runTest();
-      const externalUrls = urls.filter(url => new URL(url).origin !== baseURL);
+      const externalUrls = urls.filter(
+        url => new URL(url).host !== new URL(baseURL).host,
+      );
       expect(externalUrls).toEqual([]);
     },
     { auto: true },
