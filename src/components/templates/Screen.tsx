@@ -16,6 +16,8 @@ interface Props extends PropsWithChildren {
   headerRight?: ReactNode;
   /** Stays in view under the header. */
   banner?: ReactNode;
+  /** Set to false if `children` report the purchase's result. */
+  hasPurchaseBanner?: boolean;
   footer?: ReactNode;
   /** Set to false if `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
@@ -27,6 +29,7 @@ export function Screen({
   hasBackButton = true,
   headerRight,
   banner,
+  hasPurchaseBanner = true,
   footer,
   isScrollable = true,
   scrollRef,
@@ -45,7 +48,7 @@ export function Screen({
     <View style={styles.screen}>
       <Header title={title} left={backButton} right={headerRight} />
       <StorageBanners />
-      <PurchaseBanner />
+      {hasPurchaseBanner && <PurchaseBanner />}
       {banner}
       {isScrollable ? (
         <ScrollingContent ref={scrollRef} bottomInset={footer ? 0 : bottom}>

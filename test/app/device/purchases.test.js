@@ -155,6 +155,13 @@ describe('a free user', () => {
     expectText(/Your purchase went through/);
   });
 
+  test('sees no banner over the confirmation', async () => {
+    await startTrial('success');
+
+    expectText('Premium is unlocked');
+    expect(screen.queryByText(/Your purchase went through/)).toBeNull();
+  });
+
   test('is not told of a purchase again on the next screen', async () => {
     await startTrial('success');
 

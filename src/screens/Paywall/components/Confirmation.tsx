@@ -21,6 +21,7 @@ export function Confirmation({ plan, previousPlan, onContinue }: Props) {
   return (
     <Screen
       title="Premium"
+      hasPurchaseBanner={false}
       footer={<Button label="Continue" shape="footer" onPress={onContinue} />}
     >
       <Message
