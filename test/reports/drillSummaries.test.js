@@ -70,6 +70,18 @@ describe('a pack drill', () => {
     });
   });
 
+  test('with one late answer and five errors leads with the errors', () => {
+    const attempts = [
+      ...repeatAttempt(5, { ...WRONG, seconds: 61 }),
+      ...repeatAttempt(5, { seconds: 61 }),
+    ];
+    expect(getLesson(completeDrill('pack', attempts))).toMatchObject({
+      lead: expect.stringContaining('cost you 5 marks'),
+      detail:
+        'On the test’s clock, time would have run out before your last answer.',
+    });
+  });
+
   test('ended after only right answers accounts for its missing mark', () => {
     const record = playDrill('pack', [
       ...submitAnswers(5, 40),

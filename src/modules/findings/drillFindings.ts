@@ -76,6 +76,15 @@ function explainLosses(outcome: SessionOutcome): DrillFinding {
     : { kind: 'allRight', answered, hasBlank: results.some(isBlank) };
 }
 
+/** A few late answers do not outrank a larger pattern of errors. */
+function isOverrunMainLoss({ report, results }: SessionOutcome): boolean {
+  const errorCount = listUnplannedLosses(results, 'accuracy').length;
+  return (
+    report.overBudgetCount >=
+    (errorCount < MIN_PATTERN_COUNT ? 1 : errorCount / 2)
+  );
+}
+
 /** Time ranks above marks: on the test's clock, an overrun would have cost later questions. */
 function explainPractice(outcome: SessionOutcome): DrillFinding {
   const { results } = outcome;
@@ -92,7 +101,7 @@ function explainPractice(outcome: SessionOutcome): DrillFinding {
   ) {
     return { kind: 'timeSinks', sinks };
   }
-  if (outcome.report.overBudgetCount > 0) {
+  if (isOverrunMainLoss(outcome)) {
     return { kind: 'overBudget' };
   }
   const answered = summariseQuestions(listAnswered(results));
