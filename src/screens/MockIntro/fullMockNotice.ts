@@ -1,5 +1,6 @@
 import { joinSentences } from '../../config/findingPhrases';
 import { describePlanDate } from '../../config/planPhrases';
+import { filterPapers } from '../../modules/planning/mockPlan';
 import type { PracticeContext } from '../../modules/planning/practiceContext';
 import { countDaysUntil } from '../../modules/schedule/testDate';
 import { getComingTestDate } from '../../modules/studyPlan/days';
@@ -35,8 +36,11 @@ export function describeFullMockUse(
   context: PracticeContext,
   plannedPapers: readonly ScheduledPaper[],
 ): string | null {
-  const papers = listPapers(context.catalogue.mocks, context);
-  const unseenCount = filterByKind(papers, 'full').filter(isUnseen).length;
+  const fullMocks = filterPapers(context.catalogue.mocks, {
+    type: 'mock',
+    kind: 'full',
+  });
+  const unseenCount = listPapers(fullMocks, context).filter(isUnseen).length;
   const plannedDate = filterByKind(plannedPapers, 'full').at(0)?.date;
   return unseenCount === 0
     ? null

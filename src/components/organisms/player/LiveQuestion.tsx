@@ -8,6 +8,9 @@ import { LiveQuestionBody } from './LiveQuestionBody';
 import { LiveStimulus } from './LiveStimulus';
 import { MissingQuestion } from './MissingQuestion';
 
+/** This and `body` are the same elements for every question, so the scroll views around them do not render. */
+const STIMULUS = <LiveStimulus />;
+
 /** The current question of a mock or a drill, with its calculator. `children` go above the stem. */
 export function LiveQuestion({
   isCalculatorOpen,
@@ -15,17 +18,13 @@ export function LiveQuestion({
 }: PropsWithChildren<{ isCalculatorOpen: boolean }>) {
   const question = useSessionState(getCurrentQuestion);
   const isHidden = useSessionState(isStimulusHidden);
-  // The elements are the same for every question, so the scroll views around them do not render.
-  const { stimulus, body } = useMemo(
-    () => ({
-      stimulus: <LiveStimulus />,
-      body: (
-        <>
-          {children}
-          <LiveQuestionBody />
-        </>
-      ),
-    }),
+  const body = useMemo(
+    () => (
+      <>
+        {children}
+        <LiveQuestionBody />
+      </>
+    ),
     [children],
   );
   if (question.availability === 'missing') {
@@ -35,7 +34,7 @@ export function LiveQuestion({
     <>
       <QuestionPanes
         question={question}
-        stimulus={stimulus}
+        stimulus={STIMULUS}
         isStimulusLocked={isHidden}
         isCompact={isCalculatorOpen}
       >

@@ -1,5 +1,6 @@
 import { Card } from '../../../components/atoms/Card';
 import { Text } from '../../../components/atoms/Text';
+import { useToday } from '../../../hooks/useStoreState';
 import { useTodayPlan } from '../../../hooks/useStudyPlan';
 import { findItem, sumMinutes } from '../../../modules/studyPlan/planItems';
 import type { PlannedDay } from '../../../modules/studyPlan/studyPlan';
@@ -8,7 +9,7 @@ import { DatedRow } from './DatedRow';
 
 export function WeekCard({ week }: { week: readonly PlannedDay[] }) {
   const tasks = useTodayPlan(plan => plan.tasks);
-  const inputs = useTodayPlan(plan => plan.inputs);
+  const today = useToday();
   const progress = describeTodayProgress(tasks);
   return (
     <Card title="This week" gap="sm">
@@ -25,7 +26,7 @@ export function WeekCard({ week }: { week: readonly PlannedDay[] }) {
             <Text variant={isKeyDay ? 'label' : 'body'}>
               {describeDay(day)}
             </Text>
-            {day.date === inputs.context.today && progress !== null && (
+            {day.date === today && progress !== null && (
               <Text variant="captionBold" color="good">
                 {progress}
               </Text>
