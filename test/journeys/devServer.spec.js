@@ -1,6 +1,7 @@
 // The dev server compiles libraries apart from the app, so it can fail where the production build works.
 import { openApp, tapButton } from './support/app';
 import { test as baseTest, expect } from './support/fixtures';
+import { getHistoryRows } from './support/progress';
 
 const test = baseTest.extend({
   baseURL: async ({}, runTest, testInfo) => {
@@ -24,5 +25,5 @@ test('the dev server shows the history, whose rows use a library’s worklets', 
 
   await tapButton(page, 'Progress');
 
-  await expect(page.getByTestId('history-row').first()).toBeVisible();
+  await expect(getHistoryRows(page).first()).toBeVisible();
 });

@@ -54,18 +54,14 @@ describe('the cue', () => {
       answerEach(4, 20),
       'Checkpoint met · 40\u00a0s ahead',
     ],
+    ['on a finish 12 s late', answerEach(4, 33), 'Checkpoint met · On time'],
     [
-      'on a finish 12\u00a0s late',
-      answerEach(4, 33),
-      'Checkpoint met · On time',
-    ],
-    [
-      'on a finish 40\u00a0s late',
+      'on a finish 40 s late',
       answerEach(4, 40),
       '40\u00a0s behind · Park a long one',
     ],
     [
-      '15\u00a0s after an unmet checkpoint',
+      '15 s after an unmet checkpoint',
       [waitSeconds(135)],
       'Question 4 was due with 4:00 left',
     ],
